@@ -1,0 +1,22 @@
+const untranspiledPackages = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@reduxjs/toolkit',
+  '@shopify/react-native-skia',
+  '@tamagui',
+  'immer',
+  'react-redux',
+  'uuid',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/src', '<rootDir>/dev'],
+  testMatch: ['**/*.test.{ts,tsx}'],
+  testPathIgnorePatterns: ['/node_modules/', '\\.emulator\\.test\\.ts$'],
+  transformIgnorePatterns: [
+    `node_modules/(?!(${untranspiledPackages.join('|')})/)`,
+  ],
+  testTimeout: 120_000,
+};

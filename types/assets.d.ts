@@ -1,0 +1,5 @@
+/** Metro resolves an asset to a numeric id, and Vite to a URL. */
+declare module '*.ttf' {
+  const source: number | string;
+  export default source;
+}
