@@ -1,0 +1,73 @@
+import type {
+  CollectionName,
+  MapDocument,
+  MapRecord,
+  RecordByCollection,
+  RecordChange,
+  RecordEntry,
+} from '@abstract/records/types';
+
+/** Returns `document` with `entries` written. Untouched collections are shared. */
+export function applyRecordEntries(
+  document: MapDocument,
+  entries: Iterable<RecordEntry>,
+): MapDocument {
+  let map = document.map;
+  let nodes, decorations, relations;
+  for (const { collection, record } of entries) {
+    if (collection === 'maps') {
+      map = record;
+    } else if (collection === 'nodes') {
+      (nodes ??= new Map(document.nodes)).set(record.id, record);
+    } else if (collection === 'decorations') {
+      (decorations ??= new Map(document.decorations)).set(record.id, record);
+    } else {
+      (relations ??= new Map(document.relations)).set(record.id, record);
+    }
+  }
+  // Immer does not traverse a frozen object, so a reducer stores it in O(1).
+  return Object.freeze({
+    map,
+    nodes: nodes ?? document.nodes,
+    decorations: decorations ?? document.decorations,
+    relations: relations ?? document.relations,
+  });
+}
+
+export function assembleDocument(
+  map: MapRecord,
+  entries: Iterable<RecordEntry>,
+): MapDocument {
+  return applyRecordEntries(
+    { map, nodes: new Map(), decorations: new Map(), relations: new Map() },
+    entries,
+  );
+}
+
+export function getChangeEntry(change: RecordChange): RecordEntry {
+  return { collection: change.collection, record: change.after } as RecordEntry;
+}
+
+export function listRecordEntries(document: MapDocument): RecordEntry[] {
+  const entries: RecordEntry[] = [{ collection: 'maps', record: document.map }];
+  document.nodes.forEach(record =>
+    entries.push({ collection: 'nodes', record }),
+  );
+  document.decorations.forEach(record =>
+    entries.push({ collection: 'decorations', record }),
+  );
+  document.relations.forEach(record =>
+    entries.push({ collection: 'relations', record }),
+  );
+  return entries;
+}
+
+export function findRecord<Name extends CollectionName>(
+  document: MapDocument,
+  collection: Name,
+  id: string,
+): RecordByCollection[Name] | undefined {
+  const name: CollectionName = collection;
+  const record = name === 'maps' ? document.map : document[name].get(id);
+  return record?.id === id ? (record as RecordByCollection[Name]) : undefined;
+}

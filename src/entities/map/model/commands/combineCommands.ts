@@ -1,0 +1,25 @@
+import type { RecordChange } from '@abstract/records/types';
+
+import { coalesceChanges } from './recordChanges';
+import type { MapCommand } from './types';
+import { applyRecordEntries, getChangeEntry } from '../../lib/mapDocument';
+
+/** Runs `commands` in sequence, each on the previous result, as one command. */
+export function combineCommands(...commands: MapCommand[]): MapCommand {
+  return context => {
+    let { document } = context;
+    let previousChanges: RecordChange[] = [];
+    return coalesceChanges(
+      commands.flatMap(command => {
+        if (previousChanges.length > 0) {
+          document = applyRecordEntries(
+            document,
+            previousChanges.map(getChangeEntry),
+          );
+        }
+        previousChanges = command({ ...context, document });
+        return previousChanges;
+      }),
+    );
+  };
+}

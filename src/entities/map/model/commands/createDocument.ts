@@ -1,0 +1,89 @@
+import {
+  DEFAULT_PAPER_COLOR,
+  DEFAULT_PAPER_TYPE,
+  DEFAULT_WOBBLE,
+} from '@abstract/records/constants';
+import { MAX_NODE_TEXT_LENGTH } from '@abstract/records/limits';
+import type { OutlineNode, OutlineRelation } from '@abstract/records/outline';
+import type { MapDocument, MapStyle } from '@abstract/records/types';
+
+import { createDecorationInsert } from './decorationCommands';
+import { insertOutline } from './insertNodes';
+import { validateText } from './limitChecks';
+import { formatTimestamp } from './recordChanges';
+import type { WriteContext } from './types';
+import { DEFAULT_NODE_FIELDS } from '../../lib/defaultNodeFields';
+import {
+  applyRecordEntries,
+  assembleDocument,
+  getChangeEntry,
+} from '../../lib/mapDocument';
+
+export type DocumentContent = {
+  root?: OutlineNode;
+  relations?: OutlineRelation[];
+  style?: Partial<MapStyle>;
+};
+
+/** Builds the records of a new map. Throws `CommandError` past a limit. */
+export function createDocument(
+  writeContext: WriteContext,
+  {
+    root = { text: '', children: [] },
+    relations = [],
+    style,
+  }: DocumentContent = {},
+): MapDocument {
+  const mapId = writeContext.createId();
+  const rootId = writeContext.createId();
+  const text = validateText(root.text, MAX_NODE_TEXT_LENGTH);
+  const metadata = {
+    updatedAt: formatTimestamp(writeContext.time),
+    updatedBy: writeContext.deviceId,
+    deletedAt: null,
+  };
+  const document = assembleDocument(
+    {
+      id: mapId,
+      title: text,
+      layout: 'balanced',
+      wobble: DEFAULT_WOBBLE,
+      font: 'patrickHand',
+      paperType: DEFAULT_PAPER_TYPE,
+      paperColor: DEFAULT_PAPER_COLOR,
+      ...style,
+      createdAt: metadata.updatedAt,
+      rev: 1,
+      purgeRequestedAt: null,
+      ...metadata,
+    },
+    [
+      {
+        collection: 'nodes',
+        record: {
+          ...DEFAULT_NODE_FIELDS,
+          id: rootId,
+          mapId,
+          text,
+          ...metadata,
+        },
+      },
+    ],
+  );
+  const context = { ...writeContext, document };
+  const changes = [
+    ...insertOutline({
+      parentId: rootId,
+      parentKey: root.key,
+      outline: { nodes: root.children, relations },
+    })(context),
+    ...(root.decorations ?? []).map(decoration =>
+      createDecorationInsert(context, {
+        ...decoration,
+        id: context.createId(),
+        nodeId: rootId,
+      }),
+    ),
+  ];
+  return applyRecordEntries(document, changes.map(getChangeEntry));
+}

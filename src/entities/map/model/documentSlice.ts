@@ -1,0 +1,73 @@
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { MapTree } from '@abstract/records/tree';
+import type { MapDocument, RecordEntry } from '@abstract/records/types';
+import type { RootState } from '@shared/lib/store/types';
+
+import { getTree } from '../lib/buildTree';
+import { applyRecordEntries } from '../lib/mapDocument';
+
+export type OpenMapStatus =
+  'closed' | 'loading' | 'ready' | 'notFound' | 'unreadable';
+
+type OpenMapState = {
+  mapId: string | null;
+  status: OpenMapStatus;
+  document: MapDocument | null;
+};
+
+declare module '@shared/lib/store/types' {
+  interface RootState {
+    openMap: OpenMapState;
+  }
+}
+
+const initialState: OpenMapState = {
+  mapId: null,
+  status: 'closed',
+  document: null,
+};
+
+const documentSlice = createSlice({
+  name: 'openMap',
+  initialState,
+  reducers: {
+    setStatus: (
+      _state,
+      { payload }: PayloadAction<{ mapId: string; status: OpenMapStatus }>,
+    ) => ({ ...payload, document: null }),
+    setDocument: (
+      _state,
+      { payload: document }: PayloadAction<MapDocument>,
+    ): OpenMapState => ({ mapId: document.map.id, status: 'ready', document }),
+    closeDocument: () => initialState,
+    writeEntries(
+      state,
+      {
+        payload: { mapId, entries },
+      }: PayloadAction<{ mapId: string; entries: RecordEntry[] }>,
+    ) {
+      const document = original(state)?.document;
+      return document?.map.id === mapId
+        ? {
+            mapId,
+            status: state.status,
+            document: applyRecordEntries(document, entries),
+          }
+        : state;
+    },
+  },
+});
+
+export const documentActions = documentSlice.actions;
+export const documentReducer = documentSlice.reducer;
+
+export const selectDocument = (state: RootState) => state.openMap.document;
+export const selectOpenMap = (state: RootState) =>
+  state.openMap.document?.map ?? null;
+export const selectOpenMapStatus = (state: RootState) => state.openMap.status;
+
+export function selectTree(state: RootState): MapTree | null {
+  const document = selectDocument(state);
+  return document && getTree(document);
+}

@@ -1,0 +1,111 @@
+import { createAction } from '@reduxjs/toolkit';
+
+import { addsPlusContent } from '@abstract/records/plusContent';
+import type { RecordChange } from '@abstract/records/types';
+import { createId } from '@shared/lib/createId';
+import type { AppDependencies, AppThunk } from '@shared/lib/store/types';
+
+import { combineCommands } from './commands/combineCommands';
+import { createIncidentalUpdate } from './commands/recordChanges';
+import {
+  CommandError,
+  type MapCommand,
+  type RejectionReason,
+  type WriteContext,
+} from './commands/types';
+import { documentActions, selectDocument } from './documentSlice';
+import { historyActions } from './history/historySlice';
+import { getTree } from '../lib/buildTree';
+import { getChangeEntry } from '../lib/mapDocument';
+
+declare module '@shared/lib/store/types' {
+  interface AppDependencies {
+    canAddPlusContent: (state: RootState) => boolean;
+  }
+}
+
+export type CommandResult =
+  | { isApplied: true; changes: RecordChange[] }
+  | { isApplied: false; reason: RejectionReason };
+
+/** The app responds with a toast that gives the reason, or with the paywall. */
+export const reportRejection = createAction<RejectionReason>(
+  'openMap/reportRejection',
+);
+
+export function createWriteContext({
+  services,
+  deviceId,
+}: Pick<AppDependencies, 'services' | 'deviceId'>): WriteContext {
+  return { time: services.clock.getTime(), deviceId, createId };
+}
+
+/** The single write path for local edits: store, then repository and sync queue. */
+export function applyRecordChanges(
+  mapId: string,
+  changes: RecordChange[],
+): AppThunk {
+  return (dispatch, _getState, { mapRepository }) => {
+    dispatch(
+      documentActions.writeEntries({
+        mapId,
+        entries: changes.map(getChangeEntry),
+      }),
+    );
+    mapRepository.saveChanges(mapId, changes);
+  };
+}
+
+/**
+ * Stores the displayed parent of each cut cycle. Otherwise an edit to another
+ * node of the cycle would move the cut and rearrange the map.
+ */
+const storeCycleCuts: MapCommand = context => {
+  const { cycleCutNodes, root } = getTree(context.document);
+  return cycleCutNodes.flatMap(({ record }) =>
+    createIncidentalUpdate(context, 'nodes', record, { parentId: root.id }),
+  );
+};
+
+/**
+ * Runs `command` on the open map as one undo step. Consecutive calls with the
+ * same `historyKey`, such as the keystrokes of one text edit, share a step.
+ */
+export function executeCommand(
+  command: MapCommand,
+  historyKey?: string,
+): AppThunk<CommandResult> {
+  return (dispatch, getState, dependencies) => {
+    const document = selectDocument(getState());
+    if (!document) {
+      return { isApplied: false, reason: 'recordNotFound' };
+    }
+    const mapId = document.map.id;
+    try {
+      const changes = combineCommands(
+        storeCycleCuts,
+        command,
+      )({ ...createWriteContext(dependencies), document });
+      if (
+        changes.some(addsPlusContent) &&
+        !dependencies.canAddPlusContent(getState())
+      ) {
+        throw new CommandError(
+          'plusRequired',
+          `command adds Plus content to mapId ${mapId} without an entitlement`,
+        );
+      }
+      if (changes.length > 0) {
+        dispatch(historyActions.recordStep({ mapId, changes, historyKey }));
+        dispatch(applyRecordChanges(mapId, changes));
+      }
+      return { isApplied: true, changes };
+    } catch (error) {
+      if (!(error instanceof CommandError)) {
+        throw error;
+      }
+      dispatch(reportRejection(error.reason));
+      return { isApplied: false, reason: error.reason };
+    }
+  };
+}

@@ -1,0 +1,5 @@
+import { v4 } from 'uuid';
+
+export function createId(): string {
+  return v4();
+}
