@@ -1,0 +1,9 @@
+import type { ClipboardService } from '../types';
+
+export function createMemoryClipboardService(): ClipboardService {
+  let clipboardText = '';
+  return {
+    writeText: async text => void (clipboardText = text),
+    readText: async () => clipboardText,
+  };
+}

@@ -1,0 +1,22 @@
+import type { InputFile, OutputFile } from '../types';
+
+export function createInputFile(
+  name: string,
+  content: string | Uint8Array,
+): InputFile {
+  const bytes = Uint8Array.from(Buffer.from(content));
+  return {
+    name,
+    byteCount: bytes.length,
+    readBytes: async maxByteCount => bytes.slice(0, maxByteCount),
+  };
+}
+
+export function createMemoryFileService() {
+  const sharedFiles: OutputFile[] = [];
+  return {
+    sharedFiles,
+    shareFile: async (file: OutputFile) => void sharedFiles.push(file),
+    pickFiles: async (): Promise<InputFile[]> => [],
+  };
+}

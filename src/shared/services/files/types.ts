@@ -1,0 +1,28 @@
+export type OutputFile = {
+  /** Includes the extension and contains no path separator. */
+  name: string;
+  mimeType: string;
+  /** A string is written as UTF-8. */
+  content: string | Uint8Array;
+};
+
+export type InputFile = {
+  name: string;
+  byteCount: number;
+  /** Reads the first `maxByteCount` bytes, by default the whole file. */
+  readBytes: (maxByteCount?: number) => Promise<Uint8Array>;
+};
+
+export type FileDropListener = {
+  onDragChange: (isDragging: boolean) => void;
+  onDrop: (files: InputFile[]) => void;
+};
+
+export type FileService = {
+  /** Opens the share sheet on a phone and starts a download in a browser. */
+  shareFile: (file: OutputFile) => Promise<void>;
+  /** Resolves with an empty array when the user cancels. */
+  pickFiles: () => Promise<InputFile[]>;
+  /** Absent on a platform without drag and drop. Returns the unsubscribe function. */
+  subscribeToFileDrops?: (listener: FileDropListener) => () => void;
+};
