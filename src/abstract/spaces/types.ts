@@ -1,0 +1,37 @@
+export type SpaceOwnerKind = 'pair' | 'account';
+
+export type LinkedDevice = {
+  id: string;
+  name: string;
+  linkedAt: string;
+  uid: string;
+  /** `<uid>:<auth_time>`, which identifies one sign-in on one device. */
+  ownerKey: string;
+};
+
+/**
+ * Epoch milliseconds, because rules compare them with `request.time`. All are
+ * `null` in a pair space and under a lifetime purchase.
+ */
+export type SpaceDeadlines = {
+  writableUntil: number | null;
+  readableUntil: number | null;
+  deletionNoticeAt: number | null;
+  deletionAt: number | null;
+};
+
+/** `spaces/{id}`. Written by the server and read by its devices. */
+export type SyncSpace = SpaceDeadlines & {
+  id: string;
+  ownerKind: SpaceOwnerKind;
+  accountUid: string | null;
+  createdAt: string;
+  devicesById: Record<string, LinkedDevice>;
+  /** This and the next two fields index `devicesById` for rules and queries. */
+  deviceIds: string[];
+  ownerKeys: string[];
+  ownerUids: string[];
+  /** Sign-ins that another device unlinked. They cannot register again. */
+  revokedOwnerKeys: string[];
+  allowsPlusContent: boolean;
+};
