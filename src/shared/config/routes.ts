@@ -1,0 +1,40 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type RootStackParamList = {
+  MapList: undefined;
+  Editor: {
+    mapId: string;
+    /** Opens the root node in edit mode. */
+    isNew?: boolean;
+    /** The node to reveal and select. */
+    nodeId?: string;
+    /** Opens the find bar with this query. */
+    query?: string;
+  };
+  DeletedMaps: undefined;
+  Settings: undefined;
+  Sync: undefined;
+  Account: undefined;
+  Plus: undefined;
+  Paywall: undefined;
+  About: undefined;
+  Privacy: undefined;
+  Terms: undefined;
+  FontLicenses: undefined;
+  LibraryLicenses: undefined;
+};
+
+export type RouteName = keyof RootStackParamList;
+
+export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends RootStackParamList {}
+  }
+}

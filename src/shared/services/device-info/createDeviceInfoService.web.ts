@@ -1,0 +1,13 @@
+import { describeUserAgent } from './describeUserAgent';
+import type { DeviceInfoService } from './types';
+import { version } from '../../../../package.json';
+
+export function createDeviceInfoService(): DeviceInfoService {
+  return {
+    appVersion: version,
+    platform: 'web',
+    getDeviceName: () =>
+      Promise.resolve(describeUserAgent(navigator.userAgent)),
+    getLanguageTags: () => navigator.languages,
+  };
+}

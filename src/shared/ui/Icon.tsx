@@ -1,0 +1,23 @@
+import {
+  Feather,
+  type FeatherIconName,
+} from '@react-native-vector-icons/feather/static';
+
+import type { ThemeColor } from '@shared/config/theme/themes';
+import { useThemeColor } from '@shared/config/theme/useThemeColors';
+
+export type IconName = FeatherIconName;
+
+type Props = { name: IconName; size?: number; color?: ThemeColor };
+
+export function Icon({ name, size = 20, color = '$text' }: Props) {
+  return (
+    <Feather
+      aria-hidden
+      name={name}
+      size={size}
+      color={useThemeColor(color)}
+      style={{ width: size, height: size, lineHeight: size, flexShrink: 0 }}
+    />
+  );
+}

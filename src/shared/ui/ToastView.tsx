@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Panel } from './Panel';
+import { hideToast, type ToastOptions } from './showToast';
+import { Text } from './Text';
+
+export function ToastView({ message, tone, action }: ToastOptions) {
+  const { t } = useTranslation('common');
+
+  return (
+    <Panel
+      role="alert"
+      flexDirection="row"
+      alignItems="center"
+      maxWidth={480}
+      marginHorizontal={12}
+      padding={4}
+      paddingLeft={14}
+      borderColor="$borderStrong"
+      pointerEvents="auto"
+    >
+      {tone === 'error' && <Icon name="alert-circle" color="$danger" />}
+      <Text
+        flexShrink={1}
+        fontSize={15}
+        paddingVertical={8}
+        paddingLeft={tone === 'error' ? 10 : 2}
+        paddingRight={4}
+      >
+        {message}
+      </Text>
+      {action && (
+        <Button
+          label={action.label}
+          marginLeft={8}
+          paddingHorizontal={14}
+          onPress={() => {
+            hideToast();
+            action.onPress();
+          }}
+        />
+      )}
+      <IconButton
+        icon="x"
+        label={t('dismiss')}
+        color="$textSecondary"
+        keepsFocus
+        onPress={hideToast}
+      />
+    </Panel>
+  );
+}

@@ -1,0 +1,21 @@
+import type { IconName } from './Icon';
+
+/** A point or rectangle in window coordinates. */
+export type MenuAnchor = {
+  x: number;
+  y: number;
+  width?: number;
+  height?: number;
+};
+
+export type MenuItem = {
+  label: string;
+  onSelect: () => void;
+  icon?: IconName;
+  /** Keyboard shortcut shown after the label. */
+  hint?: string;
+  isDestructive?: boolean;
+  isDisabled?: boolean;
+  /** Draws a line above the item. */
+  hasSeparator?: boolean;
+};

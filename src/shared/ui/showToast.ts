@@ -1,0 +1,34 @@
+import { AccessibilityInfo } from 'react-native';
+import Toast from 'react-native-toast-message';
+
+const INFO_DURATION_MS = 4000;
+const EXTENDED_DURATION_MS = 8000;
+
+export type ToastOptions = {
+  message: string;
+  tone?: 'info' | 'error';
+  action?: { label: string; onPress: () => void };
+};
+
+let activeToast: { options: ToastOptions; expiresAt: number } | null = null;
+
+/** Shows the unexpired toast, if any, in the current `ToastHost`. */
+export function presentActiveToast(): void {
+  const visibilityTime = (activeToast?.expiresAt ?? 0) - Date.now();
+  if (activeToast && visibilityTime > 0) {
+    Toast.show({ type: 'app', props: activeToast.options, visibilityTime });
+  }
+}
+
+export function showToast(options: ToastOptions): void {
+  const isExtended = options.action !== undefined || options.tone === 'error';
+  const duration = isExtended ? EXTENDED_DURATION_MS : INFO_DURATION_MS;
+  activeToast = { options, expiresAt: Date.now() + duration };
+  presentActiveToast();
+  AccessibilityInfo.announceForAccessibility(options.message);
+}
+
+export function hideToast(): void {
+  activeToast = null;
+  Toast.hide();
+}
