@@ -1,0 +1,39 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+
+import type { RootState } from '@shared/lib/store/types';
+
+import type { SyncTarget } from './types';
+
+export const selectMembership = (state: RootState) =>
+  state.syncSpace.membership;
+export const selectSpace = (state: RootState) => state.syncSpace.space;
+export const selectSpaceAccess = (state: RootState) => state.syncSpace.access;
+export const selectSyncStatus = (state: RootState) => state.syncSpace.status;
+export const selectWasUnlinked = (state: RootState) =>
+  state.syncSpace.wasUnlinked;
+
+/** `null` while sync is suspended. */
+export const selectActiveMembership = ({ syncSpace }: RootState) =>
+  syncSpace.suspensionCount === 0 ? syncSpace.membership : null;
+
+/** Keeps its reference until one of its fields changes. */
+export const selectSyncTarget = createSelector(
+  [
+    (state: RootState) => selectActiveMembership(state)?.spaceId,
+    (state: RootState) => selectActiveMembership(state)?.ownerKey,
+    (state: RootState) => selectSpace(state)?.allowsPlusContent,
+    selectSpaceAccess,
+  ],
+  (spaceId, ownerKey, allowsPlusContent, access): SyncTarget | null =>
+    spaceId && ownerKey && allowsPlusContent !== undefined
+      ? { spaceId, ownerKey, allowsPlusContent, access }
+      : null,
+  { memoize: lruMemoize },
+);
+
+/** In the order in which they were linked. */
+export const selectDevices = createSelector([selectSpace], space =>
+  Object.values(space?.devicesById ?? {}).sort(
+    (first, second) => Date.parse(first.linkedAt) - Date.parse(second.linkedAt),
+  ),
+);

@@ -1,0 +1,24 @@
+import type { FirebaseClient } from './types';
+import type { Services } from '../types';
+
+/** Returns a memoized loader. A failed load is repeated on the next call. */
+export function createFirebaseLoader({
+  firebase,
+  storage,
+}: Pick<Services, 'firebase' | 'storage'>): () => Promise<FirebaseClient> {
+  let clientPromise: Promise<FirebaseClient> | null = null;
+
+  async function loadClient() {
+    if (!firebase) {
+      throw new Error('services.firebase is null');
+    }
+    const { createFirebaseClient } = await import('./createFirebaseClient');
+    return createFirebaseClient(firebase, storage);
+  }
+
+  return () =>
+    (clientPromise ??= loadClient().catch((error: unknown) => {
+      clientPromise = null;
+      throw error;
+    }));
+}
