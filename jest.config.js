@@ -5,6 +5,7 @@ const untranspiledPackages = [
   '@reduxjs/toolkit',
   '@shopify/react-native-skia',
   '@tamagui',
+  'entities',
   'immer',
   'react-redux',
   'uuid',

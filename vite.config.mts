@@ -23,6 +23,7 @@ const moduleTypes = { '.js': 'jsx' } as const;
 export default defineConfig(({ mode }) => ({
   base: './',
   envDir: rootDirectory,
+  envPrefix: 'INKSPRIG_',
   publicDir: path.join(rootDirectory, 'public'),
   plugins: [createWorkletsPlugin(), react()],
   define: {

@@ -21,6 +21,8 @@ export type Services = {
   /** `null` when the build has no Firebase configuration. */
   firebase: FirebaseSettings | null;
   identity: IdentityService;
+  /** A small store whose writes complete even while a page unloads. */
+  journalStorage: KeyValueStorage;
   network: NetworkService;
   notifications: NotificationService;
   storage: KeyValueStorage;
