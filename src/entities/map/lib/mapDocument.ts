@@ -48,8 +48,9 @@ export function getChangeEntry(change: RecordChange): RecordEntry {
   return { collection: change.collection, record: change.after } as RecordEntry;
 }
 
-export function listRecordEntries(document: MapDocument): RecordEntry[] {
-  const entries: RecordEntry[] = [{ collection: 'maps', record: document.map }];
+/** Lists every record except the Map record. */
+export function listContentEntries(document: Omit<MapDocument, 'map'>) {
+  const entries: RecordEntry<Exclude<CollectionName, 'maps'>>[] = [];
   document.nodes.forEach(record =>
     entries.push({ collection: 'nodes', record }),
   );
@@ -60,6 +61,20 @@ export function listRecordEntries(document: MapDocument): RecordEntry[] {
     entries.push({ collection: 'relations', record }),
   );
   return entries;
+}
+
+export function listRecordEntries(document: MapDocument): RecordEntry[] {
+  return [
+    { collection: 'maps', record: document.map },
+    ...listContentEntries(document),
+  ];
+}
+
+export function listInsertChanges(document: MapDocument): RecordChange[] {
+  return listRecordEntries(document).map(
+    ({ collection, record }) =>
+      ({ collection, before: null, after: record }) as RecordChange,
+  );
 }
 
 export function findRecord<Name extends CollectionName>(

@@ -1,6 +1,6 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { MapTree } from '@abstract/records/tree';
+import type { ElementReference, MapTree } from '@abstract/records/tree';
 import type { MapDocument, RecordEntry } from '@abstract/records/types';
 import type { RootState } from '@shared/lib/store/types';
 
@@ -14,6 +14,10 @@ type OpenMapState = {
   mapId: string | null;
   status: OpenMapStatus;
   document: MapDocument | null;
+  /** The element whose text is being typed. */
+  draftElement: ElementReference | null;
+  /** `document` was merged during a draft, so it may lack a stored change. */
+  hasDeferredChanges: boolean;
 };
 
 declare module '@shared/lib/store/types' {
@@ -26,6 +30,8 @@ const initialState: OpenMapState = {
   mapId: null,
   status: 'closed',
   document: null,
+  draftElement: null,
+  hasDeferredChanges: false,
 };
 
 const documentSlice = createSlice({
@@ -35,11 +41,23 @@ const documentSlice = createSlice({
     setStatus: (
       _state,
       { payload }: PayloadAction<{ mapId: string; status: OpenMapStatus }>,
-    ) => ({ ...payload, document: null }),
+    ) => ({ ...initialState, ...payload }),
     setDocument: (
-      _state,
+      state,
       { payload: document }: PayloadAction<MapDocument>,
-    ): OpenMapState => ({ mapId: document.map.id, status: 'ready', document }),
+    ): OpenMapState => ({
+      mapId: document.map.id,
+      status: 'ready',
+      document,
+      draftElement: original(state)?.draftElement ?? null,
+      hasDeferredChanges: state.draftElement !== null,
+    }),
+    setDraftElement(
+      state,
+      { payload: element }: PayloadAction<ElementReference | null>,
+    ) {
+      state.draftElement = element;
+    },
     closeDocument: () => initialState,
     writeEntries(
       state,
@@ -47,12 +65,11 @@ const documentSlice = createSlice({
         payload: { mapId, entries },
       }: PayloadAction<{ mapId: string; entries: RecordEntry[] }>,
     ) {
-      const document = original(state)?.document;
-      return document?.map.id === mapId
+      const previous = original(state);
+      return previous?.document?.map.id === mapId
         ? {
-            mapId,
-            status: state.status,
-            document: applyRecordEntries(document, entries),
+            ...previous,
+            document: applyRecordEntries(previous.document, entries),
           }
         : state;
     },

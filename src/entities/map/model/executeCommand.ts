@@ -28,6 +28,11 @@ export type CommandResult =
   | { isApplied: true; changes: RecordChange[] }
   | { isApplied: false; reason: RejectionReason };
 
+type CommandOptions = {
+  /** Plus content that the user saved earlier may be copied after a lapse. */
+  copiesSavedContent?: boolean;
+};
+
 /** The app responds with a toast that gives the reason, or with the paywall. */
 export const reportRejection = createAction<RejectionReason>(
   'openMap/reportRejection',
@@ -74,6 +79,7 @@ const storeCycleCuts: MapCommand = context => {
 export function executeCommand(
   command: MapCommand,
   historyKey?: string,
+  { copiesSavedContent = false }: CommandOptions = {},
 ): AppThunk<CommandResult> {
   return (dispatch, getState, dependencies) => {
     const document = selectDocument(getState());
@@ -87,6 +93,7 @@ export function executeCommand(
         command,
       )({ ...createWriteContext(dependencies), document });
       if (
+        !copiesSavedContent &&
         changes.some(addsPlusContent) &&
         !dependencies.canAddPlusContent(getState())
       ) {

@@ -1,0 +1,33 @@
+import type { KeyValueStorage } from '@shared/services/storage/types';
+
+import type { MapStore } from './store/MapStore';
+import { getThumbnailKey } from './store/storageKeys';
+import type { MapRepository, Thumbnail } from './types';
+
+/** A data URI is ASCII, so this keeps the value below 1 MB. */
+const MAX_URI_LENGTH = 900_000;
+
+/** A thumbnail can be drawn again, so every failure is a cache miss. */
+export function createThumbnailCache(
+  storage: KeyValueStorage,
+  mapStore: MapStore,
+): Pick<MapRepository, 'readThumbnail' | 'writeThumbnail'> {
+  return {
+    readThumbnail: mapId =>
+      storage
+        .getItem(getThumbnailKey(mapId))
+        .then(value => JSON.parse(value ?? 'null') as Thumbnail | null)
+        .catch(() => null),
+
+    async writeThumbnail(mapId, thumbnail) {
+      if (
+        mapStore.manifests.get(mapId)?.hasRoot &&
+        thumbnail.uri.length <= MAX_URI_LENGTH
+      ) {
+        await storage
+          .setItem(getThumbnailKey(mapId), JSON.stringify(thumbnail))
+          .catch(() => {});
+      }
+    },
+  };
+}

@@ -1,0 +1,23 @@
+import type { MapDocument, NodeRecord } from '@abstract/records/types';
+
+/** Returns node `nodeId` if live, else its nearest live ancestor, else the root. */
+export function findNearestLiveNode(
+  { nodes }: Pick<MapDocument, 'nodes'>,
+  nodeId: string | null,
+): NodeRecord | undefined {
+  const visitedIds = new Set<string>();
+  for (let id = nodeId; id !== null && !visitedIds.has(id);) {
+    const node = nodes.get(id);
+    if (node?.deletedAt === null) {
+      return node;
+    }
+    visitedIds.add(id);
+    id = node?.parentId ?? null;
+  }
+  for (const node of nodes.values()) {
+    if (node.parentId === null) {
+      return node;
+    }
+  }
+  return undefined;
+}

@@ -1,0 +1,93 @@
+import { DAY_MS } from '@abstract/entitlement/constants';
+import { TOMBSTONE_RETENTION_DAYS } from '@abstract/records/limits';
+
+import { findNearestLiveNode } from './edits/findNearestLiveNode';
+import { updateLocalRecord } from './edits/writeLocalRecord';
+import type { MapStore } from './store/MapStore';
+import {
+  dropContent,
+  getRecordKey,
+  removeRecord,
+  removeStoredMap,
+} from './store/storedMap';
+import type { StoredMap } from './store/types';
+import { listContentEntries } from '../lib/mapDocument';
+import { formatTimestamp } from '../model/commands/recordChanges';
+import type { WriteContext } from '../model/commands/types';
+
+/** Stores the displayed parent of each live record under one of `nodeIds`. */
+function reattachOrphans(
+  storedMap: StoredMap,
+  nodeIds: Set<string | null>,
+  context: WriteContext,
+): void {
+  const incidentalContext = { ...context, time: 0 };
+  const findNewNodeId = (nodeId: string | null) =>
+    nodeIds.has(nodeId) && findNearestLiveNode(storedMap, nodeId)?.id;
+  for (const node of storedMap.nodes.values()) {
+    const parentId = !node.deletedAt && findNewNodeId(node.parentId);
+    if (parentId) {
+      updateLocalRecord(storedMap, incidentalContext, 'nodes', node, {
+        parentId,
+      });
+    }
+  }
+  for (const record of storedMap.decorations.values()) {
+    const nodeId = !record.deletedAt && findNewNodeId(record.nodeId);
+    if (nodeId) {
+      updateLocalRecord(storedMap, incidentalContext, 'decorations', record, {
+        nodeId,
+      });
+    }
+  }
+}
+
+/**
+ * Removes the records and maps that were deleted over 30 days ago, except
+ * those still queued for `currentSpaceId`.
+ */
+export async function purgeTombstones(
+  mapStore: MapStore,
+  currentSpaceId: string | null,
+  context: WriteContext,
+): Promise<void> {
+  const cutoff = formatTimestamp(
+    context.time - TOMBSTONE_RETENTION_DAYS * DAY_MS,
+  );
+  const isExpired = (deletedAt?: string | null) =>
+    !!deletedAt && deletedAt < cutoff;
+  const isSynced = ({ spaceId }: Pick<StoredMap, 'spaceId'>) =>
+    spaceId !== null && spaceId === currentSpaceId;
+
+  function purgeMapTombstones(storedMap: StoredMap): void {
+    if (storedMap.map && !isExpired(storedMap.map.deletedAt)) {
+      const entries = listContentEntries(storedMap).filter(
+        entry =>
+          isExpired(entry.record.deletedAt) &&
+          !(isSynced(storedMap) && storedMap.queue.has(getRecordKey(entry))),
+      );
+      const ids = new Set(entries.map(({ record }) => record.id));
+      reattachOrphans(storedMap, ids, context);
+      entries.forEach(entry => removeRecord(storedMap, entry));
+    } else if (!isSynced(storedMap)) {
+      removeStoredMap(storedMap);
+    } else if (storedMap.map && storedMap.queue.size === 0) {
+      // The cloud keeps the map longer. If another device restores it, the
+      // remaining manifest shows that the content must be downloaded again.
+      dropContent(storedMap);
+      storedMap.map = null;
+    }
+  }
+
+  for (const manifest of [...mapStore.manifests.values()]) {
+    const { mapId, map, oldestTombstoneAt } = manifest;
+    if (
+      map
+        ? isExpired(map.deletedAt) || isExpired(oldestTombstoneAt)
+        : !isSynced(manifest)
+    ) {
+      // A failure leaves the map as it is until the next launch.
+      await mapStore.updateMap(mapId, purgeMapTombstones).catch(() => {});
+    }
+  }
+}

@@ -1,0 +1,223 @@
+import { createEmitter } from '@shared/lib/createEmitter';
+import { createId } from '@shared/lib/createId';
+import type { KeyValueStorage } from '@shared/services/storage/types';
+import type { TabChannel, TabCoordinator } from '@shared/services/tabs/types';
+
+import { commitStoredMap } from './commitStoredMap';
+import { loadStoredMap, readManifest } from './loadStoredMap';
+import { hasContentChanges, parseManifest } from './manifest';
+import { UnreadableValueError } from './storageErrors';
+import {
+  getKeyMapId,
+  getManifestKey,
+  getQuarantinePrefix,
+  getThumbnailKey,
+  listSegmentKeys,
+  MANIFEST_PREFIX,
+  SEGMENT_PREFIX,
+} from './storageKeys';
+import type { Manifest, StoredMap } from './types';
+
+const MAX_CACHED_MAP_COUNT = 4;
+
+export type MapStoreEvent = {
+  mapId: string;
+  /** An open document of this map lacks the change. */
+  isDocumentStale: boolean;
+};
+
+type MapTask<Result> = (storedMap: StoredMap) => Result | Promise<Result>;
+
+/** Transactional access to stored maps, consistent across tabs. */
+export class MapStore {
+  /** The latest known manifest of each stored map. */
+  readonly manifests = new Map<string, Manifest>();
+  readonly unreadableMapIds = new Set<string>();
+
+  private readonly storage: KeyValueStorage;
+  private readonly tabs: TabCoordinator;
+  private readonly channel: TabChannel<MapStoreEvent>;
+  private readonly emitter = createEmitter<MapStoreEvent>();
+  /** Ordered from least to most recently used. */
+  private readonly cache = new Map<string, StoredMap>();
+  private readonly changedMapIds = new Set<string>();
+
+  readonly subscribe = this.emitter.subscribe;
+
+  constructor(storage: KeyValueStorage, tabs: TabCoordinator) {
+    this.storage = storage;
+    this.tabs = tabs;
+    this.channel = tabs.openChannel('maps');
+    this.channel.subscribe(event => {
+      // After a failed read, the next access to the map reads the manifest again.
+      this.runLocked(event.mapId, async () =>
+        this.reportChange(event, await readManifest(storage, event.mapId)),
+      ).catch(() => {});
+    });
+  }
+
+  /** Fills `manifests` and `unreadableMapIds`. Reads no segment. */
+  async loadManifests(): Promise<void> {
+    const keys = await this.storage.getAllKeys();
+    const values = await this.storage.getMany(
+      keys.filter(key => key.startsWith(MANIFEST_PREFIX)),
+    );
+    for (const [key, value] of Object.entries(values)) {
+      const mapId = getKeyMapId(key);
+      // This read holds no lock, so a reported change is at least as recent.
+      if (value !== null && !this.changedMapIds.has(mapId)) {
+        try {
+          this.manifests.set(mapId, parseManifest(mapId, value));
+        } catch {
+          this.unreadableMapIds.add(mapId);
+        }
+      }
+    }
+  }
+
+  /** Runs `task`, which must not modify the map. A missing map is empty. */
+  readMap<Result>(
+    mapId: string,
+    task: MapTask<Result>,
+    { shouldCache = false } = {},
+  ): Promise<Result> {
+    return this.runLocked(mapId, async () => {
+      const isCached = this.cache.has(mapId);
+      const storedMap = await this.takeMap(mapId);
+      if (shouldCache || isCached) {
+        this.cacheMap(storedMap);
+      }
+      return task(storedMap);
+    });
+  }
+
+  /** Runs `task` and stores all of its modifications, or none. */
+  updateMap<Result>(mapId: string, task: MapTask<Result>): Promise<Result> {
+    return this.runLocked(mapId, async () => {
+      const storedMap = await this.takeMap(mapId);
+      const result = await task(storedMap);
+      const { transaction, manifest, spaceId } = storedMap;
+      const isContentChanged =
+        transaction.isMapRemoved === true || hasContentChanges(storedMap);
+      if (
+        isContentChanged ||
+        transaction.rows.length > 0 ||
+        (manifest && manifest.spaceId !== spaceId)
+      ) {
+        const committedMap = await commitStoredMap(this.storage, storedMap);
+        this.cacheMap(committedMap);
+        this.channel.postMessage({ mapId, isDocumentStale: isContentChanged });
+        this.reportChange(
+          {
+            mapId,
+            isDocumentStale: isContentChanged && !transaction.isDisplayed,
+          },
+          committedMap.manifest,
+        );
+      } else {
+        this.cacheMap({ ...storedMap, transaction: { rows: [] } });
+      }
+      return result;
+    });
+  }
+
+  /** Runs `updateMap` on each of `mapIds` in turn, skipping unreadable maps. */
+  async updateReadableMaps(
+    mapIds: Iterable<string>,
+    task: MapTask<void>,
+  ): Promise<void> {
+    for (const mapId of [...mapIds]) {
+      await this.updateMap(mapId, task).catch((error: unknown) => {
+        if (!(error instanceof UnreadableValueError)) {
+          throw error;
+        }
+      });
+    }
+  }
+
+  /** Takes an unreadable map out of the library and keeps all of its values. */
+  quarantineMap(mapId: string): Promise<void> {
+    return this.runLocked(mapId, async () => {
+      const key = getManifestKey(mapId);
+      await this.storage.setItem(
+        getQuarantinePrefix(mapId) + createId(),
+        (await this.storage.getItem(key)) ?? '',
+      );
+      await this.storage.removeMany([key, getThumbnailKey(mapId)]);
+      const event = { mapId, isDocumentStale: true };
+      this.channel.postMessage(event);
+      this.reportChange(event, null);
+    });
+  }
+
+  /** Deletes the segments that an interrupted compaction left behind. */
+  async removeOrphanSegments(): Promise<void> {
+    const keys = await this.storage.getAllKeys();
+    const usedKeys = new Set(
+      [...this.manifests.values()].flatMap(({ mapId, layout }) =>
+        listSegmentKeys(mapId, layout),
+      ),
+    );
+    const candidateKeys = keys.filter(
+      key => key.startsWith(SEGMENT_PREFIX) && !usedKeys.has(key),
+    );
+    for (const mapId of new Set(candidateKeys.map(getKeyMapId))) {
+      const prefix = getQuarantinePrefix(mapId);
+      if (
+        this.unreadableMapIds.has(mapId) ||
+        keys.some(key => key.startsWith(prefix))
+      ) {
+        continue;
+      }
+      await this.runLocked(mapId, async () => {
+        const manifest = await readManifest(this.storage, mapId);
+        const currentKeys = listSegmentKeys(mapId, manifest?.layout);
+        await this.storage.removeMany(
+          candidateKeys.filter(
+            key => getKeyMapId(key) === mapId && !currentKeys.includes(key),
+          ),
+        );
+      });
+    }
+  }
+
+  private runLocked<Result>(mapId: string, task: () => Promise<Result>) {
+    return this.tabs.runExclusive(`map/${mapId}`, task);
+  }
+
+  /** The map leaves the cache, so a failed task cannot leave it modified there. */
+  private async takeMap(mapId: string): Promise<StoredMap> {
+    const cachedMap = this.cache.get(mapId);
+    this.cache.delete(mapId);
+    try {
+      return await loadStoredMap(this.storage, mapId, cachedMap);
+    } catch (error) {
+      if (
+        error instanceof UnreadableValueError &&
+        !this.unreadableMapIds.has(mapId)
+      ) {
+        this.unreadableMapIds.add(mapId);
+        this.emitter.emit({ mapId, isDocumentStale: false });
+      }
+      throw error;
+    }
+  }
+
+  private cacheMap(storedMap: StoredMap): void {
+    this.cache.set(storedMap.mapId, storedMap);
+    [...this.cache.keys()]
+      .slice(0, -MAX_CACHED_MAP_COUNT)
+      .forEach(mapId => this.cache.delete(mapId));
+  }
+
+  private reportChange(event: MapStoreEvent, manifest: Manifest | null): void {
+    this.changedMapIds.add(event.mapId);
+    if (manifest) {
+      this.manifests.set(event.mapId, manifest);
+    } else {
+      this.manifests.delete(event.mapId);
+      this.unreadableMapIds.delete(event.mapId);
+    }
+    this.emitter.emit(event);
+  }
+}

@@ -1,0 +1,83 @@
+import { UnreadableValueError } from './storageErrors';
+import { getManifestKey } from './storageKeys';
+import type {
+  Manifest,
+  MapHeader,
+  Row,
+  SegmentLayout,
+  StoredMap,
+} from './types';
+import { listContentEntries } from '../../lib/mapDocument';
+
+/** Throws `UnreadableValueError` unless `value` is the manifest of map `mapId`. */
+export function parseManifest(mapId: string, value: string): Manifest {
+  try {
+    const manifest = JSON.parse(value) as Manifest;
+    const { chunkCount, logCount } = manifest.layout;
+    if (manifest.mapId === mapId && Number.isInteger(chunkCount + logCount)) {
+      return manifest;
+    }
+  } catch {
+    // Invalid JSON and a wrong shape are the same failure.
+  }
+  throw new UnreadableValueError(getManifestKey(mapId));
+}
+
+export function getHeader(source: MapHeader): MapHeader {
+  const { mapId, map, spaceId, contentState, writerSequences } = source;
+  return { mapId, map, spaceId, contentState, writerSequences };
+}
+
+export function hasContentChanges(storedMap: StoredMap): boolean {
+  const { manifest, transaction } = storedMap;
+  return (
+    storedMap.map !== (manifest?.map ?? null) ||
+    storedMap.contentState !== (manifest?.contentState ?? 'complete') ||
+    transaction.hasRemovals === true ||
+    transaction.rows.some(row => row.collection !== 'queue')
+  );
+}
+
+/** Describes `storedMap` after its transaction, in time proportional to that. */
+export function buildManifest(
+  storedMap: StoredMap,
+  layout: SegmentLayout,
+): Manifest {
+  const { manifest: previous, map, transaction } = storedMap;
+  const retained = transaction.hasRemovals ? null : previous;
+  const manifest: Manifest = {
+    ...getHeader(storedMap),
+    revision: (previous?.revision ?? 0) + Number(hasContentChanges(storedMap)),
+    updatedAt: previous?.updatedAt ?? '',
+    oldestTombstoneAt: retained?.oldestTombstoneAt ?? null,
+    hasRoot: retained?.hasRoot ?? false,
+    recordCount:
+      Number(map !== null) +
+      storedMap.nodes.size +
+      storedMap.decorations.size +
+      storedMap.relations.size,
+    unsentCount: storedMap.queue.size,
+    layout,
+  };
+  if (map && map.updatedAt > manifest.updatedAt) {
+    manifest.updatedAt = map.updatedAt;
+  }
+  const rows: Row[] = transaction.hasRemovals
+    ? listContentEntries(storedMap)
+    : transaction.rows;
+  for (const row of rows) {
+    if (row.collection === 'queue') {
+      continue;
+    }
+    const { updatedAt, deletedAt } = row.record;
+    if (updatedAt > manifest.updatedAt) {
+      manifest.updatedAt = updatedAt;
+    }
+    if (deletedAt && deletedAt <= (manifest.oldestTombstoneAt ?? deletedAt)) {
+      manifest.oldestTombstoneAt = deletedAt;
+    }
+    manifest.hasRoot ||=
+      row.collection === 'nodes' && row.record.parentId === null;
+  }
+  return manifest;
+}

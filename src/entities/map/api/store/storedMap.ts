@@ -1,0 +1,125 @@
+import type {
+  CollectionName,
+  MapDocument,
+  MapRecord,
+  RecordEntry,
+} from '@abstract/records/types';
+
+import type {
+  ContentEntry,
+  QueueEntry,
+  RecordKey,
+  Row,
+  StoredMap,
+} from './types';
+import { listContentEntries } from '../../lib/mapDocument';
+
+export function createStoredMap(mapId: string): StoredMap {
+  return {
+    mapId,
+    map: null,
+    spaceId: null,
+    contentState: 'complete',
+    writerSequences: [],
+    nodes: new Map(),
+    decorations: new Map(),
+    relations: new Map(),
+    queue: new Map(),
+    manifest: null,
+    logRows: [],
+    transaction: { rows: [] },
+  };
+}
+
+export function getRecordKey({ collection, record }: RecordEntry): RecordKey {
+  return `${collection}/${record.id}`;
+}
+
+export function parseRecordKey(key: RecordKey) {
+  return key.split('/') as [collection: CollectionName, id: string];
+}
+
+export function findStoredEntry(
+  storedMap: StoredMap,
+  key: RecordKey,
+): RecordEntry | undefined {
+  const [collection, id] = parseRecordKey(key);
+  const record =
+    collection === 'maps' ? storedMap.map : storedMap[collection].get(id);
+  return record ? ({ collection, record } as RecordEntry) : undefined;
+}
+
+export function listStoredEntries(storedMap: StoredMap): RecordEntry[] {
+  const entries = listContentEntries(storedMap);
+  return storedMap.map
+    ? [{ collection: 'maps', record: storedMap.map }, ...entries]
+    : entries;
+}
+
+/** Returns a copy of the records that stays valid after the lock is released. */
+export function copyStoredRecords(
+  storedMap: StoredMap,
+  map: MapRecord,
+): MapDocument {
+  return {
+    map,
+    nodes: new Map(storedMap.nodes),
+    decorations: new Map(storedMap.decorations),
+    relations: new Map(storedMap.relations),
+  };
+}
+
+export function applyRow(storedMap: StoredMap, row: Row): void {
+  if (row.collection !== 'queue') {
+    const records: Map<string, ContentEntry['record']> =
+      storedMap[row.collection];
+    records.set(row.record.id, row.record);
+  } else if (row.queueEntry) {
+    storedMap.queue.set(row.key, row.queueEntry);
+  } else {
+    storedMap.queue.delete(row.key);
+  }
+}
+
+function appendRow(storedMap: StoredMap, row: Row): void {
+  applyRow(storedMap, row);
+  storedMap.transaction.rows.push(row);
+}
+
+/** Writes a record and leaves its queue entry as it is. */
+export function putRecord(storedMap: StoredMap, entry: RecordEntry): void {
+  if (entry.collection === 'maps') {
+    storedMap.map = entry.record;
+  } else {
+    appendRow(storedMap, entry);
+  }
+}
+
+export function setQueueEntry(
+  storedMap: StoredMap,
+  key: RecordKey,
+  queueEntry: QueueEntry | null,
+): void {
+  if (queueEntry || storedMap.queue.has(key)) {
+    appendRow(storedMap, { collection: 'queue', key, queueEntry });
+  }
+}
+
+/** Removes a record and its queue entry, and leaves no tombstone. */
+export function removeRecord(storedMap: StoredMap, entry: ContentEntry): void {
+  storedMap[entry.collection].delete(entry.record.id);
+  storedMap.queue.delete(getRecordKey(entry));
+  storedMap.transaction.hasRemovals = true;
+}
+
+/** Removes every record except the Map record. */
+export function dropContent(storedMap: StoredMap): void {
+  listContentEntries(storedMap).forEach(entry =>
+    removeRecord(storedMap, entry),
+  );
+  storedMap.contentState = 'dropped';
+}
+
+export function removeStoredMap(storedMap: StoredMap): void {
+  storedMap.transaction.isMapRemoved = true;
+}

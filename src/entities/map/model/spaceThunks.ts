@@ -1,0 +1,72 @@
+import type { AppThunk } from '@shared/lib/store/types';
+
+import { formatTimestamp } from './commands/recordChanges';
+import { createWriteContext } from './executeCommand';
+import { SYNC_LOCK_NAME, writeSyncState } from '../api/syncState';
+import { copyStoredRecords, removeStoredMap } from '../api/store/storedMap';
+import type { StoredMap } from '../api/store/types';
+import { copyDocument } from '../lib/copyDocument';
+import { isPlusEntry } from '../lib/isPlusEntry';
+import { listRecordEntries } from '../lib/mapDocument';
+
+/** Drops the cursors, then runs `updateMap` on every readable map, without sync. */
+export function resetSyncState(
+  updateMap?: (storedMap: StoredMap) => void | Promise<void>,
+): AppThunk<Promise<void>> {
+  return (_dispatch, _getState, { mapRepository, services }) =>
+    services.tabs.runExclusive(SYNC_LOCK_NAME, async () => {
+      await writeSyncState(services.storage, null);
+      if (updateMap) {
+        await mapRepository.flush();
+        await mapRepository.loadSummaries();
+        await mapRepository.mapStore.updateReadableMaps(
+          mapRepository.mapStore.manifests.keys(),
+          updateMap,
+        );
+      }
+    });
+}
+
+/** Removes every map from this device, without tombstones. */
+export const removeLocalMaps = () => resetSyncState(removeStoredMap);
+
+/**
+ * Moves every map to Recently deleted as a copy with new ids, which stays on
+ * this device unless it is restored.
+ */
+export function replaceLocalMaps(): AppThunk<Promise<void>> {
+  return (dispatch, _getState, dependencies) =>
+    dispatch(
+      resetSyncState(async storedMap => {
+        const { map, contentState } = storedMap;
+        if (map && contentState !== 'dropped') {
+          const context = createWriteContext(dependencies);
+          const copy = copyDocument(copyStoredRecords(storedMap, map), context);
+          const deletedAt = map.deletedAt ?? formatTimestamp(context.time);
+          await dependencies.mapRepository.addDocument({
+            ...copy,
+            map: { ...copy.map, deletedAt },
+          });
+        }
+        removeStoredMap(storedMap);
+      }),
+    );
+}
+
+/** Resolves to whether a live map shows Plus paper or a Plus sticker. */
+export function detectPlusContent(): AppThunk<Promise<boolean>> {
+  return async (_dispatch, _getState, { mapRepository }) => {
+    for (const { id, deletedAt } of mapRepository.listSummaries()) {
+      const document = !deletedAt && (await mapRepository.readDocument(id));
+      if (
+        document &&
+        listRecordEntries(document).some(
+          entry => !entry.record.deletedAt && isPlusEntry(entry),
+        )
+      ) {
+        return true;
+      }
+    }
+    return false;
+  };
+}

@@ -1,0 +1,10 @@
+export type KeyValueStorage = {
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+  removeItem: (key: string) => Promise<void>;
+  getMany: (keys: string[]) => Promise<Record<string, string | null>>;
+  /** Atomic: stores every entry or none. */
+  setMany: (entries: Record<string, string>) => Promise<void>;
+  removeMany: (keys: string[]) => Promise<void>;
+  getAllKeys: () => Promise<string[]>;
+};
