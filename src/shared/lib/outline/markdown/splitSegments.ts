@@ -1,0 +1,78 @@
+import { assertSourceSize } from '../sourceNodes';
+import { isThematicBreak, measureIndent } from '../text/textLines';
+
+export const LIST_MARKER_PATTERN =
+  /^\s*(?:[-*+•]|\d{1,9}[.)])(?:[ \t\u00A0\u3000]+|$)/;
+const LINK_DEFINITION_PATTERN =
+  /^ {0,3}\[[^\]^][^\]]*\]: *<?(?:\w+:|[#/]|[\w.-]*[./]\w)\S*(?: +["'(].*)?\s*$/;
+const COMMENT_END_PATTERN = /^.*?-->\s*/;
+
+/** One list item without its nested items, or the blocks between lists. */
+export type Segment = { isListItem: boolean; indent: number; lines: string[] };
+
+/** Returns the end pattern of the code fence or comment that `content` opens. */
+function findVerbatimEnd(content: string): RegExp | null {
+  const fence = /^(?:`{3,}(?=[^`]*$)|~{3,})/.exec(content)?.[0];
+  if (fence) {
+    return new RegExp(`^\\s*${fence.charAt(0)}{${fence.length},}\\s*$`);
+  }
+  return content.startsWith('<!--') && !COMMENT_END_PATTERN.test(content)
+    ? COMMENT_END_PATTERN
+    : null;
+}
+
+/**
+ * Splits a document at its list items. markdown-it is not used for nesting,
+ * because CommonMark flattens a narrow indent and reads a wide one as code.
+ */
+export function splitSegments(lines: string[]) {
+  const segments: Segment[] = [];
+  const linkDefinitions: string[] = [];
+  let listItemCount = 0;
+  let segment: Segment | undefined;
+  let verbatimEnd: RegExp | null = null;
+  let verbatimOffset = 0;
+  let verbatimStartIndex = 0;
+
+  for (const line of lines) {
+    let content = line.trimStart();
+    if (verbatimEnd || !content) {
+      const indentLength = line.length - content.length;
+      segment?.lines.push(line.slice(Math.min(indentLength, verbatimOffset)));
+      if (verbatimEnd?.test(line)) {
+        if (verbatimEnd === COMMENT_END_PATTERN) {
+          segment?.lines.splice(
+            verbatimStartIndex,
+            Infinity,
+            line.replace(verbatimEnd, ''),
+          );
+        }
+        verbatimEnd = null;
+      }
+      continue;
+    }
+    if (LINK_DEFINITION_PATTERN.test(line)) {
+      linkDefinitions.push(line);
+      continue;
+    }
+    const indent = measureIndent(line);
+    const marker = !isThematicBreak(line) && LIST_MARKER_PATTERN.exec(line);
+    if (marker) {
+      assertSourceSize({ nodeCount: ++listItemCount });
+      content = line.slice(marker[0].length);
+    }
+    if (
+      marker ||
+      !segment ||
+      indent < segment.indent + Number(segment.isListItem)
+    ) {
+      segment = { isListItem: Boolean(marker), indent, lines: [] };
+      segments.push(segment);
+    }
+    verbatimStartIndex = segment.lines.length;
+    segment.lines.push(content);
+    verbatimEnd = findVerbatimEnd(content);
+    verbatimOffset = line.length - content.length;
+  }
+  return { segments, linkDefinitions };
+}
