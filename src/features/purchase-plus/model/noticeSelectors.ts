@@ -1,0 +1,100 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { deriveEntitlement } from '@abstract/entitlement/deriveEntitlement';
+import {
+  getEntitlementState,
+  getLapseTimeline,
+} from '@abstract/entitlement/entitlementState';
+import { selectAccount } from '@entities/account/model/accountSlice';
+import {
+  selectAccountEntitlement,
+  selectEntitlement,
+  selectEntitlementCache,
+  selectEntitlementTime,
+  selectHasPlus,
+  selectPlusState,
+  selectSubscription,
+} from '@entities/entitlement/model/selectors';
+import type { RootState } from '@shared/lib/store/types';
+
+import { selectCurrentSubmission } from './submitPurchases';
+
+const LAPSE_STATES = [
+  'readOnly',
+  'hidden',
+  'deletionNotice',
+  'deleted',
+] as const;
+
+/** The plan that a lifetime owner would still be charged for. */
+export function selectRedundantPlan(state: RootState) {
+  const subscription = selectSubscription(state);
+  if (selectPlusState(state) !== 'lifetime' || !subscription?.renewingProduct) {
+    return null;
+  }
+  return subscription.isPlanKnown ? subscription.renewingProduct : 'unknown';
+}
+
+/** The running trial, unless its end neither charges the user nor ends Plus. */
+export const selectTrial = createSelector(
+  [selectSubscription, selectPlusState, selectEntitlementTime],
+  (subscription, plusState, time) => {
+    if (
+      !subscription?.trialEndsAt ||
+      (plusState === 'lifetime' && !subscription.renewingProduct)
+    ) {
+      return null;
+    }
+    const subscriptionState = getEntitlementState(
+      deriveEntitlement([subscription], time),
+      time,
+    );
+    return subscriptionState === 'active'
+      ? null
+      : {
+          endsAt: subscription.trialEndsAt,
+          renewingProduct: subscription.renewingProduct,
+          isEnding: subscriptionState === 'trialEnding',
+        };
+  },
+);
+
+/** True while a store purchase is expected to renew the account's entitlement. */
+const selectIsAccountRenewalExpected = (state: RootState) =>
+  selectHasPlus(state) && !selectCurrentSubmission(state)?.refusalReason;
+
+/** The state of the signed-in account's cloud maps after a lapse. */
+export const selectCloudLapse = createSelector(
+  [
+    selectAccount,
+    selectAccountEntitlement,
+    selectIsAccountRenewalExpected,
+    selectEntitlementTime,
+  ],
+  (account, entitlement, isRenewalExpected, time) => {
+    const accountState = getEntitlementState(entitlement, time);
+    const state = LAPSE_STATES.find(lapseState => lapseState === accountState);
+    const timeline = getLapseTimeline(entitlement);
+    return account && state && timeline && !isRenewalExpected
+      ? { state, timeline }
+      : null;
+  },
+);
+
+/** Identifies one stage of one lapse; `null` when nothing has lapsed. */
+export function selectLapseNoticeKey(state: RootState): string | null {
+  const cloudLapse = selectCloudLapse(state);
+  return cloudLapse
+    ? `${cloudLapse.state}/${cloudLapse.timeline.writableUntil}`
+    : selectEntitlement(state).lapsedAt;
+}
+
+/** Each stage is announced once, but the deletion notice on every app open. */
+export function selectIsLapseNoticeDue(state: RootState): boolean {
+  const noticeKey = selectLapseNoticeKey(state);
+  return (
+    selectCloudLapse(state)?.state === 'deletionNotice' ||
+    (noticeKey !== null &&
+      noticeKey !== selectEntitlementCache(state).dismissedNoticeKey)
+  );
+}

@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { PlusProduct } from '@abstract/entitlement/types';
+import { useAppDispatch } from '@shared/lib/store/hooks';
+import type { BillingService } from '@shared/services/billing/types';
+import { showToast } from '@shared/ui/showToast';
+
+import { enableTrialNotification } from './trialNotification';
+import type { PlanOption } from '../lib/offerRules';
+
+export function usePurchase(billing: BillingService, onPurchased: () => void) {
+  const { t } = useTranslation('plus');
+  const dispatch = useAppDispatch();
+  const [isPurchasing, setIsPurchasing] = useState(false);
+  const [pendingProduct, setPendingProduct] = useState<PlusProduct | null>(
+    null,
+  );
+
+  async function purchaseOption(option: PlanOption) {
+    setIsPurchasing(true);
+    const outcome = await billing.purchase(option.product).catch(() => null);
+    setIsPurchasing(false);
+    setPendingProduct(outcome === 'pending' ? option.product : null);
+    if (outcome === null) {
+      showToast({ tone: 'error', message: t('purchase.failed') });
+    }
+    if (outcome !== 'purchased') {
+      return;
+    }
+    showToast({
+      message: t(
+        option.kind === 'switch' ? 'purchase.switched' : 'purchase.succeeded',
+      ),
+    });
+    onPurchased();
+    if (option.kind === 'trial') {
+      await dispatch(enableTrialNotification());
+    }
+  }
+
+  return { isPurchasing, pendingProduct, purchaseOption };
+}

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+
+import { selectStoreSubscription } from '@entities/entitlement/model/selectors';
+import { useAppSelector } from '@shared/lib/store/hooks';
+import { Banner } from '@shared/ui/Banner';
+
+import { selectRedundantPlan } from '../model/noticeSelectors';
+import { useStoreActions } from '../model/useStoreActions';
+
+export function StopRenewalBanner() {
+  const { t } = useTranslation('plus');
+  const plan = useAppSelector(selectRedundantPlan);
+  const storeSubscription = useAppSelector(selectStoreSubscription);
+  const { manageSubscription } = useStoreActions();
+
+  if (!plan) {
+    return null;
+  }
+  const message = t(`stopRenewal.${plan}.message`);
+  return storeSubscription ? (
+    <Banner
+      tone="warning"
+      message={message}
+      action={{
+        label: t(`stopRenewal.${plan}.action`),
+        onPress: manageSubscription,
+      }}
+    />
+  ) : (
+    <Banner tone="warning" title={message} message={t('manage.otherStore')} />
+  );
+}

@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { updateEntitlementCache } from '@entities/entitlement/model/entitlementCache';
+import { useAppDispatch, useAppSelector } from '@shared/lib/store/hooks';
+import { ConfirmDialog } from '@shared/ui/ConfirmDialog';
+
+import {
+  selectIsLapseNoticeDue,
+  selectLapseNoticeKey,
+} from '../../model/noticeSelectors';
+import { useCloudLapseText } from '../../model/useCloudLapseText';
+import { useNoticeVisibility } from '../../model/useNoticeVisibility';
+import { usePlanSummary } from '../../model/usePlanSummary';
+
+export function LapseNotice() {
+  const { t } = useTranslation('plus');
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const noticeKey = useAppSelector(selectLapseNoticeKey);
+  const cloudLapseText = useCloudLapseText();
+  const planSummary = usePlanSummary();
+  const { isOpen, closeNotice } = useNoticeVisibility(
+    useAppSelector(selectIsLapseNoticeDue),
+  );
+
+  function dismissNotice() {
+    closeNotice();
+    dispatch(updateEntitlementCache({ dismissedNoticeKey: noticeKey }));
+  }
+
+  return (
+    <ConfirmDialog
+      isOpen={isOpen}
+      title={cloudLapseText?.title ?? t('lapse.ended.title')}
+      message={
+        cloudLapseText
+          ? `${cloudLapseText.message}\n\n${planSummary}`
+          : planSummary
+      }
+      cancelLabel={t('lapse.notNow')}
+      confirmLabel={t('manage.resubscribe')}
+      onCancel={dismissNotice}
+      onConfirm={() => {
+        dismissNotice();
+        navigation.navigate('Paywall');
+      }}
+    />
+  );
+}

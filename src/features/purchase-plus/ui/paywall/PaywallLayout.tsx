@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useIsWideLayout } from '@shared/lib/hooks/useIsWideLayout';
+import { IconButton } from '@shared/ui/IconButton';
+import { Panel } from '@shared/ui/Panel';
+import { Box, XStack, YStack } from '@shared/ui/Stacks';
+
+type Props = { showcase: ReactNode; children: ReactNode; onClose: () => void };
+
+export function PaywallLayout({ showcase, children, onClose }: Props) {
+  const { t } = useTranslation('common');
+  const isWide = useIsWideLayout();
+  const safeArea = useSafeAreaInsets();
+
+  return (
+    <YStack
+      role="main"
+      flex={1}
+      backgroundColor="$background"
+      paddingTop={safeArea.top}
+      paddingRight={safeArea.right}
+      paddingLeft={safeArea.left}
+    >
+      <Box
+        position="absolute"
+        zIndex={1}
+        top={safeArea.top + 10}
+        right={safeArea.right + (isWide ? 20 : 8)}
+        borderRadius="$control"
+        backgroundColor="$background"
+      >
+        <IconButton icon="x" label={t('close')} onPress={onClose} />
+      </Box>
+      <ScrollView
+        tabIndex={0}
+        contentContainerStyle={{
+          flexGrow: 1,
+          alignItems: 'center',
+          justifyContent: isWide ? 'center' : 'flex-start',
+          paddingBottom: safeArea.bottom,
+        }}
+      >
+        {isWide ? (
+          <XStack width="100%" maxWidth={1040} gap={40} padding={32}>
+            <Box flex={1}>{showcase}</Box>
+            <Panel width="50%" maxWidth={440} padding={24} gap={12}>
+              {children}
+            </Panel>
+          </XStack>
+        ) : (
+          <YStack width="100%" maxWidth={480} gap={16} padding={16}>
+            {showcase}
+            <YStack gap={8}>{children}</YStack>
+          </YStack>
+        )}
+      </ScrollView>
+    </YStack>
+  );
+}

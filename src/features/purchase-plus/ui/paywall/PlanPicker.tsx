@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { PlusProduct } from '@abstract/entitlement/types';
+import type { BillingService } from '@shared/services/billing/types';
+import { Banner } from '@shared/ui/Banner';
+import { Button } from '@shared/ui/Button';
+import { RadioGroup } from '@shared/ui/RadioGroup';
+import { Spinner } from '@shared/ui/Spinner';
+import { YStack } from '@shared/ui/Stacks';
+
+import { PlanTerms } from './PlanTerms';
+import { PlanTile } from './PlanTile';
+import { usePlanOptions } from '../../model/usePlanOptions';
+import { usePurchase } from '../../model/usePurchase';
+
+/** The height with prices, reserved so that the layout does not shift. */
+const LOADING_HEIGHT = 240;
+
+type Props = {
+  billing: BillingService;
+  initialProduct?: PlusProduct;
+  onPurchased: () => void;
+};
+
+export function PlanPicker({ billing, initialProduct, onPurchased }: Props) {
+  const { t } = useTranslation(['plus', 'common']);
+  const { options, reloadOptions } = usePlanOptions(billing);
+  const { isPurchasing, pendingProduct, purchaseOption } = usePurchase(
+    billing,
+    onPurchased,
+  );
+  const [selectedProduct, setSelectedProduct] = useState(initialProduct);
+
+  if (!options) {
+    return (
+      <YStack height={LOADING_HEIGHT} justifyContent="center">
+        <Spinner size="large" label={t('offers.loading')} />
+      </YStack>
+    );
+  }
+  const selectedOption =
+    options.find(({ product }) => product === selectedProduct) ?? options[0];
+  if (!selectedOption) {
+    return (
+      <Banner
+        tone="warning"
+        message={t('offers.failed')}
+        action={{ label: t('common:retry'), onPress: reloadOptions }}
+      />
+    );
+  }
+  return (
+    <YStack gap={12}>
+      <RadioGroup
+        label={t('offers.label')}
+        flexWrap="nowrap"
+        alignItems="stretch"
+        gap={8}
+        paddingTop={10}
+      >
+        {options.map(option => (
+          <PlanTile
+            key={option.product}
+            option={option}
+            isSelected={option === selectedOption}
+            onPress={() => !isPurchasing && setSelectedProduct(option.product)}
+          />
+        ))}
+      </RadioGroup>
+      {options.some(({ product }) => product === pendingProduct) ? (
+        <Banner
+          icon="clock"
+          title={t('purchase.pendingTitle')}
+          message={t('purchase.pending')}
+        />
+      ) : (
+        <Button
+          label={t(`offers.action.${selectedOption.kind}`)}
+          isLoading={isPurchasing}
+          onPress={() => void purchaseOption(selectedOption)}
+          minHeight={52}
+        />
+      )}
+      <PlanTerms option={selectedOption} />
+    </YStack>
+  );
+}

@@ -1,0 +1,57 @@
+import { AppState } from 'react-native';
+
+import { selectUid } from '@entities/account/model/accountSlice';
+import { updateEntitlementCache } from '@entities/entitlement/model/entitlementCache';
+import { entitlementActions } from '@entities/entitlement/model/entitlementSlice';
+import { selectSubmissionKey } from '@features/purchase-plus/model/submitPurchases';
+import {
+  selectTrialNotificationKey,
+  updateTrialNotification,
+} from '@features/purchase-plus/model/trialNotification';
+import { watchAccountEntitlement } from '@features/purchase-plus/model/watchAccountEntitlement';
+import type { AppDependencies, AppStore } from '@shared/lib/store/types';
+import { watchSelector } from '@shared/lib/store/watchSelector';
+
+const REFRESH_INTERVAL_MS = 60_000;
+
+/** Keeps the entitlement current. Returns the function that stops the job. */
+export function startEntitlementJob(
+  store: AppStore,
+  { services: { billing, clock }, submitPurchases }: AppDependencies,
+): () => void {
+  const { dispatch } = store;
+  const confirmStore = () =>
+    dispatch(entitlementActions.confirmSource('store'));
+  const submitProofs = () => void dispatch(submitPurchases());
+
+  function refreshEntitlement() {
+    dispatch(entitlementActions.setTime(clock.getTime()));
+    // Retries proofs that have not reached the server.
+    submitProofs();
+  }
+
+  if (!billing) {
+    confirmStore();
+  }
+  const intervalId = setInterval(refreshEntitlement, REFRESH_INTERVAL_MS);
+  const appStateSubscription = AppState.addEventListener(
+    'change',
+    refreshEntitlement,
+  );
+  const stopCallbacks = [
+    () => clearInterval(intervalId),
+    () => appStateSubscription.remove(),
+    billing?.onEntitlementChange(storePurchases => {
+      dispatch(updateEntitlementCache({ storePurchases }));
+      confirmStore();
+    }),
+    watchSelector(store, selectUid, uid =>
+      dispatch(watchAccountEntitlement(uid)),
+    ),
+    watchSelector(store, selectSubmissionKey, submitProofs),
+    watchSelector(store, selectTrialNotificationKey, () => {
+      dispatch(updateTrialNotification()).catch(console.warn);
+    }),
+  ];
+  return () => stopCallbacks.forEach(stopCallback => stopCallback?.());
+}
