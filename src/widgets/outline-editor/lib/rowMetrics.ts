@@ -1,0 +1,34 @@
+import { TOUCH_TARGET_SIZE } from '@shared/config/theme/metrics';
+
+export const MIN_ROW_HEIGHT = TOUCH_TARGET_SIZE;
+export const LINE_HEIGHT = 28;
+export const INDENT_WIDTH = 22;
+const MAX_INDENT_RATIO = 0.42;
+
+/** Indents past half of the maximum shrink, so that a deep row keeps room for text. */
+export function computeIndent(depth: number, listWidth: number): number {
+  const indent = Math.max(0, depth - 1) * INDENT_WIDTH;
+  const linearLimit = (listWidth * MAX_INDENT_RATIO) / 2;
+  return indent <= linearLimit
+    ? indent
+    : linearLimit * (2 - linearLimit / indent);
+}
+
+export function getFontSize(depth: number): number {
+  return [26, 22][depth] ?? 19;
+}
+
+/** Returns the last index whose value in ascending `rowOffsets` is at most `offset`. */
+export function findRowIndex(rowOffsets: number[], offset: number): number {
+  let lowIndex = 0;
+  let highIndex = rowOffsets.length - 1;
+  while (lowIndex < highIndex) {
+    const middleIndex = Math.ceil((lowIndex + highIndex) / 2);
+    if ((rowOffsets[middleIndex] ?? 0) <= offset) {
+      lowIndex = middleIndex;
+    } else {
+      highIndex = middleIndex - 1;
+    }
+  }
+  return lowIndex;
+}

@@ -1,0 +1,110 @@
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+
+import type { TreeNode } from '@abstract/records/tree';
+import { moveNode } from '@entities/map/model/commands/moveCommands';
+import { executeCommand } from '@entities/map/model/executeCommand';
+import { findDropPosition } from '@features/edit-outline/lib/findDropPosition';
+import { useAppDispatch } from '@shared/lib/store/hooks';
+
+import type { VirtualRows } from './useVirtualRows';
+import { findRowIndex, INDENT_WIDTH, MIN_ROW_HEIGHT } from '../lib/rowMetrics';
+
+const AUTO_SCROLL_MARGIN = 56;
+const AUTO_SCROLL_INTERVAL_MS = 16;
+/** Pixels scrolled per interval for each pixel that the pointer is in the margin. */
+const AUTO_SCROLL_RATE = 0.3;
+
+export type RowDragEvent = {
+  nodeId: string;
+  phase: 'active' | 'ended' | 'canceled';
+  translationX: number;
+  translationY: number;
+};
+
+export function useRowDrag(
+  rows: TreeNode[],
+  { rowOffsets, size, scrollOffsetRef, scrollToOffset }: VirtualRows,
+) {
+  const dispatch = useAppDispatch();
+  const [drag, setDrag] = useState<
+    (RowDragEvent & { startScrollOffset: number; scrollOffset: number }) | null
+  >(null);
+
+  const handleDrag = useCallback(
+    (event: RowDragEvent) => {
+      const scrollOffset = scrollOffsetRef.current;
+      setDrag(previous => ({
+        ...event,
+        scrollOffset,
+        startScrollOffset: previous?.startScrollOffset ?? scrollOffset,
+      }));
+    },
+    [scrollOffsetRef],
+  );
+
+  const draggedIndex = drag
+    ? rows.findIndex(row => row.id === drag.nodeId)
+    : -1;
+  const draggedNode = rows[draggedIndex];
+  const pointerOffset = drag
+    ? (rowOffsets[draggedIndex] ?? 0) +
+      MIN_ROW_HEIGHT / 2 +
+      drag.translationY +
+      drag.scrollOffset -
+      drag.startScrollOffset
+    : 0;
+  const dropPosition =
+    drag && draggedNode
+      ? findDropPosition(
+          rows,
+          draggedNode,
+          findRowIndex(rowOffsets, pointerOffset + MIN_ROW_HEIGHT / 2),
+          draggedNode.depth + Math.trunc(drag.translationX / INDENT_WIDTH),
+        )
+      : undefined;
+
+  const scrollNearEdge = useEffectEvent(() => {
+    const viewportOffset = pointerOffset - scrollOffsetRef.current;
+    const distance =
+      Math.min(0, viewportOffset - AUTO_SCROLL_MARGIN) +
+      Math.max(0, viewportOffset - size.height + AUTO_SCROLL_MARGIN);
+    if (distance !== 0) {
+      scrollToOffset(
+        Math.round(scrollOffsetRef.current + distance * AUTO_SCROLL_RATE),
+      );
+      setDrag(
+        previous =>
+          previous && { ...previous, scrollOffset: scrollOffsetRef.current },
+      );
+    }
+  });
+
+  const finishDrag = useEffectEvent(() => {
+    if (drag?.phase === 'ended' && dropPosition) {
+      const { parentId, index } = dropPosition;
+      const isMoved =
+        draggedNode?.parent?.id !== parentId ||
+        draggedNode.parent.children[index] !== draggedNode;
+      if (isMoved) {
+        dispatch(
+          executeCommand(moveNode({ nodeId: drag.nodeId, parentId, index })),
+        );
+      }
+    }
+    setDrag(null);
+  });
+
+  const phase = drag?.phase;
+  useEffect(() => {
+    if (phase === 'active') {
+      const timer = setInterval(
+        () => scrollNearEdge(),
+        AUTO_SCROLL_INTERVAL_MS,
+      );
+      return () => clearInterval(timer);
+    }
+    finishDrag();
+  }, [phase]);
+
+  return { draggedNode, draggedIndex, pointerOffset, dropPosition, handleDrag };
+}

@@ -1,0 +1,167 @@
+import { useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Platform,
+  StyleSheet,
+  Text,
+  TextInput,
+  type TextInputKeyPressEvent,
+  View,
+} from 'react-native';
+
+import { MAX_NODE_TEXT_LENGTH } from '@abstract/records/limits';
+import type { MapFont, NodeRecord } from '@abstract/records/types';
+import { setNodeText } from '@entities/map/model/commands/nodeCommands';
+import { executeCommand } from '@entities/map/model/executeCommand';
+import { selectionActions } from '@entities/map/model/selectionSlice';
+import { useDraftProtection } from '@entities/map/model/useDraftProtection';
+import { useThemeColors } from '@shared/config/theme/useThemeColors';
+import { createId } from '@shared/lib/createId';
+import { getMapFontStyle } from '@shared/lib/fonts/getMapFontStyle';
+import type { KeyDownEvent } from '@shared/lib/keyboard/createKeyDownProps';
+import { isComposingKey } from '@shared/lib/keyboard/isComposingKey';
+import { useAppDispatch } from '@shared/lib/store/hooks';
+import { limitInsertedText } from '@shared/lib/text/limitInsertedText';
+import { LengthCounter } from '@shared/ui/LengthCounter';
+
+import { resolveRowKey } from '../lib/resolveRowKey';
+import { getFontSize, LINE_HEIGHT, MIN_ROW_HEIGHT } from '../lib/rowMetrics';
+import { focusAtIndex, getCaretIndex } from '../lib/textCaret';
+import type { CaretPosition } from '../model/performRowAction';
+import type { RowActionHandler } from '../model/useRowActions';
+
+export type OutlineInputProps = {
+  record: NodeRecord;
+  depth: number;
+  font: MapFont;
+  isMultiline: boolean;
+  focusRequest: CaretPosition | null;
+  onFocusApplied: () => void;
+  onAction: RowActionHandler;
+};
+
+export function OutlineInput({
+  record: { id: nodeId, text },
+  depth,
+  font,
+  isMultiline,
+  focusRequest,
+  onFocusApplied,
+  onAction,
+}: OutlineInputProps) {
+  const { t } = useTranslation('outline');
+  const dispatch = useAppDispatch();
+  const colors = useThemeColors();
+  const inputRef = useRef<TextInput>(null);
+  const reportedCaretIndex = useRef(text.length);
+  /** Set while focused, so that the typing of one visit is one undo step. */
+  const [historyKey, setHistoryKey] = useState<string>();
+  const element = useMemo(
+    () => ({ kind: 'node', id: nodeId }) as const,
+    [nodeId],
+  );
+  useDraftProtection(historyKey ? element : null);
+
+  useLayoutEffect(() => {
+    if (focusRequest && inputRef.current) {
+      reportedCaretIndex.current = focusRequest.caretIndex ?? text.length;
+      focusAtIndex(inputRef.current, reportedCaretIndex.current);
+      onFocusApplied();
+    }
+  }, [focusRequest, onFocusApplied, text.length]);
+
+  const handleKey = (event: Partial<KeyDownEvent>) => {
+    const caretIndex = inputRef.current
+      ? getCaretIndex(inputRef.current, reportedCaretIndex.current)
+      : text.length;
+    const action = resolveRowKey(event, {
+      caretIndex,
+      textLength: text.length,
+      isMultiline,
+    });
+    if (action) {
+      onAction(action, { nodeId, caretIndex });
+    }
+    return action !== undefined;
+  };
+
+  const handleKeyPress = (event: TextInputKeyPressEvent) => {
+    // Phones report Enter through onSubmitEditing.
+    const isSubmit = Platform.OS !== 'web' && event.nativeEvent.key === 'Enter';
+    if (
+      !isSubmit &&
+      !isComposingKey(event.nativeEvent) &&
+      handleKey(event.nativeEvent)
+    ) {
+      event.preventDefault();
+    }
+  };
+
+  const textStyle = [styles.text, getMapFontStyle(font, getFontSize(depth))];
+
+  return (
+    <View style={styles.container}>
+      <View>
+        {/* Gives the input the height of its wrapped text on every platform. */}
+        <Text aria-hidden style={[textStyle, styles.hidden]}>
+          {`${text} `}
+        </Text>
+        <TextInput
+          ref={inputRef}
+          multiline
+          scrollEnabled={false}
+          submitBehavior="submit"
+          value={text}
+          aria-label={depth === 0 ? t('rootRow') : t('row', { depth })}
+          placeholder={t(depth === 0 ? 'rootPlaceholder' : 'placeholder')}
+          placeholderTextColor={colors.textSecondary}
+          style={[textStyle, StyleSheet.absoluteFill, { color: colors.text }]}
+          onChangeText={nextText =>
+            dispatch(
+              executeCommand(
+                setNodeText(
+                  nodeId,
+                  limitInsertedText(text, nextText, MAX_NODE_TEXT_LENGTH),
+                ),
+                historyKey,
+              ),
+            )
+          }
+          onSelectionChange={event => {
+            reportedCaretIndex.current = event.nativeEvent.selection.start;
+          }}
+          onKeyPress={handleKeyPress}
+          onSubmitEditing={() => handleKey({ key: 'Enter' })}
+          onFocus={() => {
+            setHistoryKey(createId());
+            dispatch(selectionActions.setSelection(element));
+          }}
+          onBlur={() => setHistoryKey(undefined)}
+        />
+      </View>
+      {historyKey !== undefined && (
+        <LengthCounter
+          length={text.length}
+          maxLength={MAX_NODE_TEXT_LENGTH}
+          alignSelf="flex-end"
+          marginBottom={6}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  text: {
+    lineHeight: LINE_HEIGHT,
+    paddingTop: (MIN_ROW_HEIGHT - LINE_HEIGHT) / 2,
+    paddingBottom: (MIN_ROW_HEIGHT - LINE_HEIGHT) / 2,
+    paddingHorizontal: 0,
+    overflow: 'hidden',
+    // The selected row's border shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  hidden: { opacity: 0 },
+});

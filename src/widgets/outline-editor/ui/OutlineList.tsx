@@ -1,0 +1,108 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { isInSubtree } from '@abstract/records/tree';
+import type { MapFont } from '@abstract/records/types';
+import { selectSelectedNode } from '@entities/map/model/selectionSlice';
+import { useNodeClipboardEvents } from '@features/copy-node/model/useNodeClipboardEvents';
+import { selectOutlineRows } from '@features/edit-outline/model/selectOutlineRows';
+import { useAppSelector } from '@shared/lib/store/hooks';
+
+import { DragPreview } from './DragPreview';
+import type { OutlineInputProps } from './OutlineInput';
+import { OutlineRow } from './OutlineRow';
+import { computeIndent, MIN_ROW_HEIGHT } from '../lib/rowMetrics';
+import { useRevealRow } from '../model/useRevealRow';
+import { useRowDrag } from '../model/useRowDrag';
+import { useVirtualRows } from '../model/useVirtualRows';
+
+const LIST_ELEMENT_ID = 'outline-list';
+
+type Props = Pick<
+  OutlineInputProps,
+  'focusRequest' | 'onFocusApplied' | 'onAction'
+> & { font: MapFont };
+
+export function OutlineList({ focusRequest, ...rowProps }: Props) {
+  const { t } = useTranslation('outline');
+  const rows = useAppSelector(selectOutlineRows);
+  const selectedNode = useAppSelector(selectSelectedNode);
+  const selectedIndex = selectedNode ? rows.indexOf(selectedNode) : -1;
+  const virtualRows = useVirtualRows(rows);
+  const { rowOffsets, firstIndex, lastIndex, size } = virtualRows;
+  const { draggedNode, draggedIndex, pointerOffset, dropPosition, handleDrag } =
+    useRowDrag(rows, virtualRows);
+  useRevealRow(virtualRows, selectedIndex, selectedNode?.record);
+  useNodeClipboardEvents({
+    isEnabled: true,
+    fieldScopeId: LIST_ELEMENT_ID,
+    isEditingText: true,
+  });
+
+  const visibleIndexes = Array.from(
+    { length: lastIndex - firstIndex + 1 },
+    (_, index) => firstIndex + index,
+  );
+  const renderedIndexes = [
+    ...new Set([...visibleIndexes, selectedIndex, draggedIndex]),
+  ].sort((first, second) => first - second);
+
+  const renderRow = (index: number) => {
+    const node = rows[index];
+    const top = rowOffsets[index] ?? 0;
+    return (
+      node && (
+        <View key={node.id} role="listitem" style={[styles.row, { top }]}>
+          <OutlineRow
+            {...rowProps}
+            record={node.record}
+            depth={node.depth}
+            indent={computeIndent(node.depth, size.width)}
+            markerColor={node.markerColor}
+            descendantCount={node.descendantCount}
+            isMultiline={(rowOffsets[index + 1] ?? 0) - top > MIN_ROW_HEIGHT}
+            isSelected={node === selectedNode}
+            isDragged={
+              draggedNode !== undefined && isInSubtree(node, draggedNode)
+            }
+            focusRequest={
+              focusRequest?.nodeId === node.id ? focusRequest : null
+            }
+            onDrag={handleDrag}
+            onHeightChange={virtualRows.setRowHeight}
+          />
+        </View>
+      )
+    );
+  };
+
+  return (
+    <ScrollView
+      ref={virtualRows.scrollViewRef}
+      keyboardShouldPersistTaps="always"
+      {...virtualRows.scrollViewProps}
+    >
+      <View
+        id={LIST_ELEMENT_ID}
+        role="list"
+        aria-label={t('title')}
+        style={{ height: virtualRows.contentHeight }}
+      >
+        {renderedIndexes.map(renderRow)}
+      </View>
+      {draggedNode && dropPosition && (
+        <DragPreview
+          text={draggedNode.record.text}
+          font={rowProps.font}
+          pointerOffset={pointerOffset}
+          dropOffset={rowOffsets[dropPosition.rowIndex] ?? 0}
+          dropIndent={computeIndent(dropPosition.depth, size.width)}
+        />
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { position: 'absolute', left: 0, right: 0 },
+});
