@@ -2,7 +2,7 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
 import type { RootState } from '@shared/lib/store/types';
 
-import type { SyncTarget } from './types';
+import type { SyncSummary, SyncTarget } from './types';
 
 export const selectMembership = (state: RootState) =>
   state.syncSpace.membership;
@@ -37,3 +37,25 @@ export const selectDevices = createSelector([selectSpace], space =>
     (first, second) => Date.parse(first.linkedAt) - Date.parse(second.linkedAt),
   ),
 );
+
+export function selectSyncSummary(state: RootState): SyncSummary {
+  const { membership, access, status } = state.syncSpace;
+  if (!membership) {
+    return 'off';
+  }
+  if (access !== 'readWrite') {
+    return 'paused';
+  }
+  if (status.phase === 'offline' || status.phase === 'retrying') {
+    return status.phase;
+  }
+  return status.phase === 'synced' && status.unsentCount === 0
+    ? 'synced'
+    : 'syncing';
+}
+
+export const selectPairCode = (state: RootState) => state.syncSpace.pairCode;
+
+/** True from joining a space until its first snapshot. */
+export const selectIsSpaceLoading = ({ syncSpace }: RootState) =>
+  syncSpace.membership !== null && syncSpace.space === null;

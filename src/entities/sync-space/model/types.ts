@@ -4,6 +4,12 @@ export type SyncMembership = {
   ownerKey: string;
 };
 
+export type PairCode = {
+  code: string;
+  /** Epoch milliseconds on this device's clock. */
+  expiresAt: number;
+};
+
 export type SpaceAccess = 'readWrite' | 'readOnly' | 'hidden';
 
 /** What happens to this device's maps when it joins a space. */
@@ -28,3 +34,7 @@ export type SyncStatus = {
   unsentCount: number;
   progress: SyncProgress | null;
 };
+
+/** The state of sync as the user reads it. */
+export type SyncSummary =
+  'off' | 'paused' | 'offline' | 'retrying' | 'syncing' | 'synced';

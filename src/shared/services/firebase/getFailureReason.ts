@@ -2,11 +2,16 @@ import { CALLABLE_ERROR_REASONS } from '@abstract/callables/constants';
 import type { CallableErrorReason } from '@abstract/callables/types';
 
 export type FailureReason =
-  CallableErrorReason | 'permissionDenied' | 'unreachable' | 'unknown';
+  | CallableErrorReason
+  | 'permissionDenied'
+  | 'providerMismatch'
+  | 'unreachable'
+  | 'unknown';
 
 type FirebaseErrorFields = { code?: string; details?: { reason?: string } };
 
 const REASON_BY_ERROR_CODE = new Map<string | undefined, FailureReason>([
+  ['auth/account-exists-with-different-credential', 'providerMismatch'],
   ['auth/network-request-failed', 'unreachable'],
   ['auth/too-many-requests', 'rateLimited'],
   ['functions/deadline-exceeded', 'unreachable'],

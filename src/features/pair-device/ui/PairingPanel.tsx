@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { selectPairCode } from '@entities/sync-space/model/selectors';
+import { SyncIntroCard } from '@entities/sync-space/ui/SyncIntroCard';
+import { SyncStatusSection } from '@entities/sync-space/ui/SyncStatusSection';
+import { useAppSelector } from '@shared/lib/store/hooks';
+import { Section } from '@shared/ui/Section';
+import { YStack } from '@shared/ui/Stacks';
+import { Text } from '@shared/ui/Text';
+
+import { EnterCodeDialog } from './EnterCodeDialog';
+import { PairCodeCard } from './PairCodeCard';
+import { PairingButtons } from './PairingButtons';
+import { selectPairingStage } from '../model/selectors';
+
+export function PairingPanel() {
+  const { t } = useTranslation('sync');
+  const stage = useAppSelector(selectPairingStage);
+  const pairCode = useAppSelector(selectPairCode);
+  const [isEnteringCode, setIsEnteringCode] = useState(false);
+  const openCodeEntry = () => setIsEnteringCode(true);
+
+  return (
+    <>
+      {stage === 'off' && (
+        <SyncIntroCard
+          ownerKind="pair"
+          title={t('intro.title')}
+          message={t('intro.message')}
+        >
+          <PairingButtons onEnterCode={openCodeEntry} />
+        </SyncIntroCard>
+      )}
+      {pairCode ? (
+        <PairCodeCard pairCode={pairCode} onEnterCode={openCodeEntry} />
+      ) : (
+        <SyncStatusSection />
+      )}
+      {(stage === 'unpaired' || stage === 'lapsed') && (
+        <Section title={t(`pairing.${stage}Title`)}>
+          <YStack gap={10} padding={16}>
+            <Text variant="secondary" marginBottom={4}>
+              {t(`pairing.${stage}Message`)}
+            </Text>
+            <PairingButtons onEnterCode={openCodeEntry} />
+          </YStack>
+        </Section>
+      )}
+      {isEnteringCode && (
+        <EnterCodeDialog onClose={() => setIsEnteringCode(false)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,87 @@
+import { signInAnonymously } from 'firebase/auth';
+
+import { selectAccount } from '@entities/account/model/accountSlice';
+import { selectIsOnline } from '@entities/map/model/librarySlice';
+import { removeLocalMaps } from '@entities/map/model/spaceThunks';
+import { unregisterDevice } from '@entities/sync-space/model/membershipThunks';
+import { selectMembership } from '@entities/sync-space/model/selectors';
+import { changeSession } from '@entities/sync-space/model/sessionLock';
+import type { AppThunk } from '@shared/lib/store/types';
+
+import { selectSetupPrompt } from './accountSetupSlice';
+import { clearSession } from './accountSpaceThunks';
+import { selectIsInAccountSpace } from './selectors';
+import { switchUser } from './switchUser';
+
+/**
+ * Sign-out also works offline. The space then still lists this device, whose
+ * token is discarded, until another device unlinks it.
+ */
+function tryUnregisterDevice(spaceId: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    if (selectIsOnline(getState())) {
+      await dispatch(unregisterDevice(spaceId)).catch(() => {});
+    }
+  };
+}
+
+/** `keepsMaps` applies only in the account's space. A pairing continues. */
+export function signOutOfAccount({ keepsMaps }: { keepsMaps: boolean }) {
+  return changeSession(
+    async (dispatch, getState) => {
+      const membership = selectMembership(getState());
+      const prompt = selectSetupPrompt(getState());
+      if (prompt?.kind === 'join' && prompt.spaceId !== membership?.spaceId) {
+        await dispatch(tryUnregisterDevice(prompt.spaceId));
+      }
+
+      if (!membership) {
+        await dispatch(clearSession());
+      } else if (selectIsInAccountSpace(getState())) {
+        await dispatch(tryUnregisterDevice(membership.spaceId));
+        await dispatch(clearSession());
+        if (!keepsMaps) {
+          await dispatch(removeLocalMaps());
+        }
+      } else {
+        await dispatch(switchUser(signInAnonymously));
+      }
+    },
+    { suspendsSync: true },
+  );
+}
+
+/**
+ * Dispatch it synchronously from a press handler. Resolves to `false` when the
+ * user dismisses the Apple authorization that token revocation requires.
+ */
+export function deleteAccount(signal: AbortSignal): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState, { loadFirebaseClient, services }) => {
+    const usesApple = selectAccount(getState())?.provider === 'apple';
+    const credential = usesApple
+      ? await services.identity.requestCredential('apple', signal)
+      : null;
+    if (signal.aborted || (usesApple && !credential)) {
+      return false;
+    }
+    const appleAuthorization =
+      credential?.provider === 'apple'
+        ? {
+            code: credential.authorizationCode,
+            redirectUri: credential.redirectUri,
+          }
+        : null;
+
+    await dispatch(
+      changeSession(
+        async () => {
+          const { callFunction } = await loadFirebaseClient();
+          await callFunction('deleteAccount', { appleAuthorization });
+          await dispatch(clearSession());
+        },
+        { suspendsSync: true },
+      ),
+    );
+    return true;
+  };
+}

@@ -1,0 +1,59 @@
+import type { Auth } from 'firebase/auth';
+
+import { saveCurrentUser } from '@entities/account/model/userThunks';
+import { canReadSpace } from '@entities/sync-space/api/spaceDocument';
+import {
+  clearMembership,
+  setMembership,
+} from '@entities/sync-space/model/membershipThunks';
+import { selectMembership } from '@entities/sync-space/model/selectors';
+import { changeSession } from '@entities/sync-space/model/sessionLock';
+import type { AppThunk } from '@shared/lib/store/types';
+import { getFailureReason } from '@shared/services/firebase/getFailureReason';
+
+import { clearSession, registerDevice } from './accountSpaceThunks';
+
+/** A signed-in device that `spaceId` refuses can have an outdated `ownerKey`. */
+function recoverMembership(
+  auth: Auth,
+  spaceId: string,
+): AppThunk<Promise<void>> {
+  return async dispatch => {
+    try {
+      // For a deleted account, `reload` signs out and rejects.
+      await auth.currentUser?.reload();
+      const registration = await dispatch(registerDevice());
+      await dispatch(
+        registration.spaceId === spaceId
+          ? setMembership(spaceId)
+          : clearMembership({ wasUnlinked: true }),
+      );
+    } catch (error) {
+      if (auth.currentUser && getFailureReason(error) !== 'deviceUnlinked') {
+        throw error;
+      }
+      await dispatch(clearSession({ wasUnlinked: true }));
+    }
+  };
+}
+
+/**
+ * Compares the stored user and membership with Firebase, and ends those that it
+ * no longer accepts. Rejects, with no change, when the server is unreachable.
+ */
+export function verifySession() {
+  return changeSession(async (dispatch, getState, { loadFirebaseClient }) => {
+    const { auth, firestore } = await loadFirebaseClient();
+    await dispatch(saveCurrentUser());
+    const spaceId = selectMembership(getState())?.spaceId;
+    const user = auth.currentUser;
+    if (!spaceId || (user && (await canReadSpace(firestore, spaceId)))) {
+      return;
+    }
+    await dispatch(
+      user && !user.isAnonymous
+        ? recoverMembership(auth, spaceId)
+        : clearMembership({ wasUnlinked: true }),
+    );
+  });
+}

@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+
+import { selectEntitlement } from '@entities/entitlement/model/selectors';
+import { useSessionRequest } from '@entities/sync-space/model/useSessionRequest';
+import { useAppSelector } from '@shared/lib/store/hooks';
+import type { IdentityProvider } from '@shared/services/identity/types';
+import { ConfirmDialog } from '@shared/ui/ConfirmDialog';
+import { showToast } from '@shared/ui/showToast';
+
+import { deleteAccount } from '../model/signOutThunks';
+import { useAbortSignal } from '../model/useAbortSignal';
+
+type Props = { provider: IdentityProvider; onClose: () => void };
+
+export function DeleteAccountDialog({ provider, onClose }: Props) {
+  const { t } = useTranslation('account');
+  const { isPending, sendRequest } = useSessionRequest();
+  const { createSignal } = useAbortSignal();
+  const { renewingProduct } = useAppSelector(selectEntitlement);
+  const paragraphs = [
+    t('delete.message'),
+    renewingProduct && t('delete.subscriptionNotice'),
+    provider === 'apple' && t('delete.appleNotice'),
+  ];
+
+  function confirmDeletion() {
+    sendRequest(deleteAccount(createSignal()), isDeleted => {
+      if (isDeleted) {
+        showToast({ message: t('delete.done') });
+      }
+    });
+  }
+
+  return (
+    <ConfirmDialog
+      isOpen
+      isDestructive
+      title={t('delete.title')}
+      message={paragraphs.filter(Boolean).join('\n\n')}
+      confirmLabel={t('delete.action')}
+      isLoading={isPending}
+      onConfirm={confirmDeletion}
+      onCancel={onClose}
+    />
+  );
+}

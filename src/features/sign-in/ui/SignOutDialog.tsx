@@ -1,0 +1,83 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  selectSpaceAccess,
+  selectSyncStatus,
+} from '@entities/sync-space/model/selectors';
+import { useSessionRequest } from '@entities/sync-space/model/useSessionRequest';
+import { ChoiceList } from '@entities/sync-space/ui/ChoiceList';
+import { useAppSelector } from '@shared/lib/store/hooks';
+import { Banner } from '@shared/ui/Banner';
+import { Button } from '@shared/ui/Button';
+import { ConfirmDialog } from '@shared/ui/ConfirmDialog';
+import { Dialog } from '@shared/ui/Dialog';
+
+import { selectIsInAccountSpace } from '../model/selectors';
+import { signOutOfAccount } from '../model/signOutThunks';
+
+type Props = { onClose: () => void };
+
+export function SignOutDialog({ onClose }: Props) {
+  const { t } = useTranslation(['account', 'common']);
+  const { isPending, sendRequest } = useSessionRequest();
+  const { unsentCount } = useAppSelector(selectSyncStatus);
+  const isLapsed = useAppSelector(selectSpaceAccess) !== 'readWrite';
+  // Read once, because the membership ends before the sign-out does.
+  const [hasCloudCopy] = useState(useAppSelector(selectIsInAccountSpace));
+  const confirmSignOut = (keepsMaps: boolean) =>
+    sendRequest(signOutOfAccount({ keepsMaps }), onClose);
+
+  if (!hasCloudCopy) {
+    return (
+      <ConfirmDialog
+        isOpen
+        title={t('signOut.title')}
+        message={t('signOut.localMessage')}
+        confirmLabel={t('signOut.action')}
+        isLoading={isPending}
+        onConfirm={() => confirmSignOut(true)}
+        onCancel={onClose}
+      />
+    );
+  }
+  return (
+    <Dialog
+      isOpen
+      title={t('signOut.title')}
+      message={t('signOut.question')}
+      actions={
+        <Button variant="ghost" label={t('common:cancel')} onPress={onClose} />
+      }
+      onClose={onClose}
+    >
+      {unsentCount > 0 && (
+        <Banner
+          tone="danger"
+          message={t('signOut.unsentWarning', { count: unsentCount })}
+        />
+      )}
+      <ChoiceList
+        isPending={isPending}
+        onSelect={confirmSignOut}
+        choices={[
+          {
+            value: true,
+            icon: 'book-open',
+            label: t('signOut.keep'),
+            description: t('signOut.keepDescription'),
+          },
+          {
+            value: false,
+            icon: 'trash-2',
+            isDestructive: true,
+            label: t('signOut.remove'),
+            description: isLapsed
+              ? t('signOut.removeLapsedDescription')
+              : t('signOut.removeDescription'),
+          },
+        ]}
+      />
+    </Dialog>
+  );
+}

@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+
+import { useOtherDevices } from '@entities/sync-space/model/useOtherDevices';
+import { useSessionRequest } from '@entities/sync-space/model/useSessionRequest';
+import { ChoiceList } from '@entities/sync-space/ui/ChoiceList';
+import { Text } from '@shared/ui/Text';
+
+import { answerUpgradePrompt } from '../model/accountSpaceThunks';
+
+type Props = { spaceId: string };
+
+export function UpgradeQuestion({ spaceId }: Props) {
+  const { t } = useTranslation('account');
+  const { isPending, sendRequest } = useSessionRequest();
+  const [pairedDevice] = useOtherDevices();
+  const name = pairedDevice?.name ?? t('upgrade.unnamedDevice');
+
+  return (
+    <>
+      <Text variant="body">{t('upgrade.message', { name })}</Text>
+      <ChoiceList
+        isPending={isPending}
+        onSelect={(keepsPairedDevice: boolean) =>
+          sendRequest(answerUpgradePrompt(spaceId, keepsPairedDevice))
+        }
+        choices={[
+          {
+            value: true,
+            icon: 'link',
+            label: t('upgrade.keep'),
+            description: t('upgrade.keepDescription'),
+          },
+          {
+            value: false,
+            icon: 'scissors',
+            label: t('upgrade.unlink'),
+            description: t('upgrade.unlinkDescription'),
+          },
+        ]}
+      />
+    </>
+  );
+}
