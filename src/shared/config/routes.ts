@@ -1,13 +1,17 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { PlusFeature } from '@abstract/entitlement/plusFeatures';
+import type { PlusProduct } from '@abstract/entitlement/types';
+import type { ElementReference } from '@abstract/records/tree';
+
 export type RootStackParamList = {
   MapList: undefined;
   Editor: {
     mapId: string;
     /** Opens the root node in edit mode. */
     isNew?: boolean;
-    /** The node to reveal and select. */
-    nodeId?: string;
+    /** The element to reveal and select. */
+    focus?: ElementReference;
     /** Opens the find bar with this query. */
     query?: string;
   };
@@ -16,7 +20,7 @@ export type RootStackParamList = {
   Sync: undefined;
   Account: undefined;
   Plus: undefined;
-  Paywall: undefined;
+  Paywall: { feature?: PlusFeature; product?: PlusProduct } | undefined;
   About: undefined;
   Privacy: undefined;
   Terms: undefined;

@@ -16,6 +16,8 @@ type Props = {
   message?: string;
   children?: ReactNode;
   actions?: ReactNode;
+  /** `false` protects typed text from a stray press outside the dialog. */
+  closesOnBackdrop?: boolean;
 };
 
 export function Dialog({
@@ -25,6 +27,7 @@ export function Dialog({
   message,
   children,
   actions,
+  closesOnBackdrop,
 }: Props) {
   const safeArea = useSafeAreaInsets();
 
@@ -33,6 +36,7 @@ export function Dialog({
       isOpen={isOpen}
       label={title}
       isDimmed
+      closesOnBackdrop={closesOnBackdrop}
       onClose={onClose}
       alignItems="center"
       justifyContent="center"

@@ -1,6 +1,8 @@
 import { useRef } from 'react';
 import { View } from 'react-native';
 
+import type { ThemeColor } from '@shared/config/theme/themes';
+
 import type { IconName } from './Icon';
 import { IconButton } from './IconButton';
 import type { MenuAnchor } from './menuTypes';
@@ -8,6 +10,7 @@ import type { MenuAnchor } from './menuTypes';
 type Props = {
   label: string;
   icon?: IconName;
+  color?: ThemeColor;
   onOpen: (anchor: MenuAnchor) => void;
 };
 
@@ -15,6 +18,7 @@ type Props = {
 export function MenuTrigger({
   label,
   icon = 'more-horizontal',
+  color,
   onOpen,
 }: Props) {
   const viewRef = useRef<View>(null);
@@ -24,6 +28,7 @@ export function MenuTrigger({
       <IconButton
         icon={icon}
         label={label}
+        color={color}
         aria-haspopup="menu"
         onPress={() =>
           viewRef.current?.measureInWindow((x, y, width, height) =>

@@ -16,12 +16,14 @@ const stopKeyPropagationProps = createKeyDownProps(event => {
 export type OverlayModalProps = BoxProps & {
   label: string;
   isDimmed: boolean;
+  closesOnBackdrop?: boolean;
   onClose: () => void;
 };
 
 export function OverlayModal({
   label,
   isDimmed,
+  closesOnBackdrop = true,
   onClose,
   children,
   ...layoutProps
@@ -45,7 +47,7 @@ export function OverlayModal({
         position="absolute"
         inset={0}
         backgroundColor={isDimmed ? '$scrim' : 'transparent'}
-        onPress={() => onClose()}
+        onPress={() => closesOnBackdrop && onClose()}
       />
       <Box
         position="absolute"

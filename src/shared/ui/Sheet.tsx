@@ -12,7 +12,7 @@ import { Overlay } from './Overlay';
 import { Panel } from './Panel';
 import { XStack, YStack } from './Stacks';
 
-const SIDE_PANEL_WIDTH = 400;
+const SIDE_PANEL_WIDTH = 436;
 const SIDE_PANEL_MARGIN = 16;
 
 export type SheetInset = { right: number; bottom: number };

@@ -12,7 +12,7 @@ export const BODY_FONT_FAMILY = Platform.select({
 });
 
 const HEADING_FONT_FAMILY = Platform.select({
-  web: `"Inksprig Heading", ${WEB_SYSTEM_FONTS}`,
+  web: `"Inksprig Heading", var(--heading-fallback-font, system-ui), ${WEB_SYSTEM_FONTS}`,
   ios: 'PatrickHand-Regular',
   default: 'PatrickHand_400Regular',
 });

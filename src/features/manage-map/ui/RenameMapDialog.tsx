@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MAX_TITLE_LENGTH } from '@abstract/records/limits';
+import type { MapSummary } from '@entities/map/api/types';
+import { renameMap } from '@entities/map/model/libraryThunks';
+import { useAppDispatch } from '@shared/lib/store/hooks';
+import { Button } from '@shared/ui/Button';
+import { Dialog } from '@shared/ui/Dialog';
+import { TextField } from '@shared/ui/TextField';
+
+type Props = { summary: MapSummary; onClose: () => void };
+
+export function RenameMapDialog({ summary, onClose }: Props) {
+  const { t } = useTranslation(['library', 'common']);
+  const dispatch = useAppDispatch();
+  const initialDraft = summary.title.replace(/\n/g, ' ');
+  const [draft, setDraft] = useState(initialDraft);
+  const [error, setError] = useState<string | null>(null);
+
+  const submitTitle = () => {
+    const title = draft.trim();
+    if (!title) {
+      setError(t('rename.emptyError'));
+    } else if (title.length > MAX_TITLE_LENGTH) {
+      setError(t('rename.lengthError', { maxLength: MAX_TITLE_LENGTH }));
+    } else {
+      void dispatch(renameMap(summary.id, title));
+      onClose();
+    }
+  };
+
+  return (
+    <Dialog
+      isOpen
+      title={t('rename.title')}
+      closesOnBackdrop={draft === initialDraft}
+      onClose={onClose}
+      actions={
+        <>
+          <Button
+            variant="ghost"
+            label={t('common:cancel')}
+            onPress={onClose}
+          />
+          <Button label={t('common:save')} onPress={submitTitle} />
+        </>
+      }
+    >
+      <TextField
+        label={t('rename.field')}
+        autoFocus
+        selectTextOnFocus
+        autoComplete="off"
+        enterKeyHint="done"
+        blurOnSubmit={false}
+        value={draft}
+        error={error}
+        onChangeText={text => {
+          setDraft(text);
+          setError(null);
+        }}
+        onSubmitEditing={submitTitle}
+      />
+    </Dialog>
+  );
+}

@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+
+import {
+  DEFAULT_PAPER_COLOR,
+  DEFAULT_PAPER_TYPE,
+  PAPER_COLORS,
+  PAPER_TYPES,
+} from '@abstract/records/constants';
+import type { MapStyle } from '@abstract/records/types';
+import { usePlusGate } from '@entities/entitlement/model/usePlusGate';
+import { PlusBadgeButton } from '@entities/entitlement/ui/PlusBadgeButton';
+import { PAPER_COLOR_VALUES } from '@shared/config/mapColors';
+import { useIsWideLayout } from '@shared/lib/hooks/useIsWideLayout';
+import { ColorSwatch } from '@shared/ui/ColorSwatch';
+import { OptionGroup } from '@shared/ui/OptionGroup';
+import { RadioGroup } from '@shared/ui/RadioGroup';
+import { YStack } from '@shared/ui/Stacks';
+
+const FREE_PAPER = {
+  paperType: DEFAULT_PAPER_TYPE,
+  paperColor: DEFAULT_PAPER_COLOR,
+};
+
+type Props = { style: MapStyle; onChange: (style: Partial<MapStyle>) => void };
+
+export function PaperPicker({ style, onChange }: Props) {
+  const { t } = useTranslation(['style', 'common']);
+  const { requirePlus } = usePlusGate('paper');
+  const isWide = useIsWideLayout();
+
+  function changePaper<Field extends keyof typeof FREE_PAPER>(
+    field: Field,
+    value: MapStyle[Field],
+  ) {
+    const applyChange = () => onChange({ [field]: value });
+    if (value === FREE_PAPER[field] || value === style[field]) {
+      applyChange();
+    } else {
+      requirePlus(applyChange);
+    }
+  }
+
+  return (
+    <YStack gap={8}>
+      <OptionGroup
+        label={t('paper.label')}
+        badge={<PlusBadgeButton feature="paper" />}
+        options={PAPER_TYPES.map(value => ({
+          value,
+          label: t(`paper.${value}`),
+        }))}
+        value={style.paperType}
+        onChange={paperType => changePaper('paperType', paperType)}
+      />
+      <RadioGroup label={t('paper.color')}>
+        {PAPER_COLORS.map(color => (
+          <ColorSwatch
+            key={color}
+            {...(!isWide && { width: '20%' })}
+            color={PAPER_COLOR_VALUES[color]}
+            label={t(`common:colors.${color}`)}
+            isSelected={color === style.paperColor}
+            onPress={() => changePaper('paperColor', color)}
+          />
+        ))}
+      </RadioGroup>
+    </YStack>
+  );
+}

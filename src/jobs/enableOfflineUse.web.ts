@@ -1,0 +1,59 @@
+import { selectMapSummaries } from '@entities/map/model/librarySlice';
+import { FONT_CACHE_NAME } from '@shared/config/fontCacheName';
+import { FONT_SOURCES } from '@shared/lib/fonts/fontSources';
+import type { AppStore } from '@shared/lib/store/types';
+
+async function cacheFontFile(url: string): Promise<void> {
+  if (!(await caches.match(url, { ignoreVary: true }))) {
+    const cache = await caches.open(FONT_CACHE_NAME);
+    await cache.add(url);
+  }
+}
+
+/**
+ * Caches the fonts that the service worker does not see requested: those
+ * fetched before it controlled the page, and those of maps not yet drawn.
+ */
+function cacheUsedFonts(store: AppStore): void {
+  const fontUrls = new Set<string>();
+  const cacheFontFiles = (urls: string[]) =>
+    void Promise.allSettled(urls.map(cacheFontFile));
+  const addFontUrl = (url: string) => {
+    if (url.endsWith('.ttf') && !fontUrls.has(url)) {
+      fontUrls.add(url);
+      cacheFontFiles([url]);
+    }
+  };
+
+  let previousSummaries: unknown;
+  const addMapFontUrls = () => {
+    const summaries = selectMapSummaries(store.getState());
+    if (summaries !== previousSummaries) {
+      previousSummaries = summaries;
+      for (const font of new Set(
+        summaries.flatMap(({ map }) => map?.font ?? []),
+      )) {
+        addFontUrl(String(FONT_SOURCES[font]));
+      }
+    }
+  };
+
+  addMapFontUrls();
+  store.subscribe(addMapFontUrls);
+  new PerformanceObserver(entryList =>
+    entryList.getEntries().forEach(entry => addFontUrl(entry.name)),
+  ).observe({ type: 'resource', buffered: true });
+  // Retries the downloads that failed while offline.
+  window.addEventListener('online', () => cacheFontFiles([...fontUrls]));
+}
+
+/** Never rejects: without a service worker the app still works online. */
+export async function enableOfflineUse(store: AppStore): Promise<void> {
+  try {
+    await navigator.serviceWorker.register('./sw.js');
+    await navigator.serviceWorker.ready;
+    cacheUsedFonts(store);
+  } catch (error) {
+    console.warn('Service worker registration failed', error);
+  }
+}

@@ -1,0 +1,3 @@
+export function retryScreen(resetBoundary: () => void): void {
+  resetBoundary();
+}

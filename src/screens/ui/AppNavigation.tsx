@@ -1,0 +1,76 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { useThemeName } from '@tamagui/core';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  selectSettings,
+  settingsActions,
+} from '@entities/settings/model/settingsSlice';
+import { darkTheme, lightTheme } from '@shared/config/theme/themes';
+import { useAppStore } from '@shared/lib/store/hooks';
+import { ToastHost } from '@shared/ui/ToastHost';
+
+import { RootNavigator } from './navigation/RootNavigator';
+import { createLaunchProps } from '../config/createLaunchProps';
+import { getRouteMapId } from '../config/routePaths';
+
+const LIGHT_NAVIGATION_THEME = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, background: lightTheme.background },
+};
+const DARK_NAVIGATION_THEME = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: darkTheme.background },
+};
+
+type Props = {
+  /** App-level hosts, which may navigate. */
+  children?: ReactNode;
+};
+
+export function AppNavigation({ children }: Props) {
+  const { t } = useTranslation('common');
+  const store = useAppStore();
+  const isDark = useThemeName() === 'dark';
+  const navigationRef = useNavigationContainerRef();
+  const [launchProps] = useState(() =>
+    createLaunchProps(selectSettings(store.getState()).lastOpenMapId),
+  );
+
+  const saveOpenMapId = () => {
+    const editorRoute = navigationRef
+      .getRootState()
+      ?.routes.find(route => route.name === 'Editor');
+    store.dispatch(
+      settingsActions.updateSettings({
+        lastOpenMapId: getRouteMapId(editorRoute),
+      }),
+    );
+  };
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={isDark ? DARK_NAVIGATION_THEME : LIGHT_NAVIGATION_THEME}
+      documentTitle={{
+        formatter: (options, route) =>
+          options?.title && route?.name !== 'MapList'
+            ? t('documentTitle', { title: String(options.title) })
+            : t('appName'),
+      }}
+      onReady={saveOpenMapId}
+      onStateChange={saveOpenMapId}
+      {...launchProps}
+    >
+      <RootNavigator />
+      <ToastHost />
+      {children}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import { useMapCreation } from '@features/manage-map/model/useMapCreation';
+import { useIsWideLayout } from '@shared/lib/hooks/useIsWideLayout';
+import { Button } from '@shared/ui/Button';
+import { EmptyState } from '@shared/ui/EmptyState';
+import { MapIllustration } from '@shared/ui/MapIllustration';
+
+type Props = { bottomInset: number };
+
+export function EmptyLibrary({ bottomInset }: Props) {
+  const { t } = useTranslation('library');
+  const { openExampleMap } = useMapCreation();
+  const isWide = useIsWideLayout();
+
+  return (
+    <ScrollView
+      contentContainerStyle={{ flexGrow: 1, paddingBottom: bottomInset }}
+    >
+      <EmptyState
+        illustration={<MapIllustration width={isWide ? 400 : 270} />}
+        title={t('empty.title')}
+        message={t('empty.message')}
+      >
+        <Button
+          variant="secondary"
+          icon="book-open"
+          label={t('openExample')}
+          onPress={openExampleMap}
+        />
+      </EmptyState>
+    </ScrollView>
+  );
+}

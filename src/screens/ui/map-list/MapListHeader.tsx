@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { OfflineBanner } from '@entities/map/ui/OfflineBanner';
+import { StorageWarning } from '@entities/map/ui/StorageWarning';
+import { useBackup } from '@features/export-map/model/useBackup';
+import { ImportButton } from '@features/import-map/ui/ImportButton';
+import { NewMapButton } from '@features/manage-map/ui/NewMapButton';
+import { useIsWideLayout } from '@shared/lib/hooks/useIsWideLayout';
+import { Heading } from '@shared/ui/Heading';
+import { IconButton } from '@shared/ui/IconButton';
+import { Box, XStack, YStack } from '@shared/ui/Stacks';
+import {
+  getGridMetrics,
+  GRID_MAX_WIDTH,
+} from '@widgets/map-grid/lib/computeGridLayout';
+
+type Props = { searchField: ReactNode; onOpenMap: (mapId: string) => void };
+
+export function MapListHeader({ searchField, onOpenMap }: Props) {
+  const { t } = useTranslation('common');
+  const navigation = useNavigation();
+  const isWide = useIsWideLayout();
+  const { backUpMaps } = useBackup();
+
+  return (
+    <YStack
+      width="100%"
+      maxWidth={GRID_MAX_WIDTH}
+      alignSelf="center"
+      gap={10}
+      paddingHorizontal={getGridMetrics(isWide).padding}
+      paddingTop={isWide ? 28 : 16}
+      paddingBottom={isWide ? 16 : 8}
+    >
+      <XStack gap={isWide ? 12 : 0}>
+        <Heading
+          level={1}
+          fontSize={38}
+          lineHeight={50}
+          maxFontSizeMultiplier={1.1}
+        >
+          {t('appName')}
+        </Heading>
+        <Box flex={1}>
+          {isWide && (
+            <Box maxWidth={440} marginLeft={20}>
+              {searchField}
+            </Box>
+          )}
+        </Box>
+        <XStack marginRight={isWide ? 0 : -8}>
+          <ImportButton onOpenMap={onOpenMap} />
+          <IconButton
+            icon="trash-2"
+            label={t('screens.DeletedMaps')}
+            onPress={() => navigation.navigate('DeletedMaps')}
+          />
+          <IconButton
+            icon="settings"
+            label={t('screens.Settings')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </XStack>
+        {isWide && <NewMapButton />}
+      </XStack>
+      {!isWide && searchField}
+      <OfflineBanner />
+      <StorageWarning onExport={backUpMaps} />
+    </YStack>
+  );
+}

@@ -1,0 +1,98 @@
+import { useCallback, useState } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { selectMapSummaries } from '@entities/map/model/librarySlice';
+import { NewMapButton } from '@features/manage-map/ui/NewMapButton';
+import { useSearchIndex } from '@features/search-maps/model/useSearchIndex';
+import { SearchField } from '@features/search-maps/ui/SearchField';
+import { SearchResults } from '@features/search-maps/ui/SearchResults';
+import type { ScreenProps } from '@shared/config/routes';
+import { useFocusedSelector } from '@shared/lib/hooks/useFocusedSelector';
+import { useIsWideLayout } from '@shared/lib/hooks/useIsWideLayout';
+import { Box, YStack } from '@shared/ui/Stacks';
+import { LibraryGate } from '@widgets/map-grid/ui/LibraryGate';
+import { MapGrid } from '@widgets/map-grid/ui/MapGrid';
+
+import { EmptyLibrary } from './EmptyLibrary';
+import { MapListHeader } from './MapListHeader';
+import { useEditorPreload } from './useEditorPreload';
+
+/** Lets the last row scroll clear of the floating button. */
+const LIST_BOTTOM_PADDING = 88;
+
+export function MapListScreen({ navigation }: ScreenProps<'MapList'>) {
+  const safeArea = useSafeAreaInsets();
+  const isWide = useIsWideLayout();
+  const summaries = useFocusedSelector(selectMapSummaries);
+  const [query, setQuery] = useState('');
+  const [isSearchFocused, setIsSearchFocused] = useState(false);
+  const hasMaps = summaries.length > 0;
+  const isSearching = hasMaps && query.trim() !== '';
+  const searchIndex = useSearchIndex(summaries, isSearchFocused || isSearching);
+  const bottomInset = safeArea.bottom + LIST_BOTTOM_PADDING;
+  const openMap = useCallback(
+    (mapId: string) => navigation.navigate('Editor', { mapId }),
+    [navigation],
+  );
+  useEditorPreload();
+
+  return (
+    <YStack
+      role="main"
+      flex={1}
+      backgroundColor="$background"
+      paddingTop={safeArea.top}
+      paddingRight={safeArea.right}
+      paddingLeft={safeArea.left}
+    >
+      <MapListHeader
+        onOpenMap={openMap}
+        searchField={
+          hasMaps && (
+            <SearchField
+              query={query}
+              onChange={setQuery}
+              onFocus={() => setIsSearchFocused(true)}
+              onBlur={() => setIsSearchFocused(false)}
+            />
+          )
+        }
+      />
+      {!isWide && (
+        <Box
+          position="absolute"
+          right={safeArea.right + 16}
+          bottom={safeArea.bottom + 20}
+          zIndex={1}
+        >
+          <NewMapButton isFloating />
+        </Box>
+      )}
+      <LibraryGate>
+        {!hasMaps && <EmptyLibrary bottomInset={bottomInset} />}
+        {hasMaps && !isSearching && (
+          <MapGrid
+            summaries={summaries}
+            bottomInset={bottomInset}
+            onOpenMap={openMap}
+          />
+        )}
+        {isSearching && (
+          <SearchResults
+            query={query}
+            summaries={summaries}
+            index={searchIndex}
+            bottomInset={bottomInset}
+            onOpen={(mapId, focus) =>
+              navigation.navigate('Editor', {
+                mapId,
+                focus,
+                query: focus && query,
+              })
+            }
+          />
+        )}
+      </LibraryGate>
+    </YStack>
+  );
+}

@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { FlatList, useWindowDimensions } from 'react-native';
+
+import type { MapSummary } from '@entities/map/api/types';
+import {
+  MapActionsMenu,
+  type MapMenuTarget,
+} from '@features/manage-map/ui/MapActionsMenu';
+import { Box } from '@shared/ui/Stacks';
+
+import { MapCard } from './MapCard';
+import { computeGridLayout, GRID_MAX_WIDTH } from '../lib/computeGridLayout';
+import { useCurrentTime } from '../model/useCurrentTime';
+
+type Props = {
+  summaries: readonly MapSummary[];
+  bottomInset: number;
+  onOpenMap: (mapId: string) => void;
+};
+
+export function MapGrid({ summaries, bottomInset, onOpenMap }: Props) {
+  const { width, height, fontScale } = useWindowDimensions();
+  const { columnCount, gap, padding, rowHeight } = computeGridLayout(
+    width,
+    fontScale,
+  );
+  const currentTime = useCurrentTime();
+  const [menuTarget, setMenuTarget] = useState<MapMenuTarget | null>(null);
+
+  return (
+    <>
+      <FlatList
+        // FlatList cannot change `numColumns` while it is mounted.
+        key={columnCount}
+        data={summaries}
+        numColumns={columnCount}
+        keyExtractor={summary => summary.id}
+        getItemLayout={(_data, index) => ({
+          index,
+          length: rowHeight,
+          offset: index * rowHeight,
+        })}
+        initialNumToRender={Math.ceil(height / rowHeight)}
+        maxToRenderPerBatch={2}
+        windowSize={3}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{
+          width: '100%',
+          maxWidth: GRID_MAX_WIDTH,
+          alignSelf: 'center',
+          paddingHorizontal: padding - gap / 2,
+          paddingBottom: bottomInset,
+        }}
+        renderItem={({ item: summary }) => (
+          <Box
+            width={`${100 / columnCount}%`}
+            height={rowHeight}
+            padding={gap / 2}
+          >
+            <MapCard
+              summary={summary}
+              currentTime={currentTime}
+              onOpen={onOpenMap}
+              onOpenMenu={setMenuTarget}
+            />
+          </Box>
+        )}
+      />
+      <MapActionsMenu target={menuTarget} onClose={() => setMenuTarget(null)} />
+    </>
+  );
+}
