@@ -8,4 +8,5 @@ module.exports = {
     '@babel/plugin-transform-export-namespace-from',
     'react-native-worklets/plugin',
   ],
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
 };

@@ -3,3 +3,8 @@ declare module '*.ttf' {
   const source: number | string;
   export default source;
 }
+
+declare module '*.wasm?url' {
+  const url: string;
+  export default url;
+}

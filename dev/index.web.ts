@@ -1,0 +1,5 @@
+import { registerApp } from '@app/registerApp';
+
+import { createDevelopmentApp } from './createDevelopmentApp';
+
+registerApp(createDevelopmentApp());
