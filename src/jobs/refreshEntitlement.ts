@@ -22,11 +22,12 @@ export function startEntitlementJob(
   const { dispatch } = store;
   const confirmStore = () =>
     dispatch(entitlementActions.confirmSource('store'));
-  const submitProofs = () => void dispatch(submitPurchases());
+  // An unreachable server is tried again at the next refresh.
+  const submitProofs = () =>
+    void dispatch(submitPurchases()).catch(() => undefined);
 
   function refreshEntitlement() {
     dispatch(entitlementActions.setTime(clock.getTime()));
-    // Retries proofs that have not reached the server.
     submitProofs();
   }
 

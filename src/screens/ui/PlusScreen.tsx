@@ -5,7 +5,8 @@ import {
   selectHasStorePlus,
   selectPlusState,
 } from '@entities/entitlement/model/selectors';
-import { CloudStatusBanners } from '@features/purchase-plus/ui/settings/CloudStatusBanners';
+import { CloudLapseBanner } from '@features/purchase-plus/ui/CloudLapseBanner';
+import { AccountLinkBanner } from '@features/purchase-plus/ui/settings/AccountLinkBanner';
 import { OfferSection } from '@features/purchase-plus/ui/settings/OfferSection';
 import { PlanSummaryCard } from '@features/purchase-plus/ui/settings/PlanSummaryCard';
 import { StoreSection } from '@features/purchase-plus/ui/settings/StoreSection';
@@ -31,7 +32,8 @@ export function PlusScreen({ navigation }: Props) {
     <ScreenLayout title={t('common:plus')}>
       <PlanSummaryCard />
       <StopRenewalBanner />
-      <CloudStatusBanners />
+      <CloudLapseBanner />
+      <AccountLinkBanner />
       <TrialNotificationSwitch />
       {!hasPlus && (
         <Section>

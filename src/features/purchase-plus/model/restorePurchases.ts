@@ -1,10 +1,26 @@
 import { selectHasStorePlus } from '@entities/entitlement/model/selectors';
 import type { AppThunk } from '@shared/lib/store/types';
+import { getFailureReason } from '@shared/services/firebase/getFailureReason';
 
 import { sendProofs } from './submitPurchases';
 
 export type RestoreResult =
   'restored' | 'notFound' | 'transferRequired' | 'unverified' | 'failed';
+
+/** `allowsTransfer`: the user confirmed moving Plus from another account. */
+export function linkPurchases(
+  allowsTransfer: boolean,
+): AppThunk<Promise<RestoreResult>> {
+  return async dispatch => {
+    const failureReason = await dispatch(sendProofs(allowsTransfer)).catch(
+      getFailureReason,
+    );
+    if (failureReason === 'purchaseAlreadyBound' && !allowsTransfer) {
+      return 'transferRequired';
+    }
+    return failureReason ? 'unverified' : 'restored';
+  };
+}
 
 export function restorePurchases(): AppThunk<Promise<RestoreResult>> {
   return async (dispatch, getState, { services: { billing } }) => {
@@ -13,19 +29,8 @@ export function restorePurchases(): AppThunk<Promise<RestoreResult>> {
     } catch {
       return 'failed';
     }
-    if (!selectHasStorePlus(getState())) {
-      return 'notFound';
-    }
-    const failureReason = await dispatch(sendProofs(false));
-    if (failureReason === 'purchaseAlreadyBound') {
-      return 'transferRequired';
-    }
-    return failureReason ? 'unverified' : 'restored';
+    return selectHasStorePlus(getState())
+      ? dispatch(linkPurchases(false))
+      : 'notFound';
   };
-}
-
-/** Moves the purchases from another account, after the user confirmed it. */
-export function transferPurchases(): AppThunk<Promise<RestoreResult>> {
-  return async dispatch =>
-    (await dispatch(sendProofs(true))) ? 'unverified' : 'restored';
 }

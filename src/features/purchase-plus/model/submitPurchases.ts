@@ -44,7 +44,10 @@ export function selectCurrentSubmission(state: RootState) {
     : null;
 }
 
-/** Resolves to `null` when the server accepted the proofs or there are none. */
+/**
+ * Resolves to the server's refusal, or to `null` when it accepted the proofs or
+ * there are none. Rejects only when the server is unreachable.
+ */
 export function sendProofs(
   allowsTransfer: boolean,
 ): AppThunk<Promise<FailureReason | null>> {
@@ -54,34 +57,44 @@ export function sendProofs(
       return null;
     }
     const proofs = selectStorePurchases(getState()).map(({ proof }) => proof);
-    const failureReason = await loadFirebaseClient()
-      .then(({ callFunction }) =>
-        callFunction('setEntitlement', { proofs, allowsTransfer }),
-      )
-      .then(() => null, getFailureReason);
-    const refusalReason =
-      FINAL_REFUSAL_REASONS.find(reason => reason === failureReason) ?? null;
-    if (failureReason === null || refusalReason !== null) {
+    const recordResponse = (refusalReason: CallableErrorReason | null) =>
       dispatch(
         updateEntitlementCache({ lastSubmission: { key, refusalReason } }),
       );
+    try {
+      const { callFunction } = await loadFirebaseClient();
+      await callFunction('setEntitlement', { proofs, allowsTransfer });
+      recordResponse(null);
+      return null;
+    } catch (error) {
+      const failureReason = getFailureReason(error);
+      if (failureReason === 'unreachable') {
+        throw error;
+      }
+      const finalReason = FINAL_REFUSAL_REASONS.find(
+        reason => reason === failureReason,
+      );
+      if (finalReason) {
+        recordResponse(finalReason);
+      }
+      return failureReason;
     }
-    return failureReason;
   };
 }
 
 /**
- * Creates the `submitPurchases` dependency. Calls run in sequence, skip proofs
- * that the server already has, and never reject.
+ * Creates the `submitPurchases` dependency. Calls run in sequence and skip
+ * proofs that the server already has.
  */
 export function createPurchaseSubmitter(): () => AppThunk<Promise<void>> {
   let lastCall = Promise.resolve();
   return () => (dispatch, getState) => {
-    lastCall = lastCall.then(async () => {
+    const submitProofs = async () => {
       if (!selectCurrentSubmission(getState())) {
         await dispatch(sendProofs(false));
       }
-    });
+    };
+    lastCall = lastCall.then(submitProofs, submitProofs);
     return lastCall;
   };
 }

@@ -6,9 +6,9 @@ import type { AppThunk } from '@shared/lib/store/types';
 import { showToast } from '@shared/ui/showToast';
 
 import {
+  linkPurchases,
   restorePurchases,
   type RestoreResult,
-  transferPurchases,
 } from './restorePurchases';
 
 export type RestoreFlow = ReturnType<typeof useRestore>;
@@ -39,7 +39,7 @@ export function useRestore() {
     isRestoring,
     isTransferRequired,
     startRestore: () => void runStep(restorePurchases()),
-    confirmTransfer: () => void runStep(transferPurchases()),
+    confirmTransfer: () => void runStep(linkPurchases(true)),
     cancelTransfer: () => setIsTransferRequired(false),
   };
 }
