@@ -1,0 +1,43 @@
+import type { MapFont } from '@abstract/records/types';
+
+import type * as imageRenderers from './imageRenderers';
+import { loadSkia } from '../lib/skia/loadSkia';
+
+/** Defers loading Skia and the renderers until the first call. */
+function createLazyRenderer<Parameters extends unknown[], Result>(
+  selectRenderer: (
+    renderers: typeof imageRenderers,
+  ) => (...parameters: Parameters) => Promise<Result>,
+) {
+  return async (...parameters: Parameters): Promise<Result> => {
+    await loadSkia();
+    return selectRenderer(await import('./imageRenderers'))(...parameters);
+  };
+}
+
+export const measureImage = createLazyRenderer(
+  renderers => renderers.measureImage,
+);
+export const renderPng = createLazyRenderer(renderers => renderers.renderPng);
+export const renderSvg = createLazyRenderer(renderers => renderers.renderSvg);
+export const renderPreview = createLazyRenderer(
+  renderers => renderers.renderPreview,
+);
+export const renderThumbnail = createLazyRenderer(
+  renderers => renderers.renderThumbnail,
+);
+
+/** Loads Skia, the canvas and `font` before the first map opens. */
+export async function preloadRenderer(
+  font: MapFont = 'patrickHand',
+): Promise<void> {
+  const [{ loadSurface }, { computeWithFonts, getTextEngine }] =
+    await Promise.all([
+      import('../ui/loadSurface'),
+      import('../model/fontStore'),
+    ]);
+  await Promise.all([
+    loadSurface(),
+    computeWithFonts(() => getTextEngine(font)),
+  ]);
+}

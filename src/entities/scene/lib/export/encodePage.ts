@@ -1,0 +1,52 @@
+import { listPageDrawables } from './createPage';
+import { createPngEncoder } from './createPngEncoder';
+import type { ImageSize, Page, ProgressOptions } from './types';
+import { runSteps } from './runSteps';
+import { getPaper } from '../shapes/paper';
+import { createPainter } from '../skia/createPainter';
+import { createRasterizer } from '../skia/createRasterizer';
+import { recordRegion } from '../skia/recordPicture';
+
+const STRIP_PIXEL_COUNT = 1_000_000;
+
+/** Renders `page` as a PNG file, one horizontal strip at a time. */
+export async function encodePage(
+  page: Page,
+  { width, height, scale }: ImageSize,
+  options: ProgressOptions,
+): Promise<Uint8Array> {
+  const stripHeight = Math.min(height, Math.ceil(STRIP_PIXEL_COUNT / width));
+  const paper = page.hasPaper ? getPaper(page.scene.tree.map, scale) : null;
+  const rasterizer = createRasterizer({ width, height: stripHeight }, !paper);
+  const painter = createPainter();
+  const encoder = createPngEncoder({ width, height });
+
+  const encodeStrip = (index: number) => {
+    const top = index * stripHeight;
+    const region = {
+      x: page.region.x,
+      y: page.region.y + top / scale,
+      width: width / scale,
+      height: stripHeight / scale,
+    };
+    const picture = recordRegion(region, scale, canvas =>
+      painter.drawContent(canvas, region, {
+        paper,
+        drawables: listPageDrawables(page, region),
+      }),
+    );
+    encoder.writeRows(
+      rasterizer.rasterizePicture(picture),
+      Math.min(stripHeight, height - top),
+    );
+    picture.dispose();
+  };
+
+  try {
+    await runSteps(Math.ceil(height / stripHeight), encodeStrip, options);
+    return encoder.finishFile();
+  } finally {
+    painter.dispose();
+    rasterizer.dispose();
+  }
+}

@@ -1,0 +1,44 @@
+import { ImageFormat, Skia } from '@shopify/react-native-skia';
+
+import { listPageDrawables } from './createPage';
+import type { ImageSize, Page } from './types';
+import { createOverviewDrawable } from '../drawables/createOverviewDrawable';
+import { getPaper } from '../shapes/paper';
+import { createPainter } from '../skia/createPainter';
+import { recordRegion } from '../skia/recordPicture';
+
+/** Below this scale text is about one pixel tall. */
+const MIN_DETAIL_SCALE = 0.07;
+const JPEG_QUALITY = 88;
+
+/** Returns `page` as a data URI: JPEG, or PNG when it is transparent. */
+export function renderSmallImage(
+  page: Page,
+  { width, height, scale }: ImageSize,
+): string {
+  const { scene, region, hasPaper } = page;
+  const surface = Skia.Surface.Make(width, height);
+  if (!surface) {
+    throw new Error(
+      `Cannot allocate a surface of width ${width} and height ${height}`,
+    );
+  }
+  const painter = createPainter();
+  const picture = recordRegion(region, scale, canvas =>
+    painter.drawContent(canvas, region, {
+      paper: hasPaper ? getPaper(scene.tree.map, scale) : null,
+      drawables:
+        scale < MIN_DETAIL_SCALE
+          ? [createOverviewDrawable(scene, 1 / scale)]
+          : listPageDrawables(page, region),
+    }),
+  );
+  surface.getCanvas().drawPicture(picture);
+  const image = surface.makeImageSnapshot();
+  const base64 = image.encodeToBase64(
+    hasPaper ? ImageFormat.JPEG : ImageFormat.PNG,
+    JPEG_QUALITY,
+  );
+  [image, picture, painter, surface].forEach(resource => resource.dispose());
+  return `data:image/${hasPaper ? 'jpeg' : 'png'};base64,${base64}`;
+}

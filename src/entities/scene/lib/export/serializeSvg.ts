@@ -1,0 +1,109 @@
+import { parse } from 'opentype.js';
+
+import { readFontFile } from '@shared/lib/fonts/readFontFile';
+import { serializeGlyph } from '@shared/lib/fonts/serializeGlyph';
+
+import { listPageDrawables } from './createPage';
+import {
+  createShapeSerializer,
+  formatNumber,
+  type GlyphElementIds,
+} from './createShapeSerializer';
+import { runSteps } from './runSteps';
+import type { Page, ProgressOptions } from './types';
+import type { Rect } from '../../model/types';
+import { getPaper, RULING_LINE_WIDTH, type Paper } from '../shapes/paper';
+import { DRAWING_PASSES, type Drawable } from '../shapes/types';
+
+const XML_ENTITIES: Record<string, string> = {
+  '&': '&amp;',
+  '<': '&lt;',
+  '>': '&gt;',
+};
+
+/** Also replaces the characters that XML 1.0 forbids. */
+function escapeXml(text: string): string {
+  return text.replace(
+    /(?!\n)[&<>\p{Cc}\uFFFE\uFFFF]/gu,
+    character => XML_ENTITIES[character] ?? ' ',
+  );
+}
+
+function serializePaper(
+  { type, color, rulingColor, rulingOpacity, spacing, dotDiameter }: Paper,
+  { x, y, width, height }: Rect,
+): string {
+  const serializeRect = (fill: string) =>
+    `<rect x="${x}" y="${y}" width="${width}" height="${height}" fill="${fill}"/>`;
+  if (type === 'plain') {
+    return serializeRect(color);
+  }
+  const radius = dotDiameter / 2;
+  const line = `<rect width="${spacing}" height="${RULING_LINE_WIDTH}"/>`;
+  const ruling = {
+    lined: line,
+    grid: `${line}<rect width="${RULING_LINE_WIDTH}" height="${spacing}"/>`,
+    dot: `<circle cx="${radius}" cy="${radius}" r="${radius}"/>`,
+  }[type];
+  return `<defs><pattern id="ruling" width="${spacing}" height="${spacing}" patternUnits="userSpaceOnUse"><g fill="${rulingColor}" fill-opacity="${rulingOpacity}">${ruling}</g></pattern></defs>${serializeRect(color)}${serializeRect('url(#ruling)')}`;
+}
+
+async function serializeGlyphDefinitions(
+  glyphElementIds: GlyphElementIds,
+): Promise<string> {
+  const definitions = await Promise.all(
+    [...glyphElementIds].map(async ([fontId, elementIds]) => {
+      const font = parse(await readFontFile(fontId), { lowMemory: true });
+      return [...elementIds].map(
+        ([glyphId, id]) =>
+          `<path id="${id}" d="${serializeGlyph(font.glyphs.get(glyphId))}"/>`,
+      );
+    }),
+  );
+  return `<defs>${definitions.flat().join('')}</defs>`;
+}
+
+/** Invisible text, for search and for screen readers. */
+function serializeLabels(drawables: Drawable[]): string {
+  const labels = drawables.map(({ text, position }) =>
+    text
+      ? `<text x="${formatNumber(position.x)}" y="${formatNumber(position.y)}">${escapeXml(text)}</text>`
+      : '',
+  );
+  return `<g fill-opacity="0" font-size="16" transform="translate(8 18)">${labels.join('')}</g>`;
+}
+
+/** Returns a self-contained SVG document in which each glyph is an outline. */
+export async function serializeSvg(
+  page: Page,
+  options: ProgressOptions,
+): Promise<string> {
+  const { scene, region, hasPaper } = page;
+  const drawables = listPageDrawables(page, region);
+  const { serializeShape, glyphElementIds } = createShapeSerializer();
+  const markupByPass = { marker: '', ink: '', foreground: '' };
+  await runSteps(
+    drawables.length,
+    index => {
+      const { position, opacity, createShapes } = drawables[index] as Drawable;
+      const shapesByPass = createShapes();
+      for (const pass of DRAWING_PASSES) {
+        const children = shapesByPass[pass];
+        if (children?.length) {
+          markupByPass[pass] +=
+            `${serializeShape({ ...position, opacity, children })}\n`;
+        }
+      }
+    },
+    options,
+  );
+  return [
+    `<svg xmlns="http://www.w3.org/2000/svg" xmlns:xlink="http://www.w3.org/1999/xlink" width="${region.width}" height="${region.height}" viewBox="${region.x} ${region.y} ${region.width} ${region.height}" stroke-linecap="round" stroke-linejoin="round">`,
+    `<title>${escapeXml(scene.tree.map.title)}</title>`,
+    await serializeGlyphDefinitions(glyphElementIds),
+    hasPaper ? serializePaper(getPaper(scene.tree.map, 1), region) : '',
+    ...DRAWING_PASSES.map(pass => markupByPass[pass]),
+    serializeLabels(drawables),
+    '</svg>\n',
+  ].join('\n');
+}

@@ -1,0 +1,39 @@
+import type { MapTree, TreeNode } from '@abstract/records/tree';
+
+const MAX_VISIBLE_NODE_COUNT = 90;
+const MAX_ROOT_CHILD_COUNT = 30;
+
+function listVisibleChildren({
+  record,
+  children,
+  depth,
+}: TreeNode): TreeNode[] {
+  if (record.collapsed) {
+    return [];
+  }
+  return depth === 0 && children.length > MAX_VISIBLE_NODE_COUNT
+    ? children.slice(0, MAX_ROOT_CHILD_COUNT)
+    : children;
+}
+
+/**
+ * Collapses the deep levels of a large tree, so that its thumbnail is
+ * recognizable and its cost does not grow with the map. Only `root` is replaced.
+ */
+export function summarizeTree(tree: MapTree): MapTree {
+  let maxDepth = 0;
+  let level = listVisibleChildren(tree.root);
+  for (
+    let nodeCount = level.length;
+    level.length > 0 && nodeCount <= MAX_VISIBLE_NODE_COUNT;
+    nodeCount += level.length
+  ) {
+    maxDepth++;
+    level = level.flatMap(listVisibleChildren);
+  }
+  const summarizeNode = (node: TreeNode): TreeNode =>
+    node.depth === maxDepth || node.record.collapsed
+      ? { ...node, record: { ...node.record, collapsed: true } }
+      : { ...node, children: listVisibleChildren(node).map(summarizeNode) };
+  return { ...tree, root: summarizeNode(tree.root) };
+}

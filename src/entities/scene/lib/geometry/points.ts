@@ -1,0 +1,46 @@
+import type { Point } from '../../model/types';
+
+export const ORIGIN: Point = { x: 0, y: 0 };
+
+/** Returns `point + vector * factor`. */
+export function addVector(point: Point, vector: Point, factor = 1): Point {
+  return { x: point.x + vector.x * factor, y: point.y + vector.y * factor };
+}
+
+export function subtractPoints(first: Point, second: Point): Point {
+  return { x: first.x - second.x, y: first.y - second.y };
+}
+
+export function getDistance(first: Point, second: Point): number {
+  const dx = first.x - second.x;
+  const dy = first.y - second.y;
+  return Math.sqrt(dx * dx + dy * dy);
+}
+
+/** Returns the unit vector from `start` to `end`, or (1, 0) when they are equal. */
+export function getDirection(start: Point, end: Point): Point {
+  const distance = getDistance(start, end);
+  return distance === 0
+    ? { x: 1, y: 0 }
+    : { x: (end.x - start.x) / distance, y: (end.y - start.y) / distance };
+}
+
+export function rotateVector({ x, y }: Point, angle: number): Point {
+  const cosine = Math.cos(angle);
+  const sine = Math.sin(angle);
+  return { x: x * cosine - y * sine, y: x * sine + y * cosine };
+}
+
+/** Converts `[x0, y0, x1, y1, ...]` to points. */
+export function unpackPoints(coordinates: ArrayLike<number>): Point[] {
+  'worklet';
+  const points: Point[] = [];
+  for (let index = 1; index < coordinates.length; index += 2) {
+    points.push({ x: coordinates[index - 1] ?? 0, y: coordinates[index] ?? 0 });
+  }
+  return points;
+}
+
+export function convertToDegrees(radians: number): number {
+  return (radians * 180) / Math.PI;
+}

@@ -1,0 +1,129 @@
+import {
+  addVector,
+  getDirection,
+  getDistance,
+  ORIGIN,
+  subtractPoints,
+} from './points';
+import type { CubicCurve, Point } from '../../model/types';
+
+const CURVE_SAMPLE_SPACING = 11;
+const LINE_SAMPLE_SPACING = 17;
+const CORNER_LENGTH = 8;
+/** Bounds the cost of a very long line. */
+const MAX_SEGMENT_COUNT = 64;
+
+function samplePoints(
+  segmentCount: number,
+  getPoint: (progress: number) => Point,
+): Point[] {
+  const lastIndex = Math.max(
+    2,
+    Math.min(MAX_SEGMENT_COUNT, Math.round(segmentCount)),
+  );
+  const points: Point[] = [];
+  for (let index = 0; index <= lastIndex; index++) {
+    points.push(getPoint(index / lastIndex));
+  }
+  return points;
+}
+
+export function getCurvePoint(curve: CubicCurve, progress: number): Point {
+  const remainder = 1 - progress;
+  const weight0 = remainder * remainder * remainder;
+  const weight1 = 3 * remainder * remainder * progress;
+  const weight2 = 3 * remainder * progress * progress;
+  const weight3 = progress * progress * progress;
+  return {
+    x:
+      weight0 * curve[0].x +
+      weight1 * curve[1].x +
+      weight2 * curve[2].x +
+      weight3 * curve[3].x,
+    y:
+      weight0 * curve[0].y +
+      weight1 * curve[1].y +
+      weight2 * curve[2].y +
+      weight3 * curve[3].y,
+  };
+}
+
+/** Returns the distance along `points` to each of them. */
+export function listArcLengths(points: readonly Point[]): number[] {
+  let length = 0;
+  let previous = points[0] ?? ORIGIN;
+  return points.map(point => {
+    length += getDistance(previous, point);
+    previous = point;
+    return length;
+  });
+}
+
+export function getPolylineLength(points: readonly Point[]): number {
+  return listArcLengths(points).pop() ?? 0;
+}
+
+export function sampleCurve(curve: CubicCurve): Point[] {
+  return samplePoints(
+    getPolylineLength(curve) / CURVE_SAMPLE_SPACING,
+    progress => getCurvePoint(curve, progress),
+  );
+}
+
+export function sampleLine(start: Point, end: Point): Point[] {
+  const vector = subtractPoints(end, start);
+  return samplePoints(getDistance(start, end) / LINE_SAMPLE_SPACING, progress =>
+    addVector(start, vector, progress),
+  );
+}
+
+/** Concatenates polylines, each of which starts where the preceding one ends. */
+export function joinPolylines(polylines: readonly Point[][]): Point[] {
+  return polylines.reduce((joined, points) => joined.concat(points.slice(1)));
+}
+
+/** Returns the unit normal of a polyline at each of its points. */
+export function listNormals(points: readonly Point[]): Point[] {
+  const lastIndex = points.length - 1;
+  return points.map((point, index) => {
+    const tangent = getDirection(
+      points[Math.max(0, index - 1)] ?? point,
+      points[Math.min(lastIndex, index + 1)] ?? point,
+    );
+    return { x: -tangent.y, y: tangent.x };
+  });
+}
+
+export function getDistanceToPolyline(
+  point: Point,
+  points: readonly Point[],
+): number {
+  return points.reduce((minDistance, start, index) => {
+    const end = points[index + 1] ?? start;
+    const direction = getDirection(start, end);
+    const projection =
+      (point.x - start.x) * direction.x + (point.y - start.y) * direction.y;
+    const nearestPoint = addVector(
+      start,
+      direction,
+      Math.max(0, Math.min(getDistance(start, end), projection)),
+    );
+    return Math.min(minDistance, getDistance(point, nearestPoint));
+  }, Infinity);
+}
+
+/** Adds points near the ends of long segments, so that smoothing keeps corners. */
+export function subdividePolyline(points: readonly Point[]): Point[] {
+  return points.flatMap((point, index) => {
+    const next = points[index + 1];
+    if (!next || getDistance(point, next) < 3 * CORNER_LENGTH) {
+      return point;
+    }
+    const direction = getDirection(point, next);
+    return [
+      point,
+      addVector(point, direction, CORNER_LENGTH),
+      addVector(next, direction, -CORNER_LENGTH),
+    ];
+  });
+}

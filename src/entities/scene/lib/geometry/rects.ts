@@ -1,0 +1,95 @@
+import type { Point, Rect, Size, Viewport } from '../../model/types';
+
+export function getRectCenter(rect: Rect): Point {
+  return { x: rect.x + rect.width / 2, y: rect.y + rect.height / 2 };
+}
+
+export function createCenteredRect(
+  center: Point,
+  { width, height }: Size,
+): Rect {
+  return { x: center.x - width / 2, y: center.y - height / 2, width, height };
+}
+
+export function inflateRect(rect: Rect, margin: number): Rect {
+  'worklet';
+  return {
+    x: rect.x - margin,
+    y: rect.y - margin,
+    width: rect.width + 2 * margin,
+    height: rect.height + 2 * margin,
+  };
+}
+
+export function translateRect(
+  { x, y, width, height }: Rect,
+  offset: Point,
+): Rect {
+  return { x: x + offset.x, y: y + offset.y, width, height };
+}
+
+/** Grows `target` in place until it contains `rect`. */
+export function extendRect(target: Rect, rect: Rect): Rect {
+  const right = Math.max(target.x + target.width, rect.x + rect.width);
+  const bottom = Math.max(target.y + target.height, rect.y + rect.height);
+  target.x = Math.min(target.x, rect.x);
+  target.y = Math.min(target.y, rect.y);
+  target.width = right - target.x;
+  target.height = bottom - target.y;
+  return target;
+}
+
+export function unionRects({ x, y, width, height }: Rect, second: Rect): Rect {
+  return extendRect({ x, y, width, height }, second);
+}
+
+export function getBoundingRect(points: readonly Point[]): Rect {
+  let left = Infinity;
+  let top = Infinity;
+  let right = -Infinity;
+  let bottom = -Infinity;
+  for (const { x, y } of points) {
+    left = Math.min(left, x);
+    top = Math.min(top, y);
+    right = Math.max(right, x);
+    bottom = Math.max(bottom, y);
+  }
+  return { x: left, y: top, width: right - left, height: bottom - top };
+}
+
+export function rectsIntersect(first: Rect, second: Rect): boolean {
+  return (
+    first.y < second.y + second.height &&
+    second.y < first.y + first.height &&
+    first.x < second.x + second.width &&
+    second.x < first.x + first.width
+  );
+}
+
+export function containsRect(outer: Rect, inner: Rect): boolean {
+  'worklet';
+  return (
+    inner.x >= outer.x &&
+    inner.y >= outer.y &&
+    inner.x + inner.width <= outer.x + outer.width &&
+    inner.y + inner.height <= outer.y + outer.height
+  );
+}
+
+/** Returns 0 for a point inside `rect`. */
+export function getDistanceToRect(point: Point, rect: Rect): number {
+  const dx = Math.max(rect.x - point.x, 0, point.x - rect.x - rect.width);
+  const dy = Math.max(rect.y - point.y, 0, point.y - rect.y - rect.height);
+  return Math.sqrt(dx * dx + dy * dy);
+}
+
+/** Returns the part of map space that a view of `size` shows. */
+export function getVisibleRect({ x, y, zoom }: Viewport, size: Size): Rect {
+  'worklet';
+  return {
+    x: -x / zoom,
+    y: -y / zoom,
+    width: size.width / zoom,
+    height: size.height / zoom,
+  };
+}

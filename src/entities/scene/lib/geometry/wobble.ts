@@ -1,0 +1,54 @@
+import { MAX_WOBBLE } from '@abstract/records/limits';
+
+import { applySmoothstep, sampleNoise } from './noise';
+import { addVector, ORIGIN } from './points';
+import { listArcLengths, listNormals } from './polylines';
+import type { Point } from '../../model/types';
+
+/** `strength` is in [0, 1]. */
+export type Wobble = { seed: number; strength: number };
+
+const MAX_DISPLACEMENT = 3.2;
+const DRIFT_WAVELENGTH = 52;
+const JITTER_WAVELENGTH = 19;
+const FADE_LENGTH = 20;
+
+export function createWobble(seed: number, wobbleSetting: number): Wobble {
+  return { seed, strength: wobbleSetting / MAX_WOBBLE };
+}
+
+/** Returns an uncorrelated wobble for another line of the same record. */
+export function deriveWobble(
+  { seed, strength }: Wobble,
+  index: number,
+): Wobble {
+  return { seed: Math.imul(seed + index + 1, 0x2c1b3c6d), strength };
+}
+
+/** Displaces `points` along their normals. Both end points keep their position. */
+export function applyWobble(
+  points: Point[],
+  { seed, strength }: Wobble,
+): Point[] {
+  if (strength === 0) {
+    return points;
+  }
+  const arcLengths = listArcLengths(points);
+  const normals = listNormals(points);
+  const length = arcLengths[points.length - 1] ?? 0;
+  const jitterWeight = 0.4 * strength;
+  return points.map((point, index) => {
+    const distance = arcLengths[index] ?? 0;
+    const noise =
+      sampleNoise(seed, distance / DRIFT_WAVELENGTH) +
+      jitterWeight * sampleNoise(~seed, distance / JITTER_WAVELENGTH);
+    const envelope = applySmoothstep(
+      Math.min(distance, length - distance) / FADE_LENGTH,
+    );
+    return addVector(
+      point,
+      normals[index] ?? ORIGIN,
+      MAX_DISPLACEMENT * strength * envelope * Math.tanh(1.4 * noise),
+    );
+  });
+}

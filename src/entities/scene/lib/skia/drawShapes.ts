@@ -1,0 +1,131 @@
+import {
+  BlendMode,
+  PaintStyle,
+  Skia,
+  StrokeCap,
+  StrokeJoin,
+  type SkCanvas,
+  type SkPaint,
+} from '@shopify/react-native-skia';
+
+import { TYPEFACES } from '@shared/lib/fonts/typefaces';
+
+import { getSkiaFont } from './skiaFonts';
+import { createCache } from '../createCache';
+import { convertToDegrees } from '../geometry/points';
+import type { GroupShape, PathShape, Shape, TextShape } from '../shapes/types';
+
+type PaintOptions = Pick<
+  PathShape,
+  'strokeWidth' | 'dashPattern' | 'isMultiplied'
+>;
+
+const paintCache = createCache<SkPaint>(400, paint => paint.dispose());
+
+/** Returns a shared paint, which strokes when `strokeWidth` is set and otherwise fills. */
+export function getPaint(
+  color: string,
+  opacity = 1,
+  { strokeWidth, dashPattern, isMultiplied }: PaintOptions = {},
+): SkPaint {
+  return paintCache.getOrCreate(
+    `${color} ${opacity} ${strokeWidth} ${dashPattern?.join()} ${isMultiplied}`,
+    () => {
+      const paint = Skia.Paint();
+      paint.setAntiAlias(true);
+      paint.setColor(Skia.Color(color));
+      paint.setAlphaf(opacity);
+      if (strokeWidth) {
+        paint.setStyle(PaintStyle.Stroke);
+        paint.setStrokeWidth(strokeWidth);
+        paint.setStrokeCap(StrokeCap.Round);
+        paint.setStrokeJoin(StrokeJoin.Round);
+      }
+      if (dashPattern) {
+        const effect = Skia.PathEffect.MakeDash(dashPattern);
+        paint.setPathEffect(effect);
+        effect.dispose();
+      }
+      if (isMultiplied) {
+        paint.setBlendMode(BlendMode.Multiply);
+      }
+      return paint;
+    },
+  );
+}
+
+function drawPath(canvas: SkCanvas, shape: PathShape, opacity: number): void {
+  const path =
+    typeof shape.path === 'string'
+      ? Skia.Path.MakeFromSVGString(shape.path)
+      : Skia.Path.MakeFromCmds(shape.path);
+  if (!path) {
+    throw new Error(`Skia cannot parse path ${String(shape.path)}`);
+  }
+  if (shape.fill) {
+    canvas.drawPath(path, getPaint(shape.fill, opacity));
+  }
+  if (shape.stroke) {
+    canvas.drawPath(path, getPaint(shape.stroke, opacity, shape));
+  }
+  path.dispose();
+}
+
+function drawText(
+  canvas: SkCanvas,
+  { runs, x, y, color }: TextShape,
+  opacity: number,
+): void {
+  for (const { fontId, fontSize, glyphIds, positions } of runs) {
+    const font = getSkiaFont(fontId, fontSize);
+    canvas.drawGlyphs(
+      glyphIds,
+      positions,
+      x,
+      y,
+      font,
+      getPaint(color, opacity),
+    );
+    const { outlineWidth } = TYPEFACES[fontId];
+    if (outlineWidth) {
+      canvas.drawGlyphs(
+        glyphIds,
+        positions,
+        x,
+        y,
+        font,
+        getPaint(color, opacity, { strokeWidth: outlineWidth * fontSize }),
+      );
+    }
+  }
+}
+
+function drawGroup(
+  canvas: SkCanvas,
+  { x, y, rotation = 0, scale = 1, children }: GroupShape,
+  opacity: number,
+): void {
+  canvas.save();
+  canvas.translate(x, y);
+  canvas.rotate(convertToDegrees(rotation), 0, 0);
+  canvas.scale(scale, scale);
+  drawShapes(canvas, children, opacity);
+  canvas.restore();
+}
+
+export function drawShapes(
+  canvas: SkCanvas,
+  shapes: Shape[],
+  parentOpacity = 1,
+): void {
+  for (const shape of shapes) {
+    const opacity = parentOpacity * (shape.opacity ?? 1);
+    if ('path' in shape) {
+      drawPath(canvas, shape, opacity);
+    } else if ('runs' in shape) {
+      drawText(canvas, shape, opacity);
+    } else {
+      drawGroup(canvas, shape, opacity);
+    }
+  }
+}

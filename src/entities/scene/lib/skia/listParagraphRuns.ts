@@ -1,0 +1,20 @@
+import type { SkParagraph } from '@shopify/react-native-skia';
+
+import type { ParagraphRun } from './types';
+import { addVector } from '../geometry/points';
+
+export function listParagraphRuns(paragraph: SkParagraph): ParagraphRun[] {
+  const runs: ParagraphRun[] = [];
+  paragraph.extendedVisit((_lineIndex, run) => {
+    if (run) {
+      runs.push({
+        byteOffset: run.utf8Starts[0] ?? 0,
+        glyphIds: run.glyphs,
+        positions: run.positions.map(position =>
+          addVector(position, run.origin),
+        ),
+      });
+    }
+  });
+  return runs;
+}

@@ -1,0 +1,97 @@
+import { MAX_NODE_COUNT } from '@abstract/records/limits';
+import type { MapFont } from '@abstract/records/types';
+
+import { getTextSize } from './estimatedTextEngine';
+import {
+  resolveGrapheme,
+  segmentText,
+  type ResolvedGrapheme,
+} from './segmentText';
+import type {
+  FontRequester,
+  ShapedLine,
+  TextEngine,
+  TextShaper,
+  TextStyle,
+} from './types';
+import { isRightToLeft, isSimpleText, normalizeDisplayText } from './unicode';
+import { wrapText } from './wrapText';
+import type { Size } from '../../model/types';
+import { createCache, type Cache } from '../createCache';
+
+type Options = {
+  key: string;
+  font: MapFont;
+  baselineRatio: number;
+  requestFont: FontRequester;
+  shapeSegments: TextShaper;
+};
+
+const GRAPHEME_CACHE_CAPACITY = 8_000;
+const SHAPE_CACHE_CAPACITY = 1_000;
+const UNLIMITED_WIDTH = 100_000;
+
+/** Results depend on the loaded fonts, so each loaded font needs a new engine. */
+export function createTextEngine({
+  key,
+  font,
+  baselineRatio,
+  requestFont,
+  shapeSegments,
+}: Options): TextEngine {
+  const graphemeCache = createCache<ResolvedGrapheme>(GRAPHEME_CACHE_CAPACITY);
+  const advances = new Float32Array(0x10000);
+  const cachesByStyle = new Map<
+    TextStyle,
+    { sizes: Cache<Size>; lines: Cache<ShapedLine[]> }
+  >();
+
+  const getCaches = (style: TextStyle) => {
+    let caches = cachesByStyle.get(style);
+    if (!caches) {
+      caches = {
+        sizes: createCache(MAX_NODE_COUNT),
+        lines: createCache(SHAPE_CACHE_CAPACITY),
+      };
+      cachesByStyle.set(style, caches);
+    }
+    return caches;
+  };
+  const getResolvedGrapheme = (grapheme: string) =>
+    graphemeCache.getOrCreate(grapheme, () =>
+      resolveGrapheme(grapheme, font, requestFont),
+    );
+  const getAdvance = (charCode: number) =>
+    (advances[charCode] ||= Math.fround(
+      getResolvedGrapheme(String.fromCharCode(charCode)).advance,
+    ));
+  const wrapSimpleText = (text: string, { maxWidth, fontSize }: TextStyle) =>
+    wrapText(text, maxWidth, charCode => getAdvance(charCode) * fontSize);
+
+  const shapeText = (text: string, style: TextStyle) =>
+    getCaches(style).lines.getOrCreate(text, () => {
+      const isSimple = isSimpleText(text);
+      const displayText = isSimple
+        ? wrapSimpleText(text, style)
+            .map(line => line.text)
+            .join('\n')
+        : normalizeDisplayText(text);
+      return shapeSegments(segmentText(displayText, getResolvedGrapheme), {
+        fontSize: style.fontSize,
+        maxWidth: isSimple ? UNLIMITED_WIDTH : style.maxWidth,
+        isRightToLeft: isRightToLeft(text),
+      });
+    });
+
+  const measureText = (text: string, style: TextStyle) =>
+    getCaches(style).sizes.getOrCreate(text, () =>
+      getTextSize(
+        isSimpleText(text)
+          ? wrapSimpleText(text, style)
+          : shapeText(text, style),
+        style,
+      ),
+    );
+
+  return { key, font, baselineRatio, measureText, shapeText };
+}

@@ -1,0 +1,71 @@
+export type WrappedLine = { text: string; width: number };
+
+const FIRST_CJK_CODE = 0x3000;
+const SPACE_CHARACTERS = ' \u3000';
+const BREAK_AFTER_CHARACTERS = ' \u3000-‐–—';
+const NO_LINE_START_CHARACTERS =
+  '、。，．・：；？！）」』】〕〉》］｝〜々ゝゞヽヾ…!),.:;?]}';
+const NO_LINE_END_CHARACTERS = '（「『【〔〈《［｛([{';
+
+function canBreakBefore(text: string, index: number): boolean {
+  const previous = text.charAt(index - 1);
+  return (
+    BREAK_AFTER_CHARACTERS.includes(previous) ||
+    (Math.max(text.charCodeAt(index - 1), text.charCodeAt(index)) >=
+      FIRST_CJK_CODE &&
+      !NO_LINE_START_CHARACTERS.includes(text.charAt(index)) &&
+      !NO_LINE_END_CHARACTERS.includes(previous))
+  );
+}
+
+/** Returns the last break opportunity after `startIndex`, else `overflowIndex`. */
+function findBreakIndex(
+  text: string,
+  startIndex: number,
+  overflowIndex: number,
+): number {
+  for (let index = overflowIndex; index > startIndex; index--) {
+    if (canBreakBefore(text, index)) {
+      return index;
+    }
+  }
+  return overflowIndex;
+}
+
+/**
+ * Wraps simple text (see `isSimpleText`) by summing advances, which is over ten
+ * times faster than shaping it. Trailing spaces may extend past `maxWidth`.
+ */
+export function wrapText(
+  text: string,
+  maxWidth: number,
+  getAdvance: (charCode: number) => number,
+): WrappedLine[] {
+  const lines: WrappedLine[] = [];
+  for (const paragraph of text.split('\n')) {
+    let startIndex = 0;
+    let width = 0;
+    for (let index = 0; index < paragraph.length; index++) {
+      const advance = getAdvance(paragraph.charCodeAt(index));
+      if (
+        width + advance <= maxWidth ||
+        index === startIndex ||
+        SPACE_CHARACTERS.includes(paragraph.charAt(index))
+      ) {
+        width += advance;
+        continue;
+      }
+      const breakIndex = findBreakIndex(paragraph, startIndex, index);
+      const lineText = paragraph.slice(startIndex, breakIndex).trimEnd();
+      while (index > startIndex + lineText.length) {
+        width -= getAdvance(paragraph.charCodeAt(--index));
+      }
+      lines.push({ text: lineText, width });
+      startIndex = breakIndex;
+      index = breakIndex - 1;
+      width = 0;
+    }
+    lines.push({ text: paragraph.slice(startIndex), width });
+  }
+  return lines;
+}

@@ -1,0 +1,141 @@
+import type { TileSource } from './createTileGrid.web';
+import { createTileLayer, type Frame } from './createTileLayer.web';
+import { createTileRenderer } from './createTileRenderer.web';
+import type {
+  LiveOverlay,
+  LiveStroke,
+  Scene,
+  SceneOverlay,
+  Viewport,
+} from '../../model/types';
+import { listLiveStrokeDrawables } from '../drawables/liveStrokeDrawables';
+import { listOverlayDrawables } from '../drawables/overlayDrawables';
+import {
+  listDraggedDrawables,
+  listSceneDrawables,
+} from '../drawables/sceneDrawables';
+import { rectsIntersect } from '../geometry/rects';
+import { getPaper } from '../shapes/paper';
+
+export type CompositorInput = {
+  scene: Scene;
+  overlay: SceneOverlay;
+  liveOverlay: LiveOverlay;
+  liveStroke: LiveStroke | null;
+  viewport: Viewport;
+};
+
+const ZOOM_SETTLE_DELAY_MS = 90;
+const REFINE_BUDGET_MS = 9;
+const PREFETCH_BUDGET_MS = 5;
+
+/** Composes the map, the dragged element and the overlay from cached tiles. */
+export function createCompositor(context: CanvasRenderingContext2D) {
+  const renderer = createTileRenderer(devicePixelRatio > 1.5 ? 384 : 256);
+  const sceneLayer = createTileLayer(renderer);
+  const dragLayer = createTileLayer(renderer);
+  const overlayLayer = createTileLayer(renderer);
+  let sources:
+    | { dependencies: unknown[]; scene: TileSource; drag: TileSource }
+    | undefined;
+  let lastFrame: Frame | undefined;
+  let zoomChangeTime = -Infinity;
+
+  const getSources = ({ scene, overlay, viewport }: CompositorInput) => {
+    const paper = getPaper(scene.tree.map, viewport.zoom);
+    const dependencies = [
+      scene,
+      paper.spacing,
+      overlay.editedElement?.id,
+      overlay.draggedElement?.id,
+      overlay.coveredNodeIds,
+    ];
+    if (
+      !sources?.dependencies.every(
+        (value, index) => value === dependencies[index],
+      )
+    ) {
+      sources = {
+        dependencies,
+        scene: region => ({
+          paper,
+          drawables: listSceneDrawables(scene, region, overlay),
+        }),
+        drag: region => ({
+          paper: null,
+          drawables: listDraggedDrawables(scene, region, overlay),
+        }),
+      };
+    }
+    return { ...sources, paper };
+  };
+
+  const drawOverlay = (
+    frame: Frame,
+    { scene, overlay, liveOverlay, liveStroke }: CompositorInput,
+  ) => {
+    const drawables = listOverlayDrawables(scene, overlay, liveOverlay);
+    overlayLayer.drawLayer(frame, region => ({
+      paper: null,
+      drawables: [
+        ...drawables.filter(({ bounds }) => rectsIntersect(bounds, region)),
+        ...(liveStroke ? listLiveStrokeDrawables(liveStroke, region) : []),
+      ],
+    }));
+  };
+
+  return {
+    /** Returns false when another frame is needed to reach full resolution. */
+    drawFrame(input: CompositorInput, startTime: number): boolean {
+      const { viewport, overlay, liveOverlay } = input;
+      const zoom = viewport.zoom * devicePixelRatio;
+      const getTransform = (offset = { x: 0, y: 0 }) => ({
+        x: Math.round(viewport.x * devicePixelRatio + offset.x * zoom),
+        y: Math.round(viewport.y * devicePixelRatio + offset.y * zoom),
+        zoom,
+      });
+      if (lastFrame && lastFrame.transform.zoom !== zoom) {
+        zoomChangeTime = startTime;
+      }
+      lastFrame = {
+        context,
+        transform: getTransform(),
+        isZooming: startTime - zoomChangeTime < ZOOM_SETTLE_DELAY_MS,
+        deadline: startTime + REFINE_BUDGET_MS,
+      };
+      const { scene, drag, paper } = getSources(input);
+      context.fillStyle = paper.color;
+      context.fillRect(0, 0, context.canvas.width, context.canvas.height);
+      const isComplete = sceneLayer.drawLayer(lastFrame, scene);
+      if (overlay.draggedElement) {
+        dragLayer.drawLayer(
+          {
+            ...lastFrame,
+            transform: getTransform(liveOverlay.dragOffset ?? undefined),
+            deadline: Infinity,
+          },
+          drag,
+        );
+      } else {
+        dragLayer.clear();
+      }
+      drawOverlay(lastFrame, input);
+      return isComplete && !lastFrame.isZooming;
+    },
+    /** Rasterizes tiles around the viewport. Returns false when some remain. */
+    prefetchTiles(startTime: number): boolean {
+      return (
+        !lastFrame ||
+        !sources ||
+        sceneLayer.prefetchTiles(
+          { ...lastFrame, deadline: startTime + PREFETCH_BUDGET_MS },
+          sources.scene,
+        )
+      );
+    },
+    dispose(): void {
+      [sceneLayer, dragLayer, overlayLayer].forEach(layer => layer.clear());
+      renderer.dispose();
+    },
+  };
+}

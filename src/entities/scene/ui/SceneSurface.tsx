@@ -1,0 +1,52 @@
+import { Canvas, Group, Picture } from '@shopify/react-native-skia';
+import { StyleSheet } from 'react-native';
+import {
+  useDerivedValue,
+  useSharedValue,
+  type DerivedValue,
+} from 'react-native-reanimated';
+
+import { LiveStrokePath } from './LiveStrokePath';
+import type { SceneViewProps } from './types';
+import type { Viewport } from '../model/types';
+import { useRecordedRegion } from '../model/useRecordedRegion';
+import { useScenePictures } from '../model/useScenePictures';
+
+function useTransform(viewport: DerivedValue<Viewport>) {
+  return useDerivedValue(() => {
+    const { x, y, zoom } = viewport.get();
+    return [{ translateX: x }, { translateY: y }, { scale: zoom }];
+  });
+}
+
+export function SceneSurface(props: SceneViewProps) {
+  const { viewport, liveOverlay, liveStroke } = props;
+  const size = useSharedValue({ width: 0, height: 0 });
+  const dragViewport = useDerivedValue(() => {
+    const { x, y, zoom } = viewport.get();
+    const offset = liveOverlay.get().dragOffset ?? { x: 0, y: 0 };
+    return { x: x + offset.x * zoom, y: y + offset.y * zoom, zoom };
+  });
+  const { scenePicture, dragPicture, overlayPicture } = useScenePictures(
+    props,
+    useRecordedRegion(viewport, size),
+    useRecordedRegion(dragViewport, size),
+  );
+  const transform = useTransform(viewport);
+  const dragTransform = useTransform(dragViewport);
+
+  return (
+    <Canvas testID="scene-view" style={StyleSheet.absoluteFill} onSize={size}>
+      <Group transform={transform}>
+        <Picture picture={scenePicture} />
+      </Group>
+      <Group transform={dragTransform}>
+        <Picture picture={dragPicture} />
+      </Group>
+      <Group transform={transform}>
+        <Picture picture={overlayPicture} />
+        <LiveStrokePath stroke={liveStroke} />
+      </Group>
+    </Canvas>
+  );
+}

@@ -1,0 +1,57 @@
+import { useLayoutEffect, useRef } from 'react';
+
+import type { SceneViewProps } from './types';
+import { createRenderLoop } from '../lib/tiles/createRenderLoop.web';
+
+/** Reanimated's own listeners have positive ids. */
+let nextListenerId = -1;
+
+export function SceneSurface({
+  scene,
+  overlay,
+  viewport,
+  liveOverlay,
+  liveStroke,
+}: SceneViewProps) {
+  const canvasRef = useRef<HTMLCanvasElement>(null);
+  const contentRef = useRef({ scene, overlay });
+  const requestDrawRef = useRef<() => void>(undefined);
+
+  useLayoutEffect(() => {
+    contentRef.current = { scene, overlay };
+    requestDrawRef.current?.();
+  }, [scene, overlay]);
+
+  useLayoutEffect(() => {
+    if (!canvasRef.current) {
+      return undefined;
+    }
+    const renderLoop = createRenderLoop(canvasRef.current, () => ({
+      ...contentRef.current,
+      viewport: viewport.get(),
+      liveOverlay: liveOverlay.get(),
+      liveStroke: liveStroke.get(),
+    }));
+    const sharedValues = [viewport, liveOverlay, liveStroke];
+    const listenerId = nextListenerId--;
+    sharedValues.forEach(value =>
+      value.addListener(listenerId, renderLoop.requestDraw),
+    );
+    requestDrawRef.current = renderLoop.requestDraw;
+    return () => {
+      sharedValues.forEach(value => value.removeListener(listenerId));
+      requestDrawRef.current = undefined;
+      renderLoop.dispose();
+    };
+  }, [viewport, liveOverlay, liveStroke]);
+
+  return (
+    <canvas
+      ref={canvasRef}
+      width={0}
+      data-testid="scene-view"
+      aria-hidden
+      style={{ position: 'absolute' }}
+    />
+  );
+}

@@ -1,0 +1,15 @@
+import { toByteArray } from 'base64-js';
+import { Platform } from 'react-native';
+import BlobUtil from 'react-native-blob-util';
+
+import { TYPEFACES, type FontId } from './typefaces';
+
+/** Reads a font that the native project bundles as an asset. */
+export async function readFontFile(fontId: FontId): Promise<ArrayBuffer> {
+  const directory = Platform.OS === 'android' ? 'fonts/' : '';
+  const path = BlobUtil.fs.asset(
+    `${directory}${TYPEFACES[fontId].fileName}.ttf`,
+  );
+  const base64 = (await BlobUtil.fs.readFile(path, 'base64')) as string;
+  return toByteArray(base64).buffer as ArrayBuffer;
+}
