@@ -19,7 +19,7 @@ export type TestIdentityService = IdentityService & {
 };
 
 /** The Auth emulator accepts a JSON object of claims as an ID token. */
-export function createTestCredential(
+function createTestCredential(
   provider: IdentityProvider,
   email: string,
 ): IdentityCredential {

@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { selectIsOnline } from '@entities/map/model/librarySlice';
-import { SpaceLapseBanner } from '@entities/sync-space/ui/SpaceLapseBanner';
+import { selectSpaceAccess } from '@entities/sync-space/model/selectors';
 import { UnlinkedBanner } from '@features/pair-device/ui/UnlinkedBanner';
+import { CloudLapseBanner } from '@features/purchase-plus/ui/CloudLapseBanner';
 import { selectIsInAccountSpace } from '@features/sign-in/model/selectors';
 import { useAppSelector, useServices } from '@shared/lib/store/hooks';
 import { Banner } from '@shared/ui/Banner';
@@ -25,11 +25,10 @@ export function CloudScreenLayout({
   children,
 }: Props) {
   const { t } = useTranslation('sync');
-  const navigation = useNavigation();
   const { firebase } = useServices();
   const isOnline = useAppSelector(selectIsOnline);
   const isInAccountSpace = useAppSelector(selectIsInAccountSpace);
-  const openPaywall = () => navigation.navigate('Paywall');
+  const isLapsed = useAppSelector(selectSpaceAccess) !== 'readWrite';
 
   if (!firebase) {
     return (
@@ -46,9 +45,10 @@ export function CloudScreenLayout({
     <ScreenLayout title={title}>
       {!isOnline && <Banner icon="wifi-off" message={t('offline')} />}
       <UnlinkedBanner />
-      <SpaceLapseBanner
-        onResubscribe={isInAccountSpace ? openPaywall : undefined}
-      />
+      <CloudLapseBanner />
+      {isLapsed && !isInAccountSpace && (
+        <Banner tone="warning" message={t('ownerLapsed')} />
+      )}
       {children}
     </ScreenLayout>
   );

@@ -12,8 +12,6 @@ import { Text } from '@shared/ui/Text';
 
 import { selectSyncStatus, selectSyncSummary } from '../model/selectors';
 
-const RELATIVE_TIME_INTERVAL_MS = 30_000;
-
 const WARNING_COLORS = {
   color: '$warning',
   surface: '$warningSurface',
@@ -32,7 +30,8 @@ export function SyncStatusSection() {
   const summary = useAppSelector(selectSyncSummary);
   const { lastSyncedAt, unsentCount, progress } =
     useAppSelector(selectSyncStatus);
-  useCurrentTime(RELATIVE_TIME_INTERVAL_MS);
+  // Keeps the relative time current.
+  useCurrentTime();
 
   if (summary === 'off') {
     return null;

@@ -15,10 +15,7 @@ import {
   switchSpace,
   unregisterDevice,
 } from '@entities/sync-space/model/membershipThunks';
-import {
-  selectMembership,
-  selectSpace,
-} from '@entities/sync-space/model/selectors';
+import { selectMembership } from '@entities/sync-space/model/selectors';
 import { changeSession } from '@entities/sync-space/model/sessionLock';
 import type { JoinMode } from '@entities/sync-space/model/types';
 import type { AppThunk, RootState } from '@shared/lib/store/types';
@@ -105,11 +102,7 @@ export function applyRegistration(
         dispatch(accountSetupActions.setPrompt({ kind: 'join', spaceId }));
       }
     } else if (canUpgrade) {
-      if (selectSpace(getState())?.deviceIds.length === 1) {
-        await dispatch(upgradeSpace(spaceId, false));
-      } else {
-        dispatch(accountSetupActions.setPrompt({ kind: 'upgrade', spaceId }));
-      }
+      dispatch(accountSetupActions.setPrompt({ kind: 'upgrade', spaceId }));
     }
   };
 }

@@ -1,7 +1,7 @@
 import { onAuthStateChanged } from 'firebase/auth';
 
 import { selectUid } from '@entities/account/model/accountSlice';
-import { selectAccountEntitlement } from '@entities/entitlement/model/selectors';
+import { selectHasAccountPlus } from '@entities/entitlement/model/selectors';
 import { selectIsOnline } from '@entities/map/model/librarySlice';
 import { subscribeToSpace } from '@entities/sync-space/api/spaceDocument';
 import {
@@ -12,6 +12,7 @@ import {
   selectActiveMembership,
   selectSpace,
   selectSyncStatus,
+  selectWasUnlinked,
 } from '@entities/sync-space/model/selectors';
 import { i18n } from '@shared/lib/i18n/i18n';
 import type { AppStore, RootState } from '@shared/lib/store/types';
@@ -70,7 +71,7 @@ function selectConnectionTrigger(state: RootState) {
   if (!selectNeedsAccountSpace(state) || !selectIsOnline(state)) {
     return null;
   }
-  return selectAccountEntitlement(state)?.plus ? 'accountPlus' : 'devicePlus';
+  return selectHasAccountPlus(state) ? 'accountPlus' : 'devicePlus';
 }
 
 function connectWithRetryToast(store: AppStore) {
@@ -84,6 +85,17 @@ function connectWithRetryToast(store: AppStore) {
       },
     }),
   );
+}
+
+/** Announces an unlink when it happens, but not again at a later launch. */
+function watchUnlink(store: AppStore) {
+  let isInitialValue = true;
+  return watchSelector(store, selectWasUnlinked, wasUnlinked => {
+    if (wasUnlinked && !isInitialValue) {
+      showToast({ message: i18n.t('sync:unlinked.toast') });
+    }
+    isInitialValue = false;
+  });
 }
 
 /** Keeps the user, the membership and the space in step with the server. */
@@ -106,6 +118,7 @@ export function watchSession(store: AppStore, client: FirebaseClient) {
         }
       },
     ),
+    watchUnlink(store),
     watchSelector(store, selectConnectionTrigger, trigger => {
       if (trigger) {
         connectWithRetryToast(store);

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useOtherDevices } from '@entities/sync-space/model/useOtherDevices';
 import { useSessionRequest } from '@entities/sync-space/model/useSessionRequest';
 import { ChoiceList } from '@entities/sync-space/ui/ChoiceList';
+import { Button } from '@shared/ui/Button';
 import { Text } from '@shared/ui/Text';
 
 import { answerUpgradePrompt } from '../model/accountSpaceThunks';
@@ -13,16 +14,29 @@ export function UpgradeQuestion({ spaceId }: Props) {
   const { t } = useTranslation('account');
   const { isPending, sendRequest } = useSessionRequest();
   const [pairedDevice] = useOtherDevices();
-  const name = pairedDevice?.name ?? t('upgrade.unnamedDevice');
+  const upgradeSpace = (keepsPairedDevice: boolean) =>
+    sendRequest(answerUpgradePrompt(spaceId, keepsPairedDevice));
 
+  if (!pairedDevice) {
+    return (
+      <>
+        <Text variant="body">{t('upgrade.unpairedMessage')}</Text>
+        <Button
+          label={t('upgrade.move')}
+          isLoading={isPending}
+          onPress={() => upgradeSpace(false)}
+        />
+      </>
+    );
+  }
   return (
     <>
-      <Text variant="body">{t('upgrade.message', { name })}</Text>
+      <Text variant="body">
+        {t('upgrade.message', { name: pairedDevice.name })}
+      </Text>
       <ChoiceList
         isPending={isPending}
-        onSelect={(keepsPairedDevice: boolean) =>
-          sendRequest(answerUpgradePrompt(spaceId, keepsPairedDevice))
-        }
+        onSelect={upgradeSpace}
         choices={[
           {
             value: true,

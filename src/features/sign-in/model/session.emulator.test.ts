@@ -1,0 +1,156 @@
+import { deleteApp, getApps } from 'firebase/app';
+import { disableNetwork } from 'firebase/firestore';
+
+import { selectAccount, selectUid } from '@entities/account/model/accountSlice';
+import {
+  selectActiveMembership,
+  selectMembership,
+  selectPairCode,
+  selectWasUnlinked,
+} from '@entities/sync-space/model/selectors';
+import {
+  createPairCode,
+  redeemPairCode,
+} from '@features/pair-device/model/pairingThunks';
+import { createId } from '@shared/lib/createId';
+
+import { selectIsSigningIn, selectSetupPrompt } from './accountSetupSlice';
+import { answerUpgradePrompt } from './accountSpaceThunks';
+import { signOutOfAccount } from './signOutThunks';
+import { verifySession } from './verifySession';
+import { createTestDevice } from '../testing/createTestDevice';
+
+jest.mock('../../../../dev/firebase/getEmulatorHost', () => ({
+  getEmulatorHost: () => '127.0.0.1',
+}));
+// The devices share a process, so each needs a Firebase app with its own name.
+jest.mock('firebase/app', () => {
+  const firebaseApp = jest.requireActual('firebase/app');
+  return {
+    ...firebaseApp,
+    initializeApp: options =>
+      firebaseApp.initializeApp(options, crypto.randomUUID()),
+  };
+});
+
+const createEmail = () => `${createId()}@example.com`;
+
+async function createPair(options) {
+  const device = await createTestDevice(options);
+  const pairedDevice = await createTestDevice();
+  await device.dispatch(createPairCode());
+  const { code } = device.select(selectPairCode);
+  await pairedDevice.dispatch(redeemPairCode(code, 'merge'));
+  return { device, pairedDevice, spaceId: (await device.fetchSpace()).id };
+}
+
+async function expectPaired(device, spaceId) {
+  const space = await device.fetchSpace();
+  expect(space).toMatchObject({ id: spaceId, ownerKind: 'pair' });
+  expect(space.ownerKeys).toHaveLength(2);
+  expect(space.ownerKeys).toContain(
+    device.select(selectActiveMembership).ownerKey,
+  );
+}
+
+afterEach(() => Promise.all(getApps().map(deleteApp)));
+
+it('keeps a pairing through sign-in to an existing account and sign-out', async () => {
+  const email = createEmail();
+  await (await createTestDevice()).signIn(email);
+  const { device, spaceId } = await createPair();
+
+  await device.signIn(email);
+  expect(device.select(selectAccount)).toMatchObject({
+    provider: 'google',
+    email,
+  });
+  await expectPaired(device, spaceId);
+
+  await device.dispatch(signOutOfAccount({ keepsMaps: true }));
+  expect(device.select(selectAccount)).toBeNull();
+  await expectPaired(device, spaceId);
+});
+
+it('restores the paired user when registerDevice fails', async () => {
+  const { device, spaceId } = await createPair();
+  const anonymousUid = device.select(selectUid);
+  jest
+    .spyOn(device.client, 'callFunction')
+    .mockRejectedValueOnce(new Error('unreachable'));
+
+  await expect(device.signIn(createEmail())).rejects.toThrow('unreachable');
+
+  expect(device.select(selectUid)).toBe(anonymousUid);
+  expect(device.select(selectIsSigningIn)).toBe(false);
+  await expectPaired(device, spaceId);
+});
+
+it('undoes an authentication that completes after cancellation', async () => {
+  const { device, spaceId } = await createPair();
+  const controller = new AbortController();
+  device.client.auth.beforeAuthStateChanged(() => controller.abort());
+
+  await device.signIn(createEmail(), controller.signal);
+
+  expect(device.client.auth.currentUser.isAnonymous).toBe(true);
+  expect(device.select(selectAccount)).toBeNull();
+  await expectPaired(device, spaceId);
+});
+
+it('upgrades the pair space without the paired device', async () => {
+  const { device, pairedDevice, spaceId } = await createPair({ hasPlus: true });
+  await device.signIn(createEmail());
+  expect(device.select(selectSetupPrompt)).toEqual({
+    kind: 'upgrade',
+    spaceId,
+  });
+
+  await device.dispatch(answerUpgradePrompt(spaceId, false));
+  await pairedDevice.dispatch(verifySession());
+
+  expect(await device.fetchSpace()).toMatchObject({
+    id: spaceId,
+    ownerKind: 'account',
+  });
+  expect(pairedDevice.select(selectMembership)).toBeNull();
+  expect(pairedDevice.select(selectWasUnlinked)).toBe(true);
+});
+
+it('leaves the pair space for the space that the account already has', async () => {
+  const email = createEmail();
+  const owner = await createTestDevice({ hasPlus: true });
+  await owner.signIn(email);
+  const { device, pairedDevice } = await createPair();
+
+  await device.signIn(email);
+
+  expect((await device.fetchSpace()).id).toBe(
+    owner.select(selectMembership).spaceId,
+  );
+  expect((await pairedDevice.fetchSpace()).deviceIds).toHaveLength(1);
+});
+
+it('signs out of an account space while offline', async () => {
+  const device = await createTestDevice({ hasPlus: true });
+  await device.signIn(createEmail());
+  await device.fetchSpace();
+  device.network.setOnline(false);
+  const callFunction = jest.spyOn(device.client, 'callFunction');
+
+  await device.dispatch(signOutOfAccount({ keepsMaps: true }));
+
+  expect(callFunction).not.toHaveBeenCalled();
+  expect(device.client.auth.currentUser).toBeNull();
+  expect(device.select(selectMembership)).toBeNull();
+});
+
+it('does not treat an unreachable server as an unlink', async () => {
+  const { device, spaceId } = await createPair();
+  await disableNetwork(device.client.firestore);
+
+  await expect(device.dispatch(verifySession())).rejects.toMatchObject({
+    code: 'unavailable',
+  });
+  expect(device.select(selectMembership).spaceId).toBe(spaceId);
+});
