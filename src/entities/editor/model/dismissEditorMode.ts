@@ -1,0 +1,21 @@
+import type { AppThunk } from '@shared/lib/store/types';
+
+import { editorActions } from './editorSlice';
+
+/** Leaves the innermost active mode, and returns whether there was one. */
+export function dismissEditorMode(): AppThunk<boolean> {
+  return (dispatch, getState) => {
+    const { textEdit, tool, isFindOpen, revealedNodeIds, isOutlineOpen } =
+      getState().editor;
+    const action =
+      (textEdit && editorActions.closeTextEdit()) ||
+      (tool.kind !== 'select' && editorActions.resetTool()) ||
+      (isFindOpen && editorActions.setFindOpen(false)) ||
+      (revealedNodeIds && editorActions.stopStudy()) ||
+      (isOutlineOpen && editorActions.setOutlineOpen(false));
+    if (action) {
+      dispatch(action);
+    }
+    return Boolean(action);
+  };
+}

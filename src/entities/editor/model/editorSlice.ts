@@ -1,0 +1,123 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { ElementReference } from '@abstract/records/tree';
+import type { RootState } from '@shared/lib/store/types';
+
+import type {
+  EditorDialog,
+  EditorState,
+  EditorTool,
+  TextEdit,
+  ToolOptions,
+  ViewportRequest,
+} from './types';
+
+declare module '@shared/lib/store/types' {
+  interface RootState {
+    editor: EditorState;
+  }
+}
+
+const SELECT_TOOL: EditorTool = { kind: 'select' };
+
+const initialState: EditorState = {
+  tool: SELECT_TOOL,
+  toolOptions: {
+    noteColor: 'yellow',
+    strokeMode: 'highlighter',
+    strokeColors: { highlighter: 'yellow', pen: 'ink' },
+  },
+  textEdit: null,
+  dialog: null,
+  viewportRequest: null,
+  isOutlineOpen: false,
+  isFindOpen: false,
+  searchMatch: null,
+  revealedNodeIds: null,
+};
+
+const editorSlice = createSlice({
+  name: 'editor',
+  initialState,
+  reducers: {
+    resetEditor: ({ toolOptions }) => ({ ...initialState, toolOptions }),
+    setTool(state, { payload: tool }: PayloadAction<EditorTool>) {
+      state.tool = tool;
+      state.textEdit = null;
+    },
+    resetTool(state) {
+      state.tool = SELECT_TOOL;
+    },
+    setToolOptions(state, { payload }: PayloadAction<Partial<ToolOptions>>) {
+      Object.assign(state.toolOptions, payload);
+    },
+    openTextEdit(state, { payload: textEdit }: PayloadAction<TextEdit>) {
+      state.textEdit = textEdit;
+      state.tool = SELECT_TOOL;
+    },
+    setDraftText(state, { payload: draftText }: PayloadAction<string>) {
+      if (state.textEdit) {
+        state.textEdit.draftText = draftText;
+      }
+    },
+    closeTextEdit(state) {
+      state.textEdit = null;
+    },
+    openDialog(state, { payload: dialog }: PayloadAction<EditorDialog>) {
+      state.dialog = dialog;
+      state.textEdit = null;
+    },
+    closeDialog(state) {
+      state.dialog = null;
+    },
+    requestViewport(state, { payload }: PayloadAction<ViewportRequest>) {
+      state.viewportRequest = payload;
+    },
+    setOutlineOpen(state, { payload: isOpen }: PayloadAction<boolean>) {
+      state.isOutlineOpen = isOpen;
+      state.viewportRequest = null;
+      state.tool = SELECT_TOOL;
+      state.textEdit = null;
+    },
+    setFindOpen(state, { payload: isOpen }: PayloadAction<boolean>) {
+      state.isFindOpen = isOpen;
+      state.searchMatch = null;
+    },
+    setSearchMatch(state, { payload }: PayloadAction<ElementReference>) {
+      state.searchMatch = payload;
+    },
+    startStudy: ({ toolOptions }) => ({
+      ...initialState,
+      toolOptions,
+      revealedNodeIds: [],
+    }),
+    setRevealedNodeIds(state, { payload }: PayloadAction<string[]>) {
+      state.revealedNodeIds = payload;
+    },
+    stopStudy(state) {
+      state.revealedNodeIds = null;
+    },
+  },
+});
+
+export const editorActions = editorSlice.actions;
+export const editorReducer = editorSlice.reducer;
+
+export const selectTool = (state: RootState) => state.editor.tool;
+export const selectToolOptions = (state: RootState) => state.editor.toolOptions;
+export const selectTextEdit = (state: RootState) => state.editor.textEdit;
+export const selectEditedElement = (state: RootState) =>
+  state.editor.textEdit?.element ?? null;
+export const selectIsEditingText = (state: RootState) =>
+  state.editor.textEdit !== null;
+export const selectDialog = (state: RootState) => state.editor.dialog;
+export const selectViewportRequest = (state: RootState) =>
+  state.editor.viewportRequest;
+export const selectIsOutlineOpen = (state: RootState) =>
+  state.editor.isOutlineOpen;
+export const selectIsFindOpen = (state: RootState) => state.editor.isFindOpen;
+export const selectSearchMatch = (state: RootState) => state.editor.searchMatch;
+export const selectRevealedNodeIds = (state: RootState) =>
+  state.editor.revealedNodeIds;
+export const selectIsStudying = (state: RootState) =>
+  state.editor.revealedNodeIds !== null;

@@ -1,0 +1,56 @@
+import {
+  editorActions,
+  selectRevealedNodeIds,
+} from '@entities/editor/model/editorSlice';
+import { selectionActions } from '@entities/map/model/selectionSlice';
+import type { AppThunk } from '@shared/lib/store/types';
+
+import { selectCoveredNodeIds, selectStudyNodeIds } from './studySelectors';
+
+export function startStudy(): AppThunk {
+  return dispatch => {
+    dispatch(selectionActions.setSelection(null));
+    dispatch(editorActions.startStudy());
+  };
+}
+
+export function toggleNodeCover(nodeId: string): AppThunk {
+  return (dispatch, getState) => {
+    const revealedNodeIds = selectRevealedNodeIds(getState());
+    if (revealedNodeIds && selectStudyNodeIds(getState()).includes(nodeId)) {
+      dispatch(
+        editorActions.setRevealedNodeIds(
+          revealedNodeIds.includes(nodeId)
+            ? revealedNodeIds.filter(id => id !== nodeId)
+            : [...revealedNodeIds, nodeId],
+        ),
+      );
+    }
+  };
+}
+
+function toggleAndFocusNode(nodeId: string | undefined): AppThunk {
+  return dispatch => {
+    if (nodeId) {
+      dispatch(toggleNodeCover(nodeId));
+      dispatch(
+        editorActions.requestViewport({
+          kind: 'focus',
+          element: { kind: 'node', id: nodeId },
+        }),
+      );
+    }
+  };
+}
+
+export function revealNextNode(): AppThunk {
+  return (dispatch, getState) => {
+    const [nodeId] = selectCoveredNodeIds(getState()) ?? [];
+    dispatch(toggleAndFocusNode(nodeId));
+  };
+}
+
+export function coverLastNode(): AppThunk {
+  return (dispatch, getState) =>
+    dispatch(toggleAndFocusNode(selectRevealedNodeIds(getState())?.at(-1)));
+}

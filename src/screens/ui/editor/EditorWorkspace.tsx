@@ -1,0 +1,48 @@
+import { memo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { selectIsOutlineOpen } from '@entities/editor/model/editorSlice';
+import { useAppSelector } from '@shared/lib/store/hooks';
+import type { ViewportController } from '@widgets/map-canvas/model/createViewportController';
+
+import { EditorContent } from './EditorContent';
+import { EditorDialogs } from './EditorDialogs';
+import { EditorFooter } from './EditorFooter';
+import { EditorHeader } from './EditorHeader';
+import type { CanvasInsets } from './useCanvasArea';
+
+type Props = {
+  controller: ViewportController;
+  onInsetsChange: (insets: Partial<CanvasInsets>) => void;
+};
+
+/** The bars precede the map, so Shift+Tab reaches them with the selection kept. */
+export const EditorWorkspace = memo(function EditorWorkspace({
+  controller,
+  onInsetsChange,
+}: Props) {
+  const isOutlineOpen = useAppSelector(selectIsOutlineOpen);
+  const [headerHeight, setHeaderHeight] = useState(0);
+
+  return (
+    <>
+      <EditorHeader
+        onHeightChange={top => {
+          setHeaderHeight(top);
+          onInsetsChange({ top });
+        }}
+      />
+      {!isOutlineOpen && (
+        <EditorFooter
+          controller={controller}
+          onHeightChange={bottom => onInsetsChange({ bottom })}
+        />
+      )}
+      <GestureHandlerRootView style={StyleSheet.absoluteFill}>
+        <EditorContent controller={controller} topInset={headerHeight} />
+      </GestureHandlerRootView>
+      <EditorDialogs onSheetInsetChange={sheet => onInsetsChange({ sheet })} />
+    </>
+  );
+});

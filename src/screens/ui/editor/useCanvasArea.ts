@@ -1,0 +1,44 @@
+import { useCallback, useMemo, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useIsWideLayout } from '@shared/lib/hooks/useIsWideLayout';
+import { useKeyboardInset } from '@shared/lib/hooks/useKeyboardInset';
+import type { SheetInset } from '@shared/ui/Sheet';
+
+const AREA_MARGIN = 10;
+const MIN_AREA_SIZE = 60;
+
+/** The measured sizes of the parts that cover the canvas. */
+export type CanvasInsets = { top: number; bottom: number; sheet: SheetInset };
+
+/** Returns the part of the window in which the map is not covered. */
+export function useCanvasArea() {
+  const windowSize = useWindowDimensions();
+  const safeArea = useSafeAreaInsets();
+  const keyboardInset = useKeyboardInset();
+  const isWide = useIsWideLayout();
+  // The first viewport is computed from estimates, before the bars are measured.
+  const [insets, setInsets] = useState<CanvasInsets>({
+    top: safeArea.top + 66,
+    bottom: safeArea.bottom + (isWide ? 80 : 124),
+    sheet: { right: 0, bottom: 0 },
+  });
+  const updateInsets = useCallback(
+    (changedInsets: Partial<CanvasInsets>) =>
+      setInsets(previousInsets => ({ ...previousInsets, ...changedInsets })),
+    [],
+  );
+
+  const { sheet } = insets;
+  const x = safeArea.left + AREA_MARGIN;
+  const y = insets.top + AREA_MARGIN;
+  const right = Math.max(safeArea.right, sheet.right) + AREA_MARGIN;
+  const bottom =
+    Math.max(insets.bottom + keyboardInset, sheet.bottom) + AREA_MARGIN;
+  const width = Math.max(MIN_AREA_SIZE, windowSize.width - x - right);
+  const height = Math.max(MIN_AREA_SIZE, windowSize.height - y - bottom);
+  const area = useMemo(() => ({ x, y, width, height }), [x, y, width, height]);
+
+  return { area, isSheetOpen: sheet.right + sheet.bottom > 0, updateInsets };
+}

@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+
+import { MARKER_COLORS } from '@abstract/records/constants';
+import type { MarkerColor } from '@abstract/records/types';
+import { setMarkerColor } from '@entities/map/model/commands/nodeCommands';
+import { executeCommand } from '@entities/map/model/executeCommand';
+import { selectSelectedNode } from '@entities/map/model/selectionSlice';
+import { MARKER_COLOR_VALUES } from '@shared/config/mapColors';
+import { TOUCH_TARGET_SIZE } from '@shared/config/theme/metrics';
+import { useIsWideLayout } from '@shared/lib/hooks/useIsWideLayout';
+import { useAppDispatch, useAppSelector } from '@shared/lib/store/hooks';
+import { Button } from '@shared/ui/Button';
+
+import { ColorPicker } from './ColorPicker';
+import { ToolHint } from './ToolHint';
+import { ToolPanel } from './ToolPanel';
+
+const HALF_ROW_WIDTH = (TOUCH_TARGET_SIZE * MARKER_COLORS.length) / 2;
+
+export function MarkerPanel() {
+  const { t } = useTranslation('canvas');
+  const dispatch = useAppDispatch();
+  const isWide = useIsWideLayout();
+  const node = useAppSelector(selectSelectedNode);
+
+  if (!node?.parent) {
+    const hint = t(node ? 'hints.markerOnRoot' : 'hints.markerSelection');
+    return <ToolPanel header={<ToolHint>{hint}</ToolHint>} />;
+  }
+  const applyColor = (color: MarkerColor | null) =>
+    dispatch(executeCommand(setMarkerColor(node.id, color)));
+
+  return (
+    <ToolPanel
+      header={
+        <>
+          <ToolHint>{t('hints.marker')}</ToolHint>
+          <Button
+            variant="ghost"
+            icon="slash"
+            label={t('tools.noMarker')}
+            isDisabled={!node.record.markerColor}
+            onPress={() => applyColor(null)}
+          />
+        </>
+      }
+    >
+      <ColorPicker
+        colors={MARKER_COLORS}
+        colorValues={MARKER_COLOR_VALUES}
+        value={node.markerColor}
+        maxWidth={isWide ? undefined : HALF_ROW_WIDTH}
+        onChange={applyColor}
+      />
+    </ToolPanel>
+  );
+}

@@ -1,0 +1,30 @@
+import { CANVAS_INPUT_ID } from './elementIds';
+import type { FocusScope } from './resolveKeyAction';
+
+export function isModalOpen(): boolean {
+  return document.querySelector('[aria-modal="true"]') !== null;
+}
+
+export function getFocusScope(target: EventTarget | null): FocusScope {
+  if (
+    !(target instanceof Element) ||
+    target === document.body ||
+    target.id === CANVAS_INPUT_ID
+  ) {
+    return 'canvas';
+  }
+  return target.matches('input, textarea') ? 'field' : 'control';
+}
+
+/** Without the input, the canvas receives the keys that reach the body. */
+export function focusCanvas(): void {
+  if (isModalOpen()) {
+    return;
+  }
+  const input = document.getElementById(CANVAS_INPUT_ID);
+  if (input) {
+    input.focus({ preventScroll: true });
+  } else if (document.activeElement instanceof HTMLElement) {
+    document.activeElement.blur();
+  }
+}

@@ -1,0 +1,3 @@
+export function isWindowFocused(): boolean {
+  return document.hasFocus();
+}

@@ -1,0 +1,155 @@
+import {
+  getBoundingRect,
+  getRectCenter,
+} from '@entities/scene/lib/geometry/rects';
+import type { Point, Rect, Scene, Viewport } from '@entities/scene/model/types';
+
+export const MIN_ZOOM = 0.25;
+export const MAX_ZOOM = 4;
+export const MIN_LEGIBLE_ZOOM = 0.8;
+const ZOOM_STEPS = [MIN_ZOOM, 0.35, 0.5, 0.75, 1, 1.25, 1.5, 2, 3, MAX_ZOOM];
+const ZOOM_STEP_TOLERANCE = 0.01;
+
+type SceneExtent = Pick<Scene, 'bounds'> & { root: Rect };
+
+export function clampValue(value: number, min: number, max: number): number {
+  return Math.max(min, Math.min(max, value));
+}
+
+export function convertToMapPoint(
+  { x, y, zoom }: Viewport,
+  point: Point,
+): Point {
+  return { x: (point.x - x) / zoom, y: (point.y - y) / zoom };
+}
+
+/** Returns the viewport that shows `mapPoint` at `screenPoint`. */
+export function alignPoints(
+  mapPoint: Point,
+  screenPoint: Point,
+  requestedZoom: number,
+): Viewport {
+  const zoom = clampValue(requestedZoom, MIN_ZOOM, MAX_ZOOM);
+  return {
+    x: screenPoint.x - mapPoint.x * zoom,
+    y: screenPoint.y - mapPoint.y * zoom,
+    zoom,
+  };
+}
+
+export function zoomAtPoint(
+  viewport: Viewport,
+  screenPoint: Point,
+  zoom: number,
+): Viewport {
+  return alignPoints(
+    convertToMapPoint(viewport, screenPoint),
+    screenPoint,
+    zoom,
+  );
+}
+
+/** Pans and zooms so that the map stays under the moving pointers. */
+export function followPointers(
+  viewport: Viewport,
+  previousPoints: Point[],
+  nextPoints: Point[],
+): Viewport {
+  const previous = getBoundingRect(previousPoints);
+  const next = getBoundingRect(nextPoints);
+  const getSpan = ({ width, height }: Rect) =>
+    Math.max(1, Math.hypot(width, height));
+  return alignPoints(
+    convertToMapPoint(viewport, getRectCenter(previous)),
+    getRectCenter(next),
+    viewport.zoom * (getSpan(next) / getSpan(previous)),
+  );
+}
+
+export function getNextZoom(zoom: number, direction: -1 | 1): number {
+  const steps = ZOOM_STEPS.filter(
+    step => (step - zoom) * direction > ZOOM_STEP_TOLERANCE,
+  );
+  return steps.at(direction > 0 ? 0 : -1) ?? zoom;
+}
+
+function getFitZoom(rect: Rect, area: Rect): number {
+  return Math.min(area.width / rect.width, area.height / rect.height);
+}
+
+/** On an axis on which the map cannot fit, the root is kept in view. */
+export function computeFitViewport(
+  { bounds, root }: SceneExtent,
+  area: Rect,
+): Viewport {
+  const zoom = clampValue(getFitZoom(bounds, area), MIN_ZOOM, 1);
+  const center = getRectCenter(bounds);
+  const rootCenter = getRectCenter(root);
+  const overflowX = Math.max(0, bounds.width - area.width / zoom) / 2;
+  const overflowY = Math.max(0, bounds.height - area.height / zoom) / 2;
+  return alignPoints(
+    {
+      x: clampValue(rootCenter.x, center.x - overflowX, center.x + overflowX),
+      y: clampValue(rootCenter.y, center.y - overflowY, center.y + overflowY),
+    },
+    getRectCenter(area),
+    zoom,
+  );
+}
+
+/** Shows the whole map, or its root at full size when it cannot fit. */
+export function computeInitialViewport(
+  scene: SceneExtent,
+  area: Rect,
+): Viewport {
+  return getFitZoom(scene.bounds, area) >= MIN_ZOOM
+    ? computeFitViewport(scene, area)
+    : alignPoints(getRectCenter(scene.root), getRectCenter(area), 1);
+}
+
+/** Prefers the end of a range that is too long, since the caret is there. */
+function getRevealShift(
+  start: number,
+  length: number,
+  areaStart: number,
+  areaLength: number,
+): number {
+  return Math.min(
+    Math.max(0, areaStart - start),
+    areaStart + areaLength - start - length,
+  );
+}
+
+/** Returns the smallest change of `viewport` that shows `rect` inside `area`. */
+export function computeRevealViewport(
+  viewport: Viewport,
+  rect: Rect,
+  area: Rect,
+  minZoom = MIN_ZOOM,
+): Viewport {
+  const { x, y, zoom } = alignPoints(
+    rect,
+    {
+      x: viewport.x + rect.x * viewport.zoom,
+      y: viewport.y + rect.y * viewport.zoom,
+    },
+    Math.min(
+      Math.max(viewport.zoom, minZoom),
+      Math.max(getFitZoom(rect, area), minZoom),
+    ),
+  );
+  return {
+    x:
+      x +
+      getRevealShift(x + rect.x * zoom, rect.width * zoom, area.x, area.width),
+    y:
+      y +
+      getRevealShift(
+        y + rect.y * zoom,
+        rect.height * zoom,
+        area.y,
+        area.height,
+      ),
+    zoom,
+  };
+}

@@ -1,0 +1,72 @@
+import { addVector, ORIGIN } from '@entities/scene/lib/geometry/points';
+
+import { type PointerInput, samplePointer } from './samplePointer';
+import { startDragOperation } from './startDragOperation';
+import type { DragOperation, PointerContext } from './types';
+import { computeAutoPanVelocity } from '../../lib/computeAutoPanVelocity';
+
+/** Bounds the auto-pan distance after a stalled frame. */
+const MAX_FRAME_DURATION_MS = 50;
+
+type Drag = { operation: DragOperation; input: PointerInput };
+
+/** Runs the edit operation of a drag, with its preview and auto-pan. */
+export function createDragHandlers(context: PointerContext) {
+  const { controller } = context;
+  let drag: Drag | null = null;
+
+  const runOperation = (method: 'updateDrag' | 'commitDrag') => {
+    const sample = drag && samplePointer(context, drag.input);
+    if (sample) {
+      drag?.operation[method](sample);
+    }
+  };
+
+  const cancelDrag = () => {
+    if (drag) {
+      drag = null;
+      context.setDraggedElement(null);
+      context.setLiveOverlay({});
+      context.setLiveStroke(null);
+    }
+  };
+
+  const scheduleAutoPan = (ownDrag: Drag, startTime: number) =>
+    requestAnimationFrame(() => {
+      if (drag !== ownDrag) {
+        return;
+      }
+      const time = Date.now();
+      const velocity = computeAutoPanVelocity(drag.input, controller.getArea());
+      if (velocity.x !== 0 || velocity.y !== 0) {
+        const durationMs = Math.min(time - startTime, MAX_FRAME_DURATION_MS);
+        controller.panViewport(addVector(ORIGIN, velocity, durationMs));
+        runOperation('updateDrag');
+      }
+      scheduleAutoPan(ownDrag, time);
+    });
+
+  return {
+    /** Returns `false` when a drag from `input` edits nothing. */
+    startDrag(input: PointerInput): boolean {
+      const sample = samplePointer(context, input);
+      const operation = sample && startDragOperation(context, sample);
+      drag = operation && { operation, input };
+      if (drag?.operation.hasAutoPan) {
+        scheduleAutoPan(drag, Date.now());
+      }
+      return drag !== null;
+    },
+    moveDrag(input: PointerInput) {
+      if (drag) {
+        drag.input = input;
+        runOperation('updateDrag');
+      }
+    },
+    endDrag() {
+      runOperation('commitDrag');
+      cancelDrag();
+    },
+    cancelDrag,
+  };
+}

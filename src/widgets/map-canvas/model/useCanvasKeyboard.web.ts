@@ -1,0 +1,33 @@
+import { useLayoutEffect } from 'react';
+
+import { useIsScreenFocused } from '@shared/lib/hooks/useIsScreenFocused';
+import { isComposingKey } from '@shared/lib/keyboard/isComposingKey';
+import { useAppDispatch } from '@shared/lib/store/hooks';
+
+import { handleKeyPress } from './handleKeyPress';
+import { useCanvasFocus } from './useCanvasFocus.web';
+import { getFocusScope, isModalOpen } from '../lib/focusScope.web';
+
+export function useCanvasKeyboard(): void {
+  const dispatch = useAppDispatch();
+  const isScreenFocused = useIsScreenFocused();
+  useCanvasFocus(isScreenFocused);
+
+  useLayoutEffect(() => {
+    if (!isScreenFocused) {
+      return;
+    }
+    const handleKeyDown = (event: KeyboardEvent) => {
+      if (
+        !isComposingKey(event) &&
+        !isModalOpen() &&
+        dispatch(handleKeyPress(event, getFocusScope(event.target)))
+      ) {
+        event.preventDefault();
+      }
+    };
+    // TextInput stops the propagation of key events.
+    window.addEventListener('keydown', handleKeyDown, true);
+    return () => window.removeEventListener('keydown', handleKeyDown, true);
+  }, [dispatch, isScreenFocused]);
+}

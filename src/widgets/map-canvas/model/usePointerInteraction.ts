@@ -1,0 +1,44 @@
+import { useEffect, useMemo, useState } from 'react';
+import { useSharedValue } from 'react-native-reanimated';
+import { shallowEqual } from 'react-redux';
+
+import type { ElementReference } from '@abstract/records/tree';
+import { selectTool } from '@entities/editor/model/editorSlice';
+import type { LiveOverlay, LiveStroke } from '@entities/scene/model/types';
+import { useAppSelector, useAppStore } from '@shared/lib/store/hooks';
+
+import type { ViewportController } from './createViewportController';
+import { createGestureTracker } from './pointer/createGestureTracker';
+import { useMouseInput } from './useMouseInput';
+
+/** Returns the gesture tracker and the preview state that it writes. */
+export function usePointerInteraction(controller: ViewportController) {
+  const store = useAppStore();
+  const tool = useAppSelector(selectTool);
+  const liveOverlay = useSharedValue<LiveOverlay>({});
+  const liveStroke = useSharedValue<LiveStroke | null>(null);
+  const [draggedElement, setDraggedElement] = useState<ElementReference | null>(
+    null,
+  );
+
+  const tracker = useMemo(() => {
+    let previousOverlay: LiveOverlay = {};
+    return createGestureTracker({
+      store,
+      controller,
+      setDraggedElement,
+      setLiveStroke: stroke => liveStroke.set(stroke),
+      setLiveOverlay(overlay) {
+        if (!shallowEqual(overlay, previousOverlay)) {
+          previousOverlay = overlay;
+          liveOverlay.set(overlay);
+        }
+      },
+    });
+  }, [store, controller, liveOverlay, liveStroke]);
+
+  useMouseInput(controller, tracker);
+  useEffect(() => tracker.hoverPointer(null), [tracker, tool]);
+
+  return { tracker, liveOverlay, liveStroke, draggedElement };
+}

@@ -1,0 +1,94 @@
+import { useEffectEvent, useLayoutEffect, useRef } from 'react';
+
+import {
+  selectTextEdit,
+  selectViewportRequest,
+} from '@entities/editor/model/editorSlice';
+import type { ViewportRequest } from '@entities/editor/model/types';
+import type { Rect, Scene, Viewport } from '@entities/scene/model/types';
+import { useReducedMotion } from '@shared/lib/hooks/useReducedMotion';
+import { useAppSelector } from '@shared/lib/store/hooks';
+
+import { applyViewportRequest } from './applyViewportRequest';
+import type { ViewportController } from './createViewportController';
+import { computeInitialViewport } from '../lib/viewportMath';
+
+type Options = {
+  controller: ViewportController;
+  scene: Scene;
+  area: Rect;
+  /** Keeps the whole map inside `area`, and restores the viewport afterwards. */
+  isPreviewing: boolean;
+};
+
+/** Moves the viewport for local actions. A remote edit never moves it. */
+export function useViewportTracking({
+  controller,
+  scene,
+  area,
+  isPreviewing,
+}: Options): void {
+  const isMotionReduced = useReducedMotion();
+  const request = useAppSelector(selectViewportRequest);
+  const textEdit = useAppSelector(selectTextEdit);
+  const previousSceneRef = useRef(scene);
+  const initialViewportRef = useRef(controller.getViewport());
+  const previewStartRef = useRef<{ viewport: Viewport; layout: string }>(null);
+  const { layout } = scene.tree.map;
+
+  const applyRequest = useEffectEvent((nextRequest: ViewportRequest) =>
+    applyViewportRequest(
+      controller,
+      nextRequest,
+      scene,
+      previousSceneRef.current,
+    ),
+  );
+
+  useLayoutEffect(() => {
+    controller.setEnvironment({ area, isMotionReduced });
+  }, [controller, area, isMotionReduced]);
+
+  // Repeated with the measured labels unless the viewport has moved since.
+  const initializeViewport = useEffectEvent(() => {
+    if (controller.getTargetViewport() === initialViewportRef.current) {
+      initialViewportRef.current = computeInitialViewport(scene, area);
+      controller.setViewport(initialViewportRef.current);
+    } else if (request?.kind === 'center') {
+      applyRequest(request);
+    }
+  });
+  useLayoutEffect(() => initializeViewport(), [scene.isProvisional]);
+
+  useLayoutEffect(() => {
+    if (request) {
+      applyRequest(request);
+    }
+  }, [request]);
+
+  const editedElementId = textEdit?.element.id;
+  useLayoutEffect(() => {
+    if (editedElementId) {
+      applyRequest({ kind: 'anchor', nodeId: editedElementId });
+    }
+    previousSceneRef.current = scene;
+  }, [scene, editedElementId]);
+
+  useLayoutEffect(() => {
+    if (textEdit) {
+      applyRequest({ kind: 'focus', element: textEdit.element });
+    }
+  }, [textEdit, area]);
+
+  useLayoutEffect(() => {
+    const previewStart = previewStartRef.current;
+    previewStartRef.current = isPreviewing
+      ? (previewStart ?? { viewport: controller.getTargetViewport(), layout })
+      : null;
+    if (!isPreviewing && previewStart?.layout === layout) {
+      controller.animateViewport(previewStart.viewport);
+    } else if (isPreviewing || previewStart) {
+      applyRequest({ kind: 'fit' });
+    }
+  }, [controller, isPreviewing, layout, scene, area]);
+}

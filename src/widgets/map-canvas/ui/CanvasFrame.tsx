@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { Platform, View } from 'react-native';
+
+import { selectIsOutlineOpen } from '@entities/editor/model/editorSlice';
+import { selectTree } from '@entities/map/model/documentSlice';
+import type { Rect } from '@entities/scene/model/types';
+import { PAPER_COLOR_VALUES } from '@shared/config/mapColors';
+import { useAppSelector } from '@shared/lib/store/hooks';
+
+import { CanvasInput } from './CanvasInput';
+import { CANVAS_FRAME_ID } from '../lib/elementIds';
+import type { ViewportController } from '../model/createViewportController';
+import { useCanvasKeyboard } from '../model/useCanvasKeyboard';
+
+// A browser scrolls an `overflow: hidden` element to a focused descendant.
+const frameStyle = Platform.select<object>({
+  web: { flex: 1, overflow: 'clip' },
+  default: { flex: 1, overflow: 'hidden' },
+});
+
+type Props = {
+  controller: ViewportController;
+  /** The part of the frame that no bar, sheet or keyboard covers. */
+  area: Rect;
+  isPreviewing: boolean;
+  children: ReactNode;
+};
+
+/**
+ * The part of the canvas that needs no Skia: keys, text input and the viewport.
+ * A map can be typed while `children` are still loading.
+ */
+export function CanvasFrame({ children, ...inputProps }: Props) {
+  const tree = useAppSelector(state =>
+    selectIsOutlineOpen(state) ? null : selectTree(state),
+  );
+  useCanvasKeyboard();
+
+  return (
+    <View
+      id={CANVAS_FRAME_ID}
+      style={[
+        frameStyle,
+        tree && { backgroundColor: PAPER_COLOR_VALUES[tree.map.paperColor] },
+      ]}
+    >
+      {children}
+      {tree && <CanvasInput tree={tree} {...inputProps} />}
+    </View>
+  );
+}

@@ -1,0 +1,40 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+
+import { selectIsStudying } from '@entities/editor/model/editorSlice';
+import { useAppSelector } from '@shared/lib/store/hooks';
+import { Box } from '@shared/ui/Stacks';
+
+import { AccessibilityLayer } from './AccessibilityLayer';
+import { CANVAS_SURFACE_ID } from '../lib/elementIds';
+import type { ViewportController } from '../model/createViewportController';
+import type { GestureTracker } from '../model/pointer/createGestureTracker';
+import { selectIsPointerSelecting } from '../model/pointer/tapThunks';
+import { useCanvasGesture } from '../model/useCanvasGesture';
+
+type Props = { controller: ViewportController; tracker: GestureTracker };
+
+export const GestureSurface = memo(function GestureSurface({
+  controller,
+  tracker,
+}: Props) {
+  const gesture = useCanvasGesture(tracker);
+  const isToolActive = useAppSelector(
+    state => !selectIsPointerSelecting(state) && !selectIsStudying(state),
+  );
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        id={CANVAS_SURFACE_ID}
+        collapsable={false}
+        style={StyleSheet.absoluteFill}
+      >
+        <Box flex={1} cursor={isToolActive ? 'crosshair' : 'default'}>
+          <AccessibilityLayer controller={controller} />
+        </Box>
+      </View>
+    </GestureDetector>
+  );
+});

@@ -1,0 +1,71 @@
+import { useRef } from 'react';
+
+import { selectEditedElement } from '@entities/editor/model/editorSlice';
+import { selectSelection } from '@entities/map/model/selectionSlice';
+import { useDraftProtection } from '@entities/map/model/useDraftProtection';
+import { getLabelFrame } from '@entities/scene/lib/queries/getLabelFrame';
+import type { LabelFrame, Scene } from '@entities/scene/model/types';
+import { TEXT_FIELDS } from '@features/edit-node/lib/editableText';
+import { selectInputText } from '@features/edit-node/model/textEditThunks';
+import { useAppSelector } from '@shared/lib/store/hooks';
+import { LengthCounter } from '@shared/ui/LengthCounter';
+
+import { CanvasTextInput } from './CanvasTextInput';
+import { MapSpaceView } from './MapSpaceView';
+import { computeInputRect } from '../lib/computeInputRect';
+import { hasHardwareKeyboard } from '../lib/hasHardwareKeyboard';
+import type { ViewportController } from '../model/createViewportController';
+
+const PLACEHOLDER_WIDTH = 150;
+
+type Props = { controller: ViewportController; scene: Scene };
+
+/**
+ * One input serves every edit, so no keystroke falls between two of them and
+ * the soft keyboard stays open from one node to the next. With a hardware
+ * keyboard it also has the focus between edits, so that an input method can
+ * compose on the selected node from its first key.
+ */
+export function InPlaceEditor({ controller, scene }: Props) {
+  const element = useAppSelector(selectEditedElement);
+  const selection = useAppSelector(selectSelection);
+  const text = useAppSelector(selectInputText);
+  useDraftProtection(element);
+
+  // The last frame remains in use when a remote edit hides the element.
+  const frameRef = useRef<LabelFrame>(null);
+  const target = element ?? selection;
+  const frame =
+    (target && getLabelFrame(scene, target)) ??
+    frameRef.current ??
+    getLabelFrame(scene, { kind: 'node', id: scene.root.id });
+  frameRef.current = frame;
+
+  if (!frame || !(element || hasHardwareKeyboard())) {
+    return null;
+  }
+  const minWidth = element?.kind === 'relation' ? PLACEHOLDER_WIDTH : 0;
+  const rect = element
+    ? computeInputRect(frame, scene.isProvisional ? frame.maxWidth : minWidth)
+    : { x: frame.x, y: frame.y, width: 1, height: 1 };
+
+  return (
+    <MapSpaceView controller={controller} rect={rect}>
+      <CanvasTextInput
+        scene={scene}
+        element={element}
+        frame={frame}
+        text={text}
+      />
+      {element && (
+        <LengthCounter
+          length={text.length}
+          maxLength={TEXT_FIELDS[element.kind].maxLength}
+          position="absolute"
+          top={rect.height + 6}
+          right={0}
+        />
+      )}
+    </MapSpaceView>
+  );
+}

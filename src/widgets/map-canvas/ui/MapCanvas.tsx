@@ -1,0 +1,59 @@
+import { shallowEqual } from 'react-redux';
+import { useMemo } from 'react';
+
+import type { MapTree } from '@abstract/records/tree';
+import {
+  selectEditedElement,
+  selectSearchMatch,
+} from '@entities/editor/model/editorSlice';
+import { selectSelection } from '@entities/map/model/selectionSlice';
+import { useScene } from '@entities/scene/model/useScene';
+import { SceneView } from '@entities/scene/ui/SceneView';
+import { useNodeClipboardEvents } from '@features/copy-node/model/useNodeClipboardEvents';
+import { selectCoveredNodeIds } from '@features/study-map/model/studySelectors';
+import { useAppSelector } from '@shared/lib/store/hooks';
+import type { RootState } from '@shared/lib/store/types';
+
+import { GestureSurface } from './GestureSurface';
+import { CANVAS_INPUT_ID } from '../lib/elementIds';
+import type { ViewportController } from '../model/createViewportController';
+import { SceneContext } from '../model/SceneContext';
+import { usePointerInteraction } from '../model/usePointerInteraction';
+import { useSharedViewport } from '../model/useSharedViewport';
+
+const selectOverlayState = (state: RootState) => ({
+  selection: selectSelection(state),
+  editedElement: selectEditedElement(state),
+  searchMatch: selectSearchMatch(state),
+  coveredNodeIds: selectCoveredNodeIds(state),
+});
+
+type Props = { controller: ViewportController; tree: MapTree };
+
+export function MapCanvas({ controller, tree }: Props) {
+  const scene = useScene(tree);
+  const viewport = useSharedViewport(controller);
+  const { tracker, draggedElement, ...liveValues } =
+    usePointerInteraction(controller);
+  const overlayState = useAppSelector(selectOverlayState, shallowEqual);
+  const overlay = useMemo(
+    () => ({ ...overlayState, draggedElement }),
+    [overlayState, draggedElement],
+  );
+  useNodeClipboardEvents({
+    isEnabled: !overlay.editedElement && !overlay.coveredNodeIds,
+    fieldScopeId: CANVAS_INPUT_ID,
+  });
+
+  return (
+    <SceneContext value={scene}>
+      <SceneView
+        scene={scene}
+        viewport={viewport}
+        overlay={overlay}
+        {...liveValues}
+      />
+      <GestureSurface controller={controller} tracker={tracker} />
+    </SceneContext>
+  );
+}
