@@ -4,6 +4,7 @@ import { createMapDependencies } from '@entities/map/api/createMapDependencies';
 import { createPurchaseSubmitter } from '@features/purchase-plus/model/submitPurchases';
 import { restoreSession, startSessionJob } from '@jobs/maintainSession';
 import { startEntitlementJob } from '@jobs/refreshEntitlement';
+import { resumeSync } from '@jobs/resumeSync';
 import { startLibrary } from '@jobs/startLibrary';
 import { startSettings } from '@jobs/startSettings';
 import type { AppDependencies } from '@shared/lib/store/types';
@@ -33,5 +34,6 @@ export async function startApp(services: Services): Promise<AppRuntime> {
   ]);
   startSessionJob(store);
   startEntitlementJob(store, dependencies);
+  resumeSync(store, dependencies);
   return { store, dependencies };
 }
