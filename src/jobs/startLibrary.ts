@@ -4,7 +4,9 @@ import { connectLibrary } from '@entities/map/model/connectLibrary';
 import { createWriteContext } from '@entities/map/model/executeCommand';
 import type { AppDependencies, AppThunk } from '@shared/lib/store/types';
 
-async function cleanUpStorage(dependencies: AppDependencies): Promise<void> {
+export async function cleanUpStorage(
+  dependencies: AppDependencies,
+): Promise<void> {
   const { mapStore } = dependencies.mapRepository;
   const syncState = await readSyncState(dependencies.services.storage);
   await purgeTombstones(

@@ -72,6 +72,7 @@ export function createMapRepository(
     mapStore,
     ...createThumbnailCache(storage, mapStore),
     flush: writeQueue.flush,
+    listPendingChanges: writeQueue.listPendingChanges,
     getSaveStatus: writeQueue.getStatus,
     subscribeToSaveStatus: writeQueue.subscribeToStatus,
 

@@ -5,6 +5,7 @@ import type {
 } from '@abstract/records/types';
 import type { Services } from '@shared/services/types';
 
+import type { PendingChange } from './edits/pendingChanges';
 import type { MapStore } from './store/MapStore';
 
 export type StorageServices = Pick<
@@ -71,6 +72,7 @@ export type MapRepository = {
 
   /** Record-level access, for sync and maintenance. */
   mapStore: MapStore;
+  listPendingChanges: (mapId: string) => readonly PendingChange[];
 };
 
 declare module '@shared/lib/store/types' {

@@ -5,11 +5,8 @@ import { areFieldValuesEqual } from '../model/commands/recordChanges';
 type AnyRecord = RecordEntry['record'];
 type Fields = Record<string, unknown>;
 
-/** Returns the typed text of a live record; empty for any other record. */
-export function getLiveText(record: AnyRecord | null | undefined): string {
-  if (!record || record.deletedAt !== null) {
-    return '';
-  }
+/** Returns the text, title or label of `record`; empty if it has none. */
+export function getText(record: AnyRecord): string {
   if ('text' in record) {
     return record.text;
   }
@@ -17,6 +14,10 @@ export function getLiveText(record: AnyRecord | null | undefined): string {
     return record.title;
   }
   return 'label' in record ? (record.label ?? '') : '';
+}
+
+export function getLiveText(record: AnyRecord | null | undefined): string {
+  return record?.deletedAt === null ? getText(record) : '';
 }
 
 /** Returns the fields of `after` whose value differs in `before`. */

@@ -12,11 +12,17 @@ import {
 import { getLiveText } from '../../lib/recordContent';
 import { formatTimestamp } from '../../model/commands/recordChanges';
 import type { WriteContext } from '../../model/commands/types';
+import { getRecordKey, setQueueEntry } from '../store/storedMap';
 import type { StoredMap } from '../store/types';
 
 // Offsets from the centre of the node, in map units.
 const FIRST_NOTE_OFFSET = { dx: 40, dy: 110 };
 const NOTE_SPACING = 170;
+
+const ID_PREFIX = 'conflict-';
+
+export const isConflictNote = ({ id }: DecorationRecord) =>
+  id.startsWith(ID_PREFIX);
 
 const hashText = (text: string) =>
   v5(text, v5.URL).replace(/-/g, '').slice(0, 24);
@@ -44,30 +50,30 @@ async function splitNoteText(text: string): Promise<string[]> {
 }
 
 /**
- * Keeps the text of `losingEntry` on sticky notes beside the nearest live node,
- * and returns their ids. The ids and the version derive from the losing version,
+ * Keeps the text of `losingEntry` on sticky notes beside the nearest live node.
+ * Their ids and version derive from the losing version,
  * so every device and every retry creates the same records.
  */
 export async function addConflictNotes(
   storedMap: StoredMap,
   losingEntry: RecordEntry,
   context: WriteContext,
-): Promise<string[]> {
+): Promise<void> {
   const { record } = losingEntry;
   const text = getLiveText(record);
   const node = findNearestLiveNode(storedMap, getAnchorNodeId(losingEntry));
   const isCopyOfRoot = losingEntry.collection === 'maps' && node?.text === text;
   if (text.trim() === '' || isCopyOfRoot) {
-    return [];
+    return;
   }
   const nodeId = node?.id ?? storedMap.mapId;
-  const idPrefix = `conflict-${hashText(`${record.id}/${record.updatedBy}`)}-`;
+  const idPrefix = `${ID_PREFIX}${hashText(`${record.id}/${record.updatedBy}`)}-`;
   const listNodeNotes = () =>
     [...storedMap.decorations.values()].filter(
       note => note.nodeId === nodeId && getLiveText(note) !== '',
     );
 
-  return (await splitNoteText(text)).map((noteText, index) => {
+  const noteIds = (await splitNoteText(text)).map((noteText, index) => {
     // Two tabs share a device id, so a version alone does not identify a text.
     const id = idPrefix + hashText(`${record.updatedAt}/${index}/${text}`);
     if (storedMap.decorations.has(id)) {
@@ -106,4 +112,16 @@ export async function addConflictNotes(
     });
     return id;
   });
+
+  const key = getRecordKey(losingEntry);
+  const queueEntry = storedMap.queue.get(key);
+  if (queueEntry) {
+    const unsentNoteIds = (queueEntry.noteIds ?? []).filter(id =>
+      storedMap.queue.has(`decorations/${id}`),
+    );
+    setQueueEntry(storedMap, key, {
+      ...queueEntry,
+      noteIds: [...unsentNoteIds, ...noteIds],
+    });
+  }
 }

@@ -1,5 +1,16 @@
 import type { MapDocument, NodeRecord } from '@abstract/records/types';
 
+export function findRootNode({
+  nodes,
+}: Pick<MapDocument, 'nodes'>): NodeRecord | undefined {
+  for (const node of nodes.values()) {
+    if (node.parentId === null) {
+      return node;
+    }
+  }
+  return undefined;
+}
+
 /** Returns node `nodeId` if live, else its nearest live ancestor, else the root. */
 export function findNearestLiveNode(
   { nodes }: Pick<MapDocument, 'nodes'>,
@@ -14,10 +25,5 @@ export function findNearestLiveNode(
     visitedIds.add(id);
     id = node?.parentId ?? null;
   }
-  for (const node of nodes.values()) {
-    if (node.parentId === null) {
-      return node;
-    }
-  }
-  return undefined;
+  return findRootNode({ nodes });
 }

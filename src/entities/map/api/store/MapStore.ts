@@ -75,6 +75,12 @@ export class MapStore {
     }
   }
 
+  listReadableManifests(): Manifest[] {
+    return [...this.manifests.values()].filter(
+      ({ mapId }) => !this.unreadableMapIds.has(mapId),
+    );
+  }
+
   /** Runs `task`, which must not modify the map. A missing map is empty. */
   readMap<Result>(
     mapId: string,

@@ -35,6 +35,8 @@ export function getRecordKey({ collection, record }: RecordEntry): RecordKey {
   return `${collection}/${record.id}`;
 }
 
+export const getMapKey = (mapId: string): RecordKey => `maps/${mapId}`;
+
 export function parseRecordKey(key: RecordKey) {
   return key.split('/') as [collection: CollectionName, id: string];
 }

@@ -1,0 +1,70 @@
+import type { CollectionName, RecordEntry } from '@abstract/records/types';
+import type { RecordKey } from '@entities/map/api/store/types';
+
+/** Rules may call `get()` 20 times per commit, and do so once per document. */
+export const MAX_TRANSACTION_DOCUMENT_COUNT = 20;
+
+export type CloudRecords = {
+  /** The records that passed validation. */
+  entries: RecordEntry[];
+  /** The keys of all documents, valid or not. */
+  keys: RecordKey[];
+};
+
+export type CloudSnapshot = CloudRecords & {
+  /** The highest `syncedAt` of the documents, in ms; 0 without documents. */
+  latestSyncedAt: number;
+  /** False while the server is unreachable: changes may be missing. */
+  isCurrent: boolean;
+};
+
+/** The records of one sync space. Every method fails with a `RemoteError`. */
+export type RemoteStore = {
+  /** Resolves to a recent server time, in ms, that is not in the future. */
+  getServerTime: () => Promise<number>;
+  countRecords: (
+    collection: CollectionName,
+    beforeTime: number,
+  ) => Promise<number>;
+  /** Passes the records synced before `beforeTime` to `onPage`, page by page. */
+  fetchRecords: (
+    collection: CollectionName,
+    beforeTime: number,
+    onPage: (page: CloudRecords) => Promise<void>,
+  ) => Promise<void>;
+  /** Reports the records synced from `sinceTime` on, then each change. */
+  subscribe: (
+    collection: CollectionName,
+    sinceTime: number,
+    onSnapshot: (snapshot: CloudSnapshot) => void,
+    onError: (error: RemoteError) => void,
+  ) => () => void;
+  /**
+   * Reads `keys`, then commits the result of `getWrites` unless one of those
+   * documents has changed. Never retries.
+   */
+  runTransaction: (
+    keys: RecordKey[],
+    getWrites: (cloudEntries: RecordEntry[]) => RecordEntry[],
+  ) => Promise<void>;
+};
+
+/**
+ * `denied`: the device may not read the space. `refused`: a commit was rejected
+ * by the rules or lost a race. After `unreachable` a commit may have succeeded.
+ */
+export type RemoteErrorReason = 'unreachable' | 'denied' | 'refused' | 'failed';
+
+export class RemoteError extends Error {
+  readonly reason: RemoteErrorReason;
+
+  constructor(reason: RemoteErrorReason, message: string) {
+    super(message);
+    this.name = 'RemoteError';
+    this.reason = reason;
+  }
+}
+
+export function getErrorReason(error: unknown): RemoteErrorReason {
+  return error instanceof RemoteError ? error.reason : 'failed';
+}

@@ -1,0 +1,68 @@
+import type { CollectionName } from '@abstract/records/types';
+
+import type { CloudSnapshot, RemoteStore } from '../../api/types';
+import type { SyncSession } from '../SyncSession';
+
+/** `syncedAt` is the time of the request, so commits appear out of its order. */
+export const CURSOR_OVERLAP_MS = 5 * 60_000;
+/** A listener slows down with the number of records that its query matches. */
+const MAX_SETTLED_RECORD_COUNT = 500;
+
+type Parameters = {
+  collection: CollectionName;
+  cursor: number;
+  /** Called for one snapshot at a time, with the cursor that is valid after it. */
+  storeSnapshot: (snapshot: CloudSnapshot, cursor: number) => Promise<void>;
+};
+
+/**
+ * Stores the changes of a collection until the session stops. Resolves when a
+ * snapshot from the server has been stored.
+ */
+export function watchCollection(
+  session: SyncSession,
+  remoteStore: RemoteStore,
+  { collection, cursor: initialCursor, storeSnapshot }: Parameters,
+): Promise<void> {
+  session.assertRunning();
+  return new Promise(resolve => {
+    let cursor = initialCursor;
+    let latestSyncedAt = initialCursor;
+    let lastTask = Promise.resolve();
+    let recordCount = 0;
+    /** Once the cursor passes it, a new query matches far fewer records. */
+    let renewalTime = Infinity;
+
+    async function handleSnapshot(snapshot: CloudSnapshot): Promise<void> {
+      latestSyncedAt = Math.max(latestSyncedAt, snapshot.latestSyncedAt);
+      cursor = snapshot.isCurrent ? latestSyncedAt : cursor;
+      await storeSnapshot(snapshot, cursor);
+      if (snapshot.isCurrent) {
+        resolve();
+      }
+      recordCount += snapshot.keys.length;
+      if (recordCount > MAX_SETTLED_RECORD_COUNT) {
+        recordCount = 0;
+        renewalTime = latestSyncedAt + CURSOR_OVERLAP_MS;
+      } else if (cursor > renewalTime && !session.isStopped) {
+        renewalTime = Infinity;
+        unsubscribe();
+        unsubscribe = subscribe();
+      }
+    }
+
+    const subscribe = () =>
+      remoteStore.subscribe(
+        collection,
+        cursor - CURSOR_OVERLAP_MS,
+        snapshot => {
+          lastTask = lastTask
+            .then(() => handleSnapshot(snapshot))
+            .catch(session.reportError);
+        },
+        session.reportError,
+      );
+    let unsubscribe = subscribe();
+    session.subscribeToStop(() => unsubscribe());
+  });
+}

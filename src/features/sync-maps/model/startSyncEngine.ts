@@ -1,0 +1,151 @@
+import { readSyncState } from '@entities/map/api/syncState';
+import type { SyncStatus } from '@entities/sync-space/model/types';
+import { createRetryTimer } from '@shared/lib/createRetryTimer';
+
+import { startDownload } from './download/startDownload';
+import { SyncSession } from './SyncSession';
+import type { SessionActivity, SyncOptions } from './types';
+import { MAX_RETRY_DELAY_MS, startUpload } from './upload/startUpload';
+import { getErrorReason } from '../api/types';
+
+/** A transfer of fewer records ends before a progress bar could be read. */
+const MIN_PROGRESS_RECORD_COUNT = 100;
+
+const PHASE_BY_FAILURE = {
+  unreachable: 'offline',
+  denied: 'denied',
+  refused: 'retrying',
+  failed: 'retrying',
+} as const;
+
+const STOPPED_ACTIVITY = {
+  isDownloaded: false,
+  isUploading: false,
+  isInterrupted: false,
+  progress: null,
+};
+
+export type EngineStatus = Omit<SyncStatus, 'unsentCount'>;
+
+export type SyncEngine = {
+  /** Reconnects at once, without waiting for the backoff. */
+  retrySync: () => void;
+  stopSync: () => void;
+};
+
+/** Syncs the maps of this device with one space, whenever the device is online. */
+export function startSyncEngine(
+  options: SyncOptions,
+  onStatus: (status: EngineStatus) => void,
+): SyncEngine {
+  const { access, spaceId, services } = options;
+  const retryTimer = createRetryTimer(restartSession, MAX_RETRY_DELAY_MS);
+  let session: SyncSession | null = null;
+  let isOnline = true;
+  let isStopped = false;
+  let activity: SessionActivity = {
+    ...STOPPED_ACTIVITY,
+    failure: null,
+    lastSyncedAt: null,
+  };
+
+  function getPhase(): SyncStatus['phase'] {
+    if (access === 'hidden') {
+      return 'idle';
+    }
+    if (!isOnline || activity.isInterrupted) {
+      return 'offline';
+    }
+    if (activity.failure) {
+      return PHASE_BY_FAILURE[activity.failure];
+    }
+    return activity.isDownloaded && !activity.isUploading
+      ? 'synced'
+      : 'syncing';
+  }
+
+  function updateActivity(patch: Partial<SessionActivity>): void {
+    activity = { ...activity, ...patch };
+    const { lastSyncedAt, progress } = activity;
+    const phase = getPhase();
+    if (phase === 'synced') {
+      retryTimer.reset();
+    }
+    if (!isStopped) {
+      const isLarge = (progress?.totalCount ?? 0) >= MIN_PROGRESS_RECORD_COUNT;
+      onStatus({ phase, lastSyncedAt, progress: isLarge ? progress : null });
+    }
+  }
+
+  async function runSession(currentSession: SyncSession): Promise<void> {
+    const [remoteStore] = await Promise.all([
+      options.loadRemoteStore(),
+      options.mapRepository.loadSummaries(),
+    ]);
+    await startDownload(currentSession, remoteStore);
+    currentSession.reportActivity({ progress: null });
+    if (access === 'readWrite') {
+      startUpload(currentSession, remoteStore);
+    }
+    currentSession.reportActivity({ isDownloaded: true, failure: null });
+  }
+
+  function stopSession(): void {
+    retryTimer.cancel();
+    session?.stopSession();
+    session = null;
+  }
+
+  function restartSession(): void {
+    stopSession();
+    if (isOnline && !isStopped && access !== 'hidden') {
+      session = new SyncSession(options, {
+        onActivity: updateActivity,
+        onExpire: restartSession,
+        onError(error) {
+          stopSession();
+          retryTimer.schedule();
+          updateActivity({
+            ...STOPPED_ACTIVITY,
+            failure: getErrorReason(error),
+          });
+        },
+      });
+      runSession(session).catch(session.reportError);
+    }
+    updateActivity(STOPPED_ACTIVITY);
+  }
+
+  function retrySync(): void {
+    retryTimer.reset();
+    activity.failure = null;
+    restartSession();
+  }
+
+  readSyncState(services.storage).then(
+    state => {
+      if (state?.spaceId === spaceId) {
+        updateActivity({
+          lastSyncedAt: activity.lastSyncedAt ?? state.lastSyncedAt,
+        });
+      }
+    },
+    // The session reports a storage failure.
+    () => {},
+  );
+  const unsubscribe = services.network.subscribe(isNowOnline => {
+    if (isNowOnline !== isOnline || !session) {
+      isOnline = isNowOnline;
+      retrySync();
+    }
+  });
+
+  return {
+    retrySync,
+    stopSync() {
+      isStopped = true;
+      unsubscribe();
+      stopSession();
+    },
+  };
+}

@@ -1,0 +1,73 @@
+import type { RecordKey } from '@entities/map/api/store/types';
+import { createRetryTimer } from '@shared/lib/createRetryTimer';
+
+import {
+  listUnsentMapIds,
+  MAX_REFUSAL_COUNT,
+  uploadQueue,
+} from './uploadQueue';
+import type { RemoteStore } from '../../api/types';
+import type { SyncSession } from '../SyncSession';
+
+export const MAX_RETRY_DELAY_MS = 60_000;
+/** The first edit is sent at once; keystrokes after it share a write. */
+const UPLOAD_INTERVAL_MS = 400;
+
+/** Uploads the queue now and after every stored change, until the session stops. */
+export function startUpload(
+  session: SyncSession,
+  remoteStore: RemoteStore,
+): void {
+  const refusedKeys = new Set<RecordKey>();
+  /** `backoff` waits for the retry timer; `busy` covers a pass and its interval. */
+  let state: 'idle' | 'busy' | 'backoff' = 'idle';
+  let isRequested = false;
+  let intervalTimeout: ReturnType<typeof setTimeout> | undefined;
+
+  const retryTimer = createRetryTimer(() => {
+    [...refusedKeys]
+      .slice(0, MAX_REFUSAL_COUNT)
+      .forEach(key => refusedKeys.delete(key));
+    isRequested = true;
+    if (state !== 'busy') {
+      runPass().catch(session.reportError);
+    }
+  }, MAX_RETRY_DELAY_MS);
+
+  async function runPass(): Promise<void> {
+    state = 'busy';
+    isRequested = false;
+    session.reportActivity({ isUploading: true });
+    const failure = await uploadQueue(session, remoteStore, refusedKeys);
+    session.assertRunning();
+    retryTimer[failure ? 'schedule' : 'reset']();
+    if (failure && failure !== 'refused') {
+      state = 'backoff';
+    } else {
+      intervalTimeout = setTimeout(() => {
+        state = 'idle';
+        if (isRequested) {
+          requestPass();
+        }
+      }, UPLOAD_INTERVAL_MS);
+    }
+    session.reportActivity({ isUploading: false, progress: null, failure });
+  }
+
+  function requestPass(): void {
+    isRequested = true;
+    if (state === 'idle' && listUnsentMapIds(session).length > 0) {
+      runPass().catch(session.reportError);
+    }
+  }
+
+  session.assertRunning();
+  const unsubscribe =
+    session.options.mapRepository.mapStore.subscribe(requestPass);
+  session.subscribeToStop(() => {
+    unsubscribe();
+    retryTimer.cancel();
+    clearTimeout(intervalTimeout);
+  });
+  requestPass();
+}
