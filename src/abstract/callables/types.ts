@@ -10,12 +10,10 @@ export type DeviceIdentity = { deviceId: string; deviceName: string };
 
 /** A fresh Sign in with Apple grant, which the server revokes. */
 export type AppleAuthorization = {
-  /** `app` on iOS (bundle id); `service` on Android and the web (Services ID). */
-  clientKind: 'app' | 'service';
-} & (
-  | { authorizationCode: string; redirectUri?: string | null }
-  | { accessToken: string }
-);
+  code: string;
+  /** `null` on iOS, where the client is the bundle id and not the Services ID. */
+  redirectUri: string | null;
+};
 
 export type DeviceRegistration =
   | { spaceId: null }
@@ -41,7 +39,7 @@ type Callables = {
   };
   registerDevice: {
     request: DeviceIdentity & {
-      /** The ID token from before a sign-in that changed the uid. */
+      /** The ID token from before a sign-in or sign-out that changed the uid. */
       previousIdToken?: string | null;
     };
     response: DeviceRegistration;

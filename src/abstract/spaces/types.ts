@@ -27,11 +27,12 @@ export type SyncSpace = SpaceDeadlines & {
   accountUid: string | null;
   createdAt: string;
   devicesById: Record<string, LinkedDevice>;
-  /** This and the next two fields index `devicesById` for rules and queries. */
   deviceIds: string[];
+  /** The `ownerKey` of every device, as a list that rules can search. */
   ownerKeys: string[];
-  ownerUids: string[];
   /** Sign-ins that another device unlinked. They cannot register again. */
   revokedOwnerKeys: string[];
   allowsPlusContent: boolean;
+  /** Number of pair codes issued. Only the latest can be redeemed. */
+  pairCodeCount: number;
 };

@@ -1,0 +1,14 @@
+import type {
+  CallableName,
+  CallableRequest,
+  CallableResponse,
+} from '@abstract/callables/types';
+
+import type { Caller } from './caller';
+import type { ServerDependencies } from '../types';
+
+export type CallableHandler<Name extends CallableName> = (
+  dependencies: ServerDependencies,
+  caller: Caller,
+  request: CallableRequest<Name>,
+) => Promise<CallableResponse<Name>>;

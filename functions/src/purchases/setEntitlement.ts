@@ -1,0 +1,85 @@
+import type { PurchaseProof } from '@abstract/entitlement/types';
+
+import { bindPurchase, recordPurchase } from './recordPurchase';
+import { refreshEntitlement } from './refreshEntitlement';
+import type { PurchaseUpdate } from './types';
+import { CallableError } from '../callables/CallableError';
+import { type Caller, findUser } from '../callables/caller';
+import type { CallableHandler } from '../callables/types';
+import { runUnitOfWork } from '../database/unitOfWork';
+import { updateUserIndex } from '../database/userIndex';
+import type { ServerDependencies } from '../types';
+
+async function verifyProof(
+  dependencies: ServerDependencies,
+  proof: PurchaseProof,
+): Promise<PurchaseUpdate> {
+  return proof.store === 'apple'
+    ? (await dependencies.loadAppleVerifier()).verifyProof(proof)
+    : (await dependencies.loadGoogleVerifier()).verifyProof(proof);
+}
+
+async function isOtherAccount(
+  { auth }: ServerDependencies,
+  caller: Caller,
+  uid: string | null,
+): Promise<boolean> {
+  if (uid === null || uid === caller.uid) {
+    return false;
+  }
+  return (await findUser(auth, uid))?.isAnonymous === false;
+}
+
+/** Records every acceptable proof, then throws the first refusal. */
+export const setEntitlement: CallableHandler<'setEntitlement'> = async (
+  dependencies,
+  caller,
+  { proofs, allowsTransfer },
+) => {
+  const verifications = await Promise.allSettled(
+    proofs.map(proof => verifyProof(dependencies, proof)),
+  );
+
+  const { entitlement, errors } = await runUnitOfWork(
+    dependencies,
+    async work => {
+      const errors: unknown[] = [];
+      for (const verification of verifications) {
+        if (verification.status === 'rejected') {
+          errors.push(verification.reason);
+          continue;
+        }
+        const record = await recordPurchase(work, verification.value);
+        if (
+          allowsTransfer ||
+          !(await isOtherAccount(dependencies, caller, record.uid))
+        ) {
+          await bindPurchase(work, record, caller.uid);
+          continue;
+        }
+        // The device still has Plus from its store, so the paper and stickers
+        // that it places have to sync.
+        if (record.period) {
+          await updateUserIndex(work, caller.uid, {
+            hasVerifiedPurchase: true,
+          });
+        }
+        errors.push(
+          new CallableError(
+            'purchaseAlreadyBound',
+            'The purchase is bound to another account and allowsTransfer is false',
+          ),
+        );
+      }
+      return {
+        entitlement: await refreshEntitlement(work, caller.uid),
+        errors,
+      };
+    },
+  );
+
+  if (errors.length > 0) {
+    throw errors[0];
+  }
+  return { entitlement };
+};

@@ -1,0 +1,3 @@
+import { bundleFunctions } from '../config/bundleFunctions';
+
+void bundleFunctions('functions');
