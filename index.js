@@ -1,3 +1,4 @@
+import 'intl-pluralrules';
 import 'react-native-get-random-values';
 
 import { createApp } from '@app/createApp';
