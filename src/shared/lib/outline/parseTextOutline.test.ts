@@ -150,6 +150,14 @@ describe('Markdown', () => {
     expect(omissions.sort()).toEqual(['fileLink', 'image', 'image']);
   });
 
+  it('keeps a TeX formula verbatim, and accepts U+3000 after a heading marker', () => {
+    const formula = '$\\int a*b*c \\, dx$';
+    expect(parseRows(`#\u3000積分\n- ${formula}`)).toEqual([
+      '積分',
+      `>${formula}`,
+    ]);
+  });
+
   it('takes the document title from front matter', () => {
     expect(parseTextOutline('---\ntitle: "Plan: B"\n---\n- a\n- b').title).toBe(
       'Plan: B',

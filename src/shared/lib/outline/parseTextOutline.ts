@@ -15,9 +15,7 @@ export function parseTextOutline(
 ): ParsedOutline {
   const { lines } = splitLines(text);
   const hasLine = (pattern: RegExp) => lines.some(line => pattern.test(line));
-  const hasHeading = lines.some(
-    line => line.startsWith('#') && HEADING_PATTERN.test(line),
-  );
+  const hasHeading = hasLine(HEADING_PATTERN);
   const hasOnlyIndentation =
     hasLine(/^\s+\S/) &&
     !hasLine(LIST_MARKER_PATTERN) &&

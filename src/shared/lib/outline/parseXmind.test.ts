@@ -35,6 +35,19 @@ it.each([
   expect(listNoteTexts(budget.nodes[0])).toEqual(['Second week']);
 });
 
+it('puts a summary after the attached topics in any key order', () => {
+  const children = {
+    summary: [{ title: 'Total' }],
+    attached: [{ title: 'Rent' }],
+  };
+  const [sheet] = parseEntries({
+    'content.json': JSON.stringify([
+      { rootTopic: { title: 'Costs', children } },
+    ]),
+  });
+  expect(listRows(sheet.nodes)).toEqual(['Costs', '>Rent', '>Total']);
+});
+
 it('converts comments.xml to notes', () => {
   const [trip] = parseEntries({
     'content.xml': XMIND_XML,

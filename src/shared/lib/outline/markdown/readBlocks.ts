@@ -7,12 +7,28 @@ import { convertHtmlTags } from '../xml/inlineHtml';
 /** Text that is one paragraph without markup, which needs no tokenizing. */
 const PLAIN_TEXT_PATTERN = /^(?![#>+-]|\d+[.)])[^\n\\`*_[<&~]+$/;
 
+const FORMULA_PATTERN = /^(\$\$?)[^$]+\1/;
+const TEX_COMMAND_PATTERN = /\\[a-z]/i;
+
 const definitionParser = new MarkdownIt();
 // Without these rules, the text in an HTML block or a footnote is a paragraph.
 const blockParser = new MarkdownIt({ html: true }).disable([
   'html_block',
   'reference',
 ]);
+
+// In a TeX formula, a backslash or an asterisk is not Markdown.
+blockParser.inline.ruler.before('escape', 'formula', (state, isSilent) => {
+  const formula =
+    state.src[state.pos] === '$' &&
+    FORMULA_PATTERN.exec(state.src.slice(state.pos, state.posMax))?.[0];
+  if (!formula || !TEX_COMMAND_PATTERN.test(formula)) {
+    return false;
+  }
+  state.pending += isSilent ? '' : formula;
+  state.pos += formula.length;
+  return true;
+});
 
 export type Block = { node: SourceNode; headingLevel?: number };
 

@@ -7,6 +7,7 @@ function escapeMarkdown(text: string): string {
       .replace(/[\\`*_[\]<~]|&(?=#?\w+;)|^[#>+-]/g, '\\$&')
       .replace(/^(\d+)([.)])(?=\s|$)/, '$1\\$2')
       .replace(/([ \t])(#+)$/, '$1\\$2')
+      .replace(/\$/g, text.includes('\\') ? '\\$&' : '$&')
       // Markdown cannot hold NUL. U+000B is the line break of Word and PowerPoint.
       .replace(/\0/g, '\uFFFD')
       .replace(/[\n\v]/g, '<br>')

@@ -70,7 +70,8 @@ export function splitSegments(lines: string[]) {
       segments.push(segment);
     }
     verbatimStartIndex = segment.lines.length;
-    segment.lines.push(content);
+    // A Japanese keyboard types U+3000 after the heading marker.
+    segment.lines.push(content.replace(/^(#+)[\u00A0\u3000]/, '$1 '));
     verbatimEnd = findVerbatimEnd(content);
     verbatimOffset = line.length - content.length;
   }

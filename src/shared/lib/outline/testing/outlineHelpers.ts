@@ -47,7 +47,7 @@ const MARKUP_FRAGMENTS = [
     '&amp;',
     '&#32;',
   ],
-  ...['[a]: http://b', 'http://a.b', '👩🏽‍🔬', 'خطة'],
+  ...['[a]: http://b', '$\\pi*', 'http://a.b', '👩🏽‍🔬', 'خطة'],
 ];
 
 /** Node text that is dense in markup, or arbitrary code points. */

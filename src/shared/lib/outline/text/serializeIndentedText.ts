@@ -1,5 +1,6 @@
 import { listSubtreeNodes, type TreeNode } from '@abstract/records/tree';
 
+import { isThematicBreak } from './textLines';
 import { BULLET_PATTERN, HEADING_PATTERN } from './textPatterns';
 
 /**
@@ -16,9 +17,12 @@ export function serializeIndentedText(subtreeRoot: TreeNode): string {
   }));
   const needsBullets = rows.some(
     ({ text }) =>
-      !text || BULLET_PATTERN.test(text) || HEADING_PATTERN.test(text),
+      !text ||
+      isThematicBreak(text) ||
+      BULLET_PATTERN.test(text) ||
+      HEADING_PATTERN.test(text),
   );
   return rows
-    .map(({ indent, text }) => `${indent}${needsBullets ? '- ' : ''}${text}`)
+    .map(({ indent, text }) => `${indent}${needsBullets ? '• ' : ''}${text}`)
     .join('\n');
 }

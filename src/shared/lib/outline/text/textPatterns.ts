@@ -5,4 +5,4 @@
 export const BULLET_PATTERN =
   /^(?:(?:[-*+–—]|\d{1,5}(?:\.\d{1,3}){0,8}[.)])(?:\s+|$)|(?:[•◦▪▫‣⁃●○・･\uF0B7\uF0A7]|[\d０-９]{1,3}[．）](?![\d０-９]))\s*|(?:o|[a-z]{1,4}[.)])\t\s*)/;
 
-export const HEADING_PATTERN = /^ {0,3}#{1,6}(?:[ \t]|$)/;
+export const HEADING_PATTERN = /^#{1,6}(?:\s|$)/;

@@ -1,3 +1,5 @@
+import { compareStrings } from '@abstract/records/versions';
+
 import type { XmindSheet, XmindTopic } from './types';
 import { assertSourceSize, createSourceNode } from '../sourceNodes';
 import type { OmissionKind, SourceNode, SourceOutline } from '../types';
@@ -28,7 +30,11 @@ export function convertSheet(sheet: XmindSheet): SourceOutline {
     } else if (topic.href) {
       node.links.push(topic.href);
     }
-    for (const { type, topics } of topic.childGroups) {
+    // Alphabetical order puts attached topics before callouts and summaries.
+    const groups = [...topic.childGroups].sort((first, second) =>
+      compareStrings(first.type, second.type),
+    );
+    for (const { type, topics } of groups) {
       const siblings = type === 'detached' ? detachedNodes : node.children;
       topics.forEach(child => siblings.push(convertTopic(child)));
     }

@@ -47,7 +47,7 @@ function readTopic(
     hasImage: selectElements(topic, 'img').length > 0,
     markerCount: selectElements(topic, 'marker-refs', 'marker-ref').length,
     childGroups: selectElements(topic, 'children', 'topics').map(group => ({
-      type: group.attributes.type,
+      type: group.attributes.type ?? 'attached',
       topics: selectElements(group, 'topic').map(child =>
         readTopic(child, comments, depth + 1),
       ),

@@ -12,7 +12,7 @@ export type XmindTopic = {
   hasImage: boolean;
   markerCount: number;
   /** `type` is `attached`, `detached`, `summary` or `callout`. */
-  childGroups: { type?: string; topics: XmindTopic[] }[];
+  childGroups: { type: string; topics: XmindTopic[] }[];
 };
 
 export type XmindSheet = {

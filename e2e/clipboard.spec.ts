@@ -1,0 +1,81 @@
+import { createNode } from '@shared/lib/outline/testing/outlineHelpers';
+
+import { getNode, selectNode } from './support/canvas';
+import { seedMaps } from './support/seed';
+import { expect, test } from './support/test';
+
+const STICKER = {
+  kind: 'sticker',
+  stickerId: 'star',
+  color: 'ink',
+  dx: 0,
+  dy: -70,
+};
+const ROOT = createNode(
+  'Trip',
+  createNode('Food', {
+    ...createNode('Rice', createNode('Brown')),
+    decorations: [STICKER],
+  }),
+  createNode('Gear'),
+);
+
+test('the keyboard moves branches between tabs and applications without a permission', async ({
+  page,
+  context,
+}) => {
+  const [tripId, menuId] = await seedMaps(page, [
+    { root: ROOT },
+    { root: createNode('Menu') },
+  ]);
+  await page.goto(`/?screen=map&mapId=${tripId}`);
+  await selectNode(page, 'Food');
+  await page.keyboard.press('ControlOrMeta+x');
+  await expect(getNode(page, 'Rice')).toBeHidden();
+
+  const otherPage = await context.newPage();
+  await otherPage.goto(`/?screen=map&mapId=${menuId}`);
+  await selectNode(otherPage, 'Menu');
+  await otherPage.keyboard.press('ControlOrMeta+v');
+  await expect(getNode(otherPage, 'Brown')).toHaveAttribute('aria-level', '4');
+  await expect(
+    otherPage.getByRole('button', { name: 'Sticker: Star' }),
+  ).toBeAttached();
+
+  await otherPage.goto('data:text/html,<textarea></textarea>');
+  const textArea = otherPage.getByRole('textbox');
+  await textArea.press('ControlOrMeta+v');
+  await expect(textArea).toHaveValue('Food\n\tRice\n\t\tBrown');
+  await textArea.fill('* Tent\n    * Pegs\n* Stove');
+  await textArea.press('ControlOrMeta+a');
+  await textArea.press('ControlOrMeta+c');
+
+  await page.bringToFront();
+  await selectNode(page, 'Gear');
+  await page.keyboard.press('ControlOrMeta+v');
+  await expect(getNode(page, 'Pegs')).toHaveAttribute('aria-level', '4');
+  await expect(getNode(page, 'Stove')).toHaveAttribute('aria-level', '3');
+  await page.keyboard.press('ControlOrMeta+z');
+  await expect(page.getByRole('treeitem')).toHaveCount(2);
+});
+
+test('the node menu copies and pastes a branch with its sticker @phone', async ({
+  page,
+  context,
+}) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  const [mapId] = await seedMaps(page, [
+    { root: ROOT, style: { layout: 'right' } },
+  ]);
+  await page.goto(`/?screen=map&mapId=${mapId}`);
+
+  await selectNode(page, 'Rice');
+  await page.getByRole('button', { name: 'Copy', exact: true }).tap();
+  await expect(page.getByText('Branch copied').first()).toBeVisible();
+  await selectNode(page, 'Trip');
+  await page.getByRole('button', { name: 'Paste', exact: true }).tap();
+
+  await expect(page.getByRole('button', { name: 'Sticker: Star' })).toHaveCount(
+    2,
+  );
+});

@@ -1,0 +1,85 @@
+import { deleteNode } from '@entities/map/model/commands/nodeCommands';
+import { selectTree } from '@entities/map/model/documentSlice';
+import { executeCommand } from '@entities/map/model/executeCommand';
+import { selectionActions } from '@entities/map/model/selectionSlice';
+import { i18n } from '@shared/lib/i18n/i18n';
+import { serializeIndentedText } from '@shared/lib/outline/text/serializeIndentedText';
+import type { AppThunk } from '@shared/lib/store/types';
+import type { ClipboardContent } from '@shared/services/clipboard/types';
+import { showToast } from '@shared/ui/showToast';
+
+import { getLastCopy, recordLastCopy, restoreAppData } from './lastCopy';
+import { pasteContent } from './pasteContent';
+import { extractOutline } from '../lib/extractOutline';
+
+export type ClipboardOperation = 'copy' | 'cut';
+
+/** Returns the subtree's clipboard content, or `null` when a cut is rejected. */
+export function captureNode(
+  nodeId: string,
+  operation: ClipboardOperation,
+): AppThunk<ClipboardContent | null> {
+  return (dispatch, getState, { services }) => {
+    const tree = selectTree(getState());
+    const node = tree?.nodesById.get(nodeId);
+    if (!tree || !node) {
+      return null;
+    }
+    const content = {
+      text: serializeIndentedText(node),
+      appData: JSON.stringify(extractOutline(tree, node)),
+    };
+    if (operation === 'cut') {
+      if (!dispatch(executeCommand(deleteNode(nodeId))).isApplied) {
+        return null;
+      }
+      dispatch(
+        selectionActions.setSelection(
+          node.parent && { kind: 'node', id: node.parent.id },
+        ),
+      );
+    }
+    recordLastCopy(services.clipboard, content);
+    return content;
+  };
+}
+
+function writeNode(
+  nodeId: string,
+  operation: ClipboardOperation,
+): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { services }) => {
+    const content = dispatch(captureNode(nodeId, operation));
+    if (!content) {
+      return;
+    }
+    try {
+      await services.clipboard.writeText(content.text);
+      showToast({
+        message: i18n.t(`transfer:clipboard.completed.${operation}`),
+      });
+    } catch {
+      showToast({ message: i18n.t('transfer:clipboard.writeDenied') });
+    }
+  };
+}
+
+export const copyNode = (nodeId: string) => writeNode(nodeId, 'copy');
+export const cutNode = (nodeId: string) => writeNode(nodeId, 'cut');
+
+export function pasteIntoNode(nodeId: string): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { services: { clipboard } }) => {
+    const content = await clipboard.readText().then(
+      text => restoreAppData(clipboard, { text }),
+      () => getLastCopy(clipboard),
+    );
+    if (content) {
+      await dispatch(pasteContent(nodeId, content));
+    } else {
+      showToast({
+        message: i18n.t('transfer:clipboard.readDenied'),
+        tone: 'error',
+      });
+    }
+  };
+}

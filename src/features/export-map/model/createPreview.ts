@@ -1,0 +1,21 @@
+import type { MapTree } from '@abstract/records/tree';
+import { renderPreview, renderSvg } from '@entities/scene/api/renderMap';
+
+import type { ExportOptions } from './types';
+
+/** react-native-svg creates a view per SVG element, so a larger map is rasterized. */
+const MAX_VECTOR_ELEMENT_COUNT = 40;
+const MAX_RASTER_SIZE = { width: 800, height: 640 };
+
+export async function createPreview(
+  tree: MapTree,
+  options: Omit<ExportOptions, 'scale'>,
+): Promise<{ svg: string } | { uri: string }> {
+  const elementCount = tree.nodes.reduce(
+    (count, node) => count + 1 + node.decorations.length,
+    tree.relations.length,
+  );
+  return options.format === 'svg' && elementCount <= MAX_VECTOR_ELEMENT_COUNT
+    ? renderSvg(tree, options)
+    : renderPreview(tree, { ...options, maxSize: MAX_RASTER_SIZE });
+}

@@ -1,0 +1,44 @@
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { MapTree } from '@abstract/records/tree';
+import { useServices } from '@shared/lib/store/hooks';
+import { showToast } from '@shared/ui/showToast';
+
+import { createExportFile } from './createExportFile';
+import type { ExportOptions } from './types';
+
+/** `progress` is `null` while idle. Unmounting cancels a running export. */
+export function useExport() {
+  const { t } = useTranslation('transfer');
+  const { files } = useServices();
+  const [progress, setProgress] = useState<number | null>(null);
+  const controllerRef = useRef<AbortController>(null);
+
+  useEffect(() => () => controllerRef.current?.abort(), []);
+
+  const exportMap = async (tree: MapTree, options: ExportOptions) => {
+    controllerRef.current?.abort();
+    controllerRef.current = new AbortController();
+    const { signal } = controllerRef.current;
+    setProgress(0);
+    try {
+      const file = await createExportFile(tree, {
+        ...options,
+        signal,
+        onProgress: setProgress,
+      });
+      if (!signal.aborted) {
+        await files.shareFile(file);
+      }
+    } catch {
+      if (!signal.aborted) {
+        showToast({ message: t('export.failed'), tone: 'error' });
+      }
+    } finally {
+      setProgress(null);
+    }
+  };
+
+  return { exportMap, progress };
+}
