@@ -44,6 +44,13 @@ export function lapsePlus(page, daysSinceLapse = 1) {
   return changeStoreAccount(page, 'Lapse', daysSinceLapse);
 }
 
+/** Withholds the purchases until Restore purchases, as on a new device. */
+export async function hidePurchases(page) {
+  const panel = await openDeveloperPanel(page);
+  await panel.getByRole('button', { name: 'Hide until restored' }).click();
+  await closeDeveloperPanel(page);
+}
+
 export async function setStoreResponse(page, responseName) {
   const panel = await openDeveloperPanel(page);
   const option = panel.getByRole('radio', { name: responseName });

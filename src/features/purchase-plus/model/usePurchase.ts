@@ -28,11 +28,14 @@ export function usePurchase(billing: BillingService, onPurchased: () => void) {
     if (outcome !== 'purchased') {
       return;
     }
-    showToast({
-      message: t(
-        option.kind === 'switch' ? 'purchase.switched' : 'purchase.succeeded',
-      ),
-    });
+    // An upgrade to lifetime is confirmed on the paywall itself.
+    if (option.kind !== 'lifetimeUpgrade') {
+      showToast({
+        message: t(
+          option.kind === 'switch' ? 'purchase.switched' : 'purchase.succeeded',
+        ),
+      });
+    }
     onPurchased();
     if (option.kind === 'trial') {
       await dispatch(enableTrialNotification());

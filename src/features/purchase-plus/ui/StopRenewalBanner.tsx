@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { selectStoreSubscription } from '@entities/entitlement/model/selectors';
 import { useAppSelector } from '@shared/lib/store/hooks';
 import { Banner } from '@shared/ui/Banner';
+import { Button } from '@shared/ui/Button';
+import { YStack } from '@shared/ui/Stacks';
 
 import { selectRedundantPlan } from '../model/noticeSelectors';
 import { useStoreActions } from '../model/useStoreActions';
@@ -18,14 +20,14 @@ export function StopRenewalBanner() {
   }
   const message = t(`stopRenewal.${plan}.message`);
   return storeSubscription ? (
-    <Banner
-      tone="warning"
-      message={message}
-      action={{
-        label: t(`stopRenewal.${plan}.action`),
-        onPress: manageSubscription,
-      }}
-    />
+    <YStack gap={8}>
+      <Banner tone="warning" message={message} />
+      <Button
+        label={t(`stopRenewal.${plan}.action`)}
+        onPress={manageSubscription}
+        minHeight={52}
+      />
+    </YStack>
   ) : (
     <Banner tone="warning" title={message} message={t('manage.otherStore')} />
   );

@@ -24,7 +24,7 @@ export function TrialReminder() {
       <ConfirmDialog
         isOpen={isOpen}
         title={t('trialReminder.title', {
-          count: Math.ceil((Date.parse(trial.endsAt) - time) / DAY_MS),
+          count: Math.round((Date.parse(trial.endsAt) - time) / DAY_MS),
         })}
         message={t(getTrialMessageKey(trial.renewingProduct), {
           date: formatDate(trial.endsAt),

@@ -21,7 +21,7 @@ export function FeatureList({ requestedFeature }: Props) {
   const { t } = useTranslation('plus');
 
   return (
-    <YStack role="list" gap={2} paddingHorizontal={4}>
+    <YStack role="list" gap={1}>
       {(Object.keys(FEATURE_ICONS) as PlusFeature[]).map(feature => (
         <XStack key={feature} role="listitem" gap={6}>
           <Icon name={FEATURE_ICONS[feature]} size={18} />

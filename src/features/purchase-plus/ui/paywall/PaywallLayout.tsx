@@ -44,7 +44,7 @@ export function PaywallLayout({ showcase, children, onClose }: Props) {
         }}
       >
         {isWide ? (
-          <XStack width="100%" maxWidth={1040} gap={40} padding={32}>
+          <XStack width="100%" maxWidth={1040} gap={48} padding={32}>
             <Box flex={1}>{showcase}</Box>
             <Panel width="50%" maxWidth={440} padding={24} gap={12}>
               {children}

@@ -9,13 +9,13 @@ import { RadioGroup } from '@shared/ui/RadioGroup';
 import { Spinner } from '@shared/ui/Spinner';
 import { YStack } from '@shared/ui/Stacks';
 
+import { PlanRow } from './PlanRow';
 import { PlanTerms } from './PlanTerms';
-import { PlanTile } from './PlanTile';
 import { usePlanOptions } from '../../model/usePlanOptions';
 import { usePurchase } from '../../model/usePurchase';
 
 /** The height with prices, reserved so that the layout does not shift. */
-const LOADING_HEIGHT = 240;
+const LOADING_HEIGHT = 294;
 
 type Props = {
   billing: BillingService;
@@ -54,13 +54,13 @@ export function PlanPicker({ billing, initialProduct, onPurchased }: Props) {
     <YStack gap={12}>
       <RadioGroup
         label={t('offers.label')}
+        flexDirection="column"
         flexWrap="nowrap"
         alignItems="stretch"
         gap={8}
-        paddingTop={10}
       >
         {options.map(option => (
-          <PlanTile
+          <PlanRow
             key={option.product}
             option={option}
             isSelected={option === selectedOption}

@@ -17,8 +17,8 @@ export function PlusShowcase({ requestedFeature }: Props) {
   const titleSize = isWide ? 52 : 38;
 
   return (
-    <YStack gap={isWide ? 24 : 12}>
-      <YStack paddingHorizontal={4}>
+    <YStack gap={isWide ? 24 : 12} paddingHorizontal={6}>
+      <YStack gap={isWide ? 8 : 4}>
         <Heading level={1} fontSize={titleSize} lineHeight={titleSize + 10}>
           {t('title')}
         </Heading>

@@ -8,6 +8,7 @@ import { EmptyState } from '@shared/ui/EmptyState';
 import { ScreenLayout } from '@shared/ui/ScreenLayout';
 import { YStack } from '@shared/ui/Stacks';
 
+import { selectRedundantPlan } from '../../model/noticeSelectors';
 import { StopRenewalBanner } from '../StopRenewalBanner';
 
 type Props = { onDone: () => void };
@@ -15,6 +16,7 @@ type Props = { onDone: () => void };
 export function PurchaseConfirmation({ onDone }: Props) {
   const { t } = useTranslation(['plus', 'common']);
   const hasLifetime = useAppSelector(selectPlusState) === 'lifetime';
+  const redundantPlan = useAppSelector(selectRedundantPlan);
 
   return (
     <ScreenLayout title={t('title')}>
@@ -25,7 +27,12 @@ export function PurchaseConfirmation({ onDone }: Props) {
           message={t('owned.message')}
         />
         <StopRenewalBanner />
-        <Button label={t('common:done')} onPress={onDone} minHeight={52} />
+        <Button
+          variant={redundantPlan ? 'ghost' : 'primary'}
+          label={t('common:done')}
+          onPress={onDone}
+          minHeight={52}
+        />
       </YStack>
     </ScreenLayout>
   );

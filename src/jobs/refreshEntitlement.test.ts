@@ -1,0 +1,348 @@
+import { DAY_MS } from '@abstract/entitlement/constants';
+import { FREE_ENTITLEMENT } from '@abstract/entitlement/deriveEntitlement';
+import {
+  accountActions,
+  accountReducer,
+} from '@entities/account/model/accountSlice';
+import {
+  loadCachedEntitlements,
+  updateEntitlementCache,
+} from '@entities/entitlement/model/entitlementCache';
+import { entitlementReducer } from '@entities/entitlement/model/entitlementSlice';
+import {
+  selectEntitlement,
+  selectHasEverHadPlus,
+  selectHasPlus,
+  selectPlusState,
+} from '@entities/entitlement/model/selectors';
+import { createTestStore } from '@entities/map/testing/createTestStore';
+import {
+  settingsActions,
+  settingsReducer,
+} from '@entities/settings/model/settingsSlice';
+import { listenToEntitlement } from '@features/purchase-plus/api/listenToEntitlement';
+import {
+  selectCloudLapse,
+  selectIsLapseNoticeDue,
+  selectLapseNoticeKey,
+  selectRedundantPlan,
+  selectTrial,
+} from '@features/purchase-plus/model/noticeSelectors';
+import {
+  linkPurchases,
+  restorePurchases,
+} from '@features/purchase-plus/model/restorePurchases';
+import { createPurchaseSubmitter } from '@features/purchase-plus/model/submitPurchases';
+import { systemClock } from '@shared/services/clock/clock';
+import { createMemoryNotificationService } from '@shared/services/notifications/testing/createMemoryNotificationService';
+import { createMemoryStorage } from '@shared/services/storage/testing/createMemoryStorage';
+
+import { startEntitlementJob } from './refreshEntitlement';
+import { createFakeBilling } from '../../dev/billing/createFakeBilling';
+import {
+  refundPurchase,
+  setRenewingProduct,
+} from '../../dev/billing/fakeStoreAccount';
+
+jest.mock('@features/purchase-plus/api/listenToEntitlement', () => ({
+  listenToEntitlement: jest.fn(() => jest.fn()),
+}));
+
+const NOW = Date.parse('2027-01-10T12:00:00.000Z');
+const MINUTE_MS = 60_000;
+const LIFETIME = { ...FREE_ENTITLEMENT, plus: true, product: 'lifetime' };
+const ANONYMOUS_USER = { uid: 'uid', account: null };
+const SIGNED_IN_USER = {
+  uid: 'uid',
+  account: { uid: 'uid', provider: 'apple', email: null },
+};
+
+const flushPromises = () => jest.advanceTimersByTimeAsync(0);
+
+async function advanceToDay(dayOffset) {
+  jest.setSystemTime(NOW + dayOffset * DAY_MS);
+  await jest.advanceTimersByTimeAsync(MINUTE_MS);
+}
+
+function emitAccountEntitlement(entitlement) {
+  const [, , onChange] = listenToEntitlement.mock.lastCall;
+  onChange(entitlement);
+}
+
+async function launchApp({
+  storage = createMemoryStorage(),
+  billing = createFakeBilling({ storage, clock: systemClock }),
+  notifications = createMemoryNotificationService(),
+  user = null,
+} = {}) {
+  const callFunction = jest.fn(async () => ({}));
+  const { store, dependencies } = await createTestStore({
+    reducers: {
+      account: accountReducer,
+      entitlement: entitlementReducer,
+      settings: settingsReducer,
+    },
+    services: {
+      storage,
+      billing,
+      notifications,
+      deviceInfo: { getLanguageTags: () => ['en'] },
+    },
+    dependencies: {
+      submitPurchases: createPurchaseSubmitter(),
+      loadFirebaseClient: jest.fn(async () => ({ callFunction })),
+    },
+  });
+  store.dispatch(accountActions.setUser(user));
+  store.dispatch(
+    settingsActions.updateSettings({ notificationsAllowed: true }),
+  );
+  await store.dispatch(loadCachedEntitlements());
+  const stopJob = startEntitlementJob(store, dependencies);
+  await flushPromises();
+
+  const runStep =
+    step =>
+    async (...args) => {
+      await step(...args);
+      await flushPromises();
+    };
+  return {
+    ...dependencies,
+    storage,
+    notifications,
+    callFunction,
+    stopJob,
+    dispatch: store.dispatch,
+    select: selector => selector(store.getState()),
+    buyProduct: runStep(product => billing.purchase(product)),
+    applyStoreEvent: runStep(event => billing.store.applyEvent(event)),
+    setUser: runStep(nextUser =>
+      store.dispatch(accountActions.setUser(nextUser)),
+    ),
+  };
+}
+
+beforeEach(() => jest.useFakeTimers({ now: NOW }));
+afterEach(() => jest.useRealTimers());
+
+describe('entitlement', () => {
+  it('follows a cancelled trial through time, without loading Firebase', async () => {
+    const app = await launchApp();
+    await app.buyProduct('monthly');
+    await app.applyStoreEvent(setRenewingProduct(null));
+
+    const states = [];
+    for (const dayOffset of [10, 11, 14, 44]) {
+      await advanceToDay(dayOffset);
+      states.push(app.select(selectPlusState));
+    }
+
+    expect(states).toEqual(['trial', 'trialEnding', 'readOnly', 'hidden']);
+    expect(app.select(selectHasEverHadPlus)).toBe(true);
+    expect(app.loadFirebaseClient).not.toHaveBeenCalled();
+  });
+
+  it('starts annual billing at the end of the trial, and grants no second trial', async () => {
+    const app = await launchApp();
+    await app.buyProduct('monthly');
+    await app.buyProduct('annual');
+    app.stopJob();
+    await advanceToDay(15);
+
+    const laterApp = await launchApp({ storage: app.storage });
+    expect(laterApp.select(selectEntitlement)).toMatchObject({
+      product: 'annual',
+      expiresAt: '2028-01-24T12:00:00.000Z',
+    });
+
+    await laterApp.applyStoreEvent(refundPurchase);
+    await laterApp.buyProduct('monthly');
+    expect(laterApp.select(selectPlusState)).toBe('active');
+  });
+
+  it('keeps a cached store purchase while the store does not respond', async () => {
+    const { storage, buyProduct } = await launchApp();
+    await buyProduct('annual');
+
+    const app = await launchApp({
+      storage,
+      billing: { onEntitlementChange: jest.fn() },
+    });
+
+    expect(app.select(selectPlusState)).toBe('active');
+  });
+
+  it('caches the account entitlement, and clears only that one on sign-out', async () => {
+    const { storage, buyProduct } = await launchApp({ user: SIGNED_IN_USER });
+    await buyProduct('annual');
+    emitAccountEntitlement(LIFETIME);
+    await flushPromises();
+
+    const app = await launchApp({ storage, user: SIGNED_IN_USER });
+    expect(app.select(selectPlusState)).toBe('lifetime');
+    expect(app.select(selectRedundantPlan)).toBe('annual');
+
+    await app.setUser(null);
+    expect(app.select(selectPlusState)).toBe('active');
+  });
+
+  it.each(['{', '7', '{"storePurchases":null}'])(
+    'starts free when the cache holds %s',
+    async value => {
+      const storage = createMemoryStorage();
+      await storage.setItem('entitlement', value);
+
+      const app = await launchApp({ storage, billing: null });
+
+      expect(app.select(selectHasPlus)).toBe(false);
+    },
+  );
+});
+
+describe('proof submission', () => {
+  it('sends after pairing, sign-in and each purchase change, but not after a relaunch', async () => {
+    const app = await launchApp();
+    await app.buyProduct('monthly');
+
+    await app.setUser(ANONYMOUS_USER);
+    await app.dispatch(app.submitPurchases());
+    expect(app.callFunction.mock.calls).toEqual([
+      [
+        'setEntitlement',
+        {
+          proofs: [expect.objectContaining({ store: 'apple' })],
+          allowsTransfer: false,
+        },
+      ],
+    ]);
+    await app.setUser(SIGNED_IN_USER);
+    await app.buyProduct('lifetime');
+    expect(app.callFunction).toHaveBeenCalledTimes(3);
+
+    const laterApp = await launchApp({
+      storage: app.storage,
+      user: SIGNED_IN_USER,
+    });
+    expect(laterApp.callFunction).not.toHaveBeenCalled();
+  });
+
+  it('rejects while the server is unreachable, and retries until it responds', async () => {
+    const app = await launchApp({ user: SIGNED_IN_USER });
+    app.callFunction.mockRejectedValue({ code: 'functions/internal' });
+    await app.buyProduct('lifetime');
+    await expect(app.dispatch(app.submitPurchases())).rejects.toEqual({
+      code: 'functions/internal',
+    });
+
+    app.callFunction.mockReset();
+    await jest.advanceTimersByTimeAsync(5 * MINUTE_MS);
+
+    expect(app.callFunction).toHaveBeenCalledTimes(1);
+  });
+
+  it('transfers a bound purchase only after a confirmed restore', async () => {
+    const app = await launchApp({ user: SIGNED_IN_USER });
+    app.callFunction.mockImplementation((_name, { allowsTransfer }) =>
+      allowsTransfer
+        ? Promise.resolve({})
+        : Promise.reject({ details: { reason: 'purchaseAlreadyBound' } }),
+    );
+    await app.buyProduct('lifetime');
+    await jest.advanceTimersByTimeAsync(5 * MINUTE_MS);
+    expect(app.callFunction).toHaveBeenCalledTimes(1);
+
+    expect(await app.dispatch(restorePurchases())).toBe('transferRequired');
+    expect(await app.dispatch(linkPurchases(true))).toBe('restored');
+  });
+});
+
+describe('trial notification', () => {
+  const listScheduledTimes = ({ notifications }) => [
+    ...notifications.scheduledTimesById.values(),
+  ];
+
+  it('is scheduled three days before the end, and not repeated by the app', async () => {
+    const app = await launchApp();
+    await app.buyProduct('monthly');
+    expect(listScheduledTimes(app)).toEqual([NOW + 11 * DAY_MS]);
+
+    await advanceToDay(12);
+    expect(app.notifications.shownNotifications).toEqual([]);
+  });
+
+  it('outlasts a lifetime purchase only while the trial would still be charged', async () => {
+    const app = await launchApp();
+    await app.buyProduct('monthly');
+
+    await app.buyProduct('lifetime');
+    expect(listScheduledTimes(app)).toHaveLength(1);
+
+    await app.applyStoreEvent(setRenewingProduct(null));
+    expect(listScheduledTimes(app)).toEqual([]);
+  });
+
+  it('is shown once at launch where it cannot be delivered after exit', async () => {
+    const notifications = createMemoryNotificationService({
+      deliversAfterExit: false,
+    });
+    const { storage, buyProduct, stopJob } = await launchApp({ notifications });
+    await buyProduct('monthly');
+    stopJob();
+    await advanceToDay(12);
+
+    await launchApp({ storage, notifications });
+    await launchApp({ storage, notifications });
+
+    expect(notifications.shownNotifications).toMatchObject([
+      { title: 'Your Plus trial is ending' },
+    ]);
+  });
+
+  it('leaves only the in-app reminder when permission is denied', async () => {
+    const app = await launchApp({
+      notifications: createMemoryNotificationService({ isPermitted: false }),
+    });
+    await app.buyProduct('monthly');
+    expect(listScheduledTimes(app)).toEqual([]);
+
+    await advanceToDay(12);
+    expect(app.notifications.shownNotifications).toEqual([]);
+    expect(app.select(selectTrial).isEnding).toBe(true);
+  });
+});
+
+it('announces each lapse stage once, and the deletion notice every time', async () => {
+  const app = await launchApp({ user: SIGNED_IN_USER });
+  const lapsedAt = new Date(NOW).toISOString();
+  emitAccountEntitlement({
+    ...FREE_ENTITLEMENT,
+    product: 'annual',
+    expiresAt: lapsedAt,
+    lapsedAt,
+  });
+
+  const stages = [];
+  for (const dayOffset of [1, 30, 335]) {
+    await advanceToDay(dayOffset);
+    const isDue = app.select(selectIsLapseNoticeDue);
+    app.dispatch(
+      updateEntitlementCache({
+        dismissedNoticeKey: app.select(selectLapseNoticeKey),
+      }),
+    );
+    stages.push([
+      app.select(selectCloudLapse).state,
+      isDue,
+      app.select(selectIsLapseNoticeDue),
+    ]);
+  }
+  expect(stages).toEqual([
+    ['readOnly', true, false],
+    ['hidden', true, false],
+    ['deletionNotice', true, true],
+  ]);
+
+  await app.buyProduct('annual');
+  expect(app.select(selectIsLapseNoticeDue)).toBe(false);
+});
