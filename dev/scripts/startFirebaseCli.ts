@@ -3,10 +3,10 @@ import { existsSync } from 'node:fs';
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { startProcess } from './startProcess';
 import { bundleFunctions } from '../../config/bundleFunctions';
 import { emulators } from '../../firebase.dev.json';
 import { DEVELOPMENT_PROJECT_ID } from '../functions/src/constants';
+import { startProcess } from './startProcess';
 
 const CONFIG_DIRECTORY = path.resolve('.firebase/config');
 

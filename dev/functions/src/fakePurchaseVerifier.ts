@@ -1,12 +1,12 @@
 import type { PurchaseProof } from '@abstract/entitlement/types';
 
-import { parseFakePurchaseProof } from './fakePurchaseProof';
 import { CallableError } from '../../../functions/src/callables/CallableError';
 import type {
   AppleVerifier,
   GoogleVerifier,
   PurchaseUpdate,
 } from '../../../functions/src/purchases/types';
+import { parseFakePurchaseProof } from './fakePurchaseProof';
 
 function readFakeProof(proof: PurchaseProof): PurchaseUpdate {
   const purchase = parseFakePurchaseProof(proof);

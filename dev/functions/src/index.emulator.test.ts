@@ -1,8 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
 
-import * as adminApp from 'firebase-admin/app';
-import * as adminFirestore from 'firebase-admin/firestore';
 import { deleteApp, getApps, initializeApp } from 'firebase/app';
 import { connectAuthEmulator, getAuth, signInAnonymously } from 'firebase/auth';
 import {
@@ -19,15 +17,17 @@ import {
   getFunctions,
   httpsCallable,
 } from 'firebase/functions';
+import * as adminApp from 'firebase-admin/app';
+import * as adminFirestore from 'firebase-admin/firestore';
 
 import { FUNCTIONS_REGION } from '@abstract/callables/constants';
 
+import { emulators } from '../../../firebase.dev.json';
+import { testRecords } from '../../../functions/src/testing/testRecords';
 import {
   DEVELOPMENT_PROJECT_ID as projectId,
   RUN_SCHEDULED_JOBS_CALLABLE,
 } from './constants';
-import { emulators } from '../../../firebase.dev.json';
-import { testRecords } from '../../../functions/src/testing/testRecords';
 
 const POLL_INTERVAL_MS = 100;
 const admin = adminApp.initializeApp({ projectId });

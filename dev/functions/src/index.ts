@@ -5,12 +5,12 @@ import { onCall } from 'firebase-functions/https';
 
 import { FUNCTIONS_REGION } from '@abstract/callables/constants';
 
-import { RUN_SCHEDULED_JOBS_CALLABLE } from './constants';
-import { fakePurchaseVerifier } from './fakePurchaseVerifier';
 import { createFunctions } from '../../../functions/src/createFunctions';
 import { processLapses } from '../../../functions/src/scheduled/processLapses';
 import { purgeExpiredData } from '../../../functions/src/scheduled/purgeExpiredData';
 import type { ServerDependencies } from '../../../functions/src/types';
+import { RUN_SCHEDULED_JOBS_CALLABLE } from './constants';
+import { fakePurchaseVerifier } from './fakePurchaseVerifier';
 
 const app = initializeApp();
 

@@ -5,7 +5,8 @@ import {
   listPurchaseRecords,
   savePurchaseRecord,
 } from '../purchases/purchaseRepository';
-import { assertNotRevoked, removeDevices } from '../spaces/spaceDevices';
+import { assertNotRevoked } from '../spaces/deviceRevocation';
+import { removeDevices } from '../spaces/spaceDevices';
 import {
   deleteSpace,
   findAccountSpace,

@@ -2,7 +2,6 @@ import jwt from 'jsonwebtoken';
 
 import { APPLE_PRODUCT_IDS } from '@abstract/entitlement/storeProducts';
 
-import { createAppleVerifier } from './createAppleVerifier';
 import { createAppleSigner } from '../testing/createAppleSigner';
 import {
   createTestServer,
@@ -10,6 +9,7 @@ import {
   formatDay,
   getDayTime,
 } from '../testing/createTestServer';
+import { createAppleVerifier } from './createAppleVerifier';
 
 jest.mock('firebase-functions/logger');
 

@@ -8,9 +8,9 @@ import * as z from 'zod';
 
 import { APPLICATION_ID } from '@abstract/entitlement/storeProducts';
 
-import { readAppleTransaction } from './readAppleTransaction';
 import { CallableError } from '../callables/CallableError';
 import type { AppleVerifier, PurchaseUpdate } from '../purchases/types';
+import { readAppleTransaction } from './readAppleTransaction';
 
 type AppleVerifierSettings = {
   /** DER encoded. */

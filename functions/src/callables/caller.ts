@@ -8,7 +8,12 @@ import { CallableError } from './CallableError';
 
 type User = { isAnonymous: boolean; appleUserId: string | null };
 
-export type Caller = User & { uid: string; ownerKey: string };
+export type SignIn = { uid: string; ownerKey: string };
+export type Caller = User & SignIn;
+
+function readSignIn(token: DecodedIdToken): SignIn {
+  return { uid: token.uid, ownerKey: `${token.uid}:${token.auth_time}` };
+}
 
 export async function findUser(auth: Auth, uid: string): Promise<User | null> {
   const {
@@ -38,20 +43,16 @@ export async function authenticateCaller(
       'The request has no ID token of an existing user',
     );
   }
-  return {
-    ...user,
-    uid: token.uid,
-    ownerKey: `${token.uid}:${token.auth_time}`,
-  };
+  return { ...user, ...readSignIn(token) };
 }
 
-/** Returns the uid of `idToken`, or `null` if it is invalid or expired. */
-export async function findTokenUid(
+/** Returns `null` if `idToken` is invalid or expired. */
+export async function verifySignIn(
   auth: Auth,
   idToken: string,
-): Promise<string | null> {
+): Promise<SignIn | null> {
   try {
-    return (await auth.verifyIdToken(idToken)).uid;
+    return readSignIn(await auth.verifyIdToken(idToken));
   } catch (error) {
     if (error instanceof FirebaseAuthError) {
       return null;

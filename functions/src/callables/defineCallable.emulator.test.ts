@@ -1,5 +1,5 @@
-import { requestSchemas } from './requestSchemas';
 import { createTestServer, expectRefusal } from '../testing/createTestServer';
+import { requestSchemas } from './requestSchemas';
 
 it('refuses a signed-out caller and a deleted user in every callable', async () => {
   const server = createTestServer();

@@ -4,12 +4,12 @@ import * as z from 'zod';
 import { FUNCTIONS_REGION } from '@abstract/callables/constants';
 import type { CallableName } from '@abstract/callables/types';
 
+import type { ServerDependencies } from '../types';
 import { CallableError } from './CallableError';
 import { authenticateCaller } from './caller';
 import { enforceRateLimit } from './enforceRateLimit';
 import { requestSchemas } from './requestSchemas';
 import type { CallableHandler } from './types';
-import type { ServerDependencies } from '../types';
 
 /** Wraps `handler` in authentication, request validation and rate limiting. */
 export function defineCallable<Name extends CallableName>(

@@ -1,8 +1,8 @@
 import type { CallableName } from '@abstract/callables/types';
 
-import { CallableError } from './CallableError';
 import { runUnitOfWork } from '../database/unitOfWork';
 import type { ServerDependencies } from '../types';
+import { CallableError } from './CallableError';
 
 export const RATE_LIMIT_WINDOW_MS = 10 * 60 * 1000;
 

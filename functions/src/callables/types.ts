@@ -4,8 +4,8 @@ import type {
   CallableResponse,
 } from '@abstract/callables/types';
 
-import type { Caller } from './caller';
 import type { ServerDependencies } from '../types';
+import type { Caller } from './caller';
 
 export type CallableHandler<Name extends CallableName> = (
   dependencies: ServerDependencies,

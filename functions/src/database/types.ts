@@ -8,6 +8,8 @@ export type UserIndex = {
   accountSpaceId: string | null;
   /** Spaces that contain a device of this uid. */
   memberSpaceIds: string[];
+  /** Sign-ins that another device has unlinked from any space. */
+  unlinkedOwnerKeys: string[];
   purchaseIds: string[];
   /** The uid proved a purchase, which may be bound to another account. */
   hasVerifiedPurchase: boolean;

@@ -2,8 +2,8 @@ import { isDeepStrictEqual } from 'node:util';
 
 import type { DocumentData } from 'firebase-admin/firestore';
 
-import type { DocumentByCollection } from './types';
 import type { ServerDependencies } from '../types';
+import type { DocumentByCollection } from './types';
 
 const MAX_ATTEMPT_COUNT = 10;
 

@@ -4,6 +4,7 @@ import type { UnitOfWork } from './unitOfWork';
 const EMPTY_USER_INDEX: UserIndex = {
   accountSpaceId: null,
   memberSpaceIds: [],
+  unlinkedOwnerKeys: [],
   purchaseIds: [],
   hasVerifiedPurchase: false,
   lapseCheckAt: null,
@@ -15,7 +16,7 @@ export async function getUserIndex(
   work: UnitOfWork,
   uid: string,
 ): Promise<UserIndex> {
-  return (await work.get('users', uid)) ?? EMPTY_USER_INDEX;
+  return { ...EMPTY_USER_INDEX, ...(await work.get('users', uid)) };
 }
 
 export async function updateUserIndex(

@@ -1,6 +1,5 @@
 import { androidpublisher } from '@googleapis/androidpublisher';
 
-import { createGoogleVerifier } from './createGoogleVerifier';
 import {
   createTestServer,
   expectRefusal,
@@ -8,6 +7,7 @@ import {
   getDayTime,
 } from '../testing/createTestServer';
 import { setUpMockServer } from '../testing/setUpMockServer';
+import { createGoogleVerifier } from './createGoogleVerifier';
 
 jest.mock('firebase-functions/logger');
 

@@ -8,13 +8,13 @@ import {
   GOOGLE_SUBSCRIPTION_ID,
 } from '@abstract/entitlement/storeProducts';
 
+import { CallableError } from '../callables/CallableError';
+import type { GoogleVerifier, PurchaseUpdate } from '../purchases/types';
 import {
   createVoidedUpdate,
   readGoogleProduct,
   readGoogleSubscription,
 } from './readGooglePurchase';
-import { CallableError } from '../callables/CallableError';
-import type { GoogleVerifier, PurchaseUpdate } from '../purchases/types';
 
 const packageName = APPLICATION_ID;
 const VOIDED_PRODUCT_TYPE_SUBSCRIPTION = 1;

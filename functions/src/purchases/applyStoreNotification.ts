@@ -1,10 +1,10 @@
 import * as logger from 'firebase-functions/logger';
 
-import { recordPurchase } from './recordPurchase';
-import type { AppleVerifier, GoogleVerifier } from './types';
 import { CallableError } from '../callables/CallableError';
 import { runUnitOfWork } from '../database/unitOfWork';
 import type { ServerDependencies } from '../types';
+import { recordPurchase } from './recordPurchase';
+import type { AppleVerifier, GoogleVerifier } from './types';
 
 /**
  * Returns `false` for an invalid `body`. Throws on a transient failure, which

@@ -1,6 +1,6 @@
-import type { PurchaseRecord } from './types';
 import { getDocuments, type UnitOfWork } from '../database/unitOfWork';
 import { getUserIndex, reindexDocument } from '../database/userIndex';
+import type { PurchaseRecord } from './types';
 
 /** Returns an empty, unbound record if `id` is not stored. */
 export async function getPurchaseRecord(

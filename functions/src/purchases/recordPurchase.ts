@@ -1,8 +1,8 @@
+import type { UnitOfWork } from '../database/unitOfWork';
 import { getPurchaseRecord, savePurchaseRecord } from './purchaseRepository';
 import { mergePurchaseStatus } from './purchaseStatus';
 import { refreshEntitlement } from './refreshEntitlement';
 import type { PurchaseRecord, PurchaseUpdate } from './types';
-import type { UnitOfWork } from '../database/unitOfWork';
 
 async function saveAndRefresh(
   work: UnitOfWork,

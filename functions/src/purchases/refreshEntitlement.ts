@@ -2,8 +2,6 @@ import { deriveEntitlement } from '@abstract/entitlement/deriveEntitlement';
 import { getLapseTimeline } from '@abstract/entitlement/entitlementState';
 import type { Entitlement } from '@abstract/entitlement/types';
 
-import { listPurchaseRecords } from './purchaseRepository';
-import { toPurchase } from './purchaseStatus';
 import type { UnitOfWork } from '../database/unitOfWork';
 import { getUserIndex, updateUserIndex } from '../database/userIndex';
 import { NO_DEADLINES } from '../spaces/spaceDevices';
@@ -12,6 +10,8 @@ import {
   listMemberSpaces,
   saveSpace,
 } from '../spaces/spaceRepository';
+import { listPurchaseRecords } from './purchaseRepository';
+import { toPurchase } from './purchaseStatus';
 
 /**
  * Derives the entitlement of `uid` from its purchases, and writes it with

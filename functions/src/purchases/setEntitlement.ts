@@ -1,14 +1,14 @@
 import type { PurchaseProof } from '@abstract/entitlement/types';
 
-import { bindPurchase, recordPurchase } from './recordPurchase';
-import { refreshEntitlement } from './refreshEntitlement';
-import type { PurchaseUpdate } from './types';
 import { CallableError } from '../callables/CallableError';
 import { type Caller, findUser } from '../callables/caller';
 import type { CallableHandler } from '../callables/types';
 import { runUnitOfWork } from '../database/unitOfWork';
 import { updateUserIndex } from '../database/userIndex';
 import type { ServerDependencies } from '../types';
+import { bindPurchase, recordPurchase } from './recordPurchase';
+import { refreshEntitlement } from './refreshEntitlement';
+import type { PurchaseUpdate } from './types';
 
 async function verifyProof(
   dependencies: ServerDependencies,

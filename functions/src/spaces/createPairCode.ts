@@ -6,11 +6,11 @@ import {
   PAIR_CODE_LIFETIME_MS,
 } from '@abstract/spaces/pairCode';
 
+import type { CallableHandler } from '../callables/types';
+import { runUnitOfWork, type UnitOfWork } from '../database/unitOfWork';
 import { assertPairCapacity, joinPairSpace } from './pairSpaces';
 import { createEmptySpace } from './spaceDevices';
 import { listDeviceSpaces } from './spaceRepository';
-import type { CallableHandler } from '../callables/types';
-import { runUnitOfWork, type UnitOfWork } from '../database/unitOfWork';
 
 async function generateUnusedCode(work: UnitOfWork): Promise<string> {
   const code = Array.from({ length: PAIR_CODE_LENGTH }, () =>
@@ -25,7 +25,7 @@ export const createPairCode: CallableHandler<'createPairCode'> = (
   device,
 ) =>
   runUnitOfWork(dependencies, async work => {
-    const spaces = await listDeviceSpaces(work, caller.uid, device.deviceId);
+    const spaces = await listDeviceSpaces(work, caller, device.deviceId);
     const space =
       spaces.find(({ ownerKind }) => ownerKind === 'pair') ??
       createEmptySpace(work.now);

@@ -2,12 +2,12 @@ import type { DeviceIdentity } from '@abstract/callables/types';
 import { MAX_PAIR_DEVICE_COUNT } from '@abstract/spaces/constants';
 import type { SyncSpace } from '@abstract/spaces/types';
 
-import { removeDevices, upsertDevice } from './spaceDevices';
-import { listDeviceSpaces, saveSpace } from './spaceRepository';
 import { CallableError } from '../callables/CallableError';
 import type { Caller } from '../callables/caller';
 import type { UnitOfWork } from '../database/unitOfWork';
 import { refreshEntitlement } from '../purchases/refreshEntitlement';
+import { removeDevices, upsertDevice } from './spaceDevices';
+import { listDeviceSpaces, saveSpace } from './spaceRepository';
 
 function createAccountSpaceError(): CallableError {
   return new CallableError(
@@ -38,7 +38,7 @@ export async function joinPairSpace(
   caller: Caller,
   device: DeviceIdentity,
 ): Promise<void> {
-  const spaces = await listDeviceSpaces(work, caller.uid, device.deviceId);
+  const spaces = await listDeviceSpaces(work, caller, device.deviceId);
   for (const space of spaces.filter(({ id }) => id !== pairSpace.id)) {
     const hasLapsed = work.now >= (space.writableUntil ?? Infinity);
     if (space.ownerKind === 'account' && !hasLapsed) {

@@ -1,11 +1,11 @@
 import { isValidPairCode, normalizePairCode } from '@abstract/spaces/pairCode';
 
-import { assertPairCapacity, joinPairSpace } from './pairSpaces';
-import { findDevice } from './spaceDevices';
 import { CallableError } from '../callables/CallableError';
 import type { CallableHandler } from '../callables/types';
 import type { PairCode } from '../database/types';
 import { runUnitOfWork, type UnitOfWork } from '../database/unitOfWork';
+import { assertPairCapacity, joinPairSpace } from './pairSpaces';
+import { findDevice } from './spaceDevices';
 
 async function getPairCode(work: UnitOfWork, input: string): Promise<PairCode> {
   const code = normalizePairCode(input);

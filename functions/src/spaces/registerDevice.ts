@@ -1,34 +1,33 @@
 import type { DeviceIdentity } from '@abstract/callables/types';
 import type { SyncSpace } from '@abstract/spaces/types';
 
-import {
-  assertNotRevoked,
-  createEmptySpace,
-  upsertDevice,
-} from './spaceDevices';
+import { type Caller, type SignIn, verifySignIn } from '../callables/caller';
+import type { CallableHandler } from '../callables/types';
+import { runUnitOfWork, type UnitOfWork } from '../database/unitOfWork';
+import { refreshEntitlement } from '../purchases/refreshEntitlement';
+import { assertNotRevoked } from './deviceRevocation';
+import { createEmptySpace, upsertDevice } from './spaceDevices';
 import {
   findAccountSpace,
   listDeviceSpaces,
   saveSpace,
 } from './spaceRepository';
-import { type Caller, findTokenUid } from '../callables/caller';
-import type { CallableHandler } from '../callables/types';
-import { runUnitOfWork, type UnitOfWork } from '../database/unitOfWork';
-import { refreshEntitlement } from '../purchases/refreshEntitlement';
 
 /**
  * Moves the membership that `device` obtained by pair code to the caller's
- * current sign-in. A membership in the account space of `linkedUid` never
+ * current sign-in. A membership in the account space of `linkedSignIn` never
  * moves: the next user of the device must not inherit it.
  */
 async function renewPairing(
   work: UnitOfWork,
   caller: Caller,
   device: DeviceIdentity,
-  linkedUid: string,
+  linkedSignIn: SignIn,
 ): Promise<SyncSpace | undefined> {
-  const spaces = await listDeviceSpaces(work, linkedUid, device.deviceId);
-  const space = spaces.find(({ accountUid }) => accountUid !== linkedUid);
+  const spaces = await listDeviceSpaces(work, linkedSignIn, device.deviceId);
+  const space = spaces.find(
+    ({ accountUid }) => accountUid !== linkedSignIn.uid,
+  );
   if (space) {
     await saveSpace(work, upsertDevice(space, caller, device, work.now));
   }
@@ -40,15 +39,15 @@ export const registerDevice: CallableHandler<'registerDevice'> = async (
   caller,
   { previousIdToken, ...device },
 ) => {
-  const previousUid = previousIdToken
-    ? await findTokenUid(dependencies.auth, previousIdToken)
+  const previousSignIn = previousIdToken
+    ? await verifySignIn(dependencies.auth, previousIdToken)
     : null;
 
   return runUnitOfWork(dependencies, async work => {
     const pairedSpace =
-      (previousUid &&
-        (await renewPairing(work, caller, device, previousUid))) ||
-      (await renewPairing(work, caller, device, caller.uid));
+      (previousSignIn &&
+        (await renewPairing(work, caller, device, previousSignIn))) ||
+      (await renewPairing(work, caller, device, caller));
     const { plus } = await refreshEntitlement(work, caller.uid);
     const hasAccountSync = plus && !caller.isAnonymous;
     const accountSpace = await findAccountSpace(work, caller.uid);

@@ -7,8 +7,7 @@ import type {
   SyncSpace,
 } from '@abstract/spaces/types';
 
-import { CallableError } from '../callables/CallableError';
-import type { Caller } from '../callables/caller';
+import type { SignIn } from '../callables/caller';
 
 export const NO_DEADLINES: SpaceDeadlines = {
   writableUntil: null,
@@ -57,7 +56,7 @@ function replaceDevices(space: SyncSpace, devices: LinkedDevice[]): SyncSpace {
 /** Adds the device, or updates its name and sign-in if it is already linked. */
 export function upsertDevice(
   space: SyncSpace,
-  { uid, ownerKey }: Caller,
+  { uid, ownerKey }: SignIn,
   { deviceId, deviceName }: DeviceIdentity,
   now: number,
 ): SyncSpace {
@@ -68,7 +67,10 @@ export function upsertDevice(
   if (!space.deviceIds.includes(deviceId)) {
     devices.push({ ...fields, linkedAt: new Date(now).toISOString() });
   }
-  return replaceDevices(space, devices);
+  return {
+    ...replaceDevices(space, devices),
+    revokedOwnerKeys: space.revokedOwnerKeys.filter(key => key !== ownerKey),
+  };
 }
 
 export function removeDevices(
@@ -79,27 +81,4 @@ export function removeDevices(
     space,
     listDevices(space).filter(device => !shouldRemove(device)),
   );
-}
-
-/** Removes devices and stops their current sign-ins from registering again. */
-export function revokeDevices(
-  space: SyncSpace,
-  shouldRevoke: (device: LinkedDevice) => boolean,
-): SyncSpace {
-  const ownerKeys = listDevices(space)
-    .filter(device => device.uid === space.accountUid && shouldRevoke(device))
-    .map(({ ownerKey }) => ownerKey);
-  return {
-    ...removeDevices(space, shouldRevoke),
-    revokedOwnerKeys: [...space.revokedOwnerKeys, ...ownerKeys],
-  };
-}
-
-export function assertNotRevoked(space: SyncSpace, caller: Caller): void {
-  if (space.revokedOwnerKeys.includes(caller.ownerKey)) {
-    throw new CallableError(
-      'deviceUnlinked',
-      `ownerKey ${caller.ownerKey} is revoked`,
-    );
-  }
 }

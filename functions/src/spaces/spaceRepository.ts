@@ -1,14 +1,14 @@
 import type { SyncSpace } from '@abstract/spaces/types';
 
-import { listDevices } from './spaceDevices';
 import { CallableError } from '../callables/CallableError';
-import type { Caller } from '../callables/caller';
+import type { Caller, SignIn } from '../callables/caller';
 import { getDocuments, type UnitOfWork } from '../database/unitOfWork';
 import {
   getUserIndex,
   reindexDocument,
   updateUserIndex,
 } from '../database/userIndex';
+import { findDevice, listDevices } from './spaceDevices';
 
 export async function findAccountSpace(
   work: UnitOfWork,
@@ -27,17 +27,23 @@ export async function listMemberSpaces(
   return getDocuments(work, 'spaces', memberSpaceIds);
 }
 
-/** Returns the spaces in which `deviceId` is linked under `uid`. */
+/**
+ * Returns the spaces in which `deviceId` is linked under `uid`. A sign-in that
+ * was unlinked knows the ids of the account's other devices, so it matches only
+ * a device with its own `ownerKey`.
+ */
 export async function listDeviceSpaces(
   work: UnitOfWork,
-  uid: string,
+  { uid, ownerKey }: SignIn,
   deviceId: string,
 ): Promise<SyncSpace[]> {
-  return (await listMemberSpaces(work, uid)).filter(space =>
-    listDevices(space).some(
-      device => device.id === deviceId && device.uid === uid,
-    ),
-  );
+  const { unlinkedOwnerKeys } = await getUserIndex(work, uid);
+  return (await listMemberSpaces(work, uid)).filter(space => {
+    const device = findDevice(space, deviceId);
+    return unlinkedOwnerKeys.includes(ownerKey)
+      ? device?.ownerKey === ownerKey
+      : device?.uid === uid;
+  });
 }
 
 export async function getOwnedSpace(

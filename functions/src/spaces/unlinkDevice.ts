@@ -1,8 +1,9 @@
-import { findDevice, removeDevices, revokeDevices } from './spaceDevices';
-import { getOwnedSpace, saveSpace } from './spaceRepository';
 import { CallableError } from '../callables/CallableError';
 import type { CallableHandler } from '../callables/types';
 import { runUnitOfWork } from '../database/unitOfWork';
+import { revokeDevice } from './deviceRevocation';
+import { findDevice, removeDevices } from './spaceDevices';
+import { getOwnedSpace, saveSpace } from './spaceRepository';
 
 export const unlinkDevice: CallableHandler<'unlinkDevice'> = (
   dependencies,
@@ -25,11 +26,13 @@ export const unlinkDevice: CallableHandler<'unlinkDevice'> = (
         `Only accountUid can unlink targetDeviceId ${targetDeviceId}`,
       );
     }
-    const unlinkDevices =
-      targetDeviceId === deviceId ? removeDevices : revokeDevices;
-    await saveSpace(
-      work,
-      unlinkDevices(space, ({ id }) => id === targetDeviceId),
-    );
+    if (targetDeviceId === deviceId) {
+      await saveSpace(
+        work,
+        removeDevices(space, ({ id }) => id === deviceId),
+      );
+    } else {
+      await revokeDevice(work, space, target);
+    }
     return null;
   });

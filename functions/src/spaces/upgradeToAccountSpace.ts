@@ -1,18 +1,18 @@
 import type { LinkedDevice, SyncSpace } from '@abstract/spaces/types';
 
-import {
-  assertNotRevoked,
-  findDevice,
-  removeDevices,
-  revokeDevices,
-  upsertDevice,
-} from './spaceDevices';
-import { findAccountSpace, getOwnedSpace, saveSpace } from './spaceRepository';
 import { CallableError } from '../callables/CallableError';
 import { assertAccount } from '../callables/caller';
 import type { CallableHandler } from '../callables/types';
 import { runUnitOfWork } from '../database/unitOfWork';
 import { refreshEntitlement } from '../purchases/refreshEntitlement';
+import { assertNotRevoked, revokeDevice } from './deviceRevocation';
+import {
+  findDevice,
+  listDevices,
+  removeDevices,
+  upsertDevice,
+} from './spaceDevices';
+import { findAccountSpace, getOwnedSpace, saveSpace } from './spaceRepository';
 
 function getOwnDevice(
   space: SyncSpace,
@@ -73,13 +73,16 @@ export const upgradeToAccountSpace: CallableHandler<'upgradeToAccountSpace'> = (
         `spaceId ${spaceId} belongs to another account`,
       );
     }
-    await saveSpace(
-      work,
-      revokeDevices(
-        { ...space, ownerKind: 'account', accountUid: caller.uid },
-        ({ id }) => id !== deviceId && !keepsPairedDevice,
-      ),
-    );
+    const upgradedSpace: SyncSpace = {
+      ...space,
+      ownerKind: 'account',
+      accountUid: caller.uid,
+    };
+    await saveSpace(work, upgradedSpace);
+    const pairedDevice = listDevices(space).find(({ id }) => id !== deviceId);
+    if (pairedDevice && !keepsPairedDevice) {
+      await revokeDevice(work, upgradedSpace, pairedDevice);
+    }
     await refreshEntitlement(work, caller.uid);
     return { spaceId };
   });

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
+import jwt from 'jsonwebtoken';
 
 import { DAY_MS } from '@abstract/entitlement/constants';
 
@@ -81,11 +82,22 @@ export function createTestServer(overrides = {}) {
     createProof,
     readDocument: async path => (await firestore.doc(path).get()).data(),
     readSpace: spaceId => server.readDocument(`spaces/${spaceId}`),
+    readOwnerKeys: async spaceId => (await server.readSpace(spaceId)).ownerKeys,
     readEntitlement: ({ uid }) => server.readDocument(`entitlements/${uid}`),
     submitPurchase: (device, fields = {}) =>
       device.call('setEntitlement', { proofs: [createProof(fields)] }),
     createAnonymousDevice: async () =>
       signInDevice((await auth.createUser({})).uid),
+
+    /** The Auth emulator's ID tokens are unsigned. */
+    createIdToken: ({ uid }, expiresIn = 3600) =>
+      jwt.sign({ auth_time: Math.ceil(Date.now() / 1000) }, '', {
+        algorithm: 'none',
+        audience: projectId,
+        issuer: `https://securetoken.google.com/${projectId}`,
+        subject: uid,
+        expiresIn,
+      }),
 
     /** Keeps the uid and starts a new sign-in, as linking does in production. */
     async linkProvider({ uid, id }, providerId = 'google.com') {

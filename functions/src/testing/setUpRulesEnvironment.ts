@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
+import { doc, serverTimestamp, setDoc, setLogLevel } from 'firebase/firestore';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
-import { doc, serverTimestamp, setDoc, setLogLevel } from 'firebase/firestore';
 
-import { testRecords } from './testRecords';
 import { createEmptySpace } from '../spaces/spaceDevices';
+import { testRecords } from './testRecords';
 
 const OWNER_AUTH_TIME = 1_800_000_000;
 

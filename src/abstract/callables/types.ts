@@ -1,6 +1,5 @@
 import type { Entitlement, PurchaseProof } from '../entitlement/types';
 import type { SpaceOwnerKind } from '../spaces/types';
-
 import type { CALLABLE_ERROR_REASONS } from './constants';
 
 export type CallableErrorReason = (typeof CALLABLE_ERROR_REASONS)[number];
