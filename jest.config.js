@@ -1,6 +1,7 @@
 const untranspiledPackages = [
   '(jest-)?react-native[^/]*',
   '@react-native[^/]*',
+  '@miblanchard',
   '@react-navigation',
   '@reduxjs/toolkit',
   '@shopify/react-native-skia',

@@ -3,11 +3,11 @@ import { TOUCH_TARGET_SIZE } from '@shared/config/theme/metrics';
 export const MIN_ROW_HEIGHT = TOUCH_TARGET_SIZE;
 export const LINE_HEIGHT = 28;
 export const INDENT_WIDTH = 22;
-const MAX_INDENT_RATIO = 0.42;
+const MAX_INDENT_RATIO = 0.5;
 
 /** Indents past half of the maximum shrink, so that a deep row keeps room for text. */
 export function computeIndent(depth: number, listWidth: number): number {
-  const indent = Math.max(0, depth - 1) * INDENT_WIDTH;
+  const indent = depth * INDENT_WIDTH;
   const linearLimit = (listWidth * MAX_INDENT_RATIO) / 2;
   return indent <= linearLimit
     ? indent

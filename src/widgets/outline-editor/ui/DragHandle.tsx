@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 
@@ -11,18 +11,27 @@ type Props = { nodeId: string; onDrag: (event: RowDragEvent) => void };
 
 /** Hidden from screen readers, which use the toolbar's move buttons. */
 export const DragHandle = memo(function DragHandle({ nodeId, onDrag }: Props) {
+  // The gesture's own translation omits the movement before it activated.
+  const startPosition = useRef({ absoluteX: 0, absoluteY: 0 });
+  const reportDrag = (
+    phase: RowDragEvent['phase'],
+    { absoluteX, absoluteY }: typeof startPosition.current,
+  ) =>
+    onDrag({
+      nodeId,
+      phase,
+      translationX: absoluteX - startPosition.current.absoluteX,
+      translationY: absoluteY - startPosition.current.absoluteY,
+    });
   const gesture = usePanGesture({
     disableReanimated: true,
     minDistance: 2,
-    onUpdate: ({ translationX, translationY }) =>
-      onDrag({ nodeId, phase: 'active', translationX, translationY }),
-    onDeactivate: ({ translationX, translationY, canceled }) =>
-      onDrag({
-        nodeId,
-        phase: canceled ? 'canceled' : 'ended',
-        translationX,
-        translationY,
-      }),
+    onBegin: event => {
+      startPosition.current = event;
+    },
+    onUpdate: event => reportDrag('active', event),
+    onDeactivate: event =>
+      reportDrag(event.canceled ? 'canceled' : 'ended', event),
   });
 
   return (

@@ -39,7 +39,7 @@ export function OutlineEditor({ topInset, onClose }: Props) {
           alignSelf="center"
           width="100%"
           maxWidth={MAX_WIDTH}
-          paddingTop={topInset}
+          paddingTop={topInset + MARGIN}
           paddingBottom={insets.bottom + MARGIN}
           paddingLeft={insets.left + MARGIN}
           paddingRight={insets.right + MARGIN}
