@@ -16,6 +16,13 @@ export function tapButton(page, name) {
   return tapControl(page, 'button', name);
 }
 
+/** `keys` is a space-separated list, such as `Tab a Control+z`. */
+export async function pressKeys(page, keys) {
+  for (const key of keys.split(' ')) {
+    await page.keyboard.press(key);
+  }
+}
+
 export async function chooseMenuItem(page, name) {
   await tapButton(page, 'More');
   await tapControl(page, 'menuitem', name);

@@ -83,7 +83,7 @@ const editorSlice = createSlice({
       state.isFindOpen = isOpen;
       state.searchMatch = null;
     },
-    setSearchMatch(state, { payload }: PayloadAction<ElementReference>) {
+    setSearchMatch(state, { payload }: PayloadAction<ElementReference | null>) {
       state.searchMatch = payload;
     },
     startStudy: ({ toolOptions }) => ({

@@ -14,7 +14,12 @@ import {
   selectSelectedNode,
 } from '@entities/map/model/selectionSlice';
 import { createId } from '@shared/lib/createId';
-import type { AppThunk } from '@shared/lib/store/types';
+import type { AppThunk, RootState } from '@shared/lib/store/types';
+
+export function selectEditedNode(state: RootState) {
+  const element = selectEditedElement(state);
+  return element && selectTree(state)?.nodesById.get(element.id);
+}
 
 /**
  * Adds a node and opens it for typing; both are one undo step. Selects node
@@ -66,11 +71,9 @@ export function addChildToActiveNode(
   selectionTarget: 'parent' | 'child',
 ): AppThunk {
   return (dispatch, getState) => {
-    const editedElement = selectEditedElement(getState());
-    const parentId =
-      editedElement?.kind === 'node'
-        ? editedElement.id
-        : selectSelectedNode(getState())?.id;
+    const parentId = (
+      selectEditedNode(getState()) ?? selectSelectedNode(getState())
+    )?.id;
     if (!parentId) {
       dispatch(editorActions.closeTextEdit());
       return;
@@ -95,5 +98,20 @@ export function addSiblingToSelection(): AppThunk {
           )
         : addChildToActiveNode('child'),
     );
+  };
+}
+
+/** Adds a node after the parent of the edited node, and selects their parent. */
+export function addSiblingToEditedParent(): AppThunk {
+  return (dispatch, getState) => {
+    const sibling = selectEditedNode(getState())?.parent;
+    if (sibling?.parent) {
+      dispatch(
+        insertAndEditNode(
+          nodeId => addSiblingNode({ nodeId, siblingId: sibling.id }),
+          sibling.parent.id,
+        ),
+      );
+    }
   };
 }

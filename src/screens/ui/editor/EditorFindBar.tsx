@@ -9,6 +9,7 @@ import {
 import { FindBar } from '@features/search-maps/ui/FindBar';
 import type { ScreenProps } from '@shared/config/routes';
 import { useAppDispatch, useAppSelector } from '@shared/lib/store/hooks';
+import { Box } from '@shared/ui/Stacks';
 import { revealSearchMatch } from '@widgets/map-canvas/model/revealSearchMatch';
 
 export function EditorFindBar() {
@@ -20,18 +21,25 @@ export function EditorFindBar() {
     (element: ElementReference) => dispatch(revealSearchMatch(element)),
     [dispatch],
   );
+  const clearMatch = useCallback(
+    () => dispatch(editorActions.setSearchMatch(null)),
+    [dispatch],
+  );
 
   return (
     isOpen && (
-      <FindBar
-        initialQuery={query}
-        initialElement={focus}
-        onReveal={revealMatch}
-        onClose={() => {
-          dispatch(editorActions.setFindOpen(false));
-          navigation.setParams({ query: undefined, focus: undefined });
-        }}
-      />
+      <Box alignSelf="flex-end" width="100%" maxWidth={420}>
+        <FindBar
+          onClear={clearMatch}
+          initialQuery={query}
+          initialElement={focus}
+          onReveal={revealMatch}
+          onClose={() => {
+            dispatch(editorActions.setFindOpen(false));
+            navigation.setParams({ query: undefined, focus: undefined });
+          }}
+        />
+      </Box>
     )
   );
 }

@@ -5,7 +5,7 @@ import { Button } from '@shared/ui/Button';
 import { EmptyState } from '@shared/ui/EmptyState';
 import { LoadingState } from '@shared/ui/LoadingState';
 
-import { useEditorWorkspace } from './loadEditorWorkspace';
+import { useWorkspaceModule } from './loadEditorWorkspace';
 import { MapEditor } from './MapEditor';
 import { useEditorSession } from './useEditorSession';
 
@@ -14,7 +14,7 @@ type Props = ScreenProps<'Editor'>;
 export function EditorScreen({ navigation, route: { params } }: Props) {
   const { t } = useTranslation('canvas');
   const status = useEditorSession(params);
-  const Workspace = useEditorWorkspace();
+  const Workspace = useWorkspaceModule()?.EditorWorkspace ?? null;
 
   if (status === 'ready') {
     return <MapEditor key={params.mapId} Workspace={Workspace} />;

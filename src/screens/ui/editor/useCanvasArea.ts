@@ -1,6 +1,8 @@
 import { useCallback, useMemo, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 
 import { useIsWideLayout } from '@shared/lib/hooks/useIsWideLayout';
 import { useKeyboardInset } from '@shared/lib/hooks/useKeyboardInset';
@@ -14,7 +16,8 @@ export type CanvasInsets = { top: number; bottom: number; sheet: SheetInset };
 
 /** Returns the part of the window in which the map is not covered. */
 export function useCanvasArea() {
-  const windowSize = useWindowDimensions();
+  // Unlike the window dimensions on the web, the frame ignores the soft keyboard.
+  const frame = useSafeAreaFrame();
   const safeArea = useSafeAreaInsets();
   const keyboardInset = useKeyboardInset();
   const isWide = useIsWideLayout();
@@ -36,8 +39,8 @@ export function useCanvasArea() {
   const right = Math.max(safeArea.right, sheet.right) + AREA_MARGIN;
   const bottom =
     Math.max(insets.bottom + keyboardInset, sheet.bottom) + AREA_MARGIN;
-  const width = Math.max(MIN_AREA_SIZE, windowSize.width - x - right);
-  const height = Math.max(MIN_AREA_SIZE, windowSize.height - y - bottom);
+  const width = Math.max(MIN_AREA_SIZE, frame.width - x - right);
+  const height = Math.max(MIN_AREA_SIZE, frame.height - y - bottom);
   const area = useMemo(() => ({ x, y, width, height }), [x, y, width, height]);
 
   return { area, isSheetOpen: sheet.right + sheet.bottom > 0, updateInsets };

@@ -27,7 +27,7 @@ export function CanvasToolbar() {
     return <StudyBar />;
   }
   if (hasSoftKeyboard || (editedKind && !isWide)) {
-    return editedKind && <TypingBar isNode={editedKind === 'node'} />;
+    return editedKind && <TypingBar />;
   }
   return (
     <>

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { selectTool } from '@entities/editor/model/editorSlice';
+import { selectSelection } from '@entities/map/model/selectionSlice';
 import { useAppSelector } from '@shared/lib/store/hooks';
 
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { MarkerPanel } from './MarkerPanel';
 import { NotePanel } from './NotePanel';
 import { SelectionBar } from './SelectionBar';
@@ -15,10 +17,15 @@ import { ToolPanel } from './ToolPanel';
 export function ContextPanel() {
   const { t } = useTranslation('canvas');
   const tool = useAppSelector(selectTool);
+  const hasSelection = useAppSelector(state => selectSelection(state) !== null);
 
   switch (tool.kind) {
     case 'select':
-      return <SelectionBar />;
+      return (
+        <DoubleTapGuard isVisible={hasSelection}>
+          <SelectionBar />
+        </DoubleTapGuard>
+      );
     case 'marker':
       return <MarkerPanel />;
     case 'sticker':

@@ -21,9 +21,6 @@ export function SelectionBar() {
   const actions = useSelectionActions();
   const note = useAppSelector(selectSelectedNote);
 
-  if (actions.length === 0) {
-    return null;
-  }
   return (
     <Panel
       role="group"

@@ -6,17 +6,14 @@ import {
   editorActions,
   selectToolOptions,
 } from '@entities/editor/model/editorSlice';
-import type { StrokeMode, ToolOptions } from '@entities/editor/model/types';
+import type { ToolOptions } from '@entities/editor/model/types';
 import { STROKE_COLOR_VALUES } from '@shared/config/mapColors';
 import { useAppDispatch, useAppSelector } from '@shared/lib/store/hooks';
-import { OptionGroup } from '@shared/ui/OptionGroup';
-import { Box } from '@shared/ui/Stacks';
 
 import { ApplyToolButton } from './ApplyToolButton';
 import { ColorPicker } from './ColorPicker';
+import { StrokeModePicker } from './StrokeModePicker';
 import { ToolPanel } from './ToolPanel';
-
-const STROKE_MODES: StrokeMode[] = ['highlighter', 'pen', 'eraser'];
 
 export function StrokePanel() {
   const { t } = useTranslation('canvas');
@@ -29,18 +26,10 @@ export function StrokePanel() {
     <ToolPanel
       header={
         <>
-          <Box flex={1} padding={3}>
-            <OptionGroup
-              isLabelHidden
-              label={t('tools.strokeMode')}
-              options={STROKE_MODES.map(value => ({
-                value,
-                label: t(`strokeModes.${value}`),
-              }))}
-              value={strokeMode}
-              onChange={value => setOptions({ strokeMode: value })}
-            />
-          </Box>
+          <StrokeModePicker
+            value={strokeMode}
+            onChange={mode => setOptions({ strokeMode: mode })}
+          />
           <ApplyToolButton />
         </>
       }

@@ -1,4 +1,4 @@
-import { CANVAS_INPUT_ID } from './elementIds';
+import { CANVAS_FRAME_ID, CANVAS_INPUT_ID } from './elementIds';
 import type { FocusScope } from './resolveKeyAction';
 
 export function isModalOpen(): boolean {
@@ -14,6 +14,12 @@ export function getFocusScope(target: EventTarget | null): FocusScope {
     return 'canvas';
   }
   return target.matches('input, textarea') ? 'field' : 'control';
+}
+
+export function focusSearchField(): void {
+  document
+    .querySelector<HTMLElement>(`#${CANVAS_FRAME_ID} [role="searchbox"]`)
+    ?.focus();
 }
 
 /** Without the input, the canvas receives the keys that reach the body. */

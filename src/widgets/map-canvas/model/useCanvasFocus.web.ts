@@ -8,32 +8,15 @@ import {
   selectTool,
   selectToolOptions,
 } from '@entities/editor/model/editorSlice';
-import { useAppSelector } from '@shared/lib/store/hooks';
+import { selectSelection } from '@entities/map/model/selectionSlice';
+import { useAppSelector, useAppStore } from '@shared/lib/store/hooks';
 
-import { CANVAS_FRAME_ID, CANVAS_SURFACE_ID } from '../lib/elementIds';
+import { listenForFocusChanges } from './listenForFocusChanges.web';
 import { focusCanvas, getFocusScope } from '../lib/focusScope.web';
-
-/** A pressed button does not take the focus, so Tab and Enter keep editing the map. */
-function retainFocus(event: MouseEvent): void {
-  const { target } = event;
-  if (
-    !(target instanceof Element) ||
-    !target.closest(`#${CANVAS_FRAME_ID}`) ||
-    target.matches('input, textarea')
-  ) {
-    return;
-  }
-  event.preventDefault();
-  if (
-    getFocusScope(document.activeElement) !== 'field' ||
-    target.closest(`#${CANVAS_SURFACE_ID}`)
-  ) {
-    focusCanvas();
-  }
-}
 
 /** Returns the keyboard focus to the canvas whenever no other control needs it. */
 export function useCanvasFocus(isScreenFocused: boolean): void {
+  const store = useAppStore();
   const isActive = !useAppSelector(selectIsOutlineOpen) && isScreenFocused;
   const isFindOpen = useAppSelector(selectIsFindOpen);
   const dialog = useAppSelector(selectDialog);
@@ -43,10 +26,11 @@ export function useCanvasFocus(isScreenFocused: boolean): void {
 
   useEffect(() => {
     if (isActive) {
-      window.addEventListener('mousedown', retainFocus, true);
-      return () => window.removeEventListener('mousedown', retainFocus, true);
+      return listenForFocusChanges(
+        () => selectSelection(store.getState()) !== null,
+      );
     }
-  }, [isActive]);
+  }, [isActive, store]);
 
   useEffect(() => {
     if (isActive && document.activeElement === document.body) {

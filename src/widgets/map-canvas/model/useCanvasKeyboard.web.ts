@@ -6,7 +6,11 @@ import { useAppDispatch } from '@shared/lib/store/hooks';
 
 import { handleKeyPress } from './handleKeyPress';
 import { useCanvasFocus } from './useCanvasFocus.web';
-import { getFocusScope, isModalOpen } from '../lib/focusScope.web';
+import {
+  focusSearchField,
+  getFocusScope,
+  isModalOpen,
+} from '../lib/focusScope.web';
 
 export function useCanvasKeyboard(): void {
   const dispatch = useAppDispatch();
@@ -24,6 +28,10 @@ export function useCanvasKeyboard(): void {
         dispatch(handleKeyPress(event, getFocusScope(event.target)))
       ) {
         event.preventDefault();
+        // Mod+F returns to a find bar that is already open.
+        if (event.key.toLowerCase() === 'f') {
+          focusSearchField();
+        }
       }
     };
     // TextInput stops the propagation of key events.

@@ -74,9 +74,10 @@ export function useMouseInput(
       options,
     );
     surface?.addEventListener('contextmenu', handleContextMenu, options);
-    // Otherwise the click that follows a tap hits a control that the tap opened.
+    // Suppresses the browser's own gestures: its click would hit a control that
+    // the tap opened, and its fling would swallow the next tap on a button.
     surface?.addEventListener(
-      'touchend',
+      'touchstart',
       event => event.cancelable && event.preventDefault(),
       options,
     );

@@ -2,9 +2,11 @@ import { useEffectEvent, useLayoutEffect, useRef } from 'react';
 
 import {
   selectTextEdit,
+  selectTool,
   selectViewportRequest,
 } from '@entities/editor/model/editorSlice';
 import type { ViewportRequest } from '@entities/editor/model/types';
+import { selectSelection } from '@entities/map/model/selectionSlice';
 import type { Rect, Scene, Viewport } from '@entities/scene/model/types';
 import { useReducedMotion } from '@shared/lib/hooks/useReducedMotion';
 import { useAppSelector } from '@shared/lib/store/hooks';
@@ -31,6 +33,9 @@ export function useViewportTracking({
   const isMotionReduced = useReducedMotion();
   const request = useAppSelector(selectViewportRequest);
   const textEdit = useAppSelector(selectTextEdit);
+  const markerTarget = useAppSelector(state =>
+    selectTool(state).kind === 'marker' ? selectSelection(state) : null,
+  );
   const previousSceneRef = useRef(scene);
   const initialViewportRef = useRef(controller.getViewport());
   const previewStartRef = useRef<{ viewport: Viewport; layout: string }>(null);
@@ -79,6 +84,12 @@ export function useViewportTracking({
       applyRequest({ kind: 'focus', element: textEdit.element });
     }
   }, [textEdit, area]);
+
+  useLayoutEffect(() => {
+    if (markerTarget) {
+      applyRequest({ kind: 'reveal', element: markerTarget });
+    }
+  }, [markerTarget, area]);
 
   useLayoutEffect(() => {
     const previewStart = previewStartRef.current;

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef } from 'react';
+import { useEffectEvent, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, TextInput } from 'react-native';
 
@@ -10,6 +10,7 @@ import { writeInputText } from '@features/edit-node/model/textEditThunks';
 import { SELECTION_COLOR } from '@shared/config/mapColors';
 import { getMapFontStyle } from '@shared/lib/fonts/getMapFontStyle';
 import { useAppDispatch, useAppSelector } from '@shared/lib/store/hooks';
+import { focusAtIndex } from '@shared/lib/text/textCaret';
 
 import {
   ACCESSIBILITY_LAYER_ID,
@@ -35,10 +36,22 @@ export function CanvasTextInput({ scene, element, frame, text }: Props) {
   const inputRef = useRef<TextInput>(null);
   const labelKey = element?.id === scene.root.id ? 'root' : element?.kind;
   const finishEdit = () => dispatch(editorActions.closeTextEdit());
+  // The edit outlasts a switch to another app, and a blur that is undone at once.
+  const handleBlur = () =>
+    void Promise.resolve().then(() => {
+      if (isWindowFocused() && inputRef.current?.isFocused() === false) {
+        finishEdit();
+      }
+    });
 
+  const focusInput = useEffectEvent(() => {
+    if (inputRef.current?.isFocused() === false) {
+      focusAtIndex(inputRef.current, text.length);
+    }
+  });
   useLayoutEffect(() => {
     if (element) {
-      inputRef.current?.focus();
+      focusInput();
     }
   }, [element]);
 
@@ -53,7 +66,7 @@ export function CanvasTextInput({ scene, element, frame, text }: Props) {
           selection && getAccessibleElementId(selection.id),
       })}
       value={text}
-      placeholder={labelKey === 'relation' ? t('input.relationHint') : ''}
+      placeholder={labelKey && t(`placeholders.${labelKey}`)}
       placeholderTextColor={frame.color + PLACEHOLDER_ALPHA}
       selectionColor={SELECTION_COLOR}
       multiline
@@ -66,7 +79,7 @@ export function CanvasTextInput({ scene, element, frame, text }: Props) {
       submitBehavior="submit"
       onChangeText={inputText => dispatch(writeInputText(inputText))}
       onSubmitEditing={finishEdit}
-      onBlur={() => isWindowFocused() && finishEdit()}
+      onBlur={handleBlur}
       style={[
         styles.input,
         getMapFontStyle(scene.tree.map.font, frame.fontSize),
@@ -89,7 +102,9 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     outlineStyle: 'solid',
     outlineWidth: 0,
-    ...Platform.select({
+    ...Platform.select<object>({
+      // Unhinted glyph advances, as on the canvas.
+      web: { textRendering: 'geometricPrecision', caretColor: SELECTION_COLOR },
       android: { includeFontPadding: false, textAlignVertical: 'top' },
     }),
   },

@@ -44,7 +44,7 @@ export function InPlaceEditor({ controller, scene }: Props) {
   if (!frame || !(element || hasHardwareKeyboard())) {
     return null;
   }
-  const minWidth = element?.kind === 'relation' ? PLACEHOLDER_WIDTH : 0;
+  const minWidth = text === '' ? PLACEHOLDER_WIDTH : 0;
   const rect = element
     ? computeInputRect(frame, scene.isProvisional ? frame.maxWidth : minWidth)
     : { x: frame.x, y: frame.y, width: 1, height: 1 };

@@ -1,3 +1,4 @@
+import { DOUBLE_TAP_TIMEOUT_MS } from '@entities/editor/config/timing';
 import { editorActions } from '@entities/editor/model/editorSlice';
 import { selectSelection } from '@entities/map/model/selectionSlice';
 import { getDistance } from '@entities/scene/lib/geometry/points';
@@ -14,7 +15,6 @@ import {
 import type { PointerContext } from './types';
 import { MIN_LEGIBLE_ZOOM, zoomAtPoint } from '../../lib/viewportMath';
 
-const DOUBLE_TAP_TIMEOUT_MS = 450;
 const DOUBLE_TAP_DISTANCE = 24;
 
 /** Handles pointers that do not drag: taps, long presses and hovering. */

@@ -1,0 +1,1 @@
+export const DOUBLE_TAP_TIMEOUT_MS = 450;
