@@ -1,15 +1,25 @@
-import { selectUid } from '@entities/account/model/accountSlice';
+import {
+  accountActions,
+  selectAccount,
+  selectUid,
+} from '@entities/account/model/accountSlice';
 import { loadUser } from '@entities/account/model/userThunks';
 import { loadMembership } from '@entities/sync-space/model/membershipThunks';
+import { selectMembership } from '@entities/sync-space/model/selectors';
 import { subscribeToSessionChanges } from '@entities/sync-space/model/sessionLock';
 import type { AppStore, AppThunk } from '@shared/lib/store/types';
 import { watchSelector } from '@shared/lib/store/watchSelector';
 
 /** Reads the stored user and membership. Makes no request. */
 export function restoreSession(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { services }) => {
-    if (services.firebase) {
-      await Promise.all([dispatch(loadUser()), dispatch(loadMembership())]);
+  return async (dispatch, getState, { services }) => {
+    if (!services.firebase) {
+      return;
+    }
+    await Promise.all([dispatch(loadUser()), dispatch(loadMembership())]);
+    // An anonymous user without a space stays unused until pairing starts again.
+    if (!selectAccount(getState()) && !selectMembership(getState())) {
+      dispatch(accountActions.setUser(null));
     }
   };
 }

@@ -1,9 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { selectHasPlus } from '@entities/entitlement/model/selectors';
 import { PlusBadge } from '@entities/entitlement/ui/PlusBadge';
 import { DeviceList } from '@features/pair-device/ui/DeviceList';
 import { PairingPanel } from '@features/pair-device/ui/PairingPanel';
+import { selectSetupPrompt } from '@features/sign-in/model/accountSetupSlice';
 import { selectIsInAccountSpace } from '@features/sign-in/model/selectors';
+import { AccountSyncSection } from '@features/sign-in/ui/AccountSyncSection';
 import type { ScreenProps } from '@shared/config/routes';
 import { useAppSelector } from '@shared/lib/store/hooks';
 import { ListRow } from '@shared/ui/ListRow';
@@ -13,6 +16,9 @@ import { CloudScreenLayout } from './CloudScreenLayout';
 
 export function SyncScreen({ navigation }: ScreenProps<'Sync'>) {
   const { t } = useTranslation('sync');
+  const prompt = useAppSelector(selectSetupPrompt);
+  // The server refuses codes from a device that an active account space lists.
+  const canPair = !useAppSelector(selectHasPlus) || prompt?.kind !== 'join';
   const accountRow = useAppSelector(selectIsInAccountSpace)
     ? 'signedIn'
     : 'signedOut';
@@ -22,7 +28,8 @@ export function SyncScreen({ navigation }: ScreenProps<'Sync'>) {
       title={t('title')}
       unavailableTitle={t('unavailable.title')}
     >
-      <PairingPanel />
+      {prompt && <AccountSyncSection />}
+      {canPair && <PairingPanel />}
       <DeviceList />
       <Section footer={t('storageLocation')}>
         <ListRow

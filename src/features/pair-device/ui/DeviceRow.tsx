@@ -17,7 +17,7 @@ type Props = { space: SyncSpace; device: LinkedDevice };
 
 export function DeviceRow({ space, device }: Props) {
   const { t } = useTranslation('sync');
-  const { formatDateTime } = useDateFormat();
+  const { formatRelativeTime } = useDateFormat();
   const isOnline = useAppSelector(selectIsOnline);
   const isAccountOwner = useAppSelector(selectUid) === space.accountUid;
   const isOwnDevice = useDependencies().deviceId === device.id;
@@ -36,7 +36,9 @@ export function DeviceRow({ space, device }: Props) {
         description={
           isOwnDevice
             ? t('devices.own')
-            : t('devices.linkedAt', { date: formatDateTime(device.linkedAt) })
+            : t('devices.linkedAt', {
+                date: formatRelativeTime(device.linkedAt),
+              })
         }
         trailing={
           canUnlink && (

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { normalizePairCode } from '@abstract/spaces/pairCode';
 import { selectMapSummaries } from '@entities/map/model/librarySlice';
@@ -51,14 +51,20 @@ export function EnterCodeDialog({ onClose }: Props) {
     }
   }
 
+  // A request that was sent cannot be cancelled, and finishes in the background.
   const cancelButton = (
-    <Button variant="ghost" label={t('common:cancel')} onPress={onClose} />
+    <Button
+      variant="ghost"
+      label={t(isPending ? 'common:close' : 'common:cancel')}
+      onPress={onClose}
+    />
   );
 
   return question ? (
     <Dialog
       isOpen
       title={t('join.title')}
+      closesOnBackdrop={false}
       message={t('join.pairMessage', { count: mapCount })}
       actions={cancelButton}
       onClose={onClose}
@@ -72,6 +78,7 @@ export function EnterCodeDialog({ onClose }: Props) {
     <Dialog
       isOpen
       title={t('pairing.enterCode')}
+      closesOnBackdrop={input === ''}
       actions={
         <>
           {cancelButton}
@@ -115,5 +122,7 @@ const styles = StyleSheet.create({
     fontWeight: '600',
     letterSpacing: 3,
     textAlign: 'center',
+    // A hardware keyboard ignores `autoCapitalize`.
+    textTransform: Platform.OS === 'web' ? 'uppercase' : 'none',
   },
 });

@@ -1,7 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { selectPairCode } from '@entities/sync-space/model/selectors';
+import {
+  selectPairCode,
+  selectSyncStatus,
+} from '@entities/sync-space/model/selectors';
 import { SyncIntroCard } from '@entities/sync-space/ui/SyncIntroCard';
 import { SyncStatusSection } from '@entities/sync-space/ui/SyncStatusSection';
 import { useAppSelector } from '@shared/lib/store/hooks';
@@ -18,6 +21,7 @@ export function PairingPanel() {
   const { t } = useTranslation('sync');
   const stage = useAppSelector(selectPairingStage);
   const pairCode = useAppSelector(selectPairCode);
+  const { progress } = useAppSelector(selectSyncStatus);
   const [isEnteringCode, setIsEnteringCode] = useState(false);
   const openCodeEntry = () => setIsEnteringCode(true);
 
@@ -32,11 +36,10 @@ export function PairingPanel() {
           <PairingButtons onEnterCode={openCodeEntry} />
         </SyncIntroCard>
       )}
-      {pairCode ? (
+      {pairCode && (
         <PairCodeCard pairCode={pairCode} onEnterCode={openCodeEntry} />
-      ) : (
-        <SyncStatusSection />
       )}
+      {(!pairCode || progress) && <SyncStatusSection />}
       {(stage === 'unpaired' || stage === 'lapsed') && (
         <Section title={t(`pairing.${stage}Title`)}>
           <YStack gap={10} padding={16}>

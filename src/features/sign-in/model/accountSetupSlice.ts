@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { accountActions } from '@entities/account/model/accountSlice';
+import { syncSpaceActions } from '@entities/sync-space/model/syncSpaceSlice';
 import type { RootState } from '@shared/lib/store/types';
 
 /** A question that the user answers before this device uses the account space. */
@@ -29,6 +30,11 @@ const initialState: AccountSetupState = {
   isDeferred: false,
 };
 
+function clearPrompt(state: AccountSetupState) {
+  state.prompt = null;
+  state.isDeferred = false;
+}
+
 const accountSetupSlice = createSlice({
   name: 'accountSetup',
   initialState,
@@ -44,13 +50,25 @@ const accountSetupSlice = createSlice({
       state.isDeferred = true;
     },
   },
+  // Another tab or device can answer the prompt, or make it obsolete.
   extraReducers: builder =>
-    builder.addCase(accountActions.setUser, (state, { payload: user }) => {
-      if (!user?.account) {
-        state.prompt = null;
-        state.isDeferred = false;
-      }
-    }),
+    builder
+      .addCase(accountActions.setUser, (state, { payload: user }) => {
+        if (!user?.account) {
+          clearPrompt(state);
+        }
+      })
+      .addCase(syncSpaceActions.setMembershipState, (state, { payload }) => {
+        const isMember = payload.membership?.spaceId === state.prompt?.spaceId;
+        if (state.prompt?.kind === (isMember ? 'join' : 'upgrade')) {
+          clearPrompt(state);
+        }
+      })
+      .addCase(syncSpaceActions.setSpace, (state, { payload: { space } }) => {
+        if (state.prompt?.kind === 'upgrade' && space.ownerKind === 'account') {
+          clearPrompt(state);
+        }
+      }),
 });
 
 export const accountSetupActions = accountSetupSlice.actions;
@@ -60,3 +78,5 @@ export const selectIsSigningIn = (state: RootState) =>
   state.accountSetup.isSigningIn;
 export const selectSetupPrompt = (state: RootState) =>
   state.accountSetup.prompt;
+export const selectVisiblePrompt = ({ accountSetup }: RootState) =>
+  accountSetup.isDeferred ? null : accountSetup.prompt;

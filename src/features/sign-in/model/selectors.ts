@@ -25,10 +25,3 @@ export function selectNeedsAccountSpace(state: RootState): boolean {
     !selectSetupPrompt(state)
   );
 }
-
-/** `null` also when another tab has answered the prompt. */
-export function selectVisiblePrompt(state: RootState) {
-  return state.accountSetup.isDeferred || selectIsInAccountSpace(state)
-    ? null
-    : selectSetupPrompt(state);
-}

@@ -2,7 +2,7 @@ import { lazy, Suspense } from 'react';
 
 import { useAppSelector } from '@shared/lib/store/hooks';
 
-import { selectVisiblePrompt } from '../model/selectors';
+import { selectVisiblePrompt } from '../model/accountSetupSlice';
 
 const AccountSetupDialog = lazy(async () => ({
   default: (await import('./AccountSetupDialog')).AccountSetupDialog,
