@@ -8,19 +8,14 @@ import {
   getLatestMapRecord,
   listUnsavedChanges,
 } from './edits/pendingChanges';
+import { isDownloadIncomplete } from './store/manifest';
 import type { MapStore } from './store/MapStore';
 import { createStoredMap, putRecord, removeStoredMap } from './store/storedMap';
-import type { Manifest, StoredMap } from './store/types';
+import type { StoredMap } from './store/types';
 import type { DocumentSnapshot, MapRepository, MapSummary } from './types';
 import { listRecordEntries } from '../lib/mapDocument';
 
 const UNKNOWN_TIMESTAMP = new Date(0).toISOString();
-
-function isLoading(manifest: Manifest | null | undefined): boolean {
-  return (
-    !!manifest && (manifest.contentState === 'downloading' || !manifest.hasRoot)
-  );
-}
 
 export function createMapRepository(
   storage: KeyValueStorage,
@@ -46,7 +41,7 @@ export function createMapRepository(
       updatedAt: manifest?.updatedAt ?? map?.updatedAt ?? UNKNOWN_TIMESTAMP,
       deletedAt: map?.deletedAt ?? null,
       revision: manifest?.revision ?? 0,
-      isLoading: isLoading(manifest),
+      isLoading: !!manifest && isDownloadIncomplete(manifest),
       isUnreadable,
       map,
     };
@@ -63,7 +58,7 @@ export function createMapRepository(
     if (!document || document.map.deletedAt) {
       return { status: 'notFound' };
     }
-    return isLoading(storedMap.manifest)
+    return storedMap.manifest && isDownloadIncomplete(storedMap.manifest)
       ? { status: 'loading' }
       : { status: 'ready', document };
   }

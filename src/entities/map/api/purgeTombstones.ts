@@ -1,46 +1,13 @@
 import { DAY_MS } from '@abstract/entitlement/constants';
 import { TOMBSTONE_RETENTION_DAYS } from '@abstract/records/limits';
 
-import { findNearestLiveNode } from './edits/findNearestLiveNode';
-import { updateLocalRecord } from './edits/writeLocalRecord';
+import { purgeRecords } from './edits/purgeRecords';
 import type { MapStore } from './store/MapStore';
-import {
-  dropContent,
-  getRecordKey,
-  removeRecord,
-  removeStoredMap,
-} from './store/storedMap';
+import { dropContent, getRecordKey, removeStoredMap } from './store/storedMap';
 import type { StoredMap } from './store/types';
 import { listContentEntries } from '../lib/mapDocument';
 import { formatTimestamp } from '../model/commands/recordChanges';
 import type { WriteContext } from '../model/commands/types';
-
-/** Stores the displayed parent of each live record under one of `nodeIds`. */
-function reattachOrphans(
-  storedMap: StoredMap,
-  nodeIds: Set<string | null>,
-  context: WriteContext,
-): void {
-  const incidentalContext = { ...context, time: 0 };
-  const findNewNodeId = (nodeId: string | null) =>
-    nodeIds.has(nodeId) && findNearestLiveNode(storedMap, nodeId)?.id;
-  for (const node of storedMap.nodes.values()) {
-    const parentId = !node.deletedAt && findNewNodeId(node.parentId);
-    if (parentId) {
-      updateLocalRecord(storedMap, incidentalContext, 'nodes', node, {
-        parentId,
-      });
-    }
-  }
-  for (const record of storedMap.decorations.values()) {
-    const nodeId = !record.deletedAt && findNewNodeId(record.nodeId);
-    if (nodeId) {
-      updateLocalRecord(storedMap, incidentalContext, 'decorations', record, {
-        nodeId,
-      });
-    }
-  }
-}
 
 /**
  * Removes the records and maps that were deleted over 30 days ago, except
@@ -66,9 +33,7 @@ export async function purgeTombstones(
           isExpired(entry.record.deletedAt) &&
           !(isSynced(storedMap) && storedMap.queue.has(getRecordKey(entry))),
       );
-      const ids = new Set(entries.map(({ record }) => record.id));
-      reattachOrphans(storedMap, ids, context);
-      entries.forEach(entry => removeRecord(storedMap, entry));
+      purgeRecords(storedMap, entries, context);
     } else if (!isSynced(storedMap)) {
       removeStoredMap(storedMap);
     } else if (storedMap.map && storedMap.queue.size === 0) {

@@ -7,6 +7,7 @@ import { createUpdate, formatTimestamp } from './commands/recordChanges';
 import { selectDocument } from './documentSlice';
 import { applyRecordChanges, createWriteContext } from './executeCommand';
 import { libraryActions, selectMapSummary } from './librarySlice';
+import { mergeRecords } from './openMapThunks';
 import { copyDocument } from '../lib/copyDocument';
 import { listInsertChanges } from '../lib/mapDocument';
 
@@ -103,7 +104,8 @@ function updateMapRecord(
     } else if (summary?.map) {
       const changes = createUpdate(context, 'maps', summary.map, patch);
       dispatch(applyRecordChanges(mapId, changes));
-      await flush();
+      // Closes the map if it is open and now deleted, and the reverse.
+      await Promise.all([flush(), dispatch(mergeRecords(mapId))]);
     }
   };
 }

@@ -2,6 +2,7 @@ import type { AppThunk } from '@shared/lib/store/types';
 
 import { formatTimestamp } from './commands/recordChanges';
 import { createWriteContext } from './executeCommand';
+import { abandonDownloads } from '../api/abandonDownloads';
 import { SYNC_LOCK_NAME, writeSyncState } from '../api/syncState';
 import { copyStoredRecords, removeStoredMap } from '../api/store/storedMap';
 import type { StoredMap } from '../api/store/types';
@@ -16,9 +17,10 @@ export function resetSyncState(
   return (_dispatch, _getState, { mapRepository, services }) =>
     services.tabs.runExclusive(SYNC_LOCK_NAME, async () => {
       await writeSyncState(services.storage, null);
+      await mapRepository.flush();
+      await mapRepository.loadSummaries();
+      await abandonDownloads(mapRepository.mapStore);
       if (updateMap) {
-        await mapRepository.flush();
-        await mapRepository.loadSummaries();
         await mapRepository.mapStore.updateReadableMaps(
           mapRepository.mapStore.manifests.keys(),
           updateMap,

@@ -74,5 +74,13 @@ export async function applyLocalChanges(
       await addConflictNotes(storedMap, entry, context);
     }
   }
+  // Edits made without knowledge of the map's deletion restore it.
+  const mapChange = changes.find(change => change.collection === 'maps');
+  if (storedMap.map?.deletedAt && !mapChange?.after.deletedAt) {
+    updateLocalRecord(storedMap, context, 'maps', storedMap.map, {
+      deletedAt: null,
+    });
+    return false;
+  }
   return isVerbatim;
 }

@@ -15,11 +15,12 @@ export function findRootNode({
 export function findNearestLiveNode(
   { nodes }: Pick<MapDocument, 'nodes'>,
   nodeId: string | null,
+  excludedIds?: ReadonlySet<string | null>,
 ): NodeRecord | undefined {
   const visitedIds = new Set<string>();
   for (let id = nodeId; id !== null && !visitedIds.has(id);) {
     const node = nodes.get(id);
-    if (node?.deletedAt === null) {
+    if (node?.deletedAt === null && !excludedIds?.has(id)) {
       return node;
     }
     visitedIds.add(id);

@@ -97,7 +97,7 @@ export async function applyPendingChanges(
       ];
     }
   }
-  storedMap.transaction.isDisplayed = isVerbatim && !storedMap.map?.deletedAt;
+  storedMap.transaction.isDisplayed = isVerbatim;
   if (storedMap.map?.purgeRequestedAt) {
     // Only a map that has synced needs its tombstone.
     (storedMap.spaceId === null ? removeStoredMap : dropContent)(storedMap);

@@ -196,7 +196,16 @@ export class MapStore {
     const cachedMap = this.cache.get(mapId);
     this.cache.delete(mapId);
     try {
-      return await loadStoredMap(this.storage, mapId, cachedMap);
+      const storedMap = await loadStoredMap(this.storage, mapId, cachedMap);
+      const knownManifest = this.manifests.get(mapId);
+      // A tab can close between its write and its announcement.
+      if (
+        knownManifest &&
+        knownManifest.revision !== storedMap.manifest?.revision
+      ) {
+        this.reportChange({ mapId, isDocumentStale: true }, storedMap.manifest);
+      }
+      return storedMap;
     } catch (error) {
       if (
         error instanceof UnreadableValueError &&

@@ -28,6 +28,15 @@ export function getHeader(source: MapHeader): MapHeader {
   return { mapId, map, spaceId, contentState, writerSequences };
 }
 
+export function isDownloadIncomplete({
+  contentState,
+  hasRoot,
+}: Manifest): boolean {
+  return (
+    contentState === 'downloading' || (contentState === 'complete' && !hasRoot)
+  );
+}
+
 export function hasContentChanges(storedMap: StoredMap): boolean {
   const { manifest, transaction } = storedMap;
   return (

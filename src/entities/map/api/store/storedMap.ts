@@ -120,6 +120,8 @@ export function dropContent(storedMap: StoredMap): void {
     removeRecord(storedMap, entry),
   );
   storedMap.contentState = 'dropped';
+  // The log can still hold text, in superseded queue entries.
+  storedMap.transaction.hasRemovals = true;
 }
 
 export function removeStoredMap(storedMap: StoredMap): void {
