@@ -1,11 +1,12 @@
 import {
   createMap,
   expectOutline,
+  pressKeys,
   tapButton,
   waitUntilSaved,
 } from './support/canvas';
+import { openSeededMap } from './support/openSeededMap';
 import { dragPointer, offsetPoint } from './support/pointer';
-import { seedMaps } from './support/seed';
 import { expect, test } from './support/test';
 
 const getList = page => page.getByRole('list', { name: 'Outline' });
@@ -31,15 +32,8 @@ async function expectRows(page, expectedRows) {
   await expect.poll(() => readRows(page)).toEqual(expectedRows);
 }
 
-async function pressKeys(page, ...keys) {
-  for (const key of keys) {
-    await page.keyboard.press(key);
-  }
-}
-
 async function openTextView(page, root) {
-  const [mapId] = await seedMaps(page, [{ root }]);
-  await page.goto(`/?screen=map&mapId=${mapId}`);
+  await openSeededMap(page, { root });
   await tapButton(page, 'Text view');
   await expect(getRow(page, root.text)).toBeVisible();
 }
@@ -60,15 +54,11 @@ test('builds and restructures a three-level map with the keyboard alone', async 
   await expect(getFocusedInput(page)).toHaveValue('Trip');
 
   await page.keyboard.type('\nFood\nRice');
-  await pressKeys(page, 'Tab', 'Enter', 'Tab');
+  await pressKeys(page, 'Tab Enter Tab');
   await page.keyboard.type('Brown\nGearTent');
   await pressKeys(
     page,
-    'Shift+Tab',
-    'Shift+Tab',
-    ...Array(4).fill('ArrowLeft'),
-    'Enter',
-    'Tab',
+    'Shift+Tab Shift+Tab ArrowLeft ArrowLeft ArrowLeft ArrowLeft Enter Tab',
   );
   await expectRows(page, [
     'Trip',
@@ -79,7 +69,7 @@ test('builds and restructures a three-level map with the keyboard alone', async 
     '    Tent',
   ]);
 
-  await pressKeys(page, 'End', 'Enter', 'Backspace', 'ArrowUp', 'Alt+ArrowUp');
+  await pressKeys(page, 'End Enter Backspace ArrowUp Alt+ArrowUp');
   const expectedRows = [
     'Trip',
     '  Gear',
@@ -90,7 +80,7 @@ test('builds and restructures a three-level map with the keyboard alone', async 
   ];
   await expectRows(page, expectedRows);
 
-  await pressKeys(page, 'ArrowDown', 'ArrowDown', 'Control+/');
+  await pressKeys(page, 'ArrowDown ArrowDown Control+/');
   await expectRows(page, expectedRows.slice(0, 4));
   await expect(page.getByRole('button', { name: 'Unfold Food' })).toBeVisible();
 

@@ -2,6 +2,7 @@ import { memo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 
+import { gestureTargetProps } from '@shared/lib/gestures/gestureTargetProps';
 import { Icon } from '@shared/ui/Icon';
 
 import { MIN_ROW_HEIGHT } from '../lib/rowMetrics';
@@ -38,7 +39,7 @@ export const DragHandle = memo(function DragHandle({ nodeId, onDrag }: Props) {
     <GestureDetector gesture={gesture}>
       <View
         aria-hidden
-        collapsable={false}
+        {...gestureTargetProps}
         testID="drag-handle"
         style={styles.handle}
       >

@@ -22,11 +22,11 @@ import type { KeyDownEvent } from '@shared/lib/keyboard/createKeyDownProps';
 import { isComposingKey } from '@shared/lib/keyboard/isComposingKey';
 import { useAppDispatch } from '@shared/lib/store/hooks';
 import { limitInsertedText } from '@shared/lib/text/limitInsertedText';
+import { focusAtIndex, getCaretIndex } from '@shared/lib/text/textCaret';
 import { LengthCounter } from '@shared/ui/LengthCounter';
 
 import { resolveRowKey } from '../lib/resolveRowKey';
 import { getFontSize, LINE_HEIGHT, MIN_ROW_HEIGHT } from '../lib/rowMetrics';
-import { focusAtIndex, getCaretIndex } from '../lib/textCaret';
 import type { CaretPosition } from '../model/performRowAction';
 import type { RowActionHandler } from '../model/useRowActions';
 
