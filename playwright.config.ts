@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { findChromium } from './config/findChromium';
+import { createLaunchOptions } from './config/createLaunchOptions';
 
 const DEV_BUILD_PORT = 4180;
 const PRODUCTION_BUILD_PORT = 4181;
@@ -36,7 +36,7 @@ export default defineConfig({
     actionTimeout: 30_000,
     locale: 'en-US',
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: createLaunchOptions(),
   },
   // A test runs at desktop size unless it is tagged @phone (phone only) or
   // @responsive (both sizes).
