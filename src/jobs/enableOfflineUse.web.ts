@@ -1,7 +1,8 @@
 import { selectMapSummaries } from '@entities/map/model/librarySlice';
 import { FONT_CACHE_NAME } from '@shared/config/fontCacheName';
-import { FONT_SOURCES } from '@shared/lib/fonts/fontSources';
+import { FONT_SOURCES } from '@shared/lib/fonts/fontSources.web';
 import type { AppStore } from '@shared/lib/store/types';
+import { watchSelector } from '@shared/lib/store/watchSelector';
 
 async function cacheFontFile(url: string): Promise<void> {
   if (!(await caches.match(url, { ignoreVary: true }))) {
@@ -25,21 +26,11 @@ function cacheUsedFonts(store: AppStore): void {
     }
   };
 
-  let previousSummaries: unknown;
-  const addMapFontUrls = () => {
-    const summaries = selectMapSummaries(store.getState());
-    if (summaries !== previousSummaries) {
-      previousSummaries = summaries;
-      for (const font of new Set(
-        summaries.flatMap(({ map }) => map?.font ?? []),
-      )) {
-        addFontUrl(String(FONT_SOURCES[font]));
-      }
-    }
-  };
-
-  addMapFontUrls();
-  store.subscribe(addMapFontUrls);
+  watchSelector(store, selectMapSummaries, summaries =>
+    summaries.forEach(
+      ({ map }) => map && addFontUrl(String(FONT_SOURCES[map.font])),
+    ),
+  );
   new PerformanceObserver(entryList =>
     entryList.getEntries().forEach(entry => addFontUrl(entry.name)),
   ).observe({ type: 'resource', buffered: true });

@@ -1,6 +1,7 @@
 import {
   DarkTheme,
   DefaultTheme,
+  type DocumentTitleOptions,
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
@@ -8,6 +9,7 @@ import { useThemeName } from '@tamagui/core';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { selectMapSummary } from '@entities/map/model/librarySlice';
 import {
   selectSettings,
   settingsActions,
@@ -54,16 +56,24 @@ export function AppNavigation({ children }: Props) {
     );
   };
 
+  const formatDocumentTitle: DocumentTitleOptions['formatter'] = (
+    options,
+    route,
+  ) => {
+    const summary = selectMapSummary(
+      store.getState(),
+      getRouteMapId(route) ?? '',
+    );
+    return options?.title && route?.name !== 'MapList'
+      ? t('documentTitle', { title: summary?.title || String(options.title) })
+      : t('appName');
+  };
+
   return (
     <NavigationContainer
       ref={navigationRef}
       theme={isDark ? DARK_NAVIGATION_THEME : LIGHT_NAVIGATION_THEME}
-      documentTitle={{
-        formatter: (options, route) =>
-          options?.title && route?.name !== 'MapList'
-            ? t('documentTitle', { title: String(options.title) })
-            : t('appName'),
-      }}
+      documentTitle={{ formatter: formatDocumentTitle }}
       onReady={saveOpenMapId}
       onStateChange={saveOpenMapId}
       {...launchProps}

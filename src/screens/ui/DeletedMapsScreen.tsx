@@ -7,7 +7,7 @@ import { useAppSelector } from '@shared/lib/store/hooks';
 import { EmptyState } from '@shared/ui/EmptyState';
 import { ScreenLayout } from '@shared/ui/ScreenLayout';
 import { Text } from '@shared/ui/Text';
-import { useCurrentTime } from '@widgets/map-grid/model/useCurrentTime';
+import { useCurrentTime } from '@shared/lib/hooks/useCurrentTime';
 import { DeletedMapRow } from '@widgets/map-grid/ui/DeletedMapRow';
 import { LibraryGate } from '@widgets/map-grid/ui/LibraryGate';
 

@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { MapSummary } from '@entities/map/api/types';
-import { useAppDispatch } from '@shared/lib/store/hooks';
+import { selectMapSummary } from '@entities/map/model/librarySlice';
+import { useAppDispatch, useAppSelector } from '@shared/lib/store/hooks';
 import { Menu } from '@shared/ui/Menu';
 import type { MenuAnchor, MenuItem } from '@shared/ui/menuTypes';
 
@@ -11,13 +12,16 @@ import { RenameMapDialog } from './RenameMapDialog';
 import { getDisplayTitle } from '../lib/getDisplayTitle';
 import { duplicateWithTitle } from '../model/duplicateWithTitle';
 
-export type MapMenuTarget = { summary: MapSummary; anchor: MenuAnchor };
+export type MapMenuTarget = { mapId: string; anchor: MenuAnchor };
 
 type Props = { target: MapMenuTarget | null; onClose: () => void };
 
 export function MapActionsMenu({ target, onClose }: Props) {
   const { t } = useTranslation(['library', 'common']);
   const dispatch = useAppDispatch();
+  const targetSummary = useAppSelector(
+    state => target && selectMapSummary(state, target.mapId),
+  );
   const [renameTarget, setRenameTarget] = useState<MapSummary | null>(null);
   const [deleteTarget, setDeleteTarget] = useState<MapSummary | null>(null);
 
@@ -48,11 +52,11 @@ export function MapActionsMenu({ target, onClose }: Props) {
 
   return (
     <>
-      {target && (
+      {target && targetSummary?.deletedAt === null && (
         <Menu
           anchor={target.anchor}
-          label={t('card.actions', { title: getDisplayTitle(target.summary) })}
-          items={listItems(target.summary)}
+          label={t('card.actions', { title: getDisplayTitle(targetSummary) })}
+          items={listItems(targetSummary)}
           onClose={onClose}
         />
       )}

@@ -1,4 +1,8 @@
-import type { ElementReference, MapTree } from '@abstract/records/tree';
+import type {
+  ElementReference,
+  MapTree,
+  TreeNode,
+} from '@abstract/records/tree';
 
 import { foldText, matchesTerms } from './foldText';
 
@@ -8,31 +12,43 @@ export type SearchEntry = {
   nodeId: string;
   text: string;
   foldedText: string;
+  /** The text of the parent node, which tells equal matches apart. */
+  contextText: string;
 };
 
 /** Lists the texts of `tree`: nodes and notes in outline order, then relations. */
 export function listSearchEntries(tree: MapTree): SearchEntry[] {
   const entries: SearchEntry[] = [];
-  const addEntry = (element: ElementReference, nodeId: string, text = '') => {
+  const addEntry = (element: ElementReference, node: TreeNode, text = '') => {
+    const parent = element.kind === 'node' ? node.parent : node;
+    const contextText =
+      parent && parent !== tree.root ? parent.record.text : '';
     if (text) {
-      entries.push({ element, nodeId, text, foldedText: foldText(text) });
+      entries.push({
+        element,
+        nodeId: node.id,
+        text,
+        foldedText: foldText(text),
+        contextText,
+      });
     }
   };
 
-  for (const { id, record, decorations } of tree.nodes) {
-    addEntry({ kind: 'node', id }, id, record.text);
-    for (const decoration of decorations) {
+  for (const node of tree.nodes) {
+    addEntry({ kind: 'node', id: node.id }, node, node.record.text);
+    for (const decoration of node.decorations) {
       if (decoration.kind === 'note') {
         addEntry(
           { kind: 'decoration', id: decoration.id },
-          id,
+          node,
           decoration.text,
         );
       }
     }
   }
   for (const { id, fromNodeId, label } of tree.relations) {
-    addEntry({ kind: 'relation', id }, fromNodeId, label);
+    const node = tree.nodesById.get(fromNodeId) ?? tree.root;
+    addEntry({ kind: 'relation', id }, node, label);
   }
   return entries;
 }

@@ -56,20 +56,26 @@ export function SearchResultCard({
         />
         <Icon name="chevron-right" size={18} color="$textSecondary" />
       </Touchable>
-      {rowMatches.slice(0, MAX_ROW_COUNT).map(({ element, text }, index) => (
-        <Touchable
-          key={index}
-          {...ROW_STYLE}
-          onPress={() => onOpen(summary.id, element)}
-        >
-          <Icon
-            name={ICON_BY_KIND[element.kind]}
-            size={16}
-            color="$textSecondary"
-          />
-          <Excerpt text={text} terms={terms} />
-        </Touchable>
-      ))}
+      {rowMatches
+        .slice(0, MAX_ROW_COUNT)
+        .map(({ element, text, contextText }, index) => (
+          <Touchable
+            key={index}
+            aria-label={text}
+            {...ROW_STYLE}
+            onPress={() => onOpen(summary.id, element)}
+          >
+            <Icon
+              name={ICON_BY_KIND[element.kind]}
+              size={16}
+              color="$textSecondary"
+            />
+            <Excerpt text={text} terms={terms} />
+            <Text variant="caption" maxWidth="32%" numberOfLines={1}>
+              {contextText}
+            </Text>
+          </Touchable>
+        ))}
       {firstOmittedMatch && (
         <Touchable
           {...ROW_STYLE}

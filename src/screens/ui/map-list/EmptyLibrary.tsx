@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { useMapCreation } from '@features/manage-map/model/useMapCreation';
-import { useIsWideLayout } from '@shared/lib/hooks/useIsWideLayout';
 import { Button } from '@shared/ui/Button';
 import { EmptyState } from '@shared/ui/EmptyState';
 import { MapIllustration } from '@shared/ui/MapIllustration';
@@ -12,14 +11,15 @@ type Props = { bottomInset: number };
 export function EmptyLibrary({ bottomInset }: Props) {
   const { t } = useTranslation('library');
   const { openExampleMap } = useMapCreation();
-  const isWide = useIsWideLayout();
+  const { width, height } = useWindowDimensions();
+  const illustrationWidth = Math.min(width * 0.72, height * 0.38);
 
   return (
     <ScrollView
       contentContainerStyle={{ flexGrow: 1, paddingBottom: bottomInset }}
     >
       <EmptyState
-        illustration={<MapIllustration width={isWide ? 400 : 270} />}
+        illustration={<MapIllustration width={illustrationWidth} />}
         title={t('empty.title')}
         message={t('empty.message')}
       >

@@ -16,6 +16,8 @@ import {
   GRID_MAX_WIDTH,
 } from '@widgets/map-grid/lib/computeGridLayout';
 
+const SEARCH_FIELD_MAX_WIDTH = 480;
+
 type Props = { searchField: ReactNode; onOpenMap: (mapId: string) => void };
 
 export function MapListHeader({ searchField, onOpenMap }: Props) {
@@ -34,23 +36,26 @@ export function MapListHeader({ searchField, onOpenMap }: Props) {
       paddingTop={isWide ? 28 : 16}
       paddingBottom={isWide ? 16 : 8}
     >
-      <XStack gap={isWide ? 12 : 0}>
+      <XStack gap={isWide ? 24 : 0}>
         <Heading
           level={1}
+          flexGrow={1}
           fontSize={38}
           lineHeight={50}
           maxFontSizeMultiplier={1.1}
         >
           {t('appName')}
         </Heading>
-        <Box flex={1}>
-          {isWide && (
-            <Box maxWidth={440} marginLeft={20}>
-              {searchField}
-            </Box>
-          )}
-        </Box>
-        <XStack marginRight={isWide ? 0 : -8}>
+        {isWide && (
+          <Box flex={100} maxWidth={SEARCH_FIELD_MAX_WIDTH}>
+            {searchField}
+          </Box>
+        )}
+        <XStack
+          flexGrow={1}
+          justifyContent="flex-end"
+          marginRight={isWide ? 0 : -8}
+        >
           <ImportButton onOpenMap={onOpenMap} />
           <IconButton
             icon="trash-2"
@@ -62,8 +67,12 @@ export function MapListHeader({ searchField, onOpenMap }: Props) {
             label={t('screens.Settings')}
             onPress={() => navigation.navigate('Settings')}
           />
+          {isWide && (
+            <Box marginLeft={12}>
+              <NewMapButton />
+            </Box>
+          )}
         </XStack>
-        {isWide && <NewMapButton />}
       </XStack>
       {!isWide && searchField}
       <OfflineBanner />

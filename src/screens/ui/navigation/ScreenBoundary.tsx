@@ -1,6 +1,4 @@
-import { Component, type ReactNode, Suspense } from 'react';
-
-import { LoadingState } from '@shared/ui/LoadingState';
+import { Component, type ReactNode } from 'react';
 
 import { ScreenError } from './ScreenError';
 import { retryScreen } from '../../lib/retryScreen';
@@ -8,7 +6,7 @@ import { retryScreen } from '../../lib/retryScreen';
 type Props = { children: ReactNode };
 type State = { hasError: boolean };
 
-/** Shows the loading and error states of one screen. */
+/** Confines a rendering or loading error to one screen. */
 export class ScreenBoundary extends Component<Props, State> {
   override state = { hasError: false };
 
@@ -22,7 +20,7 @@ export class ScreenBoundary extends Component<Props, State> {
         onRetry={() => retryScreen(() => this.setState({ hasError: false }))}
       />
     ) : (
-      <Suspense fallback={<LoadingState />}>{this.props.children}</Suspense>
+      this.props.children
     );
   }
 }

@@ -1,10 +1,4 @@
-import { type ComponentType, lazy } from 'react';
-
-function createLazyScreen<Props>(
-  loadScreen: () => Promise<ComponentType<Props>>,
-) {
-  return lazy(async () => ({ default: await loadScreen() }));
-}
+import { createLazyScreen } from './createLazyScreen';
 
 export const SyncScreen = createLazyScreen(
   async () => (await import('../SyncScreen')).SyncScreen,

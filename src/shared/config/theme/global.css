@@ -20,7 +20,6 @@
 
 html:lang(ja) {
   --heading-fallback-font: 'Inksprig Heading Japanese';
-  line-break: strict;
 }
 
 /* The colours repeat `background` of themes.ts for the paint before React. */
@@ -68,6 +67,12 @@ button {
   outline-offset: 1px;
 }
 
-[role='heading']:lang(ja) {
+span:lang(ja) {
+  line-break: strict;
   word-break: auto-phrase;
+}
+
+/* Zen Kurenaido is thinner than the body text. */
+[role='heading']:lang(ja) {
+  -webkit-text-stroke-width: 0.5px;
 }

@@ -1,28 +1,30 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import type { MapSummary } from '@entities/map/api/types';
-import { useAppDispatch } from '@shared/lib/store/hooks';
+import { selectIsOnline } from '@entities/map/model/librarySlice';
+import { useIsScreenFocused } from '@shared/lib/hooks/useIsScreenFocused';
+import { useAppDispatch, useAppSelector } from '@shared/lib/store/hooks';
 
 import { refreshThumbnail } from './refreshThumbnail';
 
 export function useThumbnailUri(summary: MapSummary): string | null {
   const dispatch = useAppDispatch();
+  const isFocused = useIsScreenFocused();
+  const isOnline = useAppSelector(selectIsOnline);
   const [uri, setUri] = useState<string | null>(null);
   const { id, revision } = summary;
   const isReadable = !summary.isLoading && !summary.isUnreadable;
 
-  useFocusEffect(
-    useCallback(() => {
-      const controller = new AbortController();
-      if (isReadable) {
-        void dispatch(
-          refreshThumbnail({ id, revision }, controller.signal, setUri),
-        );
-      }
-      return () => controller.abort();
-    }, [dispatch, id, isReadable, revision]),
-  );
+  // `isOnline` retries a render that failed to download a font or the renderer.
+  useEffect(() => {
+    const controller = new AbortController();
+    if (isReadable && isFocused) {
+      void dispatch(
+        refreshThumbnail({ id, revision }, controller.signal, setUri),
+      );
+    }
+    return () => controller.abort();
+  }, [dispatch, id, isFocused, isOnline, isReadable, revision]);
 
   return uri;
 }

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type GestureResponderEvent, Pressable } from 'react-native';
 
@@ -30,6 +30,7 @@ export const MapCard = memo(function MapCard({
   onOpenMenu,
 }: Props) {
   const { t } = useTranslation('library');
+  const isLongPress = useRef(false);
   const title = getDisplayTitle(summary);
   const captionId = `map-caption-${summary.id}`;
   const caption =
@@ -39,7 +40,7 @@ export const MapCard = memo(function MapCard({
 
   const openMenuAtPointer = (event: GestureResponderEvent) => {
     const { pageX: x, pageY: y } = event.nativeEvent;
-    onOpenMenu({ summary, anchor: { x, y } });
+    onOpenMenu({ mapId: summary.id, anchor: { x, y } });
   };
   const webProps = {
     'aria-describedby': captionId,
@@ -56,7 +57,13 @@ export const MapCard = memo(function MapCard({
         aria-label={title}
         accessibilityHint={caption}
         onPress={() => onOpen(summary.id)}
-        onLongPress={openMenuAtPointer}
+        onTouchStart={() => (isLongPress.current = false)}
+        onLongPress={event => {
+          isLongPress.current = true;
+          openMenuAtPointer(event);
+        }}
+        // A browser would send the click of this touch to the open menu.
+        onTouchEnd={event => isLongPress.current && event.preventDefault()}
         style={({ pressed }) => ({
           flex: 1,
           borderRadius: INNER_RADIUS,
@@ -92,7 +99,7 @@ export const MapCard = memo(function MapCard({
         <MenuTrigger
           label={t('card.actions', { title })}
           color="$textSecondary"
-          onOpen={anchor => onOpenMenu({ summary, anchor })}
+          onOpen={anchor => onOpenMenu({ mapId: summary.id, anchor })}
         />
       </Box>
     </Card>

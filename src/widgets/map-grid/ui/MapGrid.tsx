@@ -10,7 +10,9 @@ import { Box } from '@shared/ui/Stacks';
 
 import { MapCard } from './MapCard';
 import { computeGridLayout, GRID_MAX_WIDTH } from '../lib/computeGridLayout';
-import { useCurrentTime } from '../model/useCurrentTime';
+import { useCurrentTime } from '@shared/lib/hooks/useCurrentTime';
+
+const TIME_STEP_MS = 20_000;
 
 type Props = {
   summaries: readonly MapSummary[];
@@ -24,7 +26,9 @@ export function MapGrid({ summaries, bottomInset, onOpenMap }: Props) {
     width,
     fontScale,
   );
-  const currentTime = useCurrentTime();
+  // Rounded, so that a render of the grid does not render every card again.
+  const currentTime =
+    Math.floor(useCurrentTime(TIME_STEP_MS) / TIME_STEP_MS) * TIME_STEP_MS;
   const [menuTarget, setMenuTarget] = useState<MapMenuTarget | null>(null);
 
   return (

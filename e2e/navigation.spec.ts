@@ -1,0 +1,77 @@
+import { getNode } from './support/canvas';
+import { createOutline, getButton, getHeading } from './support/library';
+import { accessStorage, readStoredMaps, seedMaps } from './support/seed';
+import { expect, test } from './support/test';
+
+const readStoredSettings = async page =>
+  new Map(await accessStorage(page)).get('persist:settings') ?? '';
+
+test('each screen has a URL that survives reload and Back on a sub-path', async ({
+  page,
+}) => {
+  await page.route('**/apps/inksprig/**', route =>
+    route.continue({
+      url: route.request().url().replace('/apps/inksprig', ''),
+    }),
+  );
+  await page.goto('/apps/inksprig/');
+  await getButton(page, 'Settings').click();
+  await getButton(page, 'About').click();
+  await expect(page).toHaveURL('/apps/inksprig/?screen=about');
+  await expect(page).toHaveTitle('About – Inksprig');
+
+  await page.reload();
+  await expect(page.getByText(/^Version \d+\.\d+\.\d+$/)).toBeVisible();
+  await page.goBack();
+  await expect(getHeading(page, 'Settings')).toBeVisible();
+
+  await page.goto('/apps/inksprig/?screen=font-licenses');
+  await page.getByRole('button', { name: 'Patrick Hand' }).click();
+  await expect(page.getByRole('dialog')).toContainText('SIL OPEN FONT LICENSE');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Privacy').click();
+  await expect(page.getByText('a cloud store in Tokyo')).toBeVisible();
+});
+
+test('a later launch returns to the map that was open', async ({ page }) => {
+  const [mapId] = await seedMaps(page, [{ root: createOutline('Trip') }]);
+  await page.goto('/');
+  await getButton(page, 'Trip').click();
+  await expect.poll(() => readStoredSettings(page)).toContain(mapId);
+
+  await page.goto('/');
+  await expect(getNode(page, 'Trip')).toBeVisible();
+  await expect(page).toHaveURL(`/?screen=map&mapId=${mapId}`);
+
+  await getButton(page, 'Back').click();
+  await expect.poll(() => readStoredSettings(page)).not.toContain(mapId);
+  await page.goto('/');
+  await expect(getButton(page, 'New map')).toBeVisible();
+});
+
+test.describe('on a Japanese device', () => {
+  test.use({ locale: 'ja-JP' });
+
+  test('the language follows the device until Settings overrides it', async ({
+    page,
+  }) => {
+    await page.goto('/');
+    await expect(page.locator('html')).toHaveAttribute('lang', 'ja');
+    await getButton(page, 'サンプルを開く').click();
+    await expect(getNode(page, 'ようこそ')).toBeVisible();
+    await expect
+      .poll(async () => (await readStoredMaps(page))[0]?.map.font)
+      .toBe('zenKurenaido');
+
+    await page.goBack();
+    await getButton(page, '設定').click();
+    await page.getByRole('radio', { name: 'English' }).click();
+    await expect(getHeading(page, 'Settings')).toBeVisible();
+    await expect.poll(() => readStoredSettings(page)).toContain('\\"en\\"');
+    await page.reload();
+
+    await expect(getHeading(page, 'Settings')).toBeVisible();
+    await expect(page.locator('html')).toHaveAttribute('lang', 'en');
+  });
+});

@@ -1,0 +1,53 @@
+import { createMap } from '@entities/map/model/openMapThunks';
+import { createTestStore } from '@entities/map/testing/createTestStore';
+import { renderThumbnail } from '@entities/scene/api/renderMap';
+
+import { refreshThumbnail } from './refreshThumbnail';
+
+jest.mock('@entities/scene/api/renderMap', () => ({
+  renderThumbnail: jest.fn(),
+}));
+
+async function createUriCollector() {
+  const { store } = await createTestStore();
+  const id = store.dispatch(createMap());
+  await store.dispatch((_dispatch, _getState, { mapRepository }) =>
+    mapRepository.flush(),
+  );
+
+  return async (revision, signal = new AbortController().signal) => {
+    const uris = [];
+    await store.dispatch(
+      refreshThumbnail({ id, revision }, signal, uri => uris.push(uri)),
+    );
+    return uris;
+  };
+}
+
+beforeEach(() => {
+  let renderCount = 0;
+  renderThumbnail
+    .mockReset()
+    .mockImplementation(async () => `uri${++renderCount}`);
+});
+
+it('renders each revision once, and reports the stale thumbnail meanwhile', async () => {
+  const collectUris = await createUriCollector();
+
+  expect(await collectUris('a')).toEqual(['uri1']);
+  expect(await collectUris('a')).toEqual(['uri1']);
+  expect(await collectUris('b')).toEqual(['uri1', 'uri2']);
+});
+
+it('skips an aborted render, and continues after a failed one', async () => {
+  const collectUris = await createUriCollector();
+  const controller = new AbortController();
+  controller.abort();
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  renderThumbnail.mockRejectedValueOnce(new Error('Font download failed'));
+
+  expect(await collectUris('a', controller.signal)).toEqual([]);
+  expect(renderThumbnail).not.toHaveBeenCalled();
+  expect(await collectUris('a')).toEqual([]);
+  expect(await collectUris('a')).toEqual(['uri1']);
+});
