@@ -79,3 +79,27 @@ test('the node menu copies and pastes a branch with its sticker @phone', async (
     2,
   );
 });
+
+test('the text view pastes one line into the row and several lines as a subtree', async ({
+  page,
+  context,
+}) => {
+  const pasteText = async text => {
+    await page.evaluate(value => navigator.clipboard.writeText(value), text);
+    await page.keyboard.press('ControlOrMeta+v');
+  };
+  await context.grantPermissions(['clipboard-write']);
+  const [mapId] = await seedMaps(page, [{ root: createNode('Trip') }]);
+  await page.goto(`/?screen=map&mapId=${mapId}`);
+  await page.getByRole('button', { name: 'Text view' }).click();
+  const rows = page.getByRole('textbox');
+  await expect(rows.first()).toHaveValue('Trip');
+  await rows.first().press('End');
+
+  await pasteText(' plan');
+  await pasteText('Food\r\n\u3000Rice');
+
+  await expect
+    .poll(() => rows.evaluateAll(fields => fields.map(field => field.value)))
+    .toEqual(['Trip plan', 'Food', 'Rice']);
+});

@@ -1,3 +1,4 @@
+import { createDocument } from '@entities/map/model/commands/createDocument';
 import { createNode } from '@shared/lib/outline/testing/outlineHelpers';
 
 import {
@@ -46,10 +47,15 @@ test('the SVG matches the PNG without its fonts, and keeps labels as text', asyn
       dy: 0,
     },
   ];
-  await openSeededMap(page, {
-    root,
-    relations: [{ fromKey: 'scripts', toKey: 'markup', label: 'versus' }],
-  });
+  // Ids seed the wobble, so sequential ones make every run draw the same image.
+  let idCount = 0;
+  const writeContext = {
+    time: 0,
+    deviceId: 'device',
+    createId: () => `id-${idCount++}`,
+  };
+  const relations = [{ fromKey: 'scripts', toKey: 'markup', label: 'versus' }];
+  await openSeededMap(page, createDocument(writeContext, { root, relations }));
   await (
     await openExportSheet(page)
   )

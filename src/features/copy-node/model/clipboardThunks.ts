@@ -8,9 +8,9 @@ import type { AppThunk } from '@shared/lib/store/types';
 import type { ClipboardContent } from '@shared/services/clipboard/types';
 import { showToast } from '@shared/ui/showToast';
 
+import { extractOutline } from '../lib/extractOutline';
 import { getLastCopy, recordLastCopy, restoreAppData } from './lastCopy';
 import { pasteContent } from './pasteContent';
-import { extractOutline } from '../lib/extractOutline';
 
 export type ClipboardOperation = 'copy' | 'cut';
 

@@ -4,9 +4,9 @@ import { i18n } from '@shared/lib/i18n/i18n';
 import { serializeMarkdown } from '@shared/lib/outline/markdown/serializeMarkdown';
 import type { OutputFile } from '@shared/services/files/types';
 
-import type { ExportFormat, ExportOptions } from './types';
 import { createBaseName } from '../lib/createBaseName';
 import { serializeMapJson } from '../lib/serializeMapJson';
+import type { ExportFormat, ExportOptions } from './types';
 
 const MIME_TYPES: Record<ExportFormat, string> = {
   png: 'image/png',

@@ -10,12 +10,12 @@ import { YStack } from '@shared/ui/Stacks';
 import { Switch } from '@shared/ui/Switch';
 import { Text } from '@shared/ui/Text';
 
+import { EXPORT_FORMATS } from '../model/types';
+import { useExportOptions } from '../model/useExportOptions';
 import { ExportButton } from './ExportButton';
 import { ImagePreview } from './ImagePreview';
 import { ScaleOptions } from './ScaleOptions';
 import { TextPreview } from './TextPreview';
-import { EXPORT_FORMATS } from '../model/types';
-import { useExportOptions } from '../model/useExportOptions';
 
 /** The preview takes the free height, so the format control never moves. */
 const FORMAT_CONTENT_MAX_HEIGHT = 480;

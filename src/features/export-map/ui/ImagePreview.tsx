@@ -8,11 +8,11 @@ import { Spinner } from '@shared/ui/Spinner';
 import { Box } from '@shared/ui/Stacks';
 import { Text } from '@shared/ui/Text';
 
-import { PreviewFrame } from './PreviewFrame';
-import { TransparencyGrid } from './TransparencyGrid';
 import { createPreview } from '../model/createPreview';
 import type { ExportOptions } from '../model/types';
 import { useAsyncResult } from '../model/useAsyncResult';
+import { PreviewFrame } from './PreviewFrame';
+import { TransparencyGrid } from './TransparencyGrid';
 
 type Props = { tree: MapTree; options: ExportOptions };
 

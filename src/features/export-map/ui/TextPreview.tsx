@@ -7,8 +7,8 @@ import { serializeMarkdown } from '@shared/lib/outline/markdown/serializeMarkdow
 import { YStack } from '@shared/ui/Stacks';
 import { Text } from '@shared/ui/Text';
 
-import { PreviewFrame } from './PreviewFrame';
 import { serializeMapJson } from '../lib/serializeMapJson';
+import { PreviewFrame } from './PreviewFrame';
 
 const MAX_LINE_COUNT = 60;
 /** A browser collapses ordinary spaces in single-line text. */

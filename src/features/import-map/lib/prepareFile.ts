@@ -1,5 +1,7 @@
 import type { MapDocument } from '@abstract/records/types';
 import { copyDocument } from '@entities/map/lib/copyDocument';
+import { isPlusEntry } from '@entities/map/lib/isPlusEntry';
+import { listRecordEntries } from '@entities/map/lib/mapDocument';
 import { ParseError } from '@shared/lib/file-content/ParseError';
 import type { OmissionKind } from '@shared/lib/outline/types';
 import type { InputFile } from '@shared/services/files/types';
@@ -9,7 +11,6 @@ import {
   type DocumentContext,
 } from './createOutlineDocument';
 import { parseImportFile, type DocumentSource } from './parseImportFile';
-import { hasPlusContent } from './plusDocuments';
 
 /** The documents have new ids. */
 export type PreparedFile = DocumentSource & {
@@ -52,7 +53,7 @@ export async function prepareFile(
   let containsPlusContent = false;
   let validatedCount = 0;
   for (const document of content.iterateDocuments()) {
-    containsPlusContent ||= hasPlusContent(document);
+    containsPlusContent ||= listRecordEntries(document).some(isPlusEntry);
     await reportProgress(++validatedCount / content.mapCount);
   }
   assertNotEmpty(content.mapCount, fileName);

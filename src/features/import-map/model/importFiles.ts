@@ -7,9 +7,9 @@ import { getDefaultMapFont } from '@shared/lib/i18n/getDefaultMapFont';
 import type { AppThunk } from '@shared/lib/store/types';
 import type { InputFile } from '@shared/services/files/types';
 
-import type { ImportFailure, ImportSummary } from './types';
-import { substituteFreeContent } from '../lib/plusDocuments';
 import { prepareFile, type PreparedFile } from '../lib/prepareFile';
+import { substituteFreeContent } from '../lib/substituteFreeContent';
+import type { ImportFailure, ImportSummary } from './types';
 
 type ImportCallbacks = {
   /** Awaited, so that the interface can render. `progress` is from 0 to 1. */

@@ -3,17 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch, useServices } from '@shared/lib/store/hooks';
 import type { InputFile } from '@shared/services/files/types';
-import { hideToast, showToast } from '@shared/ui/showToast';
+import { showToast } from '@shared/ui/showToast';
 
-import type { ImportState, ImportSummary } from './types';
 import { formatOmissions } from '../lib/importMessages';
+import type { ImportState, ImportSummary } from './types';
 
 const PROGRESS_INTERVAL_MS = 100;
 /** Smaller input shows no progress dialog unless it takes longer than the interval. */
 const LARGE_FILE_BYTE_COUNT = 100_000;
 
 export function useImport(onOpenMap: (mapId: string) => void) {
-  const { t } = useTranslation(['transfer', 'common']);
+  const { t } = useTranslation('transfer');
   const dispatch = useAppDispatch();
   const services = useServices();
   const [state, setState] = useState<ImportState | null>(null);
@@ -28,7 +28,7 @@ export function useImport(onOpenMap: (mapId: string) => void) {
     if (summary.omissions.length > 0) {
       showToast({
         message: formatOmissions(summary.omissions),
-        action: { label: t('common:ok'), onPress: hideToast },
+        isExtended: true,
       });
     }
   };
@@ -43,21 +43,29 @@ export function useImport(onOpenMap: (mapId: string) => void) {
     ]);
     const isLarge = files.some(file => file.byteCount > LARGE_FILE_BYTE_COUNT);
     let lastReportTime = isLarge ? 0 : Date.now();
-    return dispatch(
+    let dialogTimer: ReturnType<typeof setTimeout> | undefined;
+    const summary = dispatch(
       importFiles(files, {
         reportProgress: async (fileName, progress) => {
-          if (Date.now() - lastReportTime >= PROGRESS_INTERVAL_MS) {
+          const showProgress = () =>
             setState({ phase: 'running', fileName, progress });
+          clearTimeout(dialogTimer);
+          if (Date.now() - lastReportTime < PROGRESS_INTERVAL_MS) {
+            dialogTimer = setTimeout(showProgress, PROGRESS_INTERVAL_MS);
+          } else {
+            showProgress();
             await new Promise<void>(resolve => setTimeout(resolve, 0));
             lastReportTime = Date.now();
           }
         },
         confirmSubstitution: () =>
-          new Promise(resolveConfirmation =>
-            setState({ phase: 'confirming', resolveConfirmation }),
-          ),
+          new Promise(resolveConfirmation => {
+            clearTimeout(dialogTimer);
+            setState({ phase: 'confirming', resolveConfirmation });
+          }),
       }),
     );
+    return summary.finally(() => clearTimeout(dialogTimer));
   };
 
   /** Opens the picker when `files` is omitted. */

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@shared/ui/IconButton';
 
+import { useImport } from '../model/useImport';
 import { DropTarget } from './DropTarget';
 import { ImportDialog } from './ImportDialog';
-import { useImport } from '../model/useImport';
 
 type Props = { onOpenMap: (mapId: string) => void };
 

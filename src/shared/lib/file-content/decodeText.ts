@@ -14,10 +14,13 @@ export function decodeText(
   // Unlike TextDecoder, fflate's codec exists in Hermes. It has no strict mode.
   const text = runDecoder(failureReason, () => strFromU8(content));
   const encodedText = strToU8(text);
-  if (
-    content.some((byte, index) => byte === 0 || byte !== encodedText[index])
-  ) {
-    throw new ParseError(failureReason, 'bytes are not UTF-8 text');
+  for (let index = 0; index < content.length; index++) {
+    if (content[index] === 0 || content[index] !== encodedText[index]) {
+      throw new ParseError(
+        failureReason,
+        `byte at index ${index} is not UTF-8 text`,
+      );
+    }
   }
   return text;
 }

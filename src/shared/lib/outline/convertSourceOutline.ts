@@ -5,6 +5,8 @@ import {
 } from '@abstract/records/limits';
 import type { OutlineNode, OutlineRelation } from '@abstract/records/outline';
 
+import { normalizeText } from '../text/normalizeText';
+import { splitText, truncateText } from '../text/truncateText';
 import { assertSourceSize } from './sourceNodes';
 import type {
   OmissionKind,
@@ -12,8 +14,6 @@ import type {
   SourceNode,
   SourceOutline,
 } from './types';
-import { normalizeText } from '../text/normalizeText';
-import { splitText, truncateText } from '../text/truncateText';
 
 const WEB_ADDRESS_PATTERN = /^(?:https?:|ftp:|mailto:|tel:|www\.)/i;
 /** Below the node. An import replaces it with a position that is unoccupied. */

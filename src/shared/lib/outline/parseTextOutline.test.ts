@@ -158,6 +158,12 @@ describe('Markdown', () => {
     ]);
   });
 
+  it('rejects a document of a million paragraphs', () => {
+    expect(() =>
+      parseTextOutline('*text*\n\n'.repeat(1_000_000), true),
+    ).toThrow(expect.objectContaining({ reason: 'nodeCountLimit' }));
+  });
+
   it('takes the document title from front matter', () => {
     expect(parseTextOutline('---\ntitle: "Plan: B"\n---\n- a\n- b').title).toBe(
       'Plan: B',

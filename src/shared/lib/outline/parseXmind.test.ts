@@ -1,9 +1,9 @@
 import { MAX_IMPORT_BYTE_COUNT } from '@shared/config/fileFormats';
 
+import { openZipArchive } from '../file-content/zipArchive';
 import { parseXmind } from './parseXmind';
 import { createZip, listNoteTexts, listRows } from './testing/outlineHelpers';
 import { XMIND_JSON, XMIND_XML } from './testing/xmindContents';
-import { openZipArchive } from '../file-content/zipArchive';
 
 const PLACEHOLDER_XML =
   '<xmap-content><sheet><topic><title>Warning</title></topic></sheet></xmap-content>';

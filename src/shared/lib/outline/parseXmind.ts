@@ -1,12 +1,12 @@
+import { decodeText } from '../file-content/decodeText';
+import { ParseError } from '../file-content/ParseError';
+import type { ZipArchive } from '../file-content/zipArchive';
 import { convertSourceOutline } from './convertSourceOutline';
 import type { ParsedOutline } from './types';
 import { convertSheet } from './xmind/convertSheet';
 import { readJsonSheets } from './xmind/readJsonSheets';
 import { readXmlSheets } from './xmind/readXmlSheets';
 import type { XmindSheet } from './xmind/types';
-import { decodeText } from '../file-content/decodeText';
-import { ParseError } from '../file-content/ParseError';
-import type { ZipArchive } from '../file-content/zipArchive';
 
 const MANIFEST_NAMES = ['manifest.json', 'META-INF/manifest.xml'];
 

@@ -1,7 +1,7 @@
 import { MAX_NODE_COUNT, MAX_NODE_DEPTH } from '@abstract/records/limits';
 
-import type { SourceNode } from './types';
 import { ParseError } from '../file-content/ParseError';
+import type { SourceNode } from './types';
 
 export function createSourceNode(text = ''): SourceNode {
   return { text, children: [], notes: [], links: [], omissions: [] };

@@ -1,9 +1,9 @@
-import { readBlocks, readLinkDefinitions } from './readBlocks';
-import { splitSegments } from './splitSegments';
 import { convertSourceOutline } from '../convertSourceOutline';
 import { createHierarchyBuilder, createSourceNode } from '../sourceNodes';
 import { splitLines } from '../text/textLines';
 import type { ParsedOutline, SourceNode } from '../types';
+import { readBlocks, readLinkDefinitions } from './readBlocks';
+import { splitSegments } from './splitSegments';
 
 /** Makes heading levels 1 to 6 negative, so that they rank above every indent. */
 const HEADING_LEVEL_OFFSET = -7;

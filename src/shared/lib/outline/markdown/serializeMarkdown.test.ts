@@ -6,13 +6,13 @@ import { buildTree } from '@entities/map/lib/buildTree';
 import { createDocument } from '@entities/map/model/commands/createDocument';
 import { createId } from '@shared/lib/createId';
 
-import { serializeMarkdown } from './serializeMarkdown';
 import { parseTextOutline } from '../parseTextOutline';
 import {
   createNode,
   listRows,
   outlineNodeArbitrary,
 } from '../testing/outlineHelpers';
+import { serializeMarkdown } from './serializeMarkdown';
 
 function serializeRoot(root) {
   return serializeMarkdown(

@@ -4,7 +4,7 @@ import { isThematicBreak, measureIndent } from '../text/textLines';
 export const LIST_MARKER_PATTERN =
   /^\s*(?:[-*+•]|\d{1,9}[.)])(?:[ \t\u00A0\u3000]+|$)/;
 const LINK_DEFINITION_PATTERN =
-  /^ {0,3}\[[^\]^][^\]]*\]: *<?(?:\w+:|[#/]|[\w.-]*[./]\w)\S*(?: +["'(].*)?\s*$/;
+  /^ {0,3}\[[^\]^][^\]]*\]: *<?(?=\w+:|[#/]|[\w.-]*[./]\w)\S*(?: +["'(].*)?\s*$/;
 const COMMENT_END_PATTERN = /^.*?-->\s*/;
 
 /** One list item without its nested items, or the blocks between lists. */

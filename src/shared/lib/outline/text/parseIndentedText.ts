@@ -1,8 +1,8 @@
-import { isThematicBreak, measureIndent, splitLines } from './textLines';
-import { BULLET_PATTERN } from './textPatterns';
 import { convertSourceOutline } from '../convertSourceOutline';
 import { createHierarchyBuilder, createSourceNode } from '../sourceNodes';
 import type { ParsedOutline } from '../types';
+import { isThematicBreak, measureIndent, splitLines } from './textLines';
+import { BULLET_PATTERN } from './textPatterns';
 
 /** Less than one column for any bullet rank, so that indentation takes precedence. */
 const LEVEL_PER_BULLET_RANK = 0.01;

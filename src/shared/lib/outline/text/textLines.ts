@@ -1,3 +1,9 @@
+import { MAX_NODE_COUNT } from '@abstract/records/limits';
+
+import { assertSourceSize } from '../sourceNodes';
+
+/** An average that lets a very long document be refused without parsing it. */
+const MAX_LINES_PER_NODE = 10;
 const TAB_WIDTH = 4;
 const IDEOGRAPHIC_SPACE = '\u3000';
 const FRONT_MATTER_DELIMITER_PATTERN = /^(?:---|\+\+\+|\.\.\.)\s*$/;
@@ -17,12 +23,15 @@ export function measureIndent(line: string): number {
 }
 
 export function isThematicBreak(line: string): boolean {
-  return /^\s*([-*_])(?:[ \t]*\1){2,}\s*$/.test(line);
+  return /^(?:---+|\*\*\*+|___+)$/.test(line.replace(/\s+/g, ''));
 }
 
 /** Splits `text` into lines, without a BOM and without YAML or TOML front matter. */
 export function splitLines(text: string): { lines: string[]; title?: string } {
-  const lines = text.replace(/^\uFEFF/, '').split(/\r\n?|\n/);
+  const lines = text
+    .replace(/^\uFEFF/, '')
+    .split(/\r\n?|\n/, MAX_NODE_COUNT * MAX_LINES_PER_NODE + 1);
+  assertSourceSize({ nodeCount: Math.ceil(lines.length / MAX_LINES_PER_NODE) });
   const isDelimiter = (line = '') => FRONT_MATTER_DELIMITER_PATTERN.test(line);
   const startIndex = lines.findIndex(line => line.trim());
   if (!isDelimiter(lines[startIndex])) {

@@ -1,8 +1,8 @@
 import { compareStrings } from '@abstract/records/versions';
 
-import type { XmindSheet, XmindTopic } from './types';
 import { assertSourceSize, createSourceNode } from '../sourceNodes';
 import type { OmissionKind, SourceNode, SourceOutline } from '../types';
+import type { XmindSheet, XmindTopic } from './types';
 
 /** The titles that Xmind generates, which are not the user's text. */
 const DEFAULT_SHEET_TITLE_PATTERN =

@@ -1,9 +1,9 @@
 import * as z from 'zod';
 
-import type { XmindSheet, XmindTopic } from './types';
 import { parseJson, validateJson } from '../../file-content/parseJson';
 import { assertSourceSize, createSourceNode } from '../sourceNodes';
 import { readInlineHtml } from '../xml/inlineHtml';
+import type { XmindSheet, XmindTopic } from './types';
 
 const textSchema = z
   .union([z.string(), z.number()])

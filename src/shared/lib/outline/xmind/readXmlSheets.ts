@@ -1,4 +1,3 @@
-import type { XmindSheet, XmindTopic } from './types';
 import { assertSourceSize } from '../sourceNodes';
 import {
   parseXml,
@@ -6,6 +5,7 @@ import {
   selectTexts,
   type XmlElement,
 } from '../xml/parseXml';
+import type { XmindSheet, XmindTopic } from './types';
 
 type CommentsByTopicId = Map<string | undefined, string[]>;
 

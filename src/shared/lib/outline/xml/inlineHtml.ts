@@ -1,5 +1,5 @@
-import { decodeEntities } from './decodeEntities';
 import type { SourceNode } from '../types';
+import { decodeEntities } from './decodeEntities';
 
 export const HTML_BLOCK_NAME_PATTERN =
   /^(?:p|div|li|tr|h[1-6]|pre|blockquote|summary)$/i;

@@ -2,8 +2,8 @@ import { XMLParser, XMLValidator } from 'fast-xml-parser';
 
 import { MAX_NODE_DEPTH } from '@abstract/records/limits';
 
-import { decodeEntities } from './decodeEntities';
 import { ParseError } from '../../file-content/ParseError';
+import { decodeEntities } from './decodeEntities';
 
 export type XmlElement = {
   /** Lower case and without a namespace prefix, like the attribute names. */

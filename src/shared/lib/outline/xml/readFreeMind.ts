@@ -1,11 +1,11 @@
 import type { OutlineRelation } from '@abstract/records/outline';
 
-import { readInlineHtml } from './inlineHtml';
-import { selectElements, selectTexts, type XmlElement } from './parseXml';
-import { readRichText } from './readRichText';
 import { ParseError } from '../../file-content/ParseError';
 import { assertSourceSize, createSourceNode } from '../sourceNodes';
 import type { SourceNode, SourceOutline } from '../types';
+import { readInlineHtml } from './inlineHtml';
+import { selectElements, selectTexts, type XmlElement } from './parseXml';
+import { readRichText } from './readRichText';
 
 function readNodeContent(element: XmlElement): SourceNode {
   const { attributes } = element;

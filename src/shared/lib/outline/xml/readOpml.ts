@@ -1,7 +1,7 @@
-import { readInlineHtml } from './inlineHtml';
-import { selectElements, selectTexts, type XmlElement } from './parseXml';
 import { assertSourceSize, createSourceNode } from '../sourceNodes';
 import type { SourceNode, SourceOutline } from '../types';
+import { readInlineHtml } from './inlineHtml';
+import { selectElements, selectTexts, type XmlElement } from './parseXml';
 
 function readOutlineElement(element: XmlElement, depth: number): SourceNode {
   assertSourceSize({ depth });

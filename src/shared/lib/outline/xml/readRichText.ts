@@ -1,6 +1,6 @@
+import type { SourceNode } from '../types';
 import { HTML_BLOCK_NAME_PATTERN } from './inlineHtml';
 import type { XmlElement } from './parseXml';
-import type { SourceNode } from '../types';
 
 const INVISIBLE_ELEMENT_NAMES = ['head', 'style', 'script'];
 

@@ -1,14 +1,8 @@
 import {
-  hasPlusPaper,
-  isPlusDecoration,
   substituteFreePaper,
   substituteFreeSticker,
 } from '@abstract/records/plusContent';
 import type { MapDocument } from '@abstract/records/types';
-
-export function hasPlusContent({ map, decorations }: MapDocument): boolean {
-  return hasPlusPaper(map) || [...decorations.values()].some(isPlusDecoration);
-}
 
 export function substituteFreeContent(document: MapDocument): MapDocument {
   return {
