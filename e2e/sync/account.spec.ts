@@ -1,0 +1,199 @@
+import { buyOnPaywall, grantPlus, lapsePlus } from '../support/plus';
+import { readStoredMaps } from '../support/seed';
+import {
+  ANDROID_OPTIONS,
+  answerDialog,
+  createMapSeed,
+  createTestEmail,
+  expectMapTitles,
+  getSyncStatus,
+  MAC_OPTIONS,
+  openSettingsScreen,
+  pairDevices,
+  pressButton,
+  renameMap,
+  setTestIdentity,
+  signIn,
+  signOut,
+  test,
+  waitUntilSynced,
+} from '../support/sync';
+import { expect } from '../support/test';
+
+const getSignInButton = page =>
+  page.getByRole('button', { name: 'Sign in with Google' });
+
+/** `auth_time` counts whole seconds, and is what tells an account's devices apart. */
+async function waitForNextSecond() {
+  const getSecond = () => Math.floor(Date.now() / 1000);
+  await expect
+    .poll(getSecond, { intervals: [50] })
+    .toBeGreaterThan(getSecond());
+}
+
+test('syncs three devices on one account, unlinks one, and deletes the account', async ({
+  openDevice,
+}) => {
+  const email = createTestEmail();
+  const pages = await Promise.all([
+    openDevice([createMapSeed('Trip')], ANDROID_OPTIONS),
+    openDevice([createMapSeed('Garden')], MAC_OPTIONS),
+    openDevice(),
+  ]);
+  const [phone, laptop, desktop] = pages;
+  await grantPlus(phone);
+  for (const page of [phone, laptop]) {
+    await signIn(page, 'Apple', email);
+    await answerDialog(page, 'Merge or replace?', 'Merge');
+    await waitForNextSecond();
+  }
+  await signIn(desktop, 'Apple', email);
+  await renameMap(desktop, 'Trip', 'Kyoto');
+  await Promise.all(
+    pages.map(page => expectMapTitles(page, ['Garden', 'Kyoto'])),
+  );
+
+  await test.step('an unlinked device is signed out', async () => {
+    await openSettingsScreen(phone, 'Sync');
+    await pressButton(phone, 'Unlink Chrome (Mac)');
+    await answerDialog(phone, 'Unlink Chrome (Mac)?', 'Unlink');
+    await openSettingsScreen(laptop, 'Account');
+    await expect(laptop.getByText('This device was unlinked')).toBeVisible();
+    await expect(getSignInButton(laptop)).toBeVisible();
+  });
+
+  await test.step('deleting the account signs out its devices and keeps their maps', async () => {
+    await openSettingsScreen(phone, 'Account');
+    await pressButton(phone, 'Delete account');
+    await answerDialog(phone, 'Delete your account?', 'Delete account');
+    await openSettingsScreen(desktop, 'Account');
+    for (const page of [phone, desktop]) {
+      await expect(getSignInButton(page)).toBeVisible();
+      await expectMapTitles(page, ['Garden', 'Kyoto']);
+    }
+    await signIn(laptop, 'Apple', email);
+    await expect(
+      laptop.getByText('Account sync comes with Plus'),
+    ).toBeVisible();
+  });
+});
+
+test('keeps a pairing through sign-in, and makes it the account space after a purchase', async ({
+  openDevice,
+}) => {
+  const email = createTestEmail();
+  const [phone, laptop, desktop] = await Promise.all([
+    openDevice([createMapSeed('Trip')], ANDROID_OPTIONS),
+    openDevice([], MAC_OPTIONS),
+    openDevice(),
+  ]);
+  await pairDevices(phone, laptop);
+
+  await signIn(phone, 'Google', email);
+  await renameMap(phone, 'Trip', 'Kyoto');
+  await expectMapTitles(laptop, ['Kyoto']);
+
+  await openSettingsScreen(phone, 'Account');
+  await pressButton(phone, 'See Plus');
+  await buyOnPaywall(phone, 'Lifetime');
+  await expect(phone.getByText('is paired with Chrome (Mac)')).toBeVisible();
+  await answerDialog(phone, 'Move your maps to your account', 'Keep it linked');
+
+  await signIn(desktop, 'Google', email);
+  await renameMap(desktop, 'Kyoto', 'Kyoto and Nara');
+  await expectMapTitles(laptop, ['Kyoto and Nara']);
+  await expectMapTitles(phone, ['Kyoto and Nara']);
+});
+
+test('holds edits during a lapse, uploads them on resubscribing, and can return to pairing', async ({
+  openDevice,
+}) => {
+  const email = createTestEmail();
+  const [phone, laptop] = await Promise.all([
+    openDevice([createMapSeed('Trip')], ANDROID_OPTIONS),
+    openDevice(),
+  ]);
+  await grantPlus(phone, 'annual');
+  await signIn(phone, 'Google', email);
+  await answerDialog(phone, 'Merge or replace?', 'Merge');
+  await waitUntilSynced(phone);
+
+  await test.step('a read-only space downloads but does not upload', async () => {
+    await lapsePlus(phone, 2);
+    await expect(getSyncStatus(phone)).toContainText('Paused');
+    await expect(phone.getByText('Cloud maps are read-only')).toBeVisible();
+    await renameMap(phone, 'Trip', 'Kyoto');
+    await signIn(laptop, 'Google', email);
+    await expectMapTitles(laptop, ['Trip']);
+  });
+
+  await test.step('sign-out warns about the unsent edits', async () => {
+    await openSettingsScreen(phone, 'Account');
+    await pressButton(phone, 'Sign out');
+    await expect(phone.getByText(/reached your account/)).toBeVisible();
+    await answerDialog(phone, 'Sign out?', 'Cancel');
+  });
+
+  await test.step('resubscribing uploads them', async () => {
+    await pressButton(phone, 'Resubscribe');
+    await buyOnPaywall(phone, 'Annual');
+    await expectMapTitles(laptop, ['Kyoto']);
+  });
+
+  await test.step('a device in a hidden space pairs by code', async () => {
+    await signOut(laptop, 'Remove maps');
+    await expectMapTitles(laptop, []);
+    await lapsePlus(phone, 40);
+    await expect(phone.getByText('Cloud maps are hidden')).toBeVisible();
+    await pairDevices(phone, laptop);
+    await expectMapTitles(laptop, ['Kyoto']);
+  });
+});
+
+test('sends no map to a second account unasked', async ({ openDevice }) => {
+  const [firstEmail, secondEmail] = [createTestEmail(), createTestEmail()];
+  const [sharedDevice, secondDevice] = await Promise.all([
+    openDevice([createMapSeed('Diary')]),
+    openDevice([createMapSeed('Work')]),
+  ]);
+  const createAccountSpace = async (page, email) => {
+    await grantPlus(page);
+    await signIn(page, 'Google', email);
+    await answerDialog(page, 'Merge or replace?', 'Merge');
+    await waitUntilSynced(page);
+  };
+  await Promise.all([
+    createAccountSpace(sharedDevice, firstEmail),
+    createAccountSpace(secondDevice, secondEmail),
+  ]);
+
+  await signOut(sharedDevice, 'Keep maps');
+  await signIn(sharedDevice, 'Google', secondEmail);
+  await answerDialog(sharedDevice, 'Merge or replace?', 'Not now');
+  await expect(sharedDevice.getByText('isn’t syncing')).toBeVisible();
+  await expectMapTitles(sharedDevice, ['Diary']);
+
+  await sharedDevice.reload();
+  await answerDialog(sharedDevice, 'Merge or replace?', 'Replace');
+  await renameMap(sharedDevice, 'Work', 'Work plan');
+  await waitUntilSynced(sharedDevice);
+  await expectMapTitles(secondDevice, ['Work plan']);
+  expect(await readStoredMaps(secondDevice)).toHaveLength(1);
+});
+
+test('cancels a slow sign-in and reports a refused one', async ({
+  openDevice,
+}) => {
+  const page = await openDevice();
+  await openSettingsScreen(page, 'Account');
+
+  await setTestIdentity(page, createTestEmail(), 'Slow');
+  await getSignInButton(page).click();
+  await expect(page.getByText('Signing in…')).toBeVisible();
+  await pressButton(page, 'Cancel');
+
+  await setTestIdentity(page, createTestEmail(), 'Refuse');
+  await getSignInButton(page).click();
+  await expect(page.getByText('Couldn’t sign in.')).toBeVisible();
+  await expect(getSignInButton(page)).toBeEnabled();
+});
