@@ -14,7 +14,11 @@ const BOUNDS_MARGIN = 12;
 export function buildScene(tree: MapTree, textEngine: TextEngine): Scene {
   const layout = computeLayout(tree, textEngine.measureText);
   const decorations = layoutDecorations(layout.nodes, textEngine.measureText);
-  const relations = layoutRelations(tree, layout, textEngine.measureText);
+  const relations = layoutRelations(
+    tree,
+    { ...layout, decorations },
+    textEngine.measureText,
+  );
   let bounds: Rect | undefined;
   return {
     ...layout,

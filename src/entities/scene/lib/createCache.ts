@@ -1,4 +1,5 @@
 export type Cache<Value> = {
+  get: (key: string) => Value | undefined;
   getOrCreate: (key: string, createValue: (key: string) => Value) => Value;
   clear: () => void;
 };
@@ -7,7 +8,7 @@ export type Cache<Value> = {
  * Creates a two-generation cache that keeps at least the `capacity` most
  * recently used values, and at most twice as many. A hit costs one look-up.
  */
-export function createCache<Value>(
+export function createCache<Value extends object>(
   capacity: number,
   disposeValue?: (value: Value) => void,
 ): Cache<Value> {
@@ -20,19 +21,24 @@ export function createCache<Value>(
     recentValues = new Map();
   };
 
+  const storeValue = (key: string, value: Value) => {
+    olderValues.delete(key);
+    if (recentValues.size >= capacity) {
+      rotateGenerations();
+    }
+    recentValues.set(key, value);
+    return value;
+  };
+  const getValue = (key: string) => {
+    const recentValue = recentValues.get(key);
+    const olderValue = recentValue ? undefined : olderValues.get(key);
+    return olderValue ? storeValue(key, olderValue) : recentValue;
+  };
+
   return {
-    getOrCreate(key, createValue) {
-      let value = recentValues.get(key);
-      if (value === undefined) {
-        value = olderValues.get(key) ?? createValue(key);
-        olderValues.delete(key);
-        if (recentValues.size >= capacity) {
-          rotateGenerations();
-        }
-        recentValues.set(key, value);
-      }
-      return value;
-    },
+    get: getValue,
+    getOrCreate: (key, createValue) =>
+      getValue(key) ?? storeValue(key, createValue(key)),
     clear() {
       rotateGenerations();
       rotateGenerations();

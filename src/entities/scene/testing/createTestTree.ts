@@ -50,3 +50,15 @@ export function createTestTree({
     relations: indexRecords(relations, 'r'),
   });
 }
+
+/** Returns a root, its child `n1`, and `leafCount` children of `n1` from `n2` on. */
+export function listFanNodes(leafCount: number) {
+  return [
+    { text: 'Root' },
+    { text: 'Major', parentId: 'n0', markerColor: 'red' },
+    ...Array.from({ length: leafCount }, (_, index) => ({
+      text: `Leaf ${index}`,
+      parentId: 'n1',
+    })),
+  ];
+}

@@ -1,4 +1,4 @@
-import { Canvas, Group, Picture } from '@shopify/react-native-skia';
+import { Canvas, Group, Paint, Picture } from '@shopify/react-native-skia';
 import { StyleSheet } from 'react-native';
 import {
   useDerivedValue,
@@ -8,6 +8,7 @@ import {
 
 import { LiveStrokePath } from './LiveStrokePath';
 import type { SceneViewProps } from './types';
+import { getDragOpacity } from '../lib/drawables/getDragOpacity';
 import type { Viewport } from '../model/types';
 import { useRecordedRegion } from '../model/useRecordedRegion';
 import { useScenePictures } from '../model/useScenePictures';
@@ -21,6 +22,10 @@ function useTransform(viewport: DerivedValue<Viewport>) {
 
 export function SceneSurface(props: SceneViewProps) {
   const { viewport, liveOverlay, liveStroke } = props;
+  const { draggedElement } = props.overlay;
+  const dragOpacity = useDerivedValue(() =>
+    getDragOpacity(draggedElement, liveOverlay.get()),
+  );
   const size = useSharedValue({ width: 0, height: 0 });
   const dragViewport = useDerivedValue(() => {
     const { x, y, zoom } = viewport.get();
@@ -39,14 +44,17 @@ export function SceneSurface(props: SceneViewProps) {
     <Canvas testID="scene-view" style={StyleSheet.absoluteFill} onSize={size}>
       <Group transform={transform}>
         <Picture picture={scenePicture} />
-      </Group>
-      <Group transform={dragTransform}>
-        <Picture picture={dragPicture} />
-      </Group>
-      <Group transform={transform}>
         <Picture picture={overlayPicture} />
         <LiveStrokePath stroke={liveStroke} />
       </Group>
+      {draggedElement && (
+        <Group
+          transform={dragTransform}
+          layer={<Paint opacity={dragOpacity} />}
+        >
+          <Picture picture={dragPicture} />
+        </Group>
+      )}
     </Canvas>
   );
 }

@@ -14,26 +14,44 @@ const MARK_TEXT_STYLE: TextStyle = {
   lineHeight: 22,
   maxWidth: 100,
 };
-const OUTLINE = { stroke: INK_COLOR, strokeWidth: 1.2 };
-const SPRIG_SHAPES: Shape[] = [
+const LEAVES = [
   {
-    path: 'M9.5 11C8.5 5 12.5 1.5 18 1.5C18.5 7 15.5 11 9.5 11Z',
+    path: 'M566 404C540 286 614 190 752 172c22 128-54 226-186 232z',
     fill: MARKER_COLOR_VALUES.green,
-    ...OUTLINE,
   },
   {
-    path: 'M7.4 15C3 15 .8 12 1 8C5.2 8.2 7.8 10.8 7.4 15Z',
-    fill: MARKER_COLOR_VALUES.lime,
-    ...OUTLINE,
+    path: 'M456 520C340 520 258 438 256 314c124 0 204 84 200 206z',
+    fill: MARKER_COLOR_VALUES.red,
   },
-  { path: 'M6.5 21C6.8 14.5 9 10 14 5.5', ...OUTLINE },
+  {
+    path: 'M560 606c42-94 142-126 254-84-42 104-146 136-254 84z',
+    fill: MARKER_COLOR_VALUES.yellow,
+  },
+  {
+    path: 'M388 708c-78 30-160-2-200-80 86-34 168-2 200 80z',
+    fill: MARKER_COLOR_VALUES.sky,
+  },
 ];
+const STEMS = {
+  path: 'M420 856c14-170 52-320 146-452M480 570l-24-50M446 704q44-70 114-98M432 756l-44-48',
+};
+/** The app icon's drawing, reduced from its 1024 px box. */
+const LOGO_SHAPE: Shape = {
+  x: -6,
+  y: -5.5,
+  scale: 0.032,
+  children: [...LEAVES, STEMS].map(shape => ({
+    ...shape,
+    stroke: INK_COLOR,
+    strokeWidth: 34,
+  })),
+};
 
 export function createMarkDrawable(
   position: Point,
   textEngine: TextEngine,
 ): Drawable {
-  const rect = { x: 23, y: 0, ...MARK_SIZE };
+  const rect = { x: 25, y: 0, ...MARK_SIZE };
   return {
     key: MARK_TEXT,
     position,
@@ -42,7 +60,7 @@ export function createMarkDrawable(
     text: MARK_TEXT,
     createShapes: () => ({
       foreground: [
-        ...SPRIG_SHAPES,
+        LOGO_SHAPE,
         ...createTextShapes(MARK_TEXT, textEngine, {
           rect,
           style: MARK_TEXT_STYLE,

@@ -215,7 +215,8 @@ export function listOverlayDrawables(
     insertionMarker
       ? createLine([insertionMarker.start, insertionMarker.end], {
           stroke: SELECTION_COLOR,
-          strokeWidth: 3.5,
+          strokeWidth: 10,
+          opacity: 0.25,
         })
       : null,
     createDragConnector(scene, overlay, liveOverlay),

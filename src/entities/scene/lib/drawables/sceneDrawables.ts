@@ -79,6 +79,12 @@ export function listSceneDrawables(
         createNodeDrawable(scene, node, getLabelState(node, overlay)),
       ),
     ),
+    ...listPaintedDecorations(scene, region).map(decoration =>
+      dimIfDragged(
+        decoration,
+        createDecorationDrawable(scene, decoration, decoration.id === editedId),
+      ),
+    ),
     ...scene.relations
       .filter(
         ({ maxBounds, getRoute }) =>
@@ -88,12 +94,6 @@ export function listSceneDrawables(
       .map(relation =>
         createRelationDrawable(scene, relation, relation.id === editedId),
       ),
-    ...listPaintedDecorations(scene, region).map(decoration =>
-      dimIfDragged(
-        decoration,
-        createDecorationDrawable(scene, decoration, decoration.id === editedId),
-      ),
-    ),
   ];
 }
 

@@ -1,5 +1,5 @@
 import { assemblePngFile } from './assemblePngFile';
-import { createDeflateWriter } from './createDeflateWriter';
+import { DeflateWriter } from './DeflateWriter';
 import type { Size } from '../../model/types';
 
 const UP_FILTER = 2;
@@ -7,11 +7,45 @@ const ADLER_MODULUS = 65_521;
 const HIGH_BITS = 0x80808080 | 0;
 
 /** Subtracts each of the four bytes separately, modulo 256. */
-function subtractBytes(first: number, second: number): number {
+function subtractPixels(
+  row: Int32Array,
+  rowAbove: Int32Array,
+  index: number,
+): number {
+  const pixel = row[index] as number;
+  const pixelAbove = rowAbove[index] as number;
   return (
-    ((first | HIGH_BITS) - (second & ~HIGH_BITS)) ^
-    ((first ^ ~second) & HIGH_BITS)
+    ((pixel | HIGH_BITS) - (pixelAbove & ~HIGH_BITS)) ^
+    ((pixel ^ ~pixelAbove) & HIGH_BITS)
   );
+}
+
+/** Returns the first index from `startIndex` at which the rows do not differ by `difference`. */
+function findRunEnd(
+  row: Int32Array,
+  rowAbove: Int32Array,
+  startIndex: number,
+  difference: number,
+): number {
+  const { length } = row;
+  let index = startIndex;
+  while (
+    difference === 0 &&
+    index + 4 <= length &&
+    row[index] === rowAbove[index] &&
+    row[index + 1] === rowAbove[index + 1] &&
+    row[index + 2] === rowAbove[index + 2] &&
+    row[index + 3] === rowAbove[index + 3]
+  ) {
+    index += 4;
+  }
+  while (
+    index < length &&
+    subtractPixels(row, rowAbove, index) === difference
+  ) {
+    index++;
+  }
+  return index;
 }
 
 /**
@@ -20,7 +54,7 @@ function subtractBytes(first: number, second: number): number {
  * run-length encoding compresses it at many times the speed of a general search.
  */
 export function createPngEncoder({ width, height }: Size) {
-  const writer = createDeflateWriter();
+  const writer = new DeflateWriter();
   let previousRow: Int32Array = new Int32Array(width);
   const adler = { low: 1, high: 0 };
 
@@ -54,20 +88,12 @@ export function createPngEncoder({ width, height }: Size) {
     writer.writeLiteral(UP_FILTER);
     adler.low += UP_FILTER;
     adler.high += adler.low;
-    let runStart = 0;
-    let runDifference = subtractBytes(row[0] as number, rowAbove[0] as number);
-    for (let index = 1; index < row.length; index++) {
-      const pixel = row[index] as number;
-      const pixelAbove = rowAbove[index] as number;
-      const difference =
-        pixel === pixelAbove ? 0 : subtractBytes(pixel, pixelAbove);
-      if (difference !== runDifference) {
-        writeRun(runDifference, index - runStart);
-        runStart = index;
-        runDifference = difference;
-      }
+    for (let index = 0; index < row.length;) {
+      const difference = subtractPixels(row, rowAbove, index);
+      const endIndex = findRunEnd(row, rowAbove, index + 1, difference);
+      writeRun(difference, endIndex - index);
+      index = endIndex;
     }
-    writeRun(runDifference, row.length - runStart);
     adler.low %= ADLER_MODULUS;
     adler.high %= ADLER_MODULUS;
   };

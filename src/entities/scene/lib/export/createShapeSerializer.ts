@@ -20,16 +20,33 @@ export function formatNumber(value: number, precision = 100): string {
   return String(Math.round(value * precision) / precision);
 }
 
+const CACHED_TENTHS_LIMIT = 8_000;
+const formattedTenths: (string | undefined)[] = Array.from({
+  length: 2 * CACHED_TENTHS_LIMIT,
+});
+
+/** Rounds to 0.1. Coordinates are relative to their node, so most values recur. */
+function formatCoordinate(value: number): string {
+  const tenths = Math.round(value * 10);
+  return Math.abs(tenths) < CACHED_TENTHS_LIMIT
+    ? (formattedTenths[tenths + CACHED_TENTHS_LIMIT] ??= String(tenths / 10))
+    : String(tenths / 10);
+}
+
 function serializeCommands(commands: PathCommands): string {
-  let pathData = '';
+  const tokens = [];
+  let previousVerb;
   for (const command of commands) {
-    pathData += PATH_LETTERS[command[0] ?? PATH_VERB.close];
+    const verb = command[0] ?? PATH_VERB.close;
+    if (verb !== previousVerb) {
+      tokens.push(PATH_LETTERS[verb]);
+      previousVerb = verb;
+    }
     for (let index = 1; index < command.length; index++) {
-      pathData +=
-        (index > 1 ? ' ' : '') + formatNumber(command[index] ?? 0, 10);
+      tokens.push(formatCoordinate(command[index] ?? 0));
     }
   }
-  return pathData;
+  return tokens.join(' ');
 }
 
 function serializePath(

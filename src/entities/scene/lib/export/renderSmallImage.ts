@@ -9,7 +9,7 @@ import { recordRegion } from '../skia/recordPicture';
 
 /** Below this scale text is about one pixel tall. */
 const MIN_DETAIL_SCALE = 0.07;
-const JPEG_QUALITY = 88;
+const JPEG_QUALITY = 84;
 
 /** Returns `page` as a data URI: JPEG, or PNG when it is transparent. */
 export function renderSmallImage(

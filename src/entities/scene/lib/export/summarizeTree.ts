@@ -1,6 +1,7 @@
 import type { MapTree, TreeNode } from '@abstract/records/tree';
 
 const MAX_VISIBLE_NODE_COUNT = 90;
+const MAX_DEPTH = 8;
 const MAX_ROOT_CHILD_COUNT = 30;
 
 function listVisibleChildren({
@@ -25,7 +26,7 @@ export function summarizeTree(tree: MapTree): MapTree {
   let level = listVisibleChildren(tree.root);
   for (
     let nodeCount = level.length;
-    level.length > 0 && nodeCount <= MAX_VISIBLE_NODE_COUNT;
+    maxDepth < MAX_DEPTH && nodeCount <= MAX_VISIBLE_NODE_COUNT;
     nodeCount += level.length
   ) {
     maxDepth++;

@@ -44,3 +44,7 @@ export function unpackPoints(coordinates: ArrayLike<number>): Point[] {
 export function convertToDegrees(radians: number): number {
   return (radians * 180) / Math.PI;
 }
+
+export function getDotProduct(first: Point, second: Point): number {
+  return first.x * second.x + first.y * second.y;
+}

@@ -2,6 +2,7 @@ import {
   addVector,
   getDirection,
   getDistance,
+  getDotProduct,
   ORIGIN,
   subtractPoints,
 } from './points';
@@ -101,8 +102,7 @@ export function getDistanceToPolyline(
   return points.reduce((minDistance, start, index) => {
     const end = points[index + 1] ?? start;
     const direction = getDirection(start, end);
-    const projection =
-      (point.x - start.x) * direction.x + (point.y - start.y) * direction.y;
+    const projection = getDotProduct(subtractPoints(point, start), direction);
     const nearestPoint = addVector(
       start,
       direction,

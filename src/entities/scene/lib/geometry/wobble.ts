@@ -9,8 +9,8 @@ import type { Point } from '../../model/types';
 export type Wobble = { seed: number; strength: number };
 
 const MAX_DISPLACEMENT = 3.2;
-const DRIFT_WAVELENGTH = 52;
-const JITTER_WAVELENGTH = 19;
+const DRIFT_WAVELENGTH = 42;
+const JITTER_WAVELENGTH = 16;
 const FADE_LENGTH = 20;
 
 export function createWobble(seed: number, wobbleSetting: number): Wobble {
@@ -48,7 +48,7 @@ export function applyWobble(
     return addVector(
       point,
       normals[index] ?? ORIGIN,
-      MAX_DISPLACEMENT * strength * envelope * Math.tanh(1.4 * noise),
+      MAX_DISPLACEMENT * strength * envelope * Math.tanh(1.7 * noise),
     );
   });
 }

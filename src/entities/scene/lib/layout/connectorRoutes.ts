@@ -5,7 +5,7 @@ import type {
   Rect,
   SceneNode,
 } from '../../model/types';
-import { addVector, subtractPoints } from '../geometry/points';
+import { addVector, ORIGIN, subtractPoints } from '../geometry/points';
 import { joinPolylines, sampleCurve, sampleLine } from '../geometry/polylines';
 import { getBoundingRect, getRectCenter, inflateRect } from '../geometry/rects';
 
@@ -90,7 +90,11 @@ function getRootPort(
     direction,
   );
   const spread = Math.log1p(Math.abs(y) / 110);
-  const angle = (Math.sign(y) * 1.5 * spread) / (spread + 1);
+  const halfExtent = (direction === 'down' ? root.width : root.height) / 2;
+  // On a large root, the port must not lie beyond the child.
+  const maxAngle = Math.asin(Math.min(1, (0.65 * Math.abs(y)) / halfExtent));
+  const angle =
+    Math.sign(y) * Math.min(maxAngle, (1.5 * spread) / (spread + 1));
   const radius = orientVector(
     { x: Math.cos(angle), y: Math.sin(angle) },
     direction,
@@ -118,23 +122,17 @@ export function getConnector(parent: SceneNode, node: SceneNode): Connector {
 
 function routeRootCurve({ x, y }: Point): Point[] {
   const bendLength = Math.sign(y) * Math.min(Math.abs(y), MAX_ROOT_BEND_LENGTH);
-  const bendStart = {
-    x: 0.3 * x * (y && 1 - bendLength / y),
-    y: y - bendLength,
-  };
-  const width = x - bendStart.x;
+  const aim = { x: 0.4 * x, y: y - 0.62 * bendLength };
+  const bendStart = addVector(ORIGIN, aim, y && (y - bendLength) / aim.y);
   const bend = sampleCurve([
     bendStart,
-    {
-      x: bendStart.x + 0.42 * width * (y ? bendLength / y : 1),
-      y: bendStart.y + 0.36 * bendLength,
-    },
-    { x: x - Math.max(0.62 * width, 30), y },
+    aim,
+    { x: x - Math.max(0.58 * x, 30), y },
     { x, y },
   ]);
   return bendStart.y === 0
     ? bend
-    : joinPolylines([sampleLine({ x: 0, y: 0 }, bendStart), bend]);
+    : joinPolylines([sampleLine(ORIGIN, bendStart), bend]);
 }
 
 function sampleCorner(start: Point, corner: Point, end: Point): Point[] {
@@ -156,7 +154,7 @@ function routeTrunk(end: Point, trunkOffset: number): Point[][] {
   return [
     trunkOffset === 0
       ? joinPolylines([
-          sampleCorner({ x: 0, y: 0 }, { x, y: 0 }, entry),
+          sampleCorner(ORIGIN, { x, y: 0 }, entry),
           sampleLine(entry, junction),
         ])
       : sampleLine({ x, y: trunkOffset - sign * TRUNK_EXIT_LENGTH }, junction),
@@ -177,7 +175,7 @@ function routeFromOrigin(
   const reach = Math.max(end.x * 0.55, Math.min(40, 30 - end.x));
   return [
     sampleCurve([
-      { x: 0, y: 0 },
+      ORIGIN,
       { x: reach * 0.9, y: 0 },
       { x: end.x - reach * 1.1, y: end.y },
       end,

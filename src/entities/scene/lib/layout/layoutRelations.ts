@@ -1,30 +1,15 @@
 import { listAncestorNodes, type MapTree } from '@abstract/records/tree';
 
+import { getCollisionCost, positionRelationLabel } from './relationCollisions';
 import { MAX_RELATION_REACH, routeRelation } from './routeRelation';
 import type {
-  CubicCurve,
-  Rect,
   RelationRoute,
   Scene,
-  SceneNode,
   SceneRelation,
   Size,
 } from '../../model/types';
-import {
-  addVector,
-  getDirection,
-  getDistance,
-  rotateVector,
-} from '../geometry/points';
-import { getCurvePoint, sampleCurve } from '../geometry/polylines';
-import {
-  createCenteredRect,
-  getBoundingRect,
-  getRectCenter,
-  inflateRect,
-  unionRects,
-} from '../geometry/rects';
-import { listNodesInRect } from '../queries/findNodes';
+import { sampleCurve } from '../geometry/polylines';
+import { getBoundingRect, inflateRect, unionRects } from '../geometry/rects';
 import type { TextEngine, TextStyle } from '../text/types';
 
 export const RELATION_TEXT_STYLE: TextStyle = {
@@ -33,42 +18,24 @@ export const RELATION_TEXT_STYLE: TextStyle = {
   maxWidth: 170,
 };
 
-const LABEL_GAP = 7;
-const LABEL_POSITIONS = [0.5, 0.35, 0.65, 0.22, 0.78];
+/** Routing assumes this label size, so that typing a label does not move the curve. */
+const TYPICAL_LABEL_SIZE: Size = { width: 90, height: 22 };
 const ARROWHEAD_MARGIN = 10;
-
-/** Prefers the middle of the curve's outer side, and avoids node labels. */
-function positionLabel(root: SceneNode, curve: CubicCurve, size: Size): Rect {
-  const chordCenter = getRectCenter(getBoundingRect([curve[0], curve[3]]));
-  const getChordDistance = (rect: Rect) =>
-    getDistance(getRectCenter(rect), chordCenter);
-  const countCollisions = (rect: Rect) =>
-    listNodesInRect({ root }, inflateRect(rect, 4)).length;
-  return LABEL_POSITIONS.flatMap(progress => {
-    const point = getCurvePoint(curve, progress);
-    const normal = rotateVector(
-      getDirection(point, getCurvePoint(curve, progress + 0.01)),
-      Math.PI / 2,
-    );
-    const distance =
-      LABEL_GAP +
-      (Math.abs(normal.x) * size.width + Math.abs(normal.y) * size.height) / 2;
-    return [distance, -distance]
-      .map(offset => createCenteredRect(addVector(point, normal, offset), size))
-      .sort(
-        (first, second) => getChordDistance(second) - getChordDistance(first),
-      );
-  }).reduce((best, rect) =>
-    countCollisions(rect) < countCollisions(best) ? rect : best,
-  );
-}
 
 /** A relation to a hidden node ends at that node's nearest visible ancestor. */
 export function layoutRelations(
   tree: MapTree,
-  { root, nodesById }: Pick<Scene, 'root' | 'nodesById'>,
+  {
+    root,
+    nodesById,
+    decorations,
+  }: Pick<Scene, 'root' | 'nodesById' | 'decorations'>,
   measureText: TextEngine['measureText'],
 ): SceneRelation[] {
+  const obstacles = {
+    root,
+    decorations: decorations.filter(({ record }) => record.kind !== 'stroke'),
+  };
   const findVisibleNode = (nodeId: string) => {
     const treeNode = tree.nodesById.get(nodeId) ?? tree.root;
     const visibleNode = [treeNode, ...listAncestorNodes(treeNode)].find(
@@ -84,9 +51,11 @@ export function layoutRelations(
       return [];
     }
     const computeRoute = (): RelationRoute => {
-      const curve = routeRelation(root, fromNode, toNode);
-      const labelBounds = positionLabel(
-        root,
+      const curve = routeRelation(fromNode, toNode, (candidate, costLimit) =>
+        getCollisionCost(obstacles, candidate, TYPICAL_LABEL_SIZE, costLimit),
+      );
+      const { rect: labelBounds } = positionRelationLabel(
+        obstacles,
         curve,
         measureText(record.label ?? '', RELATION_TEXT_STYLE),
       );

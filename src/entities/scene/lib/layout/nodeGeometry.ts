@@ -10,7 +10,7 @@ const ROOT_PADDING_Y = 20;
 const LOOP_EXPONENT = 2 / 2.2;
 const LABEL_PADDING_BOTTOM = 6;
 const UNDERLINE_INSET = 3;
-const BADGE_HEIGHT = 21;
+const BADGE_HEIGHT = 22;
 const BADGE_DIGIT_WIDTH = 8;
 
 function isRoot(node: SceneNode): boolean {

@@ -27,7 +27,7 @@ const NODE_STYLES_BY_DEPTH: NodeStyle[] = [
     fontSize: 34,
     lineHeight: 42,
     maxWidth,
-    paddingX: 26,
+    paddingX: 23,
     siblingGap: 0,
     parentGap: 0,
     penWidth: 2.7,

@@ -4,15 +4,17 @@ import {
   addVector,
   getDirection,
   getDistance,
+  getDotProduct,
   ORIGIN,
   rotateVector,
 } from '../geometry/points';
-import { getPolylineLength, sampleCurve } from '../geometry/polylines';
+import { getPolylineLength } from '../geometry/polylines';
 import { getRectCenter, inflateRect, unionRects } from '../geometry/rects';
-import { listNodesInRect } from '../queries/findNodes';
 
 /** Costs are in pixels of curve length. */
 type Port = { point: Point; normal: Point; cost: number };
+/** `chordWeight` turns each end from its port's normal towards the other end. */
+type Bend = { reachFactor: number; chordWeight: number };
 
 const SIDE_NORMALS = {
   right: { x: 1, y: 0 },
@@ -23,14 +25,22 @@ const SIDE_NORMALS = {
 const PORT_GAP = 6;
 /** Separates two opposite relations between the same nodes. */
 const PORT_SHIFT = 4;
-const OCCUPIED_PORT_COST = 170;
-const COLLISION_COST = 150;
-const LABEL_CLEARANCE = 5;
-const REACH_FACTORS = [1, 1.8, 3];
+const OCCUPIED_PORT_COST = 260;
+const SLIGHT_BEND: Bend = { reachFactor: 1, chordWeight: 0.6 };
+const WIDEST_BEND: Bend = { reachFactor: 2.8, chordWeight: 0 };
+const BENDS = [
+  SLIGHT_BEND,
+  { reachFactor: 1.2, chordWeight: 0.1 },
+  { reachFactor: 1.9, chordWeight: 0.1 },
+  WIDEST_BEND,
+];
 const MAX_BASE_REACH = 170;
+/** A shorter arrow is mostly arrowhead. */
+const MIN_PREFERRED_LENGTH = 80;
+const SHORTFALL_COST = 7;
 
 /** No control point is farther than this from the box of its node. */
-export const MAX_RELATION_REACH = MAX_BASE_REACH * Math.max(...REACH_FACTORS);
+export const MAX_RELATION_REACH = MAX_BASE_REACH * WIDEST_BEND.reachFactor;
 
 function listPorts(node: SceneNode, shift: number): Port[] {
   const box = inflateRect(
@@ -38,10 +48,10 @@ function listPorts(node: SceneNode, shift: number): Port[] {
     PORT_GAP,
   );
   const center = getRectCenter(box);
-  const growth = SIDE_NORMALS[node.direction];
   return Object.values(SIDE_NORMALS).map(normal => {
     const facesParent =
-      node.parent !== null && normal.x * growth.x + normal.y * growth.y < 0;
+      node.parent !== null &&
+      getDotProduct(normal, SIDE_NORMALS[node.direction]) < 0;
     const facesChildren = node.children.some(
       child => SIDE_NORMALS[child.direction] === normal,
     );
@@ -56,72 +66,71 @@ function listPorts(node: SceneNode, shift: number): Port[] {
   });
 }
 
-function createCurve(start: Port, end: Port, reachFactor: number): CubicCurve {
-  const distance = getDistance(start.point, end.point);
-  const reach = reachFactor * Math.min(MAX_BASE_REACH, 24 + 0.32 * distance);
+function createCurve(
+  start: Port,
+  end: Port,
+  { reachFactor, chordWeight }: Bend,
+): CubicCurve {
   const chord = getDirection(start.point, end.point);
   const perpendicular = rotateVector(chord, Math.PI / 2);
-  const normalSum = addVector(start.normal, end.normal);
+  const sideways = getDotProduct(
+    addVector(start.normal, end.normal),
+    perpendicular,
+  );
+  const reach =
+    reachFactor *
+    Math.min(
+      MAX_BASE_REACH,
+      22 * Math.abs(sideways) + 0.33 * getDistance(start.point, end.point),
+    );
   // Both ends lean to the same side, so that facing ports are joined by an arc.
-  const lean =
-    normalSum.x * perpendicular.x + normalSum.y * perpendicular.y > 0
-      ? 0.4
-      : -0.4;
-  const getControlPoint = ({ point, normal }: Port, chordWeight: number) =>
+  const lean = addVector(ORIGIN, perpendicular, sideways > 0 ? 0.5 : -0.5);
+  const getControlPoint = ({ point, normal }: Port, weight: number) =>
     addVector(
       point,
-      getDirection(
-        ORIGIN,
-        addVector(addVector(normal, chord, chordWeight), perpendicular, lean),
-      ),
+      getDirection(ORIGIN, addVector(addVector(normal, lean), chord, weight)),
       reach,
     );
   return [
     start.point,
-    getControlPoint(start, 0.6),
-    getControlPoint(end, -0.6),
+    getControlPoint(start, chordWeight),
+    getControlPoint(end, -chordWeight),
     end.point,
   ];
 }
 
-/** Returns the short curve between the edges of two nodes that crosses the fewest labels. */
+/** Returns the curve between the edges of two nodes with the least length plus `getCollisionCost`. */
 export function routeRelation(
-  root: SceneNode,
   fromNode: SceneNode,
   toNode: SceneNode,
+  getCollisionCost: (curve: CubicCurve, costLimit: number) => number,
 ): CubicCurve {
   const endPorts = listPorts(toNode, -PORT_SHIFT);
   const candidates = listPorts(fromNode, PORT_SHIFT)
     .flatMap(start =>
       endPorts.flatMap(end =>
-        REACH_FACTORS.map(reachFactor => {
-          const curve = createCurve(start, end, reachFactor);
-          const shortfall = Math.max(
-            0,
-            36 - getDistance(start.point, end.point),
-          );
+        BENDS.map(bend => {
+          const curve = createCurve(start, end, bend);
+          const length =
+            (getPolylineLength(curve) + getDistance(start.point, end.point)) /
+            2;
+          const shortfall = Math.max(0, MIN_PREFERRED_LENGTH - length);
           return {
             curve,
-            cost:
-              getPolylineLength(curve) + start.cost + end.cost + 8 * shortfall,
+            cost: length + start.cost + end.cost + SHORTFALL_COST * shortfall,
           };
         }),
       ),
     )
     .sort((first, second) => first.cost - second.cost);
 
-  const isNearLabel = (point: Point) =>
-    listNodesInRect(
-      { root },
-      inflateRect({ ...point, width: 0, height: 0 }, LABEL_CLEARANCE),
-    ).length > 0;
-
   let minCost = Infinity;
   for (const candidate of candidates) {
     if (candidate.cost < minCost) {
-      candidate.cost +=
-        COLLISION_COST *
-        sampleCurve(candidate.curve).filter(isNearLabel).length;
+      candidate.cost += getCollisionCost(
+        candidate.curve,
+        minCost - candidate.cost,
+      );
       minCost = Math.min(minCost, candidate.cost);
     }
   }
@@ -135,15 +144,13 @@ export function routeRelationToPoint(
   fromNode: SceneNode,
   point: Point,
 ): CubicCurve {
-  const start = listPorts(fromNode, PORT_SHIFT).reduce((nearest, port) =>
-    getDistance(port.point, point) + port.cost <
-    getDistance(nearest.point, point) + nearest.cost
-      ? port
-      : nearest,
+  const getCost = (port: Port) => getDistance(port.point, point) + port.cost;
+  const start = listPorts(fromNode, PORT_SHIFT).reduce((best, port) =>
+    getCost(port) < getCost(best) ? port : best,
   );
   return createCurve(
     start,
     { point, normal: getDirection(point, start.point), cost: 0 },
-    1,
+    SLIGHT_BEND,
   );
 }

@@ -12,7 +12,9 @@ import { routeConnector, type Connector } from '../layout/connectorRoutes';
 import { getInputPort, getOutputPort } from '../layout/nodeGeometry';
 import { getNodeStyle } from '../layout/nodeStyles';
 
-const MAJOR_MARKER = { startWidth: 17, endWidth: 5.5, opacity: 0.68 };
+const MAJOR_MARKER = { startWidth: 17, endWidth: 6, opacity: 0.68 };
+/** The number of underline points over which a major marker continues. */
+const MAJOR_MARKER_OVERRUN = 3;
 const MINOR_MARKER = {
   widthPerPenWidth: 3.7,
   offset: { x: 0.7, y: 1.3 },
@@ -32,11 +34,11 @@ function createMarkerLine(
     ...deriveWobble(wobble, 3),
     strength: wobble.strength * 0.4,
   });
-  if (depth === 1 && node.trunkOffset === null) {
+  if (depth === 1 && node.parent && node.trunkOffset === null) {
     const { startWidth, endWidth, opacity } = MAJOR_MARKER;
     const getWidth = (distance: number, length: number) =>
-      endWidth +
-      (startWidth - endWidth) * (1 - distance / (length || 1)) ** 1.15;
+      (endWidth + (startWidth - endWidth) * (1 - distance / (length || 1))) *
+      getTaperRatio(length - distance, 60);
     return {
       path: createRibbonPath(centerline, getWidth),
       fill: color,
@@ -94,7 +96,11 @@ export function createBranchShapes(
       endTaper: isDownward || children.length > 0 ? 0 : 26,
     }),
   ];
-  const markerLines = [depth === 1 ? line.slice(0, connectorPointCount) : line];
+  const markerLines = [
+    depth === 1
+      ? line.slice(0, connectorPointCount + MAJOR_MARKER_OVERRUN)
+      : line,
+  ];
 
   if (isDownward) {
     const points = applyWobble(underline, {

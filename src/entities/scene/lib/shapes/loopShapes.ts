@@ -18,7 +18,7 @@ import type { TextEngine, TextStyle } from '../text/types';
 
 const LOOP_FILL_COLOR = '#FFFEFA';
 const BADGE_TEXT_STYLE: TextStyle = {
-  fontSize: 15,
+  fontSize: 17,
   lineHeight: 20,
   maxWidth: 100,
 };
@@ -52,7 +52,7 @@ export function createRootLoopShapes(box: Rect, wobble: Wobble): Shape[] {
   const { penWidth } = getNodeStyle(0);
   const startAngle = -2.3 + 0.25 * getRandomValue(wobble.seed, 0);
   const separation = 1.6 + 3.2 * wobble.strength;
-  const loopWobble = { ...wobble, strength: wobble.strength * 0.65 };
+  const loopWobble = { ...wobble, strength: wobble.strength * 0.8 };
   const loop = applyWobble(
     sampleLoop(
       box,

@@ -44,28 +44,40 @@ function recordDrawable({
 
 /** Keeps the pictures of recent drawables, so that one that only moves is not rebuilt. */
 export function createPainter(): Painter {
+  // A picture that is evicted during a call can still be needed by that call.
+  const evictedPictures: SkPicture[] = [];
+  const disposeEvictedPictures = () =>
+    evictedPictures.splice(0).forEach(picture => picture.dispose());
   const cache = createCache<Pictures>(PICTURE_CACHE_CAPACITY, pictures =>
-    DRAWING_PASSES.forEach(pass => pictures[pass]?.dispose()),
+    evictedPictures.push(...Object.values(pictures)),
   );
   return {
     drawContent(canvas, region, { paper, drawables }) {
       if (paper) {
         drawPaper(canvas, paper, region);
       }
+      const entries = drawables.map(drawable => ({
+        position: drawable.position,
+        pictures: cache.getOrCreate(drawable.key, () =>
+          recordDrawable(drawable),
+        ),
+      }));
       for (const pass of DRAWING_PASSES) {
-        for (const drawable of drawables) {
-          const picture = cache.getOrCreate(drawable.key, () =>
-            recordDrawable(drawable),
-          )[pass];
+        for (const { position, pictures } of entries) {
+          const picture = pictures[pass];
           if (picture) {
             canvas.save();
-            canvas.translate(drawable.position.x, drawable.position.y);
+            canvas.translate(position.x, position.y);
             canvas.drawPicture(picture);
             canvas.restore();
           }
         }
       }
+      disposeEvictedPictures();
     },
-    dispose: cache.clear,
+    dispose() {
+      cache.clear();
+      disposeEvictedPictures();
+    },
   };
 }

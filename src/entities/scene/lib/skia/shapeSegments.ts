@@ -6,6 +6,9 @@ import { listParagraphRuns } from './listParagraphRuns';
 import { fontProvider } from './skiaFonts';
 import type { GlyphRun, TextSegment, TextShaper } from '../text/types';
 
+/** Skia merges adjacent segments of equal font and size into one run. */
+const MISSING_GLYPH_SCALE = 0.95;
+
 function createBuilder(textDirection: TextDirection) {
   return Skia.ParagraphBuilder.Make(
     { textDirection, textAlign: TextAlign.Left, disableHinting: true },
@@ -43,8 +46,10 @@ export const shapeSegments: TextShaper = (
   segments,
   { fontSize, maxWidth, isRightToLeft },
 ) => {
-  const getFontSize = ({ fontId }: TextSegment) =>
-    fontSize * TYPEFACES[fontId].sizeScale;
+  const getFontSize = ({ fontId, isMissing }: TextSegment) =>
+    fontSize *
+    TYPEFACES[fontId].sizeScale *
+    (isMissing ? MISSING_GLYPH_SCALE : 1);
   const builder = isRightToLeft ? rightToLeftBuilder : leftToRightBuilder;
   builder.reset();
   for (const segment of segments) {
@@ -57,14 +62,12 @@ export const shapeSegments: TextShaper = (
   }
   const paragraph = builder.build();
   paragraph.layout(maxWidth);
-  const lines = paragraph
-    .getLineMetrics()
-    .map(({ left, baseline, width }) => ({
-      left,
-      baseline: Math.round(baseline),
-      width,
-      runs: [] as GlyphRun[],
-    }));
+  const lines = paragraph.getLineMetrics().map(({ left, baseline, width }) => ({
+    left,
+    baseline: Math.round(baseline),
+    width,
+    runs: [] as GlyphRun[],
+  }));
   for (const { byteOffset, glyphIds, positions } of listParagraphRuns(
     paragraph,
   )) {

@@ -1,6 +1,7 @@
 import { MAX_NODE_COUNT } from '@abstract/records/limits';
 import type { MapFont } from '@abstract/records/types';
 
+import { createLineShaper, WORD_FONT_SIZE } from './createLineShaper';
 import { getTextSize } from './estimatedTextEngine';
 import {
   resolveGrapheme,
@@ -68,20 +69,29 @@ export function createTextEngine({
   const wrapSimpleText = (text: string, { maxWidth, fontSize }: TextStyle) =>
     wrapText(text, maxWidth, charCode => getAdvance(charCode) * fontSize);
 
-  const shapeText = (text: string, style: TextStyle) =>
-    getCaches(style).lines.getOrCreate(text, () => {
-      const isSimple = isSimpleText(text);
-      const displayText = isSimple
-        ? wrapSimpleText(text, style)
-            .map(line => line.text)
-            .join('\n')
-        : normalizeDisplayText(text);
-      return shapeSegments(segmentText(displayText, getResolvedGrapheme), {
-        fontSize: style.fontSize,
-        maxWidth: isSimple ? UNLIMITED_WIDTH : style.maxWidth,
-        isRightToLeft: isRightToLeft(text),
-      });
+  const shapeParagraph = (text: string, fontSize: number, maxWidth: number) =>
+    shapeSegments(segmentText(text, getResolvedGrapheme), {
+      fontSize,
+      maxWidth,
+      isRightToLeft: isRightToLeft(text),
     });
+  const shapeSimpleLine = createLineShaper(
+    words => shapeParagraph(words.join('\n'), WORD_FONT_SIZE, UNLIMITED_WIDTH),
+    getAdvance,
+  );
+
+  const shapeText = (text: string, style: TextStyle) =>
+    isSimpleText(text)
+      ? wrapSimpleText(text, style).map(line =>
+          shapeSimpleLine(line.text, style.fontSize),
+        )
+      : getCaches(style).lines.getOrCreate(text, () =>
+          shapeParagraph(
+            normalizeDisplayText(text),
+            style.fontSize,
+            style.maxWidth,
+          ),
+        );
 
   const measureText = (text: string, style: TextStyle) =>
     getCaches(style).sizes.getOrCreate(text, () =>

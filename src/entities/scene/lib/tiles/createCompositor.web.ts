@@ -8,6 +8,7 @@ import type {
   SceneOverlay,
   Viewport,
 } from '../../model/types';
+import { getDragOpacity } from '../drawables/getDragOpacity';
 import { listLiveStrokeDrawables } from '../drawables/liveStrokeDrawables';
 import { listOverlayDrawables } from '../drawables/overlayDrawables';
 import {
@@ -29,7 +30,7 @@ const ZOOM_SETTLE_DELAY_MS = 90;
 const REFINE_BUDGET_MS = 9;
 const PREFETCH_BUDGET_MS = 5;
 
-/** Composes the map, the dragged element and the overlay from cached tiles. */
+/** Composes the map, the overlay and the dragged element from cached tiles. */
 export function createCompositor(context: CanvasRenderingContext2D) {
   const renderer = createTileRenderer(devicePixelRatio > 1.5 ? 384 : 256);
   const sceneLayer = createTileLayer(renderer);
@@ -107,7 +108,12 @@ export function createCompositor(context: CanvasRenderingContext2D) {
       context.fillStyle = paper.color;
       context.fillRect(0, 0, context.canvas.width, context.canvas.height);
       const isComplete = sceneLayer.drawLayer(lastFrame, scene);
+      drawOverlay(lastFrame, input);
       if (overlay.draggedElement) {
+        context.globalAlpha = getDragOpacity(
+          overlay.draggedElement,
+          liveOverlay,
+        );
         dragLayer.drawLayer(
           {
             ...lastFrame,
@@ -116,10 +122,11 @@ export function createCompositor(context: CanvasRenderingContext2D) {
           },
           drag,
         );
+        context.globalAlpha = 1;
       } else {
         dragLayer.clear();
       }
-      drawOverlay(lastFrame, input);
+
       return isComplete && !lastFrame.isZooming;
     },
     /** Rasterizes tiles around the viewport. Returns false when some remain. */

@@ -39,16 +39,14 @@ export function createTileGrid(renderer: TileRenderer, scale: number) {
 
   const listStaleCells = (area: Rect, source: TileSource) => {
     const cells = [];
-    for (
-      let row = Math.floor(area.y / extent);
-      row * extent < area.y + area.height;
-      row++
-    ) {
-      for (
-        let column = Math.floor(area.x / extent);
-        column * extent < area.x + area.width;
-        column++
-      ) {
+    const firstRow = Math.floor(area.y / extent);
+    const firstColumn = Math.floor(area.x / extent);
+    const rowCount = (area.y + area.height) / extent - firstRow;
+    const columnCount = (area.x + area.width) / extent - firstColumn;
+    for (let rowIndex = 0; rowIndex < rowCount; rowIndex++) {
+      for (let columnIndex = 0; columnIndex < columnCount; columnIndex++) {
+        const row = firstRow + rowIndex;
+        const column = firstColumn + columnIndex;
         const key = `${column} ${row}`;
         if (tiles.get(key)?.source !== source) {
           cells.push({

@@ -1,0 +1,141 @@
+import fc from 'fast-check';
+
+import { MAX_NODE_DEPTH } from '@abstract/records/limits';
+import { listSubtreeNodes } from '@abstract/records/tree';
+
+import { computeLayout } from './computeLayout';
+import { getConnector, routeConnector } from './connectorRoutes';
+import { getInputPort } from './nodeGeometry';
+import { createTestTree, listFanNodes } from '../../testing/createTestTree';
+import { treeArbitrary } from '../../testing/treeArbitrary';
+import { subtractPoints } from '../geometry/points';
+import { getDistanceToPolyline } from '../geometry/polylines';
+import {
+  getBoundingRect,
+  getDistanceToRect,
+  inflateRect,
+  rectsIntersect,
+} from '../geometry/rects';
+import { estimatedTextEngine } from '../text/estimatedTextEngine';
+
+const layOutTree = tree =>
+  computeLayout(tree, estimatedTextEngine.measureText).nodes;
+const assertForTrees = predicate =>
+  fc.assert(fc.property(treeArbitrary, predicate), {
+    seed: 1,
+    numRuns: 150,
+    endOnFailure: true,
+  });
+
+describe('computeLayout', () => {
+  it('positions exactly the visible nodes, with no overlap', () => {
+    assertForTrees(tree => {
+      const nodes = layOutTree(tree);
+      const expectedNodes = listSubtreeNodes(
+        tree.root,
+        node => !node.record.collapsed,
+      );
+      const overlappingNodes = nodes.filter(node =>
+        nodes.some(other => other !== node && rectsIntersect(node, other)),
+      );
+      expect(nodes.map(({ id }) => id)).toEqual(
+        expectedNodes.map(({ id }) => id),
+      );
+      expect(overlappingNodes.map(({ id }) => id)).toEqual([]);
+    });
+  });
+
+  it('routes no connector through a node other than its parent', () => {
+    assertForTrees(tree => {
+      const nodes = layOutTree(tree);
+      for (const node of nodes.slice(1)) {
+        const points = routeConnector(
+          getConnector(node.parent, node),
+          getInputPort(node),
+        ).flat();
+        const bounds = inflateRect(getBoundingRect(points), 1);
+        const boxes = nodes
+          .filter(
+            other => other !== node.parent && rectsIntersect(other, bounds),
+          )
+          .map(other => inflateRect(other, -1));
+        expect(
+          boxes.filter(box =>
+            points.some(point => getDistanceToRect(point, box) === 0),
+          ),
+        ).toEqual([]);
+      }
+    });
+  });
+
+  it.each([
+    ['balanced', ['right', 'left']],
+    ['right', ['right', 'right']],
+    ['left', ['left', 'left']],
+    ['down', ['down', 'down']],
+  ])(
+    'positions root children of sides R and L in layout %s',
+    (layout, expectedDirections) => {
+      const nodes = [
+        {},
+        { parentId: 'n0', side: 'R' },
+        { parentId: 'n0', side: 'L' },
+      ];
+      const [root, ...children] = layOutTree(createTestTree({ layout, nodes }));
+      children.forEach((child, index) => {
+        const gaps = {
+          right: child.x - root.x - root.width,
+          left: root.x - child.x - child.width,
+          down: child.y - root.y - root.height,
+        };
+        expect(gaps[expectedDirections[index]]).toBeGreaterThan(0);
+      });
+    },
+  );
+
+  it('applies an offset to the node and its descendants only', () => {
+    const nodes = [...listFanNodes(1), { parentId: 'n0' }];
+    const before = layOutTree(createTestTree({ nodes }));
+    Object.assign(nodes[1], { offsetX: 200, offsetY: -30 });
+    const after = layOutTree(createTestTree({ nodes }));
+    expect(
+      after.map((node, index) => subtractPoints(node, before[index])),
+    ).toEqual([
+      { x: 0, y: 0 },
+      { x: 200, y: -30 },
+      { x: 200, y: -30 },
+      { x: 0, y: 0 },
+    ]);
+  });
+
+  it('keeps a trunk continuous when one of its nodes has an offset', () => {
+    const nodes = listFanNodes(30);
+    Object.assign(nodes[8], { offsetX: 300 });
+    const leaves = layOutTree(createTestTree({ nodes })).slice(2);
+    const lines = leaves.map(leaf =>
+      routeConnector(
+        getConnector(leaf.parent, leaf),
+        getInputPort(leaf),
+      ).flat(),
+    );
+    const detachedLines = lines.filter(line =>
+      lines.every(
+        other => other === line || getDistanceToPolyline(line[0], other) > 0.01,
+      ),
+    );
+    expect(leaves.filter(leaf => leaf.trunkOffset).length).toBeGreaterThan(20);
+    expect(detachedLines).toEqual([]);
+  });
+
+  it('lays out a chain of MAX_NODE_DEPTH nodes', () => {
+    const nodes = [
+      {},
+      ...Array.from({ length: MAX_NODE_DEPTH }, (_, index) => ({
+        parentId: `n${index}`,
+      })),
+    ];
+    expect(layOutTree(createTestTree({ nodes }))).toHaveLength(
+      MAX_NODE_DEPTH + 1,
+    );
+  });
+});

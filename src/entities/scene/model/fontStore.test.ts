@@ -1,0 +1,119 @@
+/** @jest-environment @shopify/react-native-skia/jestEnv.js */
+import '../testing/setUpSkia';
+
+import { MAP_FONTS } from '@abstract/records/constants';
+import { readFontFile } from '@shared/lib/fonts/readFontFile';
+
+import { computeWithFonts, getTextEngine, resetFailedFonts } from './fontStore';
+
+const style = { fontSize: 20, lineHeight: 25, maxWidth: 260 };
+
+const shapeText = (text, font = 'patrickHand') =>
+  computeWithFonts(() => getTextEngine(font).shapeText(text, style));
+const measureText = (text, font = 'patrickHand') =>
+  computeWithFonts(() => getTextEngine(font).measureText(text, style));
+
+async function listGlyphs(text) {
+  return (await shapeText(text))
+    .flatMap(line => line.runs)
+    .flatMap(({ fontId, glyphIds, positions }) =>
+      glyphIds.map((glyphId, index) => ({
+        fontId,
+        glyphId,
+        x: positions[index].x,
+      })),
+    )
+    .sort((first, second) => first.x - second.x);
+}
+
+const listGlyphIds = async text =>
+  (await listGlyphs(text)).map(({ glyphId }) => glyphId);
+
+describe('text engine', () => {
+  it('loads only the fallback font that the text needs', async () => {
+    await shapeText('Plan');
+    readFontFile.mockClear();
+    await shapeText('Plan สวัสดี');
+    expect(readFontFile.mock.calls).toEqual([['notoSansThai']]);
+  });
+
+  it('reports a font that fails to load, and recovers on a retry', async () => {
+    await shapeText('Plan');
+    readFontFile.mockRejectedValueOnce(new Error('Network request failed'));
+    expect(await listGlyphIds('שלום')).toEqual([0, 0, 0, 0]);
+    resetFailedFonts();
+    expect(await listGlyphIds('שלום')).not.toContain(0);
+  });
+
+  it.each([
+    ['東京', 'yomogi', 2],
+    ['서울', 'nanumPenScript', 2],
+    ['Привет', 'playpenSans', 6],
+    ['👩🏽‍🔬', 'notoEmoji', 1],
+    ['这', 'notoSansSc', 1],
+    ['क', 'notoSansDevanagari', 1],
+  ])(
+    'draws %s in %s with %d glyphs',
+    async (text, expectedFontId, expectedCount) => {
+      const glyphs = await listGlyphs(text);
+      expect(
+        glyphs.map(({ fontId, glyphId }) => glyphId > 0 && fontId),
+      ).toEqual(Array(expectedCount).fill(expectedFontId));
+    },
+  );
+
+  it('draws the missing-glyph symbol only for a character that no font has', async () => {
+    expect((await listGlyphIds('aதb')).map(glyphId => glyphId === 0)).toEqual([
+      false,
+      true,
+      false,
+    ]);
+  });
+
+  it('reorders and joins right-to-left text', async () => {
+    const glyphs = await listGlyphs('خطة (2027) v2!');
+    const expectedLatinIds = await listGlyphIds('!v2\t(2027)');
+    expect(glyphs.slice(0, 10).map(({ glyphId }) => glyphId)).toEqual(
+      expectedLatinIds,
+    );
+    expect(glyphs.at(-1).fontId).toBe('notoSansArabic');
+    expect(await listGlyphIds('خطة')).not.toContain(
+      (await listGlyphIds('ط'))[0],
+    );
+  });
+
+  it('draws decomposed text like composed text', async () => {
+    expect(await listGlyphIds('éが'.normalize('NFD'))).toEqual(
+      await listGlyphIds('éが'),
+    );
+  });
+
+  it.each(['', ' ', 'a\n', '\n\nb', '🙂\n', '\n🙂\n\nb', '\u200B'])(
+    'measures one line per line of %j',
+    async text => {
+      expect((await measureText(text)).height).toBe(
+        text.split('\n').length * style.lineHeight,
+      );
+    },
+  );
+
+  it.each(MAP_FONTS)(
+    'fits shaped text in its measured box in %s',
+    async font => {
+      for (const text of [
+        'AVATAR office',
+        'W'.repeat(500),
+        'Walking to the old temple '.repeat(19),
+        '東京の旅。'.repeat(100),
+        '🙂 smile '.repeat(50),
+      ]) {
+        const { width, height } = await measureText(text, font);
+        const lines = await shapeText(text, font);
+        const shapedWidth = Math.max(...lines.map(line => line.width));
+        expect(lines.length * style.lineHeight).toBe(height);
+        expect(shapedWidth).toBeLessThan(width + 7);
+        expect(shapedWidth).toBeGreaterThan(width * 0.88);
+      }
+    },
+  );
+});
