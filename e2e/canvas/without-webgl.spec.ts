@@ -1,4 +1,4 @@
-import { findChromium } from '../../config/findChromium';
+import { createLaunchOptions } from '../../config/createLaunchOptions';
 import {
   addNode,
   countPixels,
@@ -10,12 +10,9 @@ import {
 } from '../support/canvas';
 import { expect, test } from '../support/test';
 
-test.use({
-  launchOptions: {
-    executablePath: findChromium(),
-    args: ['--disable-3d-apis'],
-  },
-});
+const launchOptions = createLaunchOptions();
+launchOptions.args.push('--disable-3d-apis');
+test.use({ launchOptions });
 
 test('draws and pans a map without WebGL', async ({ page }) => {
   await page.goto('/');

@@ -35,7 +35,7 @@ export async function waitUntilSaved(page) {
 
 /** Waits until the map is drawn and mirrored, and the viewport is at rest. */
 export async function waitForCanvas(page) {
-  await expect(page.getByTestId('scene-view')).toBeAttached();
+  await page.getByTestId('scene-view').waitFor({ state: 'attached' });
   await page.evaluate(async () => {
     let previousPosition;
     for (let stableFrameCount = 0; stableFrameCount < 3;) {

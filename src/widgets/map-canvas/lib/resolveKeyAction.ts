@@ -2,6 +2,7 @@ import type { Point } from '@entities/scene/model/types';
 
 export type KeyPress = {
   key: string;
+  code: string;
   altKey: boolean;
   ctrlKey: boolean;
   metaKey: boolean;
@@ -108,8 +109,15 @@ const KEY_TABLES: Record<
 
 const isCharacterKey = (key: string) => [...key].length === 1;
 
+/** On a non-Latin layout, a letter key is identified by its position. */
+function getLatinKey({ key, code }: KeyPress): string {
+  return /^[ -~]+$/.test(key) ? key : (/^Key(.)$/.exec(code)?.[1] ?? key);
+}
+
 /** Ignores Shift on symbols and digits, which need it on some keyboard layouts. */
-function formatKeyPress({ key, altKey, ctrlKey, metaKey, shiftKey }: KeyPress) {
+function formatKeyPress(keyPress: KeyPress) {
+  const { altKey, ctrlKey, metaKey, shiftKey } = keyPress;
+  const key = getLatinKey(keyPress);
   const isSymbol = isCharacterKey(key) && !/[a-z]/i.test(key);
   return [
     ctrlKey || metaKey ? 'Mod+' : '',

@@ -55,7 +55,7 @@ describe('viewportMath', () => {
       y: 300,
       zoom: 0.25,
     });
-    expect(computeInitialViewport(scene, area)).toEqual({
+    expect(computeInitialViewport(scene, area, root)).toEqual({
       x: 200,
       y: 300,
       zoom: 1,

@@ -97,14 +97,15 @@ export function computeFitViewport(
   );
 }
 
-/** Shows the whole map, or its root at full size when it cannot fit. */
+/** Shows the whole map, or `fallbackRect` at full size when the map cannot fit. */
 export function computeInitialViewport(
   scene: SceneExtent,
   area: Rect,
+  fallbackRect: Rect,
 ): Viewport {
   return getFitZoom(scene.bounds, area) >= MIN_ZOOM
     ? computeFitViewport(scene, area)
-    : alignPoints(getRectCenter(scene.root), getRectCenter(area), 1);
+    : alignPoints(getRectCenter(fallbackRect), getRectCenter(area), 1);
 }
 
 /** Prefers the end of a range that is too long, since the caret is there. */

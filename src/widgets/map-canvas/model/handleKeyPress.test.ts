@@ -4,6 +4,10 @@ import { writeInputText } from '@features/edit-node/model/textEditThunks';
 import { handleKeyPress } from './handleKeyPress';
 import { createEditorHarness } from '../testing/createEditorHarness';
 
+jest.mock('@entities/scene/model/fontStore', () =>
+  jest.requireActual('../testing/estimatedFontStore'),
+);
+
 const NOTATION = 'R(A(A1 A2 A3) B(B1) C(C1))';
 
 async function createKeyboard(selectedText) {
@@ -87,6 +91,14 @@ describe('handleKeyPress', () => {
       expect(editor.getNotation()).toBe(NOTATION);
     },
   );
+
+  it('recognizes a shortcut on a Cyrillic layout', async () => {
+    const editor = await createKeyboard('A');
+
+    editor.pressKey('а', { code: 'KeyF', ctrlKey: true });
+
+    expect(editor.getState().editor.isFindOpen).toBe(true);
+  });
 
   it('folds on a layout on which the slash needs Shift', async () => {
     const editor = await createKeyboard('A');

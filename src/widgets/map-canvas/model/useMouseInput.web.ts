@@ -74,13 +74,6 @@ export function useMouseInput(
       options,
     );
     surface?.addEventListener('contextmenu', handleContextMenu, options);
-    // Suppresses the browser's own gestures: its click would hit a control that
-    // the tap opened, and its fling would swallow the next tap on a button.
-    surface?.addEventListener(
-      'touchstart',
-      event => event.cancelable && event.preventDefault(),
-      options,
-    );
     return () => abortController.abort();
   }, [controller, tracker]);
 }

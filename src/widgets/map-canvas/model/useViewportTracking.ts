@@ -33,9 +33,9 @@ export function useViewportTracking({
   const isMotionReduced = useReducedMotion();
   const request = useAppSelector(selectViewportRequest);
   const textEdit = useAppSelector(selectTextEdit);
-  const markerTarget = useAppSelector(state =>
-    selectTool(state).kind === 'marker' ? selectSelection(state) : null,
-  );
+  const selection = useAppSelector(selectSelection);
+  const markerTarget =
+    useAppSelector(selectTool).kind === 'marker' && selection;
   const previousSceneRef = useRef(scene);
   const initialViewportRef = useRef(controller.getViewport());
   const previewStartRef = useRef<{ viewport: Viewport; layout: string }>(null);
@@ -57,7 +57,12 @@ export function useViewportTracking({
   // Repeated with the measured labels unless the viewport has moved since.
   const initializeViewport = useEffectEvent(() => {
     if (controller.getTargetViewport() === initialViewportRef.current) {
-      initialViewportRef.current = computeInitialViewport(scene, area);
+      const selectedNode = selection && scene.nodesById.get(selection.id);
+      initialViewportRef.current = computeInitialViewport(
+        scene,
+        area,
+        selectedNode ?? scene.root,
+      );
       controller.setViewport(initialViewportRef.current);
     } else if (request?.kind === 'center') {
       applyRequest(request);

@@ -1,4 +1,4 @@
-import { use, useDeferredValue } from 'react';
+import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { selectSelection } from '@entities/map/model/selectionSlice';
@@ -8,6 +8,7 @@ import { AccessibleElementList } from './AccessibleElementList';
 import { ACCESSIBILITY_LAYER_ID } from '../lib/elementIds';
 import type { ViewportController } from '../model/createViewportController';
 import { SceneContext } from '../model/SceneContext';
+import { useValueAfterPaint } from '../model/useValueAfterPaint';
 
 type Props = { controller: ViewportController };
 
@@ -15,8 +16,8 @@ type Props = { controller: ViewportController };
 export function AccessibilityLayer({ controller }: Props) {
   const currentScene = use(SceneContext);
   const currentSelectedId = useAppSelector(selectSelection)?.id;
-  const scene = useDeferredValue(currentScene, null);
-  const selectedId = useDeferredValue(currentSelectedId);
+  const scene = useValueAfterPaint(currentScene);
+  const selectedId = useValueAfterPaint(currentSelectedId);
   const isStale = scene !== currentScene || selectedId !== currentSelectedId;
 
   return (

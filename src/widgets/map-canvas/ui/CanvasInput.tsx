@@ -1,6 +1,8 @@
 import type { MapTree } from '@abstract/records/tree';
 import type { Rect } from '@entities/scene/model/types';
 import { useScene } from '@entities/scene/model/useScene';
+import { Spinner } from '@shared/ui/Spinner';
+import { Box } from '@shared/ui/Stacks';
 
 import { InPlaceEditor } from './InPlaceEditor';
 import type { ViewportController } from '../model/createViewportController';
@@ -17,5 +19,19 @@ export function CanvasInput({ controller, tree, area, isPreviewing }: Props) {
   const scene = useScene(tree);
   useViewportTracking({ controller, scene, area, isPreviewing });
 
-  return <InPlaceEditor controller={controller} scene={scene} />;
+  return (
+    <>
+      {scene.isProvisional && (
+        <Box
+          position="absolute"
+          top={area.y}
+          alignSelf="center"
+          pointerEvents="none"
+        >
+          <Spinner />
+        </Box>
+      )}
+      <InPlaceEditor controller={controller} scene={scene} />
+    </>
+  );
 }

@@ -103,8 +103,12 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
     ...Platform.select<object>({
-      // Unhinted glyph advances, as on the canvas.
-      web: { textRendering: 'geometricPrecision', caretColor: SELECTION_COLOR },
+      // The glyph advances and line breaks of the canvas.
+      web: {
+        textRendering: 'geometricPrecision',
+        wordBreak: 'normal',
+        caretColor: SELECTION_COLOR,
+      },
       android: { includeFontPadding: false, textAlignVertical: 'top' },
     }),
   },

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { selectIsStudying } from '@entities/editor/model/editorSlice';
+import { gestureTargetProps } from '@shared/lib/gestures/gestureTargetProps';
 import { useAppSelector } from '@shared/lib/store/hooks';
 import { Box } from '@shared/ui/Stacks';
 
@@ -28,7 +29,7 @@ export const GestureSurface = memo(function GestureSurface({
     <GestureDetector gesture={gesture}>
       <View
         id={CANVAS_SURFACE_ID}
-        collapsable={false}
+        {...gestureTargetProps}
         style={StyleSheet.absoluteFill}
       >
         <Box flex={1} cursor={isToolActive ? 'crosshair' : 'default'}>

@@ -7,6 +7,10 @@ import { createGestureTracker } from './createGestureTracker';
 import { createEditorHarness } from '../../testing/createEditorHarness';
 import { createViewportController } from '../createViewportController';
 
+jest.mock('@entities/scene/model/fontStore', () =>
+  jest.requireActual('../../testing/estimatedFontStore'),
+);
+
 const NOTATION = 'R(A(A1 A2 A3) B(B1) C(C1))';
 
 /** The viewport starts as the identity, so screen and map points are equal. */

@@ -6,6 +6,7 @@ import { createDragHandlers } from './createDragHandlers';
 import { createPressHandlers } from './createPressHandlers';
 import type { PointerInput } from './samplePointer';
 import type { PointerContext } from './types';
+import { getEventTime } from '../../lib/getEventTime';
 import { followPointers } from '../../lib/viewportMath';
 
 // In screen pixels.
@@ -25,6 +26,7 @@ export function createGestureTracker(context: PointerContext) {
   const pointers = new Map<number, Point>();
   let phase: GesturePhase = 'idle';
   let start: PointerInput = { ...ORIGIN, isTouch: false };
+  let startTime = 0;
   let longPressTimeout: ReturnType<typeof setTimeout> | undefined;
 
   const isPressed = () => phase === 'press' || phase === 'longPress';
@@ -50,6 +52,7 @@ export function createGestureTracker(context: PointerContext) {
       dragHandlers.cancelDrag();
       phase = pointers.size > 1 ? 'pinch' : 'press';
       start = { x, y, isTouch };
+      startTime = getEventTime();
       longPressTimeout = setTimeout(startLongPress, LONG_PRESS_TIMEOUT_MS);
     },
     movePointer({ id, x, y }: Pointer) {
@@ -80,10 +83,14 @@ export function createGestureTracker(context: PointerContext) {
         return;
       }
       clearTimeout(longPressTimeout);
-      if (phase === 'press') {
-        pressHandlers.handleTap(start);
-      } else if (phase === 'longPress') {
+      // On a busy thread the timeout can fire before a short tap's release.
+      if (
+        phase === 'longPress' &&
+        getEventTime() - startTime >= LONG_PRESS_TIMEOUT_MS
+      ) {
         pressHandlers.openContextMenu(start);
+      } else if (isPressed()) {
+        pressHandlers.handleTap(start);
       } else if (phase === 'drag') {
         dragHandlers.endDrag();
       }

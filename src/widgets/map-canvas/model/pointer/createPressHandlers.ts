@@ -13,6 +13,7 @@ import {
   selectIsPointerSelecting,
 } from './tapThunks';
 import type { PointerContext } from './types';
+import { getEventTime } from '../../lib/getEventTime';
 import { MIN_LEGIBLE_ZOOM, zoomAtPoint } from '../../lib/viewportMath';
 
 const DOUBLE_TAP_DISTANCE = 24;
@@ -60,9 +61,9 @@ export function createPressHandlers(context: PointerContext) {
       const isDoubleTap =
         previousTap !== null &&
         selection?.id === previousSelection?.id &&
-        Date.now() - previousTap.time < DOUBLE_TAP_TIMEOUT_MS &&
+        getEventTime() - previousTap.time < DOUBLE_TAP_TIMEOUT_MS &&
         getDistance(input, previousTap.input) < DOUBLE_TAP_DISTANCE;
-      previousTap = isDoubleTap ? null : { input, time: Date.now() };
+      previousTap = isDoubleTap ? null : { input, time: getEventTime() };
       if (isDoubleTap && selection) {
         store.dispatch(editSelection());
       } else if (isDoubleTap) {
