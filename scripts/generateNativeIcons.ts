@@ -2,7 +2,7 @@ import fs from 'node:fs/promises';
 
 import { chromium, type Page } from '@playwright/test';
 
-import { findChromium } from '../config/findChromium';
+import { createLaunchOptions } from '../config/createLaunchOptions';
 
 const SOURCE_PATH = 'assets/icon/icon.svg';
 const IOS_CATALOG = 'ios/Inksprig/Images.xcassets';
@@ -80,7 +80,7 @@ async function renderImage(page: Page, svg: string, image: IconImage) {
 
 async function generateNativeIcons() {
   const svg = await fs.readFile(SOURCE_PATH, 'utf8');
-  const browser = await chromium.launch({ executablePath: findChromium() });
+  const browser = await chromium.launch(createLaunchOptions());
   const page = await browser.newPage();
   for (const image of images) {
     await renderImage(page, svg, image);

@@ -5,13 +5,13 @@ import type {
 } from '@shared/services/billing/types';
 import type { Services } from '@shared/services/types';
 
+import { createFakePurchaseProof } from '../functions/src/fakePurchaseProof';
 import {
   createFakeStore,
   type FakeStore,
   type FakeStoreState,
 } from './createFakeStore';
 import { buyProduct, isTrialEligible } from './fakeStoreAccount';
-import { createFakePurchaseProof } from '../functions/src/fakePurchaseProof';
 
 export const SLOW_RESPONSE_MS = 4000;
 const PRICE_CENTS = { monthly: 299, annual: 1999, lifetime: 4999 };

@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { YStack } from '@shared/ui/Stacks';
 import { TextField } from '@shared/ui/TextField';
 
-import { ActionRow } from './ActionRow';
 import type { FakeStore } from '../billing/createFakeStore';
 import { backdatePurchases, lapsePurchases } from '../billing/fakeStoreAccount';
+import { ActionRow } from './ActionRow';
 
 type Props = { store: FakeStore };
 

@@ -4,12 +4,12 @@ import { Sheet } from '@shared/ui/Sheet';
 import { Box } from '@shared/ui/Stacks';
 import { Touchable } from '@shared/ui/Touchable';
 
-import { FakeStoreSection } from './FakeStoreSection';
-import { ScheduledFunctionButton } from './ScheduledFunctionButton';
 import type { FakeBilling } from '../billing/createFakeBilling';
 import { FakeStoreDialog } from '../billing/FakeStoreDialog';
 import type { TestIdentityService } from '../identity/createTestIdentityService';
 import { TestIdentitySection } from '../identity/TestIdentitySection';
+import { FakeStoreSection } from './FakeStoreSection';
+import { ScheduledFunctionButton } from './ScheduledFunctionButton';
 
 const TITLE = 'Developer panel';
 /** Narrower than every screen's margin, so that it covers no control. */

@@ -4,8 +4,6 @@ import { OptionGroup } from '@shared/ui/OptionGroup';
 import { YStack } from '@shared/ui/Stacks';
 import { Text } from '@shared/ui/Text';
 
-import { ActionRow } from './ActionRow';
-import { BackdateControls } from './BackdateControls';
 import type { FakeStore, StoreBehavior } from '../billing/createFakeStore';
 import { describePurchases } from '../billing/describePurchases';
 import {
@@ -13,6 +11,8 @@ import {
   refundPurchase,
   setRenewingProduct,
 } from '../billing/fakeStoreAccount';
+import { ActionRow } from './ActionRow';
+import { BackdateControls } from './BackdateControls';
 
 type Props = { store: FakeStore };
 

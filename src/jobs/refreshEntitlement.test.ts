@@ -37,12 +37,12 @@ import { systemClock } from '@shared/services/clock/clock';
 import { createMemoryNotificationService } from '@shared/services/notifications/testing/createMemoryNotificationService';
 import { createMemoryStorage } from '@shared/services/storage/testing/createMemoryStorage';
 
-import { startEntitlementJob } from './refreshEntitlement';
 import { createFakeBilling } from '../../dev/billing/createFakeBilling';
 import {
   refundPurchase,
   setRenewingProduct,
 } from '../../dev/billing/fakeStoreAccount';
+import { startEntitlementJob } from './refreshEntitlement';
 
 jest.mock('@features/purchase-plus/api/listenToEntitlement', () => ({
   listenToEntitlement: jest.fn(() => jest.fn()),

@@ -4,8 +4,8 @@ import type { PlusFeature } from '@abstract/entitlement/plusFeatures';
 import { TOUCH_TARGET_SIZE } from '@shared/config/theme/metrics';
 import { Touchable } from '@shared/ui/Touchable';
 
-import { PlusBadge } from './PlusBadge';
 import { usePlusGate } from '../model/usePlusGate';
+import { PlusBadge } from './PlusBadge';
 
 const BADGE_HEIGHT = 20;
 

@@ -10,8 +10,8 @@ import { i18n } from '@shared/lib/i18n/i18n';
 import { resolveLanguage } from '@shared/lib/i18n/languages';
 import type { AppThunk, RootState } from '@shared/lib/store/types';
 
-import { selectTrial } from './noticeSelectors';
 import { getTrialMessageKey } from '../lib/describePlan';
+import { selectTrial } from './noticeSelectors';
 
 const NOTIFICATION_ID = 'trial-reminder';
 

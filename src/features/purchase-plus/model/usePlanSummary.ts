@@ -7,11 +7,11 @@ import {
 import { useDateFormat } from '@shared/lib/i18n/useDateFormat';
 import { useAppSelector } from '@shared/lib/store/hooks';
 
-import { selectTrial } from './noticeSelectors';
 import {
   getSubscriptionMessageKey,
   getTrialMessageKey,
 } from '../lib/describePlan';
+import { selectTrial } from './noticeSelectors';
 
 /** Returns the sentence that states the current plan's next date. */
 export function usePlanSummary(): string {

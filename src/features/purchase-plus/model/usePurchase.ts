@@ -6,8 +6,8 @@ import { useAppDispatch } from '@shared/lib/store/hooks';
 import type { BillingService } from '@shared/services/billing/types';
 import { showToast } from '@shared/ui/showToast';
 
-import { enableTrialNotification } from './trialNotification';
 import type { PlanOption } from '../lib/offerRules';
+import { enableTrialNotification } from './trialNotification';
 
 export function usePurchase(billing: BillingService, onPurchased: () => void) {
   const { t } = useTranslation('plus');

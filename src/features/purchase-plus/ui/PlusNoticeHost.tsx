@@ -3,9 +3,9 @@ import { Fragment } from 'react';
 import { selectConfirmedSources } from '@entities/entitlement/model/selectors';
 import { useAppSelector } from '@shared/lib/store/hooks';
 
+import { useAppOpenCount } from '../model/useAppOpenCount';
 import { LapseNotice } from './notices/LapseNotice';
 import { TrialReminder } from './notices/TrialReminder';
-import { useAppOpenCount } from '../model/useAppOpenCount';
 
 /** Mounts the notices on each app open, once the cache is known to be current. */
 export function PlusNoticeHost() {

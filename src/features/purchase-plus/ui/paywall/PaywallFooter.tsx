@@ -5,8 +5,8 @@ import { Spinner } from '@shared/ui/Spinner';
 import { XStack, YStack } from '@shared/ui/Stacks';
 import { Text } from '@shared/ui/Text';
 
-import { FooterLink } from './FooterLink';
 import type { RestoreFlow } from '../../model/useRestore';
+import { FooterLink } from './FooterLink';
 
 type Props = { restoreFlow: RestoreFlow };
 

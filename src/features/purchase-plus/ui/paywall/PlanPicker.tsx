@@ -9,10 +9,10 @@ import { RadioGroup } from '@shared/ui/RadioGroup';
 import { Spinner } from '@shared/ui/Spinner';
 import { YStack } from '@shared/ui/Stacks';
 
-import { PlanRow } from './PlanRow';
-import { PlanTerms } from './PlanTerms';
 import { usePlanOptions } from '../../model/usePlanOptions';
 import { usePurchase } from '../../model/usePurchase';
+import { PlanRow } from './PlanRow';
+import { PlanTerms } from './PlanTerms';
 
 /** The height with prices, reserved so that the layout does not shift. */
 const LOADING_HEIGHT = 294;

@@ -7,8 +7,8 @@ import { ListRow } from '@shared/ui/ListRow';
 import { Section } from '@shared/ui/Section';
 import { Spinner } from '@shared/ui/Spinner';
 
-import { OfferRow } from './OfferRow';
 import { usePlanOptions } from '../../model/usePlanOptions';
+import { OfferRow } from './OfferRow';
 
 type Props = { billing: BillingService };
 

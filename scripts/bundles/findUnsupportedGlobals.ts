@@ -1,0 +1,70 @@
+import { parseSync, traverse } from '@babel/core';
+import globals from 'globals';
+
+/** Defined by Hermes or React Native, in addition to the ECMAScript globals. */
+const NATIVE_GLOBALS = new Set([
+  ...Object.keys(globals.es2020),
+  '__DEV__',
+  'AbortController',
+  'atob',
+  'btoa',
+  'cancelAnimationFrame',
+  'cancelIdleCallback',
+  'clearImmediate',
+  'clearInterval',
+  'clearTimeout',
+  'console',
+  'fetch',
+  'Intl.Collator',
+  'Intl.DateTimeFormat',
+  'Intl.NumberFormat',
+  'performance',
+  'queueMicrotask',
+  'requestAnimationFrame',
+  'requestIdleCallback',
+  'setImmediate',
+  'setInterval',
+  'setTimeout',
+  'TextEncoder',
+  'URL',
+  'URLSearchParams',
+  'WeakRef',
+]);
+
+/** Lists the globals that `source` reads and a phone does not define. */
+export function findUnsupportedGlobals(
+  source: string,
+  filename: string,
+): string[] {
+  const ast = parseSync(source, {
+    filename,
+    configFile: false,
+    parserOpts: {
+      plugins: filename.endsWith('.ts')
+        ? ['typescript']
+        : ['typescript', 'jsx'],
+    },
+  });
+  if (!ast) {
+    throw new Error(`Babel returned no AST for filename ${filename}`);
+  }
+  const names = new Set<string>();
+  traverse(ast, {
+    'TSType|TSTypeAliasDeclaration|TSInterfaceDeclaration|TSModuleDeclaration':
+      path => path.skip(),
+    Identifier(path) {
+      const { node, parent, scope } = path;
+      if (!path.isReferencedIdentifier() || scope.getBinding(node.name)) {
+        return;
+      }
+      names.add(
+        node.name === 'Intl' &&
+          parent.type === 'MemberExpression' &&
+          parent.property.type === 'Identifier'
+          ? `Intl.${parent.property.name}`
+          : node.name,
+      );
+    },
+  });
+  return [...names].filter(name => !NATIVE_GLOBALS.has(name));
+}
