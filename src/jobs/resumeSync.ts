@@ -7,10 +7,14 @@ export function resumeSync(
   dependencies: AppDependencies,
 ): void {
   connectSync(store, dependencies, async spaceId => {
-    const [client, { createFirestoreStore }] = await Promise.all([
+    const [client, { connectFirestoreStore }] = await Promise.all([
       dependencies.loadFirebaseClient(),
-      import('@features/sync-maps/api/createFirestoreStore'),
+      import('@features/sync-maps/api/connectFirestoreStore'),
     ]);
-    return createFirestoreStore(client, spaceId);
+    return connectFirestoreStore(
+      client,
+      spaceId,
+      dependencies.services.firebase?.emulators,
+    );
   });
 }

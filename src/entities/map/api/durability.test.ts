@@ -1,4 +1,4 @@
-import { createSeededRandom } from '@shared/lib/testing/createSeededRandom';
+import { seedGlobalRandom } from '@shared/lib/testing/seedGlobalRandom';
 
 import { listSegmentKeys } from './store/storageKeys';
 import { addDecoration } from '../model/commands/decorationCommands';
@@ -22,7 +22,7 @@ async function openGeneratedMap(options) {
 it.each(Array.from({ length: 10 }, (_, index) => index + 1))(
   'reloads the same map after a write fails at any point, seed %i',
   async seed => {
-    const random = createSeededRandom(seed);
+    const random = seedGlobalRandom(seed);
     const { profile, tab, mapId } = await openGeneratedMap({
       nodeCount: 20,
       seed,
@@ -54,7 +54,8 @@ it.each(Array.from({ length: 10 }, (_, index) => index + 1))(
 
     profile.storage.getWriteFault = () => null;
     await jest.runAllTimersAsync();
-    await tab.repository.mapStore.removeOrphanSegments();
+    const { mapStore } = (await profile.openTab()).repository;
+    await mapStore.removeOrphanSegments();
     expect(tab.getSaveStatus()).toBe('saved');
     expect(profile.journalStorage.values.size).toBe(0);
     expect((await profile.openTab(mapId)).getRecords()).toEqual(
@@ -64,7 +65,9 @@ it.each(Array.from({ length: 10 }, (_, index) => index + 1))(
       [...profile.storage.values.keys()]
         .filter(key => key.startsWith('map/'))
         .sort(),
-    ).toEqual(listSegmentKeys(mapId, manifests.get(mapId).layout).sort());
+    ).toEqual(
+      listSegmentKeys(mapId, mapStore.manifests.get(mapId).layout).sort(),
+    );
   },
 );
 

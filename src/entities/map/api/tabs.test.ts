@@ -1,4 +1,4 @@
-import { createSeededRandom } from '@shared/lib/testing/createSeededRandom';
+import { seedGlobalRandom } from '@shared/lib/testing/seedGlobalRandom';
 
 import { deleteNode, setMarkerColor } from '../model/commands/nodeCommands';
 import { selectOpenMapStatus } from '../model/documentSlice';
@@ -6,9 +6,10 @@ import { deleteMap, restoreMap } from '../model/libraryThunks';
 import { applyRandomEdit } from '../testing/applyRandomEdit';
 import { createTestProfile } from '../testing/createTestProfile';
 
-let profile, first, second, mapId;
+let random, profile, first, second, mapId;
 beforeEach(async () => {
   jest.useFakeTimers();
+  random = seedGlobalRandom(1);
   profile = createTestProfile();
   [first, second] = await Promise.all([profile.openTab(), profile.openTab()]);
   mapId = first.createMap('Trip(Food)');
@@ -70,7 +71,6 @@ it('closes a map that is deleted in another tab, and reopens it when restored', 
 });
 
 it('converges under random interleaved edits, across compactions', async () => {
-  const random = createSeededRandom(1);
   for (let editIndex = 0; editIndex < 1500; editIndex++) {
     applyRandomEdit(
       random.pickItem([first, second]),

@@ -1,34 +1,51 @@
 import {
   collection,
   doc,
-  getCountFromServer,
-  getDocsFromServer,
+  getCount,
+  getDoc,
+  getDocs,
   limit,
-  onSnapshot,
   orderBy,
   query,
   runTransaction,
   serverTimestamp,
   startAfter,
-  Timestamp,
   where,
-  type QueryDocumentSnapshot,
-} from 'firebase/firestore';
+  type DocumentReference,
+  type DocumentSnapshot,
+  type Firestore,
+  type Timestamp,
+  type Transaction,
+} from 'firebase/firestore/lite';
 
 import { schemaByCollection } from '@abstract/records/schemas';
 import type { CollectionName, RecordEntry } from '@abstract/records/types';
 import { SPACES_COLLECTION } from '@abstract/spaces/constants';
 import { parseRecordKey } from '@entities/map/api/store/storedMap';
+import type { RecordKey } from '@entities/map/api/store/types';
 import type { FirebaseClient } from '@shared/services/firebase/types';
 
-import { convertFirebaseError } from './convertFirebaseError';
+import { awaitResponse, convertFirebaseError } from './firebaseErrors';
+import { listenToCollection } from './listenToCollection';
 import { RemoteError, type CloudRecords, type RemoteStore } from './types';
 
-const PAGE_SIZE = 1000;
+const PAGE_SIZE = 500;
+
+type DocumentReader = (
+  reference: DocumentReference,
+) => Promise<DocumentSnapshot>;
+
+type Clients = Pick<FirebaseClient, 'auth' | 'firestore'> & {
+  /**
+   * Makes every request. `firestore` only listens, since it commits one
+   * transaction at a time and blocks its listeners meanwhile.
+   */
+  liteFirestore: Firestore;
+};
 
 function parseDocuments(
   name: CollectionName,
-  documents: QueryDocumentSnapshot[],
+  documents: { id: string; data: () => unknown }[],
 ): CloudRecords {
   return {
     keys: documents.map(({ id }) => `${name}/${id}` as const),
@@ -39,52 +56,57 @@ function parseDocuments(
   };
 }
 
-function throwReadError(error: unknown): never {
-  throw convertFirebaseError(error, 'read');
-}
-
 export function createFirestoreStore(
-  { auth, firestore }: Pick<FirebaseClient, 'auth' | 'firestore'>,
+  { auth, firestore, liteFirestore }: Clients,
   spaceId: string,
   pageSize = PAGE_SIZE,
 ): RemoteStore {
-  const getCollection = (name: CollectionName) =>
-    collection(firestore, SPACES_COLLECTION, spaceId, name);
-  const createQuery = (
-    name: CollectionName,
-    operator: '<' | '>=',
-    time: number,
-  ) =>
+  const getPath = (name: CollectionName) =>
+    `${SPACES_COLLECTION}/${spaceId}/${name}`;
+  const createQuery = (name: CollectionName, beforeTime: number) =>
     query(
-      getCollection(name),
-      where('syncedAt', operator, Timestamp.fromMillis(time)),
+      collection(liteFirestore, getPath(name)),
+      where('syncedAt', '<', new Date(beforeTime)),
       orderBy('syncedAt'),
     );
+
+  async function readEntries(
+    keys: RecordKey[],
+    readDocument: DocumentReader,
+  ): Promise<RecordEntry[]> {
+    async function readEntry(key: RecordKey) {
+      const [name, id] = parseRecordKey(key);
+      const document = await awaitResponse(
+        readDocument(doc(liteFirestore, getPath(name), id)),
+      );
+      const { entries } = parseDocuments(name, [document]);
+      if (document.exists() && entries.length === 0) {
+        throw new RemoteError('refused', `cloud record ${key} is invalid`);
+      }
+      return entries;
+    }
+    return (await Promise.all(keys.map(readEntry))).flat();
+  }
 
   return {
     async getServerTime() {
       if (!auth.currentUser) {
         throw new RemoteError('denied', 'auth.currentUser is null');
       }
-      const token = await auth.currentUser
-        .getIdTokenResult()
-        .catch(throwReadError);
+      const token = await awaitResponse(auth.currentUser.getIdTokenResult());
       return Date.parse(token.issuedAtTime);
     },
 
-    countRecords: (name, beforeTime) =>
-      getCountFromServer(createQuery(name, '<', beforeTime)).then(
-        snapshot => snapshot.data().count,
-        throwReadError,
-      ),
+    countRecords: async (name, beforeTime) =>
+      (await awaitResponse(getCount(createQuery(name, beforeTime)))).data()
+        .count,
+
+    readRecords: keys => readEntries(keys, getDoc),
 
     async fetchRecords(name, beforeTime, onPage) {
-      const firstPage = query(
-        createQuery(name, '<', beforeTime),
-        limit(pageSize),
-      );
+      const firstPage = query(createQuery(name, beforeTime), limit(pageSize));
       for (let page = firstPage; ;) {
-        const { docs } = await getDocsFromServer(page).catch(throwReadError);
+        const { docs } = await awaitResponse(getDocs(page));
         await onPage(parseDocuments(name, docs));
         if (docs.length < pageSize) {
           return;
@@ -94,16 +116,10 @@ export function createFirestoreStore(
       }
     },
 
-    subscribe: (name, sinceTime, onCloudSnapshot, onError) =>
-      onSnapshot(
-        createQuery(name, '>=', sinceTime),
-        { includeMetadataChanges: true },
-        snapshot => {
-          // A deletion is a tombstone; `removed` only means that it was purged.
-          const documents = snapshot
-            .docChanges()
-            .flatMap(change => (change.type === 'removed' ? [] : change.doc));
-          onCloudSnapshot({
+    subscribe: (name, sinceTime, onSnapshot, onError) =>
+      listenToCollection(firestore, getPath(name), sinceTime, {
+        onDocuments: documents =>
+          onSnapshot({
             ...parseDocuments(name, documents),
             latestSyncedAt: documents.reduce(
               (time, document) =>
@@ -113,50 +129,34 @@ export function createFirestoreStore(
                 ),
               0,
             ),
-            isCurrent: !snapshot.metadata.fromCache,
-          });
-        },
-        error => onError(convertFirebaseError(error, 'read')),
-      ),
+            isCurrent: true,
+          }),
+        onInterruption: () =>
+          onSnapshot({
+            entries: [],
+            keys: [],
+            latestSyncedAt: 0,
+            isCurrent: false,
+          }),
+        onError: error => onError(convertFirebaseError(error, 'read')),
+      }),
 
-    async runTransaction(keys, getWrites) {
-      let operation: 'read' | 'commit' = 'read';
-      await runTransaction(
-        firestore,
-        async transaction => {
-          const cloudEntries = await Promise.all(
-            keys.map(async key => {
-              const [name, id] = parseRecordKey(key);
-              const document = await transaction.get(
-                doc(getCollection(name), id),
-              );
-              if (!document.exists()) {
-                return [];
-              }
-              const { entries } = parseDocuments(name, [document]);
-              if (entries.length === 0) {
-                throw new RemoteError(
-                  'refused',
-                  `cloud record ${key} is invalid`,
-                );
-              }
-              return entries;
-            }),
-          );
-          operation = 'commit';
-          for (const { collection: name, record } of getWrites(
-            cloudEntries.flat(),
-          )) {
-            transaction.set(doc(getCollection(name), record.id), {
-              ...record,
-              syncedAt: serverTimestamp(),
-            });
-          }
-        },
-        { maxAttempts: 1 },
-      ).catch((error: unknown) => {
-        throw convertFirebaseError(error, operation);
-      });
+    runTransaction(keys, getWrites) {
+      async function updateRecords(transaction: Transaction) {
+        const cloudEntries = await readEntries(keys, reference =>
+          transaction.get(reference),
+        );
+        for (const { collection: name, record } of getWrites(cloudEntries)) {
+          transaction.set(doc(liteFirestore, getPath(name), record.id), {
+            ...record,
+            syncedAt: serverTimestamp(),
+          });
+        }
+      }
+      return awaitResponse(
+        runTransaction(liteFirestore, updateRecords, { maxAttempts: 1 }),
+        'commit',
+      );
     },
   };
 }

@@ -26,6 +26,8 @@ export type RemoteStore = {
     collection: CollectionName,
     beforeTime: number,
   ) => Promise<number>;
+  /** Omits the keys that have no document. */
+  readRecords: (keys: RecordKey[]) => Promise<RecordEntry[]>;
   /** Passes the records synced before `beforeTime` to `onPage`, page by page. */
   fetchRecords: (
     collection: CollectionName,

@@ -1,5 +1,6 @@
 import { DAY_MS } from '@abstract/entitlement/constants';
 import type { RecordEntry } from '@abstract/records/types';
+import { abandonDownloads } from '@entities/map/api/abandonDownloads';
 import { getRecordKey } from '@entities/map/api/store/storedMap';
 import type { Manifest, StoredMap } from '@entities/map/api/store/types';
 import {
@@ -33,6 +34,8 @@ export class SyncSession {
   private readonly stopEmitter = createEmitter();
   private readonly sentVersionKeys = new Set<string>();
 
+  /** Emits `false` to detach the listeners, and `true` to attach them again. */
+  readonly listeningEmitter = createEmitter<boolean>();
   readonly subscribeToStop = this.stopEmitter.subscribe;
 
   constructor(options: SyncOptions, listener: SessionListener) {
@@ -72,7 +75,7 @@ export class SyncSession {
     this.sentVersionKeys.add(getVersionKey(entry));
   }
 
-  /** Omits the versions that this session committed, each one once. */
+  /** Omits each sent version once: the result of its commit acknowledges it. */
   omitSentEntries(entries: RecordEntry[]): RecordEntry[] {
     return entries.filter(
       entry =>
@@ -93,6 +96,7 @@ export class SyncSession {
       if (storedState?.spaceId === spaceId) {
         return storedState;
       }
+      await abandonDownloads(this.options.mapRepository.mapStore);
       const state = { spaceId, cursors: null, lastSyncedAt: null };
       await writeSyncState(services.storage, state);
       return state;

@@ -65,6 +65,15 @@ export function startSyncEngine(
   }
 
   function updateActivity(patch: Partial<SessionActivity>): void {
+    if (
+      activity.failure &&
+      activity.isInterrupted &&
+      patch.isInterrupted === false &&
+      session
+    ) {
+      // The server is reachable again, so an upload need not wait for its backoff.
+      return retrySync();
+    }
     activity = { ...activity, ...patch };
     const { lastSyncedAt, progress } = activity;
     const phase = getPhase();
@@ -98,6 +107,7 @@ export function startSyncEngine(
 
   function restartSession(): void {
     stopSession();
+    updateActivity(STOPPED_ACTIVITY);
     if (isOnline && !isStopped && access !== 'hidden') {
       session = new SyncSession(options, {
         onActivity: updateActivity,
@@ -113,7 +123,6 @@ export function startSyncEngine(
       });
       runSession(session).catch(session.reportError);
     }
-    updateActivity(STOPPED_ACTIVITY);
   }
 
   function retrySync(): void {

@@ -1,31 +1,21 @@
-import { v5 } from 'uuid';
-
 import { MAX_NOTE_TEXT_LENGTH } from '@abstract/records/limits';
-import type { DecorationRecord, RecordEntry } from '@abstract/records/types';
+import type { RecordEntry } from '@abstract/records/types';
 
-import { findNearestLiveNode } from './findNearestLiveNode';
+import { createConflictNoteId } from './conflictNoteIds';
 import {
-  getVersion,
-  updateLocalRecord,
-  writeLocalRecord,
-} from './writeLocalRecord';
+  deleteSupersededNotes,
+  listConflictNotes,
+} from './deleteSupersededNotes';
+import { findNearestLiveNode } from './findNearestLiveNode';
+import { getVersion, writeLocalRecord } from './writeLocalRecord';
 import { getLiveText } from '../../lib/recordContent';
-import { formatTimestamp } from '../../model/commands/recordChanges';
 import type { WriteContext } from '../../model/commands/types';
 import { getRecordKey, setQueueEntry } from '../store/storedMap';
 import type { StoredMap } from '../store/types';
 
 // Offsets from the centre of the node, in map units.
 const FIRST_NOTE_OFFSET = { dx: 40, dy: 110 };
-const NOTE_SPACING = 170;
-
-const ID_PREFIX = 'conflict-';
-
-export const isConflictNote = ({ id }: DecorationRecord) =>
-  id.startsWith(ID_PREFIX);
-
-const hashText = (text: string) =>
-  v5(text, v5.URL).replace(/-/g, '').slice(0, 24);
+const NOTE_SPACING = 200;
 
 function getAnchorNodeId({ collection, record }: RecordEntry): string | null {
   switch (collection) {
@@ -40,6 +30,17 @@ function getAnchorNodeId({ collection, record }: RecordEntry): string | null {
   }
 }
 
+function findFreeOffset(storedMap: StoredMap, nodeId: string) {
+  const usedOffsets = listConflictNotes(storedMap).flatMap(({ record }) =>
+    record.nodeId === nodeId ? record.dx : [],
+  );
+  let { dx } = FIRST_NOTE_OFFSET;
+  while (usedOffsets.includes(dx)) {
+    dx += NOTE_SPACING;
+  }
+  return { ...FIRST_NOTE_OFFSET, dx };
+}
+
 async function splitNoteText(text: string): Promise<string[]> {
   if (text.length <= MAX_NOTE_TEXT_LENGTH) {
     return [text];
@@ -51,77 +52,51 @@ async function splitNoteText(text: string): Promise<string[]> {
 
 /**
  * Keeps the text of `losingEntry` on sticky notes beside the nearest live node.
- * Their ids and version derive from the losing version,
- * so every device and every retry creates the same records.
+ * If the winning record is queued, the notes are committed together with it.
  */
 export async function addConflictNotes(
   storedMap: StoredMap,
   losingEntry: RecordEntry,
   context: WriteContext,
 ): Promise<void> {
-  const { record } = losingEntry;
-  const text = getLiveText(record);
+  const text = getLiveText(losingEntry.record);
   const node = findNearestLiveNode(storedMap, getAnchorNodeId(losingEntry));
   const isCopyOfRoot = losingEntry.collection === 'maps' && node?.text === text;
   if (text.trim() === '' || isCopyOfRoot) {
     return;
   }
-  const nodeId = node?.id ?? storedMap.mapId;
-  const idPrefix = `${ID_PREFIX}${hashText(`${record.id}/${record.updatedBy}`)}-`;
-  const listNodeNotes = () =>
-    [...storedMap.decorations.values()].filter(
-      note => note.nodeId === nodeId && getLiveText(note) !== '',
-    );
-
+  const { mapId, decorations, queue } = storedMap;
+  const nodeId = node?.id ?? mapId;
   const noteIds = (await splitNoteText(text)).map((noteText, index) => {
-    // Two tabs share a device id, so a version alone does not identify a text.
-    const id = idPrefix + hashText(`${record.updatedAt}/${index}/${text}`);
-    if (storedMap.decorations.has(id)) {
-      return id;
+    const id = createConflictNoteId(losingEntry, index);
+    if (!decorations.has(id)) {
+      writeLocalRecord(storedMap, {
+        collection: 'decorations',
+        record: {
+          id,
+          mapId,
+          nodeId,
+          ...findFreeOffset(storedMap, nodeId),
+          kind: 'note',
+          text: noteText,
+          color: 'orange',
+          ...getVersion(losingEntry.record),
+          deletedAt: null,
+        },
+      });
     }
-    const isEarlierNote = (note: DecorationRecord) =>
-      note.id.startsWith(idPrefix) && note.updatedAt < record.updatedAt;
-    // A device that keeps typing loses with ever longer texts: keep the longest.
-    listNodeNotes()
-      .filter(
-        note => isEarlierNote(note) && noteText.startsWith(getLiveText(note)),
-      )
-      .forEach(note =>
-        updateLocalRecord(
-          storedMap,
-          { ...context, time: 0 },
-          'decorations',
-          note,
-          { deletedAt: formatTimestamp(context.time) },
-        ),
-      );
-    writeLocalRecord(storedMap, {
-      collection: 'decorations',
-      record: {
-        id,
-        mapId: storedMap.mapId,
-        nodeId,
-        dx: FIRST_NOTE_OFFSET.dx + listNodeNotes().length * NOTE_SPACING,
-        dy: FIRST_NOTE_OFFSET.dy,
-        kind: 'note',
-        text: noteText,
-        color: 'orange',
-        ...getVersion(record),
-        deletedAt: null,
-      },
-    });
     return id;
   });
+  deleteSupersededNotes(storedMap, context);
 
   const key = getRecordKey(losingEntry);
-  const queueEntry = storedMap.queue.get(key);
+  const queueEntry = queue.get(key);
   if (queueEntry) {
-    const unsentNoteIds = (queueEntry.noteIds ?? []).filter(id =>
-      storedMap.queue.has(`decorations/${id}`),
-    );
     setQueueEntry(storedMap, key, {
       ...queueEntry,
-      noteIds: [...unsentNoteIds, ...noteIds],
+      noteIds: [...(queueEntry.noteIds ?? []), ...noteIds].filter(id =>
+        queue.has(`decorations/${id}`),
+      ),
     });
   }
 }

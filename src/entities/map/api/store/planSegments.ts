@@ -11,6 +11,8 @@ const MAX_LOG_SEGMENT_LENGTH = 16_000;
 // A snapshot is due when the chunks hold twice what it needs, plus these margins.
 const ROW_COUNT_MARGIN = 256;
 const CHUNK_COUNT_MARGIN = 64;
+/** Spreads the cost of a larger snapshot over proportionally more edits. */
+const CHUNK_MARGIN_PER_RECORD = 0.02;
 
 type SegmentPlan = {
   layout: SegmentLayout;
@@ -61,7 +63,10 @@ export function planSegments(storedMap: StoredMap): SegmentPlan {
   const { layout, recordCount, unsentCount } = manifest;
   if (
     layout.chunkRowCount > 2 * (recordCount + unsentCount) + ROW_COUNT_MARGIN ||
-    layout.chunkCount > 2 * layout.snapshotChunkCount + CHUNK_COUNT_MARGIN
+    layout.chunkCount >
+      2 * layout.snapshotChunkCount +
+        CHUNK_COUNT_MARGIN +
+        recordCount * CHUNK_MARGIN_PER_RECORD
   ) {
     return planSnapshot(storedMap);
   }

@@ -25,18 +25,10 @@ function canResume(session: SyncSession, cursors: Cursors, serverTime: number) {
 
 function reconcileMaps(session: SyncSession, cloudKeys: Set<RecordKey>) {
   const { spaceId } = session.options;
-  // A generator, so that the maps are listed when the lock is held.
-  function* listMapIds() {
-    for (const manifest of session.listManifests()) {
-      if (
-        manifest.spaceId === spaceId ||
-        manifest.contentState === 'downloading'
-      ) {
-        yield manifest.mapId;
-      }
-    }
-  }
-  return session.updateMaps(listMapIds(), (storedMap, context) =>
+  const mapIds = session
+    .listManifests()
+    .flatMap(manifest => (manifest.spaceId === spaceId ? manifest.mapId : []));
+  return session.updateMaps(mapIds, (storedMap, context) =>
     reconcileMap(storedMap, cloudKeys, context),
   );
 }
@@ -127,6 +119,8 @@ export async function startDownload(
   );
   if (!isResumed) {
     stage = 'reconciling';
+    // Waits for a running merge, which may still add a loading map.
+    await session.updateState({});
     await reconcileMaps(session, cloudKeys);
     stage = 'listening';
     cloudKeys.clear();

@@ -29,6 +29,7 @@ export function watchCollection(
     let cursor = initialCursor;
     let latestSyncedAt = initialCursor;
     let lastTask = Promise.resolve();
+    let unsubscribe: (() => void) | null = null;
     let recordCount = 0;
     /** Once the cursor passes it, a new query matches far fewer records. */
     let renewalTime = Infinity;
@@ -44,25 +45,33 @@ export function watchCollection(
       if (recordCount > MAX_SETTLED_RECORD_COUNT) {
         recordCount = 0;
         renewalTime = latestSyncedAt + CURSOR_OVERLAP_MS;
-      } else if (cursor > renewalTime && !session.isStopped) {
+      } else if (cursor > renewalTime && unsubscribe) {
         renewalTime = Infinity;
-        unsubscribe();
-        unsubscribe = subscribe();
+        setListening(true);
       }
     }
 
-    const subscribe = () =>
-      remoteStore.subscribe(
-        collection,
-        cursor - CURSOR_OVERLAP_MS,
-        snapshot => {
-          lastTask = lastTask
-            .then(() => handleSnapshot(snapshot))
-            .catch(session.reportError);
-        },
-        session.reportError,
-      );
-    let unsubscribe = subscribe();
-    session.subscribeToStop(() => unsubscribe());
+    function enqueueSnapshot(snapshot: CloudSnapshot): void {
+      lastTask = lastTask
+        .then(() => handleSnapshot(snapshot))
+        .catch(session.reportError);
+    }
+
+    function setListening(isListening: boolean): void {
+      unsubscribe?.();
+      unsubscribe =
+        isListening && !session.isStopped
+          ? remoteStore.subscribe(
+              collection,
+              cursor - CURSOR_OVERLAP_MS,
+              enqueueSnapshot,
+              session.reportError,
+            )
+          : null;
+    }
+
+    setListening(true);
+    session.listeningEmitter.subscribe(setListening);
+    session.subscribeToStop(() => setListening(false));
   });
 }

@@ -1,7 +1,7 @@
 import type { MapRecord, RecordEntry } from '@abstract/records/types';
+import { deleteSupersededNotes } from '@entities/map/api/edits/deleteSupersededNotes';
 import {
   buildLatestDocument,
-  getLatestMapRecord,
   listUnsavedChanges,
 } from '@entities/map/api/edits/pendingChanges';
 import { updateLocalRecord } from '@entities/map/api/edits/writeLocalRecord';
@@ -16,6 +16,7 @@ import { copyDocument } from '@entities/map/lib/copyDocument';
 import type { WriteContext } from '@entities/map/model/commands/types';
 
 import { compareWithBase, mergeCloudRecord } from './mergeCloudRecord';
+import { relinkTitle } from './titleConflicts';
 
 export type MergeContext = WriteContext &
   Pick<MapRepository, 'addDocument' | 'listPendingChanges'>;
@@ -26,10 +27,11 @@ function hasUnsentEdits(storedMap: StoredMap, context: MergeContext): boolean {
     storedMap,
     context.listPendingChanges(storedMap.mapId),
   );
-  return (
-    getLatestMapRecord(storedMap, changes)?.deletedAt === null &&
-    storedMap.queue.size + changes.length > 0
-  );
+  if (changes.length === 0 || storedMap.contentState === 'dropped') {
+    return storedMap.map?.deletedAt === null && storedMap.queue.size > 0;
+  }
+  const mapChanges = changes.filter(change => change.collection === 'maps');
+  return !mapChanges.at(-1)?.after.deletedAt;
 }
 
 /** Drops a map that the space purged. Unsent edits keep it, under new ids. */
@@ -116,6 +118,10 @@ export async function mergeCloudEntries(
     ) {
       cancelUnsentPurge(storedMap, context);
     }
+  }
+  if (entries.length > 0) {
+    deleteSupersededNotes(storedMap, context);
+    relinkTitle(storedMap, context);
   }
   if (
     storedMap.contentState === 'dropped' &&

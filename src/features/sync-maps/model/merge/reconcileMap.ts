@@ -1,11 +1,14 @@
+import { purgeRecords } from '@entities/map/api/edits/purgeRecords';
 import {
   getMapKey,
   getRecordKey,
-  removeRecord,
-  removeStoredMap,
   setQueueEntry,
 } from '@entities/map/api/store/storedMap';
-import type { RecordKey, StoredMap } from '@entities/map/api/store/types';
+import type {
+  ContentEntry,
+  RecordKey,
+  StoredMap,
+} from '@entities/map/api/store/types';
 import { listContentEntries } from '@entities/map/lib/mapDocument';
 import { getLiveText } from '@entities/map/lib/recordContent';
 
@@ -28,11 +31,10 @@ export async function reconcileMap(
   // Without a Map record, the stored records arrived ahead of it.
   const wasMapKnown = storedMap.map || storedMap.contentState === 'dropped';
   if (!isMapInCloud && wasMapKnown && isAcknowledged(mapKey)) {
-    await acceptPurge(storedMap, null, context);
-    removeStoredMap(storedMap);
-    return;
+    return acceptPurge(storedMap, null, context);
   }
 
+  const purgedEntries: ContentEntry[] = [];
   for (const entry of listContentEntries(storedMap)) {
     const key = getRecordKey(entry);
     if (cloudKeys.has(key) || !isAcknowledged(key)) {
@@ -42,12 +44,15 @@ export async function reconcileMap(
     const hasUnsentText =
       queueEntry?.replacedText !== undefined &&
       getLiveText(entry.record) !== '';
-    if (hasUnsentText || (storedMap.map && !isMapInCloud)) {
+    // A root cannot be deleted, so its absence is never a purge.
+    const isRoot = entry.collection === 'nodes' && !entry.record.parentId;
+    if (hasUnsentText || isRoot || (storedMap.map && !isMapInCloud)) {
       setQueueEntry(storedMap, key, { ...queueEntry, baseVersion: null });
     } else {
-      removeRecord(storedMap, entry);
+      purgedEntries.push(entry);
     }
   }
+  purgeRecords(storedMap, purgedEntries, context);
   if (storedMap.contentState === 'downloading') {
     storedMap.contentState = 'complete';
   }

@@ -1,14 +1,8 @@
 import type { RecordEntry } from '@abstract/records/types';
 import { compareVersions } from '@abstract/records/versions';
-import {
-  addConflictNotes,
-  isConflictNote,
-} from '@entities/map/api/edits/addConflictNotes';
+import { addConflictNotes } from '@entities/map/api/edits/addConflictNotes';
 import { findRootNode } from '@entities/map/api/edits/findNearestLiveNode';
-import {
-  getVersion,
-  updateLocalRecord,
-} from '@entities/map/api/edits/writeLocalRecord';
+import { getVersion } from '@entities/map/api/edits/writeLocalRecord';
 import {
   getRecordKey,
   putRecord,
@@ -18,39 +12,13 @@ import type { QueueEntry, StoredMap } from '@entities/map/api/store/types';
 import { getLiveText, getText } from '@entities/map/lib/recordContent';
 import type { WriteContext } from '@entities/map/model/commands/types';
 
+import { setTitle } from './titleConflicts';
+
 type Conflict = {
   localEntry: RecordEntry;
   cloudEntry: RecordEntry;
   queueEntry: QueueEntry;
 };
-
-function setTitle(storedMap: StoredMap, title: string, context: WriteContext) {
-  if (storedMap.map) {
-    updateLocalRecord(
-      storedMap,
-      { ...context, time: 0 },
-      'maps',
-      storedMap.map,
-      {
-        title,
-      },
-    );
-  }
-}
-
-/** A title that followed the losing text of the root follows the winning one. */
-function relinkTitle(storedMap: StoredMap, context: WriteContext): void {
-  const note = [...storedMap.decorations.values()].find(
-    record =>
-      isConflictNote(record) &&
-      record.deletedAt === null &&
-      getText(record) === storedMap.map?.title,
-  );
-  const node = note && storedMap.nodes.get(note.nodeId);
-  if (node?.parentId === null) {
-    setTitle(storedMap, node.text, context);
-  }
-}
 
 async function acceptCloudRecord(
   storedMap: StoredMap,
@@ -59,10 +27,19 @@ async function acceptCloudRecord(
 ): Promise<void> {
   putRecord(storedMap, cloudEntry);
   setQueueEntry(storedMap, getRecordKey(cloudEntry), null);
+  const { replacedText } = queueEntry;
+  const localText = getLiveText(localEntry.record);
+  const cloudText = getText(cloudEntry.record);
   if (
-    queueEntry.replacedText !== undefined &&
-    getText(localEntry.record) !== getText(cloudEntry.record)
+    replacedText === undefined ||
+    localText === '' ||
+    localText === cloudText
   ) {
+    return;
+  }
+  if (localEntry.collection === 'maps' && cloudText === replacedText) {
+    setTitle(storedMap, localText, context);
+  } else {
     await addConflictNotes(storedMap, localEntry, context);
   }
 }
@@ -82,15 +59,15 @@ async function keepLocalRecord(
   });
   if (
     cloudEntry.record.updatedBy === context.deviceId ||
+    cloudText === '' ||
     cloudText === replacedText ||
     cloudText === localText
   ) {
     return;
   }
-  const isTitleCopiedFromRoot =
-    localEntry.collection === 'maps' &&
-    localText === findRootNode(storedMap)?.text;
-  if (isTitleCopiedFromRoot && cloudText !== '') {
+  const isLocalTitleTyped =
+    replacedText !== undefined && localText !== findRootNode(storedMap)?.text;
+  if (localEntry.collection === 'maps' && !isLocalTitleTyped) {
     setTitle(storedMap, cloudText, context);
   } else {
     await addConflictNotes(storedMap, cloudEntry, context);
@@ -99,7 +76,8 @@ async function keepLocalRecord(
 
 /**
  * Resolves a record that changed both here and in the cloud. The last writer
- * wins, and text that it overwrote unseen goes on conflict notes.
+ * wins, and text that it overwrote unseen goes on conflict notes. A title that
+ * only one side typed is kept as the title instead.
  */
 export async function resolveConflict(
   storedMap: StoredMap,
@@ -113,8 +91,4 @@ export async function resolveConflict(
     conflict,
     context,
   );
-  const { collection, record } = conflict.cloudEntry;
-  if (collection === 'maps' || (collection === 'nodes' && !record.parentId)) {
-    relinkTitle(storedMap, context);
-  }
 }

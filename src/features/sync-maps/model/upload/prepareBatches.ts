@@ -4,6 +4,7 @@ import {
 } from '@abstract/records/plusContent';
 import type { RecordEntry } from '@abstract/records/types';
 import type { RecordVersion } from '@abstract/records/versions';
+import { findRootNode } from '@entities/map/api/edits/findNearestLiveNode';
 import { updateLocalRecord } from '@entities/map/api/edits/writeLocalRecord';
 import {
   findStoredEntry,
@@ -22,18 +23,19 @@ import { MAX_TRANSACTION_DOCUMENT_COUNT } from '../../api/types';
 import { findBaseVersion } from '../merge/mergeCloudRecord';
 import type { PlusContentPolicy } from '../types';
 
-/** Every transaction also reads the Map record. */
-const MAX_BATCH_RECORD_COUNT = MAX_TRANSACTION_DOCUMENT_COUNT - 1;
 const MAX_CONCURRENT_BATCH_COUNT = 12;
 
 export type Upload = QueueEntry & { key: RecordKey; entry: RecordEntry };
 
-export type Batch = {
+/** Groups of a record and its conflict notes. A group is never split. */
+export type Batch = Upload[][];
+
+export type UploadPlan = {
   mapId: string;
   /** The last known cloud version of the Map record. */
   mapBaseVersion: RecordVersion | null;
-  /** Each group is a record with its conflict notes, and is never split. */
-  groups: Upload[][];
+  batches: Batch[];
+  hasMore: boolean;
 };
 
 type Parameters = {
@@ -64,7 +66,7 @@ function substitutePlusContent(storedMap: StoredMap, context: WriteContext) {
   );
 }
 
-/** Yields the Map record, then the records with conflict notes, then the rest. */
+/** Yields the Map record and the root, the records with conflict notes, then the rest. */
 function* listGroups(
   storedMap: StoredMap,
   { plusContentPolicy, skippedKeys }: Parameters,
@@ -83,13 +85,15 @@ function* listGroups(
 
   const keys = [...queue.keys()];
   const keysWithNotes = keys.filter(key => queue.get(key)?.noteIds);
-  for (const key of [getMapKey(mapId), ...keysWithNotes, ...keys]) {
+  const rootKey = `nodes/${findRootNode(storedMap)?.id}` as const;
+  for (const key of [getMapKey(mapId), rootKey, ...keysWithNotes, ...keys]) {
     const [upload] = skippedKeys.has(key) ? [] : takeUpload(key);
     if (
       upload &&
       (plusContentPolicy !== 'defer' || !isPlusEntry(upload.entry))
     ) {
-      const noteIds = upload.noteIds?.slice(1 - MAX_BATCH_RECORD_COUNT) ?? [];
+      const noteIds =
+        upload.noteIds?.slice(1 - MAX_TRANSACTION_DOCUMENT_COUNT) ?? [];
       yield [upload, ...noteIds.flatMap(id => takeUpload(`decorations/${id}`))];
     }
   }
@@ -100,35 +104,32 @@ export function prepareBatches(
   storedMap: StoredMap,
   context: WriteContext,
   parameters: Parameters,
-): { batches: Batch[]; hasMore: boolean } {
+): UploadPlan {
   if (parameters.plusContentPolicy === 'substitute') {
     substitutePlusContent(storedMap, context);
   }
   const { mapId } = storedMap;
   const mapBaseVersion = findBaseVersion(storedMap, getMapKey(mapId));
   const batches: Batch[] = [];
-  let maxBatchCount = MAX_CONCURRENT_BATCH_COUNT;
+  // The first batch of a new map, with its Map record, is committed alone.
+  const maxBatchCount = mapBaseVersion ? MAX_CONCURRENT_BATCH_COUNT : 1;
   let remainingCapacity = 0;
   for (const group of listGroups(storedMap, parameters)) {
     if (group.length > remainingCapacity) {
       if (batches.length === maxBatchCount) {
-        return { batches, hasMore: true };
+        return { mapId, mapBaseVersion, batches, hasMore: true };
       }
-      batches.push({ mapId, mapBaseVersion, groups: [] });
-      remainingCapacity = MAX_BATCH_RECORD_COUNT;
+      batches.push([]);
+      remainingCapacity = MAX_TRANSACTION_DOCUMENT_COUNT;
     }
-    batches.at(-1)?.groups.push(group);
+    batches.at(-1)?.push(group);
     remainingCapacity -= group.length;
     for (const { key, entry, isUnpublished, ...queueEntry } of group) {
       if (isUnpublished) {
         // Stored before the commit, whose response may be lost.
         setQueueEntry(storedMap, key, queueEntry);
       }
-      if (entry.collection === 'maps') {
-        // Writing it would abort the other transactions, which read it.
-        maxBatchCount = 1;
-      }
     }
   }
-  return { batches, hasMore: false };
+  return { mapId, mapBaseVersion, batches, hasMore: false };
 }

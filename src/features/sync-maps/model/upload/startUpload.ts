@@ -6,7 +6,7 @@ import {
   MAX_REFUSAL_COUNT,
   uploadQueue,
 } from './uploadQueue';
-import type { RemoteStore } from '../../api/types';
+import type { RemoteErrorReason, RemoteStore } from '../../api/types';
 import type { SyncSession } from '../SyncSession';
 
 export const MAX_RETRY_DELAY_MS = 60_000;
@@ -22,6 +22,7 @@ export function startUpload(
   /** `backoff` waits for the retry timer; `busy` covers a pass and its interval. */
   let state: 'idle' | 'busy' | 'backoff' = 'idle';
   let isRequested = false;
+  let failure: RemoteErrorReason | null = null;
   let intervalTimeout: ReturnType<typeof setTimeout> | undefined;
 
   const retryTimer = createRetryTimer(() => {
@@ -38,7 +39,7 @@ export function startUpload(
     state = 'busy';
     isRequested = false;
     session.reportActivity({ isUploading: true });
-    const failure = await uploadQueue(session, remoteStore, refusedKeys);
+    failure = await uploadQueue(session, remoteStore, refusedKeys);
     session.assertRunning();
     retryTimer[failure ? 'schedule' : 'reset']();
     if (failure && failure !== 'refused') {
@@ -56,7 +57,8 @@ export function startUpload(
 
   function requestPass(): void {
     isRequested = true;
-    if (state === 'idle' && listUnsentMapIds(session).length > 0) {
+    // A pass also clears a failure whose records were dequeued by a download.
+    if (state === 'idle' && (failure || listUnsentMapIds(session).length > 0)) {
       runPass().catch(session.reportError);
     }
   }

@@ -1,7 +1,7 @@
 import type { RecordKey } from '@entities/map/api/store/types';
 
-import { commitBatch, type CommitResult } from './commitBatch';
-import { prepareBatches, type Batch } from './prepareBatches';
+import { commitBatches, type CommitResult } from './commitBatches';
+import { prepareBatches, type UploadPlan } from './prepareBatches';
 import type { RemoteStore } from '../../api/types';
 import { acceptPurge, mergeCloudEntries } from '../merge/mergeCloudEntries';
 import { acknowledgeRecord } from '../merge/mergeCloudRecord';
@@ -14,7 +14,12 @@ export async function uploadMap(
   mapId: string,
   skippedKeys: ReadonlySet<RecordKey>,
 ): Promise<{ results: CommitResult[]; hasMore: boolean }> {
-  let plan = { batches: [] as Batch[], hasMore: false };
+  let plan: UploadPlan = {
+    mapId,
+    mapBaseVersion: null,
+    batches: [],
+    hasMore: false,
+  };
   await session.updateMaps([mapId], (storedMap, context) => {
     plan = prepareBatches(storedMap, context, {
       plusContentPolicy: session.options.getPlusContentPolicy(),
@@ -22,20 +27,17 @@ export async function uploadMap(
     });
   });
   session.assertRunning();
-  const results = (
-    await Promise.all(
-      plan.batches.map(batch => commitBatch(remoteStore, batch)),
-    )
-  ).flat();
+  plan.batches.flat(2).forEach(({ entry }) => session.rememberSentEntry(entry));
+  const results = await commitBatches(remoteStore, plan);
 
-  const sentEntries = results.flatMap(result => result.sentEntries ?? []);
   const cloudEntries = results.flatMap(result => result.cloudEntries ?? []);
-  sentEntries.forEach(entry => session.rememberSentEntry(entry));
+  const sentEntries = results.flatMap(result => result.sentEntries ?? []);
   await session.updateMaps([mapId], async (storedMap, context) => {
-    sentEntries.forEach(entry => acknowledgeRecord(storedMap, entry));
+    // The sent records must still be queued, so that they restore a removed map.
     await (results.some(result => result.isMapPurged)
       ? acceptPurge(storedMap, null, context)
       : mergeCloudEntries(storedMap, cloudEntries, context));
+    sentEntries.forEach(entry => acknowledgeRecord(storedMap, entry));
   });
   return { results, hasMore: plan.hasMore };
 }

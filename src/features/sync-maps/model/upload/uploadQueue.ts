@@ -11,6 +11,8 @@ import { countUnsentRecords } from '../countUnsentRecords';
 import type { SyncSession } from '../SyncSession';
 
 const MAX_CONCURRENT_MAP_COUNT = 4;
+/** A larger upload pauses the listeners, which would report each commit back. */
+const BULK_UPLOAD_RECORD_COUNT = 200;
 /** Bounds the requests of one pass when the space refuses everything. */
 export const MAX_REFUSAL_COUNT = 100;
 
@@ -38,6 +40,7 @@ export async function uploadQueue(
   const finishedMapIds = new Set<string>();
   const failures: RemoteErrorReason[] = [];
   let completedCount = 0;
+  let isListening = true;
 
   async function uploadNextBatches(mapId: string): Promise<void> {
     const { results, hasMore } = await uploadMap(
@@ -71,7 +74,18 @@ export async function uploadQueue(
     session.reportActivity({
       progress: { direction: 'upload', completedCount, totalCount },
     });
+    if (
+      isListening &&
+      completedCount > 0 &&
+      totalCount > BULK_UPLOAD_RECORD_COUNT
+    ) {
+      isListening = false;
+      session.listeningEmitter.emit(false);
+    }
     await Promise.all(mapIds.map(uploadNextBatches));
+  }
+  if (!isListening) {
+    session.listeningEmitter.emit(true);
   }
   return failures[0] ?? (refusedKeys.size > 0 ? 'refused' : null);
 }

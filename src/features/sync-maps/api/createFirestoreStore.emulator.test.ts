@@ -1,0 +1,85 @@
+import { deleteApp, initializeApp } from 'firebase/app';
+import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
+import * as lite from 'firebase/firestore/lite';
+
+import { createFirestoreStore } from './createFirestoreStore';
+import { setUpRulesEnvironment } from '../../../../functions/src/testing/setUpRulesEnvironment';
+import { testRecords } from '../../../../functions/src/testing/testRecords';
+import {
+  describeRemoteStore,
+  TEST_PAGE_SIZE,
+} from '../testing/describeRemoteStore';
+
+const environment = setUpRulesEnvironment();
+const issuedAtTime = new Date().toUTCString();
+const auth = {
+  currentUser: { getIdTokenResult: async () => ({ issuedAtTime }) },
+};
+
+const apps = [];
+lite.setLogLevel('silent');
+afterAll(() => Promise.all(apps.map(deleteApp)));
+
+function connectStore(uid, path) {
+  const app = initializeApp(
+    environment.clients.owner.app.options,
+    `${uid}/${path}`,
+  );
+  apps.push(app);
+  const [host, port] = process.env.FIRESTORE_EMULATOR_HOST.split(':');
+  const options = { mockUserToken: { sub: uid, auth_time: 1 } };
+  const clients = {
+    auth,
+    firestore: getFirestore(app),
+    liteFirestore: lite.getFirestore(app),
+  };
+  connectFirestoreEmulator(clients.firestore, host, Number(port), options);
+  lite.connectFirestoreEmulator(
+    clients.liteFirestore,
+    host,
+    Number(port),
+    options,
+  );
+  return createFirestoreStore(clients, path.split('/')[1], TEST_PAGE_SIZE);
+}
+
+async function createSpace() {
+  const path = await environment.createSpace({ ownerKeys: ['owner:1'] });
+  return {
+    path,
+    store: connectStore('owner', path),
+    deniedStore: connectStore('other', path),
+  };
+}
+
+describeRemoteStore('createFirestoreStore', createSpace);
+
+it('passes on no record that fails validation, and does not overwrite it', async () => {
+  const { path, store } = await createSpace();
+  await environment.adminFirestore.doc(`${path}/decorations/stroke`).set({
+    ...testRecords.stroke.record,
+    points: [NaN, 'text'],
+    syncedAt: new Date(),
+  });
+  const onPage = jest.fn();
+  await store.fetchRecords('decorations', Date.UTC(3000, 0, 1), onPage);
+
+  const [[{ entries, keys }]] = onPage.mock.calls;
+  expect([entries.length, keys.length]).toEqual([0, 1]);
+  await expect(store.runTransaction(keys, () => [])).rejects.toMatchObject({
+    reason: 'refused',
+  });
+});
+
+it('reports a request without a response as unreachable', async () => {
+  const { store } = await createSpace();
+  const fetchSpy = jest
+    .spyOn(globalThis, 'fetch')
+    .mockRejectedValue(new TypeError('Failed to fetch'));
+  const error = await store
+    .runTransaction(['nodes/missing'], () => [])
+    .catch(reason => reason);
+  fetchSpy.mockRestore();
+
+  expect(error).toMatchObject({ reason: 'unreachable' });
+});

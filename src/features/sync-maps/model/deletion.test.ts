@@ -1,0 +1,140 @@
+import { DAY_MS } from '@abstract/entitlement/constants';
+import { collapseNode } from '@entities/map/model/commands/collapseCommands';
+import { deleteNode } from '@entities/map/model/commands/nodeCommands';
+import {
+  deleteMap,
+  purgeMap,
+  restoreMap,
+} from '@entities/map/model/libraryThunks';
+
+import { createSyncedPair } from '../testing/createSyncedPair';
+import { waitForSync } from '../testing/createTestDevice';
+
+let space, first, second, mapId, editOffline, getNotations;
+beforeEach(async () => {
+  ({ space, first, second, mapId, editOffline, getNotations } =
+    await createSyncedPair('Trip(X Y Z)'));
+});
+
+async function expectMap(expectedNotation) {
+  await waitForSync();
+  await Promise.all([first.openMap(), second.openMap()]);
+  expect([first.listTitles(), second.listTitles()]).toEqual([
+    ['Trip'],
+    ['Trip'],
+  ]);
+  expect(getNotations()).toEqual([expectedNotation, expectedNotation]);
+}
+
+async function skipDays(dayCount) {
+  await waitForSync();
+  jest.setSystemTime(Date.now() + dayCount * DAY_MS);
+  space.purgeTombstones();
+}
+
+it('restores on one device a map that another deleted', async () => {
+  await first.dispatch(deleteMap(mapId));
+  await waitForSync();
+  expect(second.listDeletedTitles()).toEqual(['Trip']);
+
+  await second.dispatch(restoreMap(mapId));
+  await expectMap('Trip(X Y Z)');
+});
+
+it('drops the content of a purged map from every device', async () => {
+  await first.dispatch(purgeMap(mapId));
+  await waitForSync();
+
+  for (const device of [first, second]) {
+    expect(device.getRepository().listSummaries()).toEqual([]);
+    expect([...device.getStorage().values.values()].join()).not.toContain(
+      'Trip',
+    );
+  }
+});
+
+it.each([
+  ['deleted', deleteMap, true],
+  ['purged', purgeMap, false],
+])(
+  'keeps a map with unsent edits that was %s elsewhere',
+  async (_name, removeMap, keepsId) => {
+    await editOffline([
+      () => second.addNode('X', 'Visa'),
+      () => first.dispatch(removeMap(mapId)),
+    ]);
+
+    await expectMap('Trip(X(Visa) Y Z)');
+    expect(first.getDocument().map.id === mapId).toBe(keepsId);
+  },
+);
+
+it('reduces an unsent purge to a deletion when the map was edited afterwards', async () => {
+  await editOffline(
+    [() => first.dispatch(purgeMap(mapId)), () => second.addNode('X', 'Visa')],
+    [second, first],
+  );
+
+  await first.dispatch(restoreMap(mapId));
+  await expectMap('Trip(X(Visa) Y Z)');
+});
+
+it.each([
+  ['offline', device => device.setOnline(false)],
+  [
+    'suspended with open listeners',
+    device => device.connection.setConnected(false),
+  ],
+])(
+  'reconciles a device that was %s for 31 days',
+  async (_name, disconnectDevice) => {
+    disconnectDevice(second);
+    ['X', 'Y', 'Z'].forEach(text =>
+      first.runCommand(deleteNode(first.getId(text))),
+    );
+    jest.advanceTimersByTime(1000);
+    second.runCommand(collapseNode(second.getId('Y'), true));
+    second.setText('Z', 'Edited');
+    second.addNode('Trip', 'New');
+    await skipDays(31);
+
+    second.setOnline(true);
+    await expectMap('Trip(Edited New)');
+  },
+);
+
+it('removes an unedited map that expired during an absence', async () => {
+  second.setOnline(false);
+  await first.dispatch(deleteMap(mapId));
+  await skipDays(31);
+  second.setOnline(true);
+  await waitForSync();
+
+  expect([second.getRepository().listSummaries(), space.listEntries()]).toEqual(
+    [[], []],
+  );
+});
+
+it('never purges a queued tombstone', async () => {
+  first.setOnline(false);
+  first.runCommand(deleteNode(first.getId('X')));
+  await skipDays(31);
+  await first.restartApp();
+
+  first.setOnline(true);
+  await expectMap('Trip(Y Z)');
+});
+
+it('downloads a map again that is restored after it expired on this device', async () => {
+  await first.dispatch(deleteMap(mapId));
+  await skipDays(28);
+  await first.restartApp();
+  await waitForSync();
+  first.clockOffset = 3 * DAY_MS;
+  await first.restartApp();
+  await waitForSync();
+  expect(first.listDeletedTitles()).toEqual([]);
+
+  await second.dispatch(restoreMap(mapId));
+  await expectMap('Trip(X Y Z)');
+});

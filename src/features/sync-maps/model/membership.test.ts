@@ -1,0 +1,161 @@
+import { addDecoration } from '@entities/map/model/commands/decorationCommands';
+import { setMapStyle } from '@entities/map/model/commands/mapCommands';
+import { deleteNode } from '@entities/map/model/commands/nodeCommands';
+import { selectDeletedMaps } from '@entities/map/model/librarySlice';
+import { deleteMap, restoreMap } from '@entities/map/model/libraryThunks';
+import {
+  detectPlusContent,
+  removeLocalMaps,
+  replaceLocalMaps,
+} from '@entities/map/model/spaceThunks';
+
+import { createMemorySpace } from '../testing/createMemorySpace';
+import { createSyncedPair } from '../testing/createSyncedPair';
+import { createTestDevice, waitForSync } from '../testing/createTestDevice';
+
+let space, first, second, getNotations;
+beforeEach(async () => {
+  ({ space, first, second, getNotations } =
+    await createSyncedPair('Trip(X Y)'));
+});
+
+it('merges the live maps of a joining device, and uploads none of its deleted ones', async () => {
+  const third = await createTestDevice();
+  third.createMap('Exam');
+  await third.dispatch(deleteMap(third.createMap('Diary')));
+  third.joinSpace(space);
+  await waitForSync();
+
+  expect(first.listTitles()).toEqual(['Exam', 'Trip']);
+  expect(third.listTitles()).toEqual(['Exam', 'Trip']);
+  expect(JSON.stringify(space.listEntries())).not.toContain('Diary');
+});
+
+it('replaces local maps with deleted copies that upload only when restored', async () => {
+  await second.leaveSpace();
+  second.setText('Trip', 'Local');
+  await second.dispatch(replaceLocalMaps());
+  second.joinSpace(space);
+  await waitForSync();
+  expect([second.listTitles(), second.listDeletedTitles()]).toEqual([
+    ['Trip'],
+    ['Local'],
+  ]);
+  expect(JSON.stringify(space.listEntries())).not.toContain('Local');
+
+  const [copy] = selectDeletedMaps(second.getState());
+  await second.dispatch(restoreMap(copy.id));
+  await waitForSync();
+  await first.openMap(copy.id);
+  expect([first.listTitles(), first.getNotation()]).toEqual([
+    ['Local', 'Trip'],
+    'Local(X Y)',
+  ]);
+});
+
+it('merges the edits of two unlinked devices in a new space', async () => {
+  await Promise.all([first.leaveSpace(), second.leaveSpace()]);
+  first.runCommand(deleteNode(first.getId('X')));
+  second.addNode('Y', 'Visa');
+  const newSpace = createMemorySpace();
+  [first, second].forEach(device => device.joinSpace(newSpace));
+  await waitForSync();
+
+  expect(getNotations()).toEqual(['Trip(Y(Visa))', 'Trip(Y(Visa))']);
+});
+
+it('removes maps at sign-out without deleting them elsewhere, and downloads them again', async () => {
+  await second.leaveSpace();
+  await second.dispatch(removeLocalMaps());
+  expect([...second.getStorage().values.values()].join()).not.toContain('Trip');
+
+  second.joinSpace(space);
+  await waitForSync();
+  expect(getNotations()).toEqual(['Trip(X Y)', 'Trip(X Y)']);
+});
+
+it.each([
+  ['readOnly', 'Trip(Remote Lapsed)'],
+  ['hidden', 'Trip(X Lapsed)'],
+])(
+  'keeps edits made with %s access, and uploads them afterwards',
+  async (access, expectedNotation) => {
+    second.joinSpace(space, { access });
+    first.setText('X', 'Remote');
+    second.setText('Y', 'Lapsed');
+    await waitForSync();
+    expect(getNotations()).toEqual(['Trip(Remote Y)', expectedNotation]);
+    expect(second.countUnsentRecords()).toBe(1);
+
+    second.joinSpace(space);
+    await waitForSync();
+    expect(getNotations()).toEqual([
+      'Trip(Remote Lapsed)',
+      'Trip(Remote Lapsed)',
+    ]);
+  },
+);
+
+describe('Plus content in a space that does not allow it', () => {
+  const getPlusFields = device => [
+    device.getDocument().map.paperType,
+    device.getTree().root.decorations[0]?.stickerId,
+  ];
+
+  async function addPlusContent(policy) {
+    first.joinSpace(space, { getPlusContentPolicy: () => policy });
+    first.setOnline(false);
+    expect(await first.dispatch(detectPlusContent())).toBe(false);
+    const anchor = { id: 'sticker', nodeId: first.getId('Trip'), dx: 0, dy: 0 };
+    first.runCommand(setMapStyle({ paperType: 'dot' }));
+    first.runCommand(
+      addDecoration({
+        ...anchor,
+        kind: 'sticker',
+        stickerId: 'cat',
+        color: 'ink',
+      }),
+    );
+    first.setText('X', 'Visa');
+    expect(await first.dispatch(detectPlusContent())).toBe(true);
+    first.setOnline(true);
+    await waitForSync();
+    expect(second.getNotation()).toBe('Trip(Visa Y)');
+  }
+
+  it('is substituted for someone who never had Plus', async () => {
+    await addPlusContent('substitute');
+
+    expect([first, second].flatMap(getPlusFields)).toEqual([
+      'grid',
+      'star',
+      'grid',
+      'star',
+    ]);
+  });
+
+  it.each([
+    ['defer', 'synced'],
+    ['upload', 'retrying'],
+  ])(
+    'blocks no other record under policy %s, and follows once allowed',
+    async (policy, expectedPhase) => {
+      await addPlusContent(policy);
+      expect([first.getPhase(), first.countUnsentRecords()]).toEqual([
+        expectedPhase,
+        2,
+      ]);
+
+      space.allowsPlusContent = true;
+      if (policy === 'defer') {
+        first.joinSpace(space);
+      }
+      await waitForSync();
+      expect([first.getPhase(), ...getPlusFields(second)]).toEqual([
+        'synced',
+        'dot',
+        'cat',
+      ]);
+    },
+  );
+});

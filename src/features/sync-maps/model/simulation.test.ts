@@ -1,0 +1,78 @@
+import { buildTree } from '@entities/map/lib/buildTree';
+import { selectMapSummaries } from '@entities/map/model/librarySlice';
+import { seedGlobalRandom } from '@shared/lib/testing/seedGlobalRandom';
+
+import { listWords } from '../testing/createTextOracle';
+import { runSimulation } from '../testing/runSimulation';
+
+const FIRST_SEED = Number(process.env.SYNC_FIRST_SEED ?? 1);
+const SEED_COUNT = Number(process.env.SYNC_SEED_COUNT ?? 200);
+
+function readLiveMaps(device) {
+  return Promise.all(
+    selectMapSummaries(device.getState())
+      .map(({ id }) => id)
+      .sort()
+      .map(device.getRepository().readDocument),
+  );
+}
+
+function describeTree(document) {
+  const { map, nodes, relations } = buildTree(document);
+  return {
+    map,
+    relations,
+    nodes: nodes.map(({ record, parent, decorations }) => ({
+      record,
+      parentId: parent?.id,
+      decorations,
+    })),
+  };
+}
+
+/** Returns the number of words that had to survive. */
+async function checkSeed(seed) {
+  const random = seedGlobalRandom(seed);
+  jest.useFakeTimers({ now: Date.UTC(2027, 0, 1) });
+  const { devices, expectedWords } = await runSimulation(random);
+
+  const expectedMaps = await readLiveMaps(devices[0]);
+  for (const device of devices) {
+    expect([device.getPhase(), device.countUnsentRecords()]).toEqual([
+      'synced',
+      0,
+    ]);
+    expect(
+      selectMapSummaries(device.getState()).filter(map => map.isLoading),
+    ).toEqual([]);
+    expect((await readLiveMaps(device)).map(describeTree)).toEqual(
+      expectedMaps.map(describeTree),
+    );
+  }
+  const words = expectedMaps.flatMap(listWords);
+  expect({
+    lostWords: expectedWords.filter(word => !words.includes(word)),
+  }).toEqual({ lostWords: [] });
+  // An idle engine has no timer, so nothing is being retried.
+  expect(jest.getTimerCount()).toBe(0);
+  return expectedWords.length;
+}
+
+it(
+  `converges and loses no text for ${SEED_COUNT} seeds`,
+  async () => {
+    const failures = [];
+    let checkedWordCount = 0;
+    for (let seed = FIRST_SEED; seed < FIRST_SEED + SEED_COUNT; seed++) {
+      try {
+        checkedWordCount += await checkSeed(seed);
+      } catch (error) {
+        failures.push(`seed ${seed}: ${error.message}`);
+      }
+    }
+
+    expect(failures).toEqual([]);
+    expect(checkedWordCount / SEED_COUNT).toBeGreaterThan(10);
+  },
+  60_000 + SEED_COUNT * 2000,
+);

@@ -1,0 +1,173 @@
+import { getRecordKey } from '@entities/map/api/store/storedMap';
+import { createEmitter } from '@shared/lib/createEmitter';
+
+import {
+  MAX_TRANSACTION_DOCUMENT_COUNT,
+  RemoteError,
+  type RemoteStore,
+} from '../api/types';
+
+/** The link between one device and the server. Tests replace its functions. */
+export function createConnection() {
+  const emitter = createEmitter();
+  const connection = {
+    isConnected: true,
+    isAuthorized: true,
+    getLatency: () => 10,
+    shouldDropResponse: () => false,
+    subscribe: emitter.subscribe,
+    setConnected(isConnected: boolean) {
+      connection.isConnected = isConnected;
+      emitter.emit();
+    },
+  };
+  return connection;
+}
+
+const getRecords = documents => ({
+  entries: documents.map(({ entry }) => entry),
+  keys: documents.map(({ entry }) => getRecordKey(entry)),
+});
+
+export function createMemoryRemoteStore(
+  space,
+  connection = createConnection(),
+  pageSize = 50,
+): RemoteStore {
+  async function transmitMessage() {
+    await new Promise(resolve => setTimeout(resolve, connection.getLatency()));
+    if (!connection.isConnected) {
+      throw new RemoteError('unreachable', 'connection.isConnected is false');
+    }
+  }
+
+  const createDenial = () =>
+    new RemoteError('denied', 'connection.isAuthorized is false');
+  async function sendRead() {
+    await transmitMessage();
+    if (!connection.isAuthorized) {
+      throw createDenial();
+    }
+  }
+
+  const queryDocuments = (collection, isInRange) =>
+    [...space.documents.values()]
+      .filter(
+        ({ entry, syncedAt }) =>
+          entry.collection === collection && isInRange(syncedAt),
+      )
+      .sort((first, second) => first.syncedAt - second.syncedAt);
+
+  return {
+    getServerTime: () => transmitMessage().then(() => Date.now()),
+
+    async countRecords(collection, beforeTime) {
+      await sendRead();
+      return queryDocuments(collection, time => time < beforeTime).length;
+    },
+
+    async readRecords(keys) {
+      await sendRead();
+      space.readCount += keys.length;
+      const entries = keys.flatMap(
+        key => space.documents.get(key)?.entry ?? [],
+      );
+      return transmitMessage().then(() => entries);
+    },
+
+    async fetchRecords(collection, beforeTime, onPage) {
+      const fetchedDocuments = new Set();
+      for (let page; !page || page.length === pageSize;) {
+        await sendRead();
+        page = queryDocuments(collection, time => time < beforeTime)
+          .filter(document => !fetchedDocuments.has(document))
+          .slice(0, pageSize);
+        page.forEach(document => fetchedDocuments.add(document));
+        space.readCount += page.length;
+        await onPage(getRecords(page));
+      }
+    },
+
+    subscribe(collection, sinceTime, onSnapshot, onError) {
+      const deliveredDocuments = new Set();
+      let wasCurrent: boolean | undefined;
+      let deliveryTime = 0;
+      let isSubscribed = true;
+
+      function sendSnapshot() {
+        const isCurrent = connection.isConnected;
+        const documents = queryDocuments(
+          collection,
+          time => time >= sinceTime,
+        ).filter(document => isCurrent && !deliveredDocuments.has(document));
+        if (documents.length === 0 && isCurrent === wasCurrent) {
+          return;
+        }
+        wasCurrent = isCurrent;
+        documents.forEach(document => deliveredDocuments.add(document));
+        space.readCount += documents.length;
+        // Snapshots arrive in order, each with the state at which it was sent.
+        deliveryTime = Math.max(
+          deliveryTime + 1,
+          performance.now() + connection.getLatency(),
+        );
+        setTimeout(() => {
+          if (isSubscribed && !connection.isAuthorized) {
+            isSubscribed = false;
+            onError(createDenial());
+          } else if (isSubscribed) {
+            const latestSyncedAt = documents.at(-1)?.syncedAt ?? 0;
+            onSnapshot({ ...getRecords(documents), latestSyncedAt, isCurrent });
+          }
+        }, deliveryTime - performance.now());
+      }
+
+      const subscriptions = [
+        space.subscribeToCommits(sendSnapshot),
+        connection.subscribe(sendSnapshot),
+      ];
+      sendSnapshot();
+      return () => {
+        isSubscribed = false;
+        subscriptions.forEach(unsubscribe => unsubscribe());
+      };
+    },
+
+    async runTransaction(keys, getWrites) {
+      await sendRead();
+      const readDocuments = keys.map(key => space.documents.get(key));
+      space.readCount += keys.length;
+      const entries = getWrites(
+        readDocuments.flatMap(document => document?.entry ?? []),
+      );
+      const requestTime = performance.now();
+      await transmitMessage();
+      const documentCount = new Set([...keys, ...entries.map(getRecordKey)])
+        .size;
+      if (documentCount > MAX_TRANSACTION_DOCUMENT_COUNT) {
+        throw new RangeError(
+          `documentCount ${documentCount} exceeds ${MAX_TRANSACTION_DOCUMENT_COUNT}`,
+        );
+      }
+      if (
+        keys.some(
+          (key, index) => space.documents.get(key) !== readDocuments[index],
+        )
+      ) {
+        throw new RemoteError(
+          'refused',
+          'a document changed after it was read',
+        );
+      }
+      // As in Firestore, `syncedAt` is the time of the request, not of the commit.
+      space.commitEntries(
+        entries,
+        Date.now() - (performance.now() - requestTime),
+      );
+      await transmitMessage();
+      if (connection.shouldDropResponse()) {
+        throw new RemoteError('unreachable', 'the commit response was dropped');
+      }
+    },
+  };
+}

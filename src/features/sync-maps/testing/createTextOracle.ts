@@ -1,0 +1,75 @@
+import { listRecordEntries } from '@entities/map/lib/mapDocument';
+import { getLiveText } from '@entities/map/lib/recordContent';
+
+const listEntryWords = entries =>
+  entries.flatMap(({ record }) => getLiveText(record).match(/<\d+>/g) ?? []);
+
+const countWord = (words, word) => words.filter(other => other === word).length;
+
+export const listWords = document =>
+  document ? listEntryWords(listRecordEntries(document)) : [];
+
+/**
+ * Tracks which words must still exist. Every typed word is unique, and is
+ * excused only when a user removes it from their own screen or deletes its map.
+ */
+export function createTextOracle() {
+  const typedWords = new Set<string>();
+  const removedWords = new Set<string>();
+  const deletedNodeIds = new Set<string>();
+  const relationRecords = new Set();
+  let wordCount = 0;
+  const excuseWords = words => words.forEach(word => removedWords.add(word));
+
+  return {
+    createWord: () => `<${wordCount++}>`,
+    excuseDocument: document => excuseWords(listWords(document)),
+
+    /** Records the difference that `runEdit` makes to the document on screen. */
+    observeEdit(getDocument, runEdit) {
+      const wordsBefore = listWords(getDocument());
+      runEdit();
+      const { nodes, relations } = getDocument();
+      const wordsAfter = listWords(getDocument());
+      wordsAfter.forEach(word => typedWords.add(word));
+      excuseWords(
+        wordsBefore.filter(
+          word => countWord(wordsAfter, word) < countWord(wordsBefore, word),
+        ),
+      );
+      nodes.forEach(({ id, deletedAt }) => deletedAt && deletedNodeIds.add(id));
+      relations.forEach(record => relationRecords.add(record));
+    },
+
+    /** A deletion of a map also covers what had reached the cloud before it. */
+    observeSpace(space) {
+      space.subscribeToCommits(entries => {
+        const map = entries.find(
+          ({ collection }) => collection === 'maps',
+        )?.record;
+        if (map?.deletedAt) {
+          excuseWords(
+            listEntryWords([
+              { record: { ...map, deletedAt: null } },
+              ...space
+                .listEntries()
+                .filter(({ record }) => record.mapId === map.id),
+            ]),
+          );
+        }
+      });
+    },
+
+    listExpectedWords() {
+      // Deleting a node also deletes the arrows that end at it.
+      [...relationRecords]
+        .filter(
+          record =>
+            deletedNodeIds.has(record.fromNodeId) ||
+            deletedNodeIds.has(record.toNodeId),
+        )
+        .forEach(record => excuseWords(listEntryWords([{ record }])));
+      return [...typedWords].filter(word => !removedWords.has(word));
+    },
+  };
+}
