@@ -4,13 +4,13 @@ import '../testing/setUpSkia';
 import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
 import { XMLParser } from 'fast-xml-parser';
 
+import { createTestTree, listFanNodes } from '../testing/createTestTree';
 import {
   measureImage,
   renderPng,
   renderSvg,
   renderThumbnail,
 } from './imageRenderers';
-import { createTestTree, listFanNodes } from '../testing/createTestTree';
 
 const tree = createTestTree({
   nodes: listFanNodes(3),

@@ -1,7 +1,7 @@
 import type { MapFont } from '@abstract/records/types';
 
-import type * as imageRenderers from './imageRenderers';
 import { loadSkia } from '../lib/skia/loadSkia';
+import type * as imageRenderers from './imageRenderers';
 
 /** Defers loading Skia and the renderers until the first call. */
 function createLazyRenderer<Parameters extends unknown[], Result>(

@@ -2,6 +2,8 @@ import fc from 'fast-check';
 
 import { MAP_LAYOUTS } from '@abstract/records/constants';
 
+import { createTestTree, listFanNodes } from '../testing/createTestTree';
+import { treeArbitrary } from '../testing/treeArbitrary';
 import { buildScene } from './buildScene';
 import { subtractPoints } from './geometry/points';
 import { getCurvePoint, sampleCurve } from './geometry/polylines';
@@ -19,8 +21,6 @@ import {
   hitTest,
 } from './queries/hitTest';
 import { estimatedTextEngine } from './text/estimatedTextEngine';
-import { createTestTree, listFanNodes } from '../testing/createTestTree';
-import { treeArbitrary } from '../testing/treeArbitrary';
 
 function createScene({ layout = 'right', collapsed = false } = {}) {
   const nodes = [...listFanNodes(5), { text: 'Other', parentId: 'n0' }];

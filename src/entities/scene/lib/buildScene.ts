@@ -1,17 +1,21 @@
 import type { MapTree } from '@abstract/records/tree';
 
+import type { Rect, Scene } from '../model/types';
 import { extendRect, inflateRect } from './geometry/rects';
 import { computeLayout } from './layout/computeLayout';
 import { layoutDecorations } from './layout/layoutDecorations';
 import { layoutRelations } from './layout/layoutRelations';
 import type { TextEngine } from './text/types';
-import type { Rect, Scene } from '../model/types';
 
 /** Line widths, wobble, tape and shadows extend this far beyond layout boxes. */
 const BOUNDS_MARGIN = 12;
 
 /** Lays out `tree`. Shapes are created later, for the elements that are drawn. */
-export function buildScene(tree: MapTree, textEngine: TextEngine): Scene {
+export function buildScene(
+  tree: MapTree,
+  textEngine: TextEngine,
+  isProvisional = false,
+): Scene {
   const layout = computeLayout(tree, textEngine.measureText);
   const decorations = layoutDecorations(layout.nodes, textEngine.measureText);
   const relations = layoutRelations(
@@ -26,7 +30,7 @@ export function buildScene(tree: MapTree, textEngine: TextEngine): Scene {
     decorations,
     relations,
     textEngine,
-    isProvisional: textEngine.font !== tree.map.font,
+    isProvisional,
     get bounds() {
       bounds ??= inflateRect(
         [

@@ -5,6 +5,8 @@ import { MAP_FONTS } from '@abstract/records/constants';
 import { readFontFile } from '@shared/lib/fonts/readFontFile';
 
 import { computeWithFonts, getTextEngine, resetFailedFonts } from './fontStore';
+import { getScene } from './getScene';
+import { createTestTree, listFanNodes } from '../testing/createTestTree';
 
 const style = { fontSize: 20, lineHeight: 25, maxWidth: 260 };
 
@@ -43,6 +45,21 @@ describe('text engine', () => {
     expect(await listGlyphIds('שלום')).toEqual([0, 0, 0, 0]);
     resetFailedFonts();
     expect(await listGlyphIds('שלום')).not.toContain(0);
+  });
+
+  it('lays out a map in a loaded typeface while its own is unavailable', async () => {
+    await shapeText('Plan');
+    const tree = createTestTree({ font: 'kalam', nodes: listFanNodes(1) });
+    readFontFile.mockRejectedValueOnce(new Error('Network request failed'));
+    expect(getScene(tree).isProvisional).toBe(true);
+    const { isProvisional, textEngine } = await computeWithFonts(() =>
+      getScene(tree),
+    );
+    expect([isProvisional, textEngine.font]).toEqual([false, 'patrickHand']);
+    resetFailedFonts();
+    expect((await computeWithFonts(() => getScene(tree))).textEngine.font).toBe(
+      'kalam',
+    );
   });
 
   it.each([

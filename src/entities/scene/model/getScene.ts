@@ -1,19 +1,23 @@
 import type { MapTree } from '@abstract/records/tree';
 
-import { getTextEngine } from './fontStore';
-import type { Scene } from './types';
 import { buildScene } from '../lib/buildScene';
+import { getTextEngine, listFailedFonts } from './fontStore';
+import type { Scene } from './types';
 
 const sceneCache = new WeakMap<MapTree, Scene>();
 
 /** Returns the same scene until `tree` or the loaded fonts change. */
 export function getScene(tree: MapTree): Scene {
-  const textEngine = getTextEngine(tree.map.font);
+  const { font } = tree.map;
+  const textEngine = getTextEngine(font);
   const cachedScene = sceneCache.get(tree);
-  const scene =
-    cachedScene?.textEngine === textEngine
-      ? cachedScene
-      : buildScene(tree, textEngine);
+  if (cachedScene?.textEngine === textEngine) {
+    return cachedScene;
+  }
+  const isProvisional =
+    textEngine.font === null ||
+    (textEngine.font !== font && !listFailedFonts().includes(font));
+  const scene = buildScene(tree, textEngine, isProvisional);
   sceneCache.set(tree, scene);
   return scene;
 }

@@ -6,12 +6,12 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { Rect, Size, Viewport } from './types';
 import {
   containsRect,
   getVisibleRect,
   inflateRect,
 } from '../lib/geometry/rects';
+import type { Rect, Size, Viewport } from './types';
 
 // Margins are fractions of the longer side of the visible rectangle.
 const RECORDED_MARGIN = 0.6;

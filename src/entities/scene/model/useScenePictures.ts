@@ -9,7 +9,6 @@ import {
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { LiveOverlay, Rect } from './types';
 import { listOverlayDrawables } from '../lib/drawables/overlayDrawables';
 import {
   listDraggedDrawables,
@@ -20,6 +19,7 @@ import type { Drawable } from '../lib/shapes/types';
 import { createPainter, type Painter } from '../lib/skia/createPainter';
 import { recordPicture } from '../lib/skia/recordPicture';
 import type { SceneViewProps } from '../ui/types';
+import type { LiveOverlay, Rect } from './types';
 
 const EMPTY_PICTURE = recordPicture(
   { x: 0, y: 0, width: 1, height: 1 },
@@ -48,7 +48,7 @@ export function useScenePictures(
   const scenePicture = useSharedValue(EMPTY_PICTURE);
   const dragPicture = useSharedValue(EMPTY_PICTURE);
   const overlayPicture = useSharedValue(EMPTY_PICTURE);
-  const latestRef = useRef({ scene, overlay, region, live: {} as LiveOverlay });
+  const latestRef = useRef({ scene, overlay, region, live: {} });
 
   const recordOverlay = useCallback(
     (live: LiveOverlay) => {

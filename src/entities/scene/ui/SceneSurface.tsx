@@ -6,12 +6,12 @@ import {
   type DerivedValue,
 } from 'react-native-reanimated';
 
-import { LiveStrokePath } from './LiveStrokePath';
-import type { SceneViewProps } from './types';
 import { getDragOpacity } from '../lib/drawables/getDragOpacity';
 import type { Viewport } from '../model/types';
 import { useRecordedRegion } from '../model/useRecordedRegion';
 import { useScenePictures } from '../model/useScenePictures';
+import { LiveStrokePath } from './LiveStrokePath';
+import type { SceneViewProps } from './types';
 
 function useTransform(viewport: DerivedValue<Viewport>) {
   return useDerivedValue(() => {

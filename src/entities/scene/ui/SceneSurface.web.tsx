@@ -1,7 +1,7 @@
 import { useLayoutEffect, useRef } from 'react';
 
-import type { SceneViewProps } from './types';
 import { createRenderLoop } from '../lib/tiles/createRenderLoop.web';
+import type { SceneViewProps } from './types';
 
 /** Reanimated's own listeners have positive ids. */
 let nextListenerId = -1;

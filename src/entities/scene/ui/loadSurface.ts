@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react';
 
-import type { SceneViewProps } from './types';
 import { loadSkia } from '../lib/skia/loadSkia';
+import type { SceneViewProps } from './types';
 
 // React.lazy would suspend even after a preload, and React then delays the first frame.
 let loadedSurface: ComponentType<SceneViewProps> | undefined;

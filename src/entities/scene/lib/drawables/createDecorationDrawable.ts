@@ -1,9 +1,9 @@
-import { PAINT_MARGIN } from './createNodeDrawable';
 import type { Scene, SceneDecoration } from '../../model/types';
 import { getRecordSeed } from '../geometry/noise';
 import { inflateRect } from '../geometry/rects';
 import { createDecorationShape } from '../shapes/decorationShapes';
 import type { Drawable } from '../shapes/types';
+import { PAINT_MARGIN } from './createNodeDrawable';
 
 /** A tilted note extends sideways by up to this fraction of its height. */
 const NOTE_TILT_RATIO = 0.03;

@@ -1,6 +1,5 @@
 import { RELATION_COLOR } from '@shared/config/mapColors';
 
-import { PAINT_MARGIN } from './createNodeDrawable';
 import type { CubicCurve, Scene, SceneRelation } from '../../model/types';
 import { getRecordSeed } from '../geometry/noise';
 import { subtractPoints } from '../geometry/points';
@@ -10,6 +9,7 @@ import { RELATION_TEXT_STYLE } from '../layout/layoutRelations';
 import { createArrowShapes } from '../shapes/relationShapes';
 import { createTextShapes } from '../shapes/textShapes';
 import type { Drawable } from '../shapes/types';
+import { PAINT_MARGIN } from './createNodeDrawable';
 
 export function createRelationDrawable(
   { tree, textEngine }: Scene,

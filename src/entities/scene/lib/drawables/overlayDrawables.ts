@@ -1,7 +1,6 @@
 import type { ElementReference } from '@abstract/records/tree';
 import { MARKER_COLOR_VALUES, SELECTION_COLOR } from '@shared/config/mapColors';
 
-import { PAINT_MARGIN } from './createNodeDrawable';
 import type {
   LiveOverlay,
   Point,
@@ -33,6 +32,7 @@ import { createDecorationShape } from '../shapes/decorationShapes';
 import { createLoopPath } from '../shapes/loopShapes';
 import { createArrowShapes } from '../shapes/relationShapes';
 import type { Drawable, PathShape, Shape } from '../shapes/types';
+import { PAINT_MARGIN } from './createNodeDrawable';
 
 type LineStyle = Omit<PathShape, 'path'> & { opacity?: number };
 type HighlightStyle = { line: LineStyle; fill: string; fillOpacity: number };

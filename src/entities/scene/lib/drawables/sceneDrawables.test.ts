@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 
-import { listLiveStrokeDrawables } from './liveStrokeDrawables';
-import { listDraggedDrawables, listSceneDrawables } from './sceneDrawables';
 import { createTestTree, listFanNodes } from '../../testing/createTestTree';
 import { treeArbitrary } from '../../testing/treeArbitrary';
 import { buildScene } from '../buildScene';
 import { addVector, unpackPoints } from '../geometry/points';
 import { getDistanceToRect, rectsIntersect } from '../geometry/rects';
 import { estimatedTextEngine } from '../text/estimatedTextEngine';
+import { listLiveStrokeDrawables } from './liveStrokeDrawables';
+import { listDraggedDrawables, listSceneDrawables } from './sceneDrawables';
 
 function listAllDrawables(tree, overlay = {}) {
   const scene = buildScene(tree, estimatedTextEngine);

@@ -1,12 +1,5 @@
 import { isInSubtree } from '@abstract/records/tree';
 
-import { createDecorationDrawable } from './createDecorationDrawable';
-import {
-  createNodeDrawable,
-  getNodePaintBounds,
-  PAINT_MARGIN,
-} from './createNodeDrawable';
-import { createRelationDrawable } from './createRelationDrawable';
 import type {
   Rect,
   Scene,
@@ -18,6 +11,13 @@ import { inflateRect, rectsIntersect } from '../geometry/rects';
 import { listSubtreesInRect } from '../queries/findNodes';
 import type { LabelState } from '../shapes/labelShapes';
 import type { Drawable } from '../shapes/types';
+import { createDecorationDrawable } from './createDecorationDrawable';
+import {
+  createNodeDrawable,
+  getNodePaintBounds,
+  PAINT_MARGIN,
+} from './createNodeDrawable';
+import { createRelationDrawable } from './createRelationDrawable';
 
 const DRAG_SOURCE_OPACITY = 0.25;
 

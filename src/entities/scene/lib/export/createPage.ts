@@ -1,10 +1,10 @@
-import type { Page } from './types';
 import type { Rect, Scene } from '../../model/types';
 import { createMarkDrawable, MARK_SIZE } from '../drawables/createMarkDrawable';
 import { listSceneDrawables } from '../drawables/sceneDrawables';
 import { inflateRect } from '../geometry/rects';
 import type { Drawable } from '../shapes/types';
 import type { TextEngine } from '../text/types';
+import type { Page } from './types';
 
 const PAGE_MARGIN = 48;
 const MARK_INSET = 14;

@@ -1,6 +1,6 @@
+import type { Size } from '../../model/types';
 import { assemblePngFile } from './assemblePngFile';
 import { DeflateWriter } from './DeflateWriter';
-import type { Size } from '../../model/types';
 
 const UP_FILTER = 2;
 const ADLER_MODULUS = 65_521;

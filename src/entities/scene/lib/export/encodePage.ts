@@ -1,11 +1,11 @@
-import { listPageDrawables } from './createPage';
-import { createPngEncoder } from './createPngEncoder';
-import type { ImageSize, Page, ProgressOptions } from './types';
-import { runSteps } from './runSteps';
 import { getPaper } from '../shapes/paper';
 import { createPainter } from '../skia/createPainter';
 import { createRasterizer } from '../skia/createRasterizer';
 import { recordRegion } from '../skia/recordPicture';
+import { listPageDrawables } from './createPage';
+import { createPngEncoder } from './createPngEncoder';
+import { runSteps } from './runSteps';
+import type { ImageSize, Page, ProgressOptions } from './types';
 
 const STRIP_PIXEL_COUNT = 1_000_000;
 

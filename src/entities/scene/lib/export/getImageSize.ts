@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 
-import type { ImageSize } from './types';
 import type { Size } from '../../model/types';
+import type { ImageSize } from './types';
 
 const MAX_PIXEL_COUNT = Platform.OS === 'web' ? 64_000_000 : 24_000_000;
 /** Many viewers cannot open an image with a longer side. */

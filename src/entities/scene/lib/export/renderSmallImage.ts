@@ -1,11 +1,11 @@
 import { ImageFormat, Skia } from '@shopify/react-native-skia';
 
-import { listPageDrawables } from './createPage';
-import type { ImageSize, Page } from './types';
 import { createOverviewDrawable } from '../drawables/createOverviewDrawable';
 import { getPaper } from '../shapes/paper';
 import { createPainter } from '../skia/createPainter';
 import { recordRegion } from '../skia/recordPicture';
+import { listPageDrawables } from './createPage';
+import type { ImageSize, Page } from './types';
 
 /** Below this scale text is about one pixel tall. */
 const MIN_DETAIL_SCALE = 0.07;

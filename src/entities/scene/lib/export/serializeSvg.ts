@@ -3,6 +3,9 @@ import { parse } from 'opentype.js';
 import { readFontFile } from '@shared/lib/fonts/readFontFile';
 import { serializeGlyph } from '@shared/lib/fonts/serializeGlyph';
 
+import type { Rect } from '../../model/types';
+import { getPaper, RULING_LINE_WIDTH, type Paper } from '../shapes/paper';
+import { DRAWING_PASSES, type Drawable } from '../shapes/types';
 import { listPageDrawables } from './createPage';
 import {
   createShapeSerializer,
@@ -11,9 +14,6 @@ import {
 } from './createShapeSerializer';
 import { runSteps } from './runSteps';
 import type { Page, ProgressOptions } from './types';
-import type { Rect } from '../../model/types';
-import { getPaper, RULING_LINE_WIDTH, type Paper } from '../shapes/paper';
-import { DRAWING_PASSES, type Drawable } from '../shapes/types';
 
 const XML_ENTITIES: Record<string, string> = {
   '&': '&amp;',

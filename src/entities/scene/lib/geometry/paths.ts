@@ -1,6 +1,6 @@
+import type { Point, Rect } from '../../model/types';
 import { addVector, ORIGIN } from './points';
 import { listArcLengths, listNormals } from './polylines';
-import type { Point, Rect } from '../../model/types';
 
 /** The values of Skia's `PathVerb`. */
 export const PATH_VERB = { move: 0, line: 1, quad: 2, cubic: 4, close: 5 };

@@ -1,3 +1,4 @@
+import type { CubicCurve, Point } from '../../model/types';
 import {
   addVector,
   getDirection,
@@ -6,7 +7,6 @@ import {
   ORIGIN,
   subtractPoints,
 } from './points';
-import type { CubicCurve, Point } from '../../model/types';
 
 const CURVE_SAMPLE_SPACING = 11;
 const LINE_SAMPLE_SPACING = 17;

@@ -3,9 +3,6 @@ import fc from 'fast-check';
 import { MAX_NODE_DEPTH } from '@abstract/records/limits';
 import { listSubtreeNodes } from '@abstract/records/tree';
 
-import { computeLayout } from './computeLayout';
-import { getConnector, routeConnector } from './connectorRoutes';
-import { getInputPort } from './nodeGeometry';
 import { createTestTree, listFanNodes } from '../../testing/createTestTree';
 import { treeArbitrary } from '../../testing/treeArbitrary';
 import { subtractPoints } from '../geometry/points';
@@ -17,6 +14,9 @@ import {
   rectsIntersect,
 } from '../geometry/rects';
 import { estimatedTextEngine } from '../text/estimatedTextEngine';
+import { computeLayout } from './computeLayout';
+import { getConnector, routeConnector } from './connectorRoutes';
+import { getInputPort } from './nodeGeometry';
 
 const layOutTree = tree =>
   computeLayout(tree, estimatedTextEngine.measureText).nodes;

@@ -1,6 +1,9 @@
 import type { MapTree, TreeNode } from '@abstract/records/tree';
 import type { MapLayout } from '@abstract/records/types';
 
+import type { GrowthDirection, SceneNode } from '../../model/types';
+import { extendRect } from '../geometry/rects';
+import type { TextEngine } from '../text/types';
 import { assignTrunkOffsets, getConnectorBounds } from './connectorRoutes';
 import {
   getBoxHeight,
@@ -10,9 +13,6 @@ import {
   getUnderlineOffset,
 } from './nodeGeometry';
 import { getNodeStyle } from './nodeStyles';
-import type { GrowthDirection, SceneNode } from '../../model/types';
-import { extendRect } from '../geometry/rects';
-import type { TextEngine } from '../text/types';
 
 /**
  * Each subtree occupies its own interval of the cross axis, so no two nodes

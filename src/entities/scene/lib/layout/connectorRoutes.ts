@@ -1,4 +1,3 @@
-import { getInputPort, getLoopPoint, getOutputPort } from './nodeGeometry';
 import type {
   GrowthDirection,
   Point,
@@ -8,6 +7,7 @@ import type {
 import { addVector, ORIGIN, subtractPoints } from '../geometry/points';
 import { joinPolylines, sampleCurve, sampleLine } from '../geometry/polylines';
 import { getBoundingRect, getRectCenter, inflateRect } from '../geometry/rects';
+import { getInputPort, getLoopPoint, getOutputPort } from './nodeGeometry';
 
 /** Determines a connector's shape. Its end point is the origin. */
 export type Connector = {

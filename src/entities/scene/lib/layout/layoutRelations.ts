@@ -1,7 +1,5 @@
 import { listAncestorNodes, type MapTree } from '@abstract/records/tree';
 
-import { getCollisionCost, positionRelationLabel } from './relationCollisions';
-import { MAX_RELATION_REACH, routeRelation } from './routeRelation';
 import type {
   RelationRoute,
   Scene,
@@ -11,6 +9,8 @@ import type {
 import { sampleCurve } from '../geometry/polylines';
 import { getBoundingRect, inflateRect, unionRects } from '../geometry/rects';
 import type { TextEngine, TextStyle } from '../text/types';
+import { getCollisionCost, positionRelationLabel } from './relationCollisions';
+import { MAX_RELATION_REACH, routeRelation } from './routeRelation';
 
 export const RELATION_TEXT_STYLE: TextStyle = {
   fontSize: 18,

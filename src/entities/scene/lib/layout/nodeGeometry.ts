@@ -1,8 +1,8 @@
-import { getNodeStyle } from './nodeStyles';
 import type { Point, Rect, SceneNode, Size } from '../../model/types';
 import { createCenteredRect, getRectCenter } from '../geometry/rects';
 import type { TextAlign } from '../text/types';
 import { isRightToLeft } from '../text/unicode';
+import { getNodeStyle } from './nodeStyles';
 
 /** The root's loop must enclose the corners of its label. */
 const ROOT_BOX_SCALE = 1.28;

@@ -1,4 +1,3 @@
-import { getConnectorBounds } from './connectorRoutes';
 import type { CubicCurve, Rect, Scene, Size } from '../../model/types';
 import {
   addVector,
@@ -15,6 +14,7 @@ import {
   rectsIntersect,
 } from '../geometry/rects';
 import { listSubtreesInRect } from '../queries/findNodes';
+import { getConnectorBounds } from './connectorRoutes';
 
 export type Obstacles = Pick<Scene, 'root' | 'decorations'>;
 

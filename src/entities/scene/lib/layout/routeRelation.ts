@@ -1,4 +1,3 @@
-import { getCollapseBadgeRect } from './nodeGeometry';
 import type { CubicCurve, Point, SceneNode } from '../../model/types';
 import {
   addVector,
@@ -10,6 +9,7 @@ import {
 } from '../geometry/points';
 import { getPolylineLength } from '../geometry/polylines';
 import { getRectCenter, inflateRect, unionRects } from '../geometry/rects';
+import { getCollapseBadgeRect } from './nodeGeometry';
 
 /** Costs are in pixels of curve length. */
 type Port = { point: Point; normal: Point; cost: number };

@@ -1,7 +1,7 @@
 import type { ElementReference } from '@abstract/records/tree';
 
-import { findDecoration, findRelation } from './findElements';
 import type { Rect, Scene } from '../../model/types';
+import { findDecoration, findRelation } from './findElements';
 
 /** Returns `null` for an element that is deleted or hidden. */
 export function getElementBounds(

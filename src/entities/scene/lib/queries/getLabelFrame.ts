@@ -1,7 +1,6 @@
 import type { ElementReference } from '@abstract/records/tree';
 import { INK_COLOR, RELATION_COLOR } from '@shared/config/mapColors';
 
-import { findDecoration, findRelation } from './findElements';
 import type { LabelFrame, Rect, Scene } from '../../model/types';
 import { getRecordSeed } from '../geometry/noise';
 import { createCenteredRect } from '../geometry/rects';
@@ -10,6 +9,7 @@ import { RELATION_TEXT_STYLE } from '../layout/layoutRelations';
 import { getLabelAlign, getLabelRect } from '../layout/nodeGeometry';
 import { getNodeStyle } from '../layout/nodeStyles';
 import type { TextStyle } from '../text/types';
+import { findDecoration, findRelation } from './findElements';
 
 function createFrame(
   rect: Rect,

@@ -1,10 +1,5 @@
 import type { ElementReference } from '@abstract/records/tree';
 
-import {
-  findNearestNode,
-  listSubtreesInRect,
-  type NodePredicate,
-} from './findNodes';
 import type {
   Point,
   Scene,
@@ -17,6 +12,11 @@ import { getDistanceToPolyline, sampleCurve } from '../geometry/polylines';
 import { getDistanceToRect, inflateRect } from '../geometry/rects';
 import { getCollapseBadgeRect } from '../layout/nodeGeometry';
 import { STROKE_STYLES } from '../shapes/strokeStyles';
+import {
+  findNearestNode,
+  listSubtreesInRect,
+  type NodePredicate,
+} from './findNodes';
 
 const RELATION_HIT_RADIUS = 3;
 

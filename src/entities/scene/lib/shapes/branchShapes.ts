@@ -1,7 +1,5 @@
 import { INK_COLOR, MARKER_COLOR_VALUES } from '@shared/config/mapColors';
 
-import { createPenLine, getTaperRatio } from './lineShapes';
-import type { Shape } from './types';
 import type { Point, SceneNode } from '../../model/types';
 import { getRandomValue } from '../geometry/noise';
 import { createRibbonPath, createSmoothPath } from '../geometry/paths';
@@ -11,6 +9,8 @@ import { applyWobble, deriveWobble, type Wobble } from '../geometry/wobble';
 import { routeConnector, type Connector } from '../layout/connectorRoutes';
 import { getInputPort, getOutputPort } from '../layout/nodeGeometry';
 import { getNodeStyle } from '../layout/nodeStyles';
+import { createPenLine, getTaperRatio } from './lineShapes';
+import type { Shape } from './types';
 
 const MAJOR_MARKER = { startWidth: 17, endWidth: 6, opacity: 0.68 };
 /** The number of underline points over which a major marker continues. */

@@ -3,9 +3,6 @@ import { getStroke } from 'perfect-freehand';
 import type { DecorationContent, StickerId } from '@abstract/records/types';
 import { STROKE_COLOR_VALUES } from '@shared/config/mapColors';
 
-import { createNoteShape } from './noteShapes';
-import { STROKE_STYLES } from './strokeStyles';
-import type { Shape } from './types';
 import type { LiveStroke } from '../../model/types';
 import { getRandomValue } from '../geometry/noise';
 import { createOutlinePath, createSmoothPath } from '../geometry/paths';
@@ -14,6 +11,9 @@ import { getPolylineLength, subdividePolyline } from '../geometry/polylines';
 import { STICKER_SIZE } from '../layout/layoutDecorations';
 import { STICKER_ART } from '../stickers/stickerArt';
 import type { TextEngine } from '../text/types';
+import { createNoteShape } from './noteShapes';
+import { STROKE_STYLES } from './strokeStyles';
+import type { Shape } from './types';
 
 const STICKER_ART_SIZE = 64;
 const MAX_STICKER_ROTATION = 0.16;

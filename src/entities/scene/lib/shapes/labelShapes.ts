@@ -1,8 +1,5 @@
 import { INK_COLOR, MARKER_COLOR_VALUES } from '@shared/config/mapColors';
 
-import { createMarkerSwipe } from './lineShapes';
-import { createTextShapes } from './textShapes';
-import type { Shape } from './types';
 import type { Point, Rect, SceneNode } from '../../model/types';
 import { getRandomValue } from '../geometry/noise';
 import { createSmoothPath } from '../geometry/paths';
@@ -11,6 +8,9 @@ import { deriveWobble, type Wobble } from '../geometry/wobble';
 import { getLabelAlign, getLabelRect } from '../layout/nodeGeometry';
 import { getNodeStyle } from '../layout/nodeStyles';
 import type { TextEngine } from '../text/types';
+import { createMarkerSwipe } from './lineShapes';
+import { createTextShapes } from './textShapes';
+import type { Shape } from './types';
 
 export type LabelState = 'visible' | 'edited' | 'covered';
 

@@ -1,6 +1,5 @@
 import { INK_COLOR } from '@shared/config/mapColors';
 
-import type { Shape } from './types';
 import type { Point, Rect } from '../../model/types';
 import {
   applySmoothstep,
@@ -10,6 +9,7 @@ import {
 import { createOutlinePath, createRibbonPath } from '../geometry/paths';
 import { sampleLine } from '../geometry/polylines';
 import { applyWobble, deriveWobble, type Wobble } from '../geometry/wobble';
+import type { Shape } from './types';
 
 type PenOptions = {
   width: number;

@@ -1,8 +1,5 @@
 import { INK_COLOR, MARKER_COLOR_VALUES } from '@shared/config/mapColors';
 
-import { createPenLine } from './lineShapes';
-import { createTextShapes } from './textShapes';
-import type { Shape } from './types';
 import type { Point, Rect, SceneNode } from '../../model/types';
 import { applySmoothstep, getRandomValue } from '../geometry/noise';
 import { createOutlinePath, type PathCommands } from '../geometry/paths';
@@ -15,6 +12,9 @@ import {
 } from '../layout/nodeGeometry';
 import { getNodeStyle } from '../layout/nodeStyles';
 import type { TextEngine, TextStyle } from '../text/types';
+import { createPenLine } from './lineShapes';
+import { createTextShapes } from './textShapes';
+import type { Shape } from './types';
 
 const LOOP_FILL_COLOR = '#FFFEFA';
 const BADGE_TEXT_STYLE: TextStyle = {

@@ -5,8 +5,6 @@ import {
   NOTE_COLOR_VALUES,
 } from '@shared/config/mapColors';
 
-import { createTextShapes } from './textShapes';
-import type { Shape } from './types';
 import type { Size } from '../../model/types';
 import { getRandomValue } from '../geometry/noise';
 import { createOutlinePath, createPolygonPath } from '../geometry/paths';
@@ -18,6 +16,8 @@ import {
   NOTE_TEXT_STYLE,
 } from '../layout/layoutDecorations';
 import type { TextEngine } from '../text/types';
+import { createTextShapes } from './textShapes';
+import type { Shape } from './types';
 
 const CORNER_SIZE = 17;
 const SHADOW_COLOR = '#4A3B1E';

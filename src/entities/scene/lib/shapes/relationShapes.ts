@@ -1,7 +1,5 @@
 import { RELATION_COLOR } from '@shared/config/mapColors';
 
-import { createPenLine } from './lineShapes';
-import type { Shape } from './types';
 import type { CubicCurve } from '../../model/types';
 import { getRandomValue } from '../geometry/noise';
 import {
@@ -12,6 +10,8 @@ import {
 } from '../geometry/points';
 import { sampleCurve } from '../geometry/polylines';
 import { applyWobble, type Wobble } from '../geometry/wobble';
+import { createPenLine } from './lineShapes';
+import type { Shape } from './types';
 
 const LINE_WIDTH = 2.1;
 const ARROWHEAD_LENGTH = 14;

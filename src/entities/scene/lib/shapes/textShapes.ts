@@ -1,6 +1,6 @@
-import type { TextShape } from './types';
 import type { Rect } from '../../model/types';
 import type { TextAlign, TextEngine, TextStyle } from '../text/types';
+import type { TextShape } from './types';
 
 export type TextLineShape = TextShape & { width: number };
 

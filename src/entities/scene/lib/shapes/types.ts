@@ -1,7 +1,7 @@
-import type { Paper } from './paper';
 import type { Point, Rect } from '../../model/types';
 import type { PathCommands } from '../geometry/paths';
 import type { GlyphRun } from '../text/types';
+import type { Paper } from './paper';
 
 /** Strokes have round caps and joins. */
 export type PathShape = {

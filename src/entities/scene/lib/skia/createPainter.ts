@@ -1,8 +1,5 @@
 import type { SkCanvas, SkPicture } from '@shopify/react-native-skia';
 
-import { drawPaper } from './drawPaper';
-import { drawShapes } from './drawShapes';
-import { recordPicture } from './recordPicture';
 import type { Rect } from '../../model/types';
 import { createCache } from '../createCache';
 import { translateRect } from '../geometry/rects';
@@ -12,6 +9,9 @@ import {
   type DrawingPass,
   type LayerContent,
 } from '../shapes/types';
+import { drawPaper } from './drawPaper';
+import { drawShapes } from './drawShapes';
+import { recordPicture } from './recordPicture';
 
 export type Painter = {
   drawContent: (canvas: SkCanvas, region: Rect, content: LayerContent) => void;

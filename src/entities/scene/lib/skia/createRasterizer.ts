@@ -1,7 +1,7 @@
 import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
 
-import type { Rasterizer } from './types';
 import type { Size } from '../../model/types';
+import type { Rasterizer } from './types';
 
 export function createRasterizer(
   { width, height }: Size,

@@ -1,8 +1,8 @@
 import type { SkPicture } from 'canvaskit-wasm';
 
+import type { Size } from '../../model/types';
 import { canvasKit, getCanvasKitObject } from './canvasKit.web';
 import type { Rasterizer } from './types';
-import type { Size } from '../../model/types';
 
 const BYTES_PER_PIXEL = 4;
 

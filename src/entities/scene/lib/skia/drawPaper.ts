@@ -1,9 +1,9 @@
 import { PointMode, type SkCanvas } from '@shopify/react-native-skia';
 
-import { getPaint } from './drawShapes';
 import type { Rect } from '../../model/types';
 import { inflateRect } from '../geometry/rects';
 import { RULING_LINE_WIDTH, type Paper } from '../shapes/paper';
+import { getPaint } from './drawShapes';
 
 function listMultiples(
   spacing: number,

@@ -10,10 +10,10 @@ import {
 
 import { TYPEFACES } from '@shared/lib/fonts/typefaces';
 
-import { getSkiaFont } from './skiaFonts';
 import { createCache } from '../createCache';
 import { convertToDegrees } from '../geometry/points';
 import type { GroupShape, PathShape, Shape, TextShape } from '../shapes/types';
+import { getSkiaFont } from './skiaFonts';
 
 type PaintOptions = Pick<
   PathShape,

@@ -1,7 +1,7 @@
 import type { SkParagraph } from '@shopify/react-native-skia';
 
-import type { ParagraphRun } from './types';
 import { addVector } from '../geometry/points';
+import type { ParagraphRun } from './types';
 
 export function listParagraphRuns(paragraph: SkParagraph): ParagraphRun[] {
   const runs: ParagraphRun[] = [];

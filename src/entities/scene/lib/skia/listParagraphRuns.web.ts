@@ -1,9 +1,9 @@
 import type { SkParagraph } from '@shopify/react-native-skia';
 import type { Paragraph } from 'canvaskit-wasm';
 
+import { unpackPoints } from '../geometry/points';
 import { getCanvasKitObject } from './canvasKit.web';
 import type { ParagraphRun } from './types';
-import { unpackPoints } from '../geometry/points';
 
 export function listParagraphRuns(paragraph: SkParagraph): ParagraphRun[] {
   return getCanvasKitObject<Paragraph>(paragraph)

@@ -2,9 +2,9 @@ import { Skia, TextAlign, TextDirection } from '@shopify/react-native-skia';
 
 import { TYPEFACES } from '@shared/lib/fonts/typefaces';
 
+import type { GlyphRun, TextSegment, TextShaper } from '../text/types';
 import { listParagraphRuns } from './listParagraphRuns';
 import { fontProvider } from './skiaFonts';
-import type { GlyphRun, TextSegment, TextShaper } from '../text/types';
 
 /** Skia merges adjacent segments of equal font and size into one run. */
 const MISSING_GLYPH_SCALE = 0.95;

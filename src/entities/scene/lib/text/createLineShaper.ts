@@ -1,5 +1,5 @@
-import type { GlyphRun, ShapedLine } from './types';
 import { createCache } from '../createCache';
+import type { GlyphRun, ShapedLine } from './types';
 
 /** Glyphs are unhinted, so a word shaped at this size scales to any other. */
 export const WORD_FONT_SIZE = 100;

@@ -1,6 +1,8 @@
 import { MAX_NODE_COUNT } from '@abstract/records/limits';
 import type { MapFont } from '@abstract/records/types';
 
+import type { Size } from '../../model/types';
+import { createCache, type Cache } from '../createCache';
 import { createLineShaper, WORD_FONT_SIZE } from './createLineShaper';
 import { getTextSize } from './estimatedTextEngine';
 import {
@@ -17,8 +19,6 @@ import type {
 } from './types';
 import { isRightToLeft, isSimpleText, normalizeDisplayText } from './unicode';
 import { wrapText } from './wrapText';
-import type { Size } from '../../model/types';
-import { createCache, type Cache } from '../createCache';
 
 type Options = {
   key: string;

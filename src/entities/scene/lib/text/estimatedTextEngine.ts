@@ -1,6 +1,6 @@
+import type { Size } from '../../model/types';
 import type { TextEngine, TextStyle } from './types';
 import { wrapText } from './wrapText';
-import type { Size } from '../../model/types';
 
 const FIRST_WIDE_CODE = 0x2e80;
 

@@ -1,6 +1,3 @@
-import type { TileSource } from './createTileGrid.web';
-import { createTileLayer, type Frame } from './createTileLayer.web';
-import { createTileRenderer } from './createTileRenderer.web';
 import type {
   LiveOverlay,
   LiveStroke,
@@ -17,6 +14,9 @@ import {
 } from '../drawables/sceneDrawables';
 import { rectsIntersect } from '../geometry/rects';
 import { getPaper } from '../shapes/paper';
+import type { TileSource } from './createTileGrid.web';
+import { createTileLayer, type Frame } from './createTileLayer.web';
+import { createTileRenderer } from './createTileRenderer.web';
 
 export type CompositorInput = {
   scene: Scene;

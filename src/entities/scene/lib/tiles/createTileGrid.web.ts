@@ -1,4 +1,3 @@
-import type { TileBitmap, TileRenderer } from './createTileRenderer.web';
 import type { Rect, Viewport } from '../../model/types';
 import {
   getDistanceToRect,
@@ -7,6 +6,7 @@ import {
   rectsIntersect,
 } from '../geometry/rects';
 import type { LayerContent } from '../shapes/types';
+import type { TileBitmap, TileRenderer } from './createTileRenderer.web';
 
 /** Returns the content of a region. Changed content needs a new function. */
 export type TileSource = (region: Rect) => LayerContent;

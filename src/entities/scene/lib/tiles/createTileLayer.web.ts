@@ -1,11 +1,11 @@
+import type { Viewport } from '../../model/types';
+import { getVisibleRect, inflateRect } from '../geometry/rects';
 import {
   createTileGrid,
   type TileGrid,
   type TileSource,
 } from './createTileGrid.web';
 import type { TileRenderer } from './createTileRenderer.web';
-import type { Viewport } from '../../model/types';
-import { getVisibleRect, inflateRect } from '../geometry/rects';
 
 export type Frame = {
   context: CanvasRenderingContext2D;
