@@ -41,6 +41,12 @@ test('a map is renamed, duplicated and deleted from its card @responsive', async
   await selectMapAction(page, 'Trip', 'Rename');
   const titleField = page.getByRole('textbox', { name: 'Title' });
   await expect(titleField).toBeFocused();
+  // An Esc that cancels a text composition leaves the dialog open.
+  await titleField.dispatchEvent('keydown', {
+    key: 'Escape',
+    isComposing: true,
+  });
+  await titleField.dispatchEvent('keyup', { key: 'Escape' });
   await titleField.fill(' ');
   await titleField.press('Enter');
   await expect(page.getByText('Enter a title.')).toBeVisible();

@@ -5,6 +5,7 @@ import {
   expectOutline,
   getElementBox,
   getNode,
+  getTextEditor,
   isInkPixel,
   waitUntilSaved,
 } from '../support/canvas';
@@ -37,6 +38,8 @@ function listCachedUrls(page) {
 async function disconnectNetwork(page) {
   const session = await page.context().newCDPSession(page);
   await session.send('Network.clearBrowserCache');
+  // An attached session resets `navigator.onLine` on the next navigation.
+  await session.detach();
   await page.context().setOffline(true);
 }
 
@@ -115,4 +118,26 @@ test('large fonts used before the service worker installed are available offline
     true,
   ]);
   await expectOutline(page, ['서울']);
+});
+
+test('an update waits, and does not interrupt an edit', async ({ page }) => {
+  await page.goto('/');
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await getButton(page, 'New map').click();
+  await getTextEditor(page).fill('Exam');
+
+  // The browser treats a new script URL as a new version.
+  await page.evaluate(() =>
+    navigator.serviceWorker.register('./sw.js?version=2'),
+  );
+  await expect
+    .poll(() =>
+      page.evaluate(
+        async () => (await navigator.serviceWorker.ready).waiting?.state,
+      ),
+    )
+    .toBe('installed');
+  await page.keyboard.type(' Friday');
+
+  await expect(getTextEditor(page)).toHaveValue('Exam Friday');
 });

@@ -18,9 +18,9 @@ import { darkTheme, lightTheme } from '@shared/config/theme/themes';
 import { useAppStore } from '@shared/lib/store/hooks';
 import { ToastHost } from '@shared/ui/ToastHost';
 
-import { RootNavigator } from './navigation/RootNavigator';
 import { createLaunchProps } from '../config/createLaunchProps';
 import { getRouteMapId } from '../config/routePaths';
+import { RootNavigator } from './navigation/RootNavigator';
 
 const LIGHT_NAVIGATION_THEME = {
   ...DefaultTheme,

@@ -3,11 +3,11 @@ import { FlatList } from 'react-native';
 
 import { TOMBSTONE_RETENTION_DAYS } from '@abstract/records/limits';
 import { selectDeletedMaps } from '@entities/map/model/librarySlice';
+import { useCurrentTime } from '@shared/lib/hooks/useCurrentTime';
 import { useAppSelector } from '@shared/lib/store/hooks';
 import { EmptyState } from '@shared/ui/EmptyState';
 import { ScreenLayout } from '@shared/ui/ScreenLayout';
 import { Text } from '@shared/ui/Text';
-import { useCurrentTime } from '@shared/lib/hooks/useCurrentTime';
 import { DeletedMapRow } from '@widgets/map-grid/ui/DeletedMapRow';
 import { LibraryGate } from '@widgets/map-grid/ui/LibraryGate';
 

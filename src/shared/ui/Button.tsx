@@ -4,7 +4,8 @@ import type { ThemeColor } from '@shared/config/theme/themes';
 import { Icon, type IconName } from './Icon';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
-import { Touchable, type TouchableProps } from './Touchable';
+import { Touchable } from './Touchable';
+import type { TouchableProps } from './touchableProps';
 
 function createFilledStyle(backgroundColor: ThemeColor) {
   return {

@@ -1,7 +1,8 @@
 import { TOUCH_TARGET_SIZE } from '@shared/config/theme/metrics';
 
 import { Box } from './Stacks';
-import { Touchable, type TouchableProps } from './Touchable';
+import { Touchable } from './Touchable';
+import type { TouchableProps } from './touchableProps';
 
 type Props = Omit<TouchableProps, 'onPress' | 'children'> & {
   color: string;

@@ -9,6 +9,8 @@ type Props = {
   children: ReactNode;
   offsetX?: number;
   offsetY?: number;
+  /** Added to the vertical position. */
+  dragOffsetY?: Animated.Value;
   style?: ViewStyle;
 };
 
@@ -17,6 +19,7 @@ export function EnterTransition({
   children,
   offsetX = 0,
   offsetY = 0,
+  dragOffsetY,
   style,
 }: Props) {
   const isMotionReduced = useReducedMotion();
@@ -37,7 +40,15 @@ export function EnterTransition({
 
   return (
     <Animated.View
-      style={[style, { transform: offset.getTranslateTransform() }]}
+      style={[
+        style,
+        {
+          transform: [
+            ...offset.getTranslateTransform(),
+            { translateY: dragOffsetY ?? 0 },
+          ],
+        },
+      ]}
     >
       {children}
     </Animated.View>

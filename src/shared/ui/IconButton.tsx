@@ -5,7 +5,8 @@ import type { ThemeColor } from '@shared/config/theme/themes';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { Touchable, type TouchableProps } from './Touchable';
+import { Touchable } from './Touchable';
+import type { TouchableProps } from './touchableProps';
 
 const SELECTED_STYLE = {
   backgroundColor: '$accentSurface',

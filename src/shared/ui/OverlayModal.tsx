@@ -1,8 +1,9 @@
-import { useState } from 'react';
-import { Modal } from 'react-native';
+import { useRef, useState } from 'react';
+import { Modal, Platform } from 'react-native';
 
 import { useKeyboardInset } from '@shared/lib/hooks/useKeyboardInset';
 import { createKeyDownProps } from '@shared/lib/keyboard/createKeyDownProps';
+import { isComposingKey } from '@shared/lib/keyboard/isComposingKey';
 
 import { Box, type BoxProps } from './Stacks';
 import { ToastHost } from './ToastHost';
@@ -32,6 +33,13 @@ export function OverlayModal({
   // Content mounts after `onShow`, so that `autoFocus` opens the soft keyboard
   // and the modal has already recorded the element to restore focus to.
   const [isShown, setIsShown] = useState(false);
+  // The Esc that cancels a text composition must not also close the overlay.
+  const isComposing = useRef(false);
+  const trackCompositionProps = Platform.OS === 'web' && {
+    onKeyDownCapture: (event: { nativeEvent: object }) => {
+      isComposing.current = isComposingKey(event.nativeEvent);
+    },
+  };
 
   return (
     <Modal
@@ -41,7 +49,7 @@ export function OverlayModal({
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       onShow={() => setIsShown(true)}
-      onRequestClose={onClose}
+      onRequestClose={() => !isComposing.current && onClose()}
     >
       <Box
         position="absolute"
@@ -59,6 +67,7 @@ export function OverlayModal({
         pointerEvents="box-none"
         onAccessibilityEscape={onClose}
         {...stopKeyPropagationProps}
+        {...trackCompositionProps}
         {...layoutProps}
       >
         {isShown && children}

@@ -9,6 +9,7 @@ import { useKeyboardInset } from '@shared/lib/hooks/useKeyboardInset';
 
 import { Heading } from './Heading';
 import { IconButton } from './IconButton';
+import { ScreenFrame } from './ScreenFrame';
 import { XStack, YStack } from './Stacks';
 
 const COLUMN_STYLE = {
@@ -41,15 +42,7 @@ export function ScreenLayout({
   const keyboardInset = useKeyboardInset();
 
   return (
-    <YStack
-      role="main"
-      flex={1}
-      backgroundColor="$background"
-      paddingTop={safeArea.top}
-      paddingRight={safeArea.right}
-      paddingBottom={Math.max(safeArea.bottom, keyboardInset)}
-      paddingLeft={safeArea.left}
-    >
+    <ScreenFrame paddingBottom={Math.max(safeArea.bottom, keyboardInset)}>
       <XStack {...COLUMN_STYLE} gap={4} padding={8} paddingTop={14}>
         <IconButton
           icon="chevron-left"
@@ -83,6 +76,6 @@ export function ScreenLayout({
           {footer}
         </YStack>
       )}
-    </YStack>
+    </ScreenFrame>
   );
 }

@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsWideLayout } from '@shared/lib/hooks/useIsWideLayout';
@@ -11,6 +11,7 @@ import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Panel } from './Panel';
 import { XStack, YStack } from './Stacks';
+import { useSwipeToClose } from './useSwipeToClose';
 
 const SIDE_PANEL_WIDTH = 436;
 const SIDE_PANEL_MARGIN = 16;
@@ -42,6 +43,7 @@ export function Sheet({
   const isWide = useIsWideLayout();
   const safeArea = useSafeAreaInsets();
   const [height, setHeight] = useState(0);
+  const swipe = useSwipeToClose(onClose);
 
   const right = isOpen && isWide ? SIDE_PANEL_WIDTH + SIDE_PANEL_MARGIN : 0;
   const bottom = isOpen && !isWide ? height : 0;
@@ -70,6 +72,7 @@ export function Sheet({
       <EnterTransition
         offsetX={isWide ? 32 : 0}
         offsetY={isWide ? 0 : 96}
+        dragOffsetY={swipe.translateY}
         style={
           isWide
             ? { width: SIDE_PANEL_WIDTH, flexShrink: 1 }
@@ -88,7 +91,12 @@ export function Sheet({
           onLayout={event => setHeight(event.nativeEvent.layout.height)}
         >
           <XStack paddingTop={8} paddingLeft={18} paddingRight={8}>
-            <Heading flex={1}>{title}</Heading>
+            <View
+              style={{ flex: 1, paddingVertical: 5 }}
+              {...(!isWide && swipe.panHandlers)}
+            >
+              <Heading userSelect="none">{title}</Heading>
+            </View>
             <IconButton icon="x" label={t('close')} onPress={onClose} />
           </XStack>
           <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>

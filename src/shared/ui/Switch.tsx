@@ -4,7 +4,8 @@ import { TOUCH_TARGET_SIZE } from '@shared/config/theme/metrics';
 
 import { Box, XStack, YStack } from './Stacks';
 import { Text } from './Text';
-import { Touchable, type TouchableProps } from './Touchable';
+import { Touchable } from './Touchable';
+import type { TouchableProps } from './touchableProps';
 
 type Props = Omit<TouchableProps, 'onChange' | 'children'> & {
   label: string;

@@ -44,7 +44,12 @@ export function ToastHost() {
 
   return (
     isActive && (
-      <Toast config={config} topOffset={top + TOP_OFFSET} swipeable={false} />
+      <Toast
+        type="app"
+        config={config}
+        topOffset={top + TOP_OFFSET}
+        swipeable={false}
+      />
     )
   );
 }

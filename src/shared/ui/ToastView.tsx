@@ -1,3 +1,4 @@
+import { Theme, useThemeName } from '@tamagui/core';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from './Button';
@@ -9,47 +10,49 @@ import { Text } from './Text';
 
 export function ToastView({ message, tone, action }: ToastOptions) {
   const { t } = useTranslation('common');
+  const inverseThemeName = useThemeName() === 'dark' ? 'light' : 'dark';
 
   return (
-    <Panel
-      role="alert"
-      flexDirection="row"
-      alignItems="center"
-      maxWidth={480}
-      marginHorizontal={12}
-      padding={4}
-      paddingLeft={14}
-      borderColor="$borderStrong"
-      pointerEvents="auto"
-    >
-      {tone === 'error' && <Icon name="alert-circle" color="$danger" />}
-      <Text
-        flexShrink={1}
-        fontSize={15}
-        paddingVertical={8}
-        paddingLeft={tone === 'error' ? 10 : 2}
-        paddingRight={4}
+    <Theme name={inverseThemeName}>
+      <Panel
+        role="alert"
+        flexDirection="row"
+        alignItems="center"
+        maxWidth={480}
+        marginHorizontal={12}
+        padding={4}
+        paddingLeft={14}
+        pointerEvents="auto"
       >
-        {message}
-      </Text>
-      {action && (
-        <Button
-          label={action.label}
-          marginLeft={8}
-          paddingHorizontal={14}
-          onPress={() => {
-            hideToast();
-            action.onPress();
-          }}
+        {tone === 'error' && <Icon name="alert-circle" color="$danger" />}
+        <Text
+          flexShrink={1}
+          fontSize={15}
+          paddingVertical={8}
+          paddingLeft={tone === 'error' ? 10 : 2}
+          paddingRight={4}
+        >
+          {message}
+        </Text>
+        {action && (
+          <Button
+            label={action.label}
+            marginLeft={8}
+            paddingHorizontal={14}
+            onPress={() => {
+              hideToast();
+              action.onPress();
+            }}
+          />
+        )}
+        <IconButton
+          icon="x"
+          label={t('dismiss')}
+          color="$textSecondary"
+          keepsFocus
+          onPress={hideToast}
         />
-      )}
-      <IconButton
-        icon="x"
-        label={t('dismiss')}
-        color="$textSecondary"
-        keepsFocus
-        onPress={hideToast}
-      />
-    </Panel>
+      </Panel>
+    </Theme>
   );
 }

@@ -1,37 +1,44 @@
-import { type GetProps, styled, type TamaguiElement } from '@tamagui/core';
-import type { Ref } from 'react';
-import { Platform } from 'react-native';
+import { usePropsAndStyle } from '@tamagui/core';
+import { useState } from 'react';
+import { Pressable, type PressableProps, type ViewStyle } from 'react-native';
 
-import { Box } from './Stacks';
+import { DEFAULT_TOUCHABLE_PROPS, type TouchableProps } from './touchableProps';
 
-const TouchableFrame = styled(Box, {
-  render: 'button',
-  role: 'button',
-  tabIndex: 0,
-  backgroundColor: 'transparent',
-  borderRadius: '$control',
-  cursor: 'pointer',
-  userSelect: 'none',
-  hoverStyle: { backgroundColor: '$hover' },
-  pressStyle: { backgroundColor: '$pressed' },
-  disabledStyle: { opacity: 0.4, cursor: 'default' },
-});
+/**
+ * Built on `Pressable`, because Tamagui's native `onPress` ignores TalkBack's
+ * click action and also fires after the finger has left the view.
+ */
+export function Touchable(props: TouchableProps) {
+  const {
+    onPress,
+    disabled,
+    pressStyle,
+    disabledStyle,
+    hoverStyle,
+    keepsFocus,
+    ...boxProps
+  } = {
+    ...DEFAULT_TOUCHABLE_PROPS,
+    ...props,
+  };
+  const [isPressed, setIsPressed] = useState(false);
+  const [viewProps, style] = usePropsAndStyle(
+    {
+      ...boxProps,
+      ...(isPressed && pressStyle),
+      ...(disabled && disabledStyle),
+    },
+    { resolveValues: 'value' },
+  );
 
-const preventFocusProps = Platform.select<object>({
-  web: {
-    onMouseDownCapture: (event: { preventDefault: () => void }) =>
-      event.preventDefault(),
-  },
-});
-
-export type TouchableProps = GetProps<typeof TouchableFrame> & {
-  ref?: Ref<TamaguiElement>;
-  /** A press leaves the focus in the current text input. */
-  keepsFocus?: boolean;
-};
-
-export function Touchable({ keepsFocus, ...frameProps }: TouchableProps) {
   return (
-    <TouchableFrame {...(keepsFocus && preventFocusProps)} {...frameProps} />
+    <Pressable
+      {...(viewProps as PressableProps)}
+      style={style as ViewStyle}
+      disabled={disabled}
+      onPress={onPress}
+      onPressIn={() => setIsPressed(true)}
+      onPressOut={() => setIsPressed(false)}
+    />
   );
 }

@@ -8,6 +8,8 @@ export type ToastOptions = {
   message: string;
   tone?: 'info' | 'error';
   action?: { label: string; onPress: () => void };
+  /** Stays longer. The default for an error and for a toast with an action. */
+  isExtended?: boolean;
 };
 
 let activeToast: { options: ToastOptions; expiresAt: number } | null = null;
@@ -16,12 +18,14 @@ let activeToast: { options: ToastOptions; expiresAt: number } | null = null;
 export function presentActiveToast(): void {
   const visibilityTime = (activeToast?.expiresAt ?? 0) - Date.now();
   if (activeToast && visibilityTime > 0) {
-    Toast.show({ type: 'app', props: activeToast.options, visibilityTime });
+    Toast.show({ props: activeToast.options, visibilityTime });
   }
 }
 
 export function showToast(options: ToastOptions): void {
-  const isExtended = options.action !== undefined || options.tone === 'error';
+  const isExtended =
+    options.isExtended ??
+    (options.action !== undefined || options.tone === 'error');
   const duration = isExtended ? EXTENDED_DURATION_MS : INFO_DURATION_MS;
   activeToast = { options, expiresAt: Date.now() + duration };
   presentActiveToast();

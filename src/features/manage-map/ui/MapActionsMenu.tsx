@@ -7,10 +7,10 @@ import { useAppDispatch, useAppSelector } from '@shared/lib/store/hooks';
 import { Menu } from '@shared/ui/Menu';
 import type { MenuAnchor, MenuItem } from '@shared/ui/menuTypes';
 
-import { DeleteMapDialog } from './DeleteMapDialog';
-import { RenameMapDialog } from './RenameMapDialog';
 import { getDisplayTitle } from '../lib/getDisplayTitle';
 import { duplicateWithTitle } from '../model/duplicateWithTitle';
+import { DeleteMapDialog } from './DeleteMapDialog';
+import { RenameMapDialog } from './RenameMapDialog';
 
 export type MapMenuTarget = { mapId: string; anchor: MenuAnchor };
 

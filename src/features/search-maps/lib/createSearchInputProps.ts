@@ -1,12 +1,10 @@
 import type { TextInputProps } from 'react-native';
 
-/** The `keyCode` of a key press that an input method consumes. */
-const COMPOSITION_KEY_CODE = 229;
+import { isComposingKey } from '@shared/lib/keyboard/isComposingKey';
 
 /** A browser passes its `KeyboardEvent`; iOS and Android pass only `key`. */
 type NativeKeyEvent = {
   key: string;
-  keyCode?: number;
   shiftKey?: boolean;
   ctrlKey?: boolean;
   metaKey?: boolean;
@@ -23,11 +21,11 @@ export function createSearchInputProps(
     autoComplete: 'off',
     autoCorrect: false,
     onKeyPress: event => {
-      const { key, keyCode, shiftKey, ctrlKey, metaKey }: NativeKeyEvent =
+      const { key, shiftKey, ctrlKey, metaKey }: NativeKeyEvent =
         event.nativeEvent;
       const modifiers = `${ctrlKey || metaKey ? 'Mod+' : ''}${shiftKey ? 'Shift+' : ''}`;
       const handleShortcut = handlers[modifiers + key];
-      if (handleShortcut && keyCode !== COMPOSITION_KEY_CODE) {
+      if (handleShortcut && !isComposingKey(event.nativeEvent)) {
         event.preventDefault();
         handleShortcut();
       }

@@ -1,8 +1,8 @@
 import { buildTree } from '@entities/map/lib/buildTree';
 import { createTestDocument } from '@entities/map/testing/generateDocument';
 
+import { findMatches, listSearchEntries } from '../lib/searchEntries';
 import { searchMaps } from './searchMaps';
-import { listSearchEntries } from '../lib/searchEntries';
 
 const note = {
   kind: 'note',
@@ -36,7 +36,8 @@ const summaries = [
 ];
 
 it('finds collapsed nodes, notes and relation labels', () => {
-  const { matches } = searchMaps(summaries, index, ['visa']).at(-1);
+  const { entries } = searchMaps(summaries, index, ['visa']).at(-1);
+  const matches = findMatches(entries, ['visa']);
 
   expect(matches.map(({ element, text }) => [element.kind, text])).toEqual([
     ['node', 'VISA'],

@@ -1,13 +1,14 @@
 import type { MapSummary } from '@entities/map/api/types';
 
-import type { SearchIndex } from './useSearchIndex';
 import { foldText, matchesTerms } from '../lib/foldText';
-import { findMatches, type SearchEntry } from '../lib/searchEntries';
+import type { SearchEntry } from '../lib/searchEntries';
+import type { SearchIndex } from './useSearchIndex';
 
 export type MapSearchResult = {
   summary: MapSummary;
   isTitleMatch: boolean;
-  matches: SearchEntry[];
+  /** All texts of the map; `undefined` until it is indexed. */
+  entries?: SearchEntry[];
 };
 
 /** Returns title matches first, and otherwise keeps the order of `summaries`. */
@@ -20,9 +21,13 @@ export function searchMaps(
     .map(summary => ({
       summary,
       isTitleMatch: matchesTerms(foldText(summary.title), terms),
-      matches: findMatches(index.get(summary.id)?.entries ?? [], terms),
+      entries: index.get(summary.id)?.entries,
     }))
-    .filter(({ isTitleMatch, matches }) => isTitleMatch || matches.length > 0)
+    .filter(
+      ({ isTitleMatch, entries }) =>
+        isTitleMatch ||
+        entries?.some(entry => matchesTerms(entry.foldedText, terms)),
+    )
     .sort(
       (first, second) =>
         Number(second.isTitleMatch) - Number(first.isTitleMatch),

@@ -8,7 +8,9 @@ import type { AppThunk } from '@shared/lib/store/types';
 
 import { listSearchEntries, type SearchEntry } from '../lib/searchEntries';
 
-const BATCH_SIZE = 10;
+/** Doubles with each batch, so the first results appear early. */
+const INITIAL_BATCH_SIZE = 4;
+const MAX_BATCH_SIZE = 32;
 
 type IndexedMap = { revision: MapSummary['revision']; entries: SearchEntry[] };
 export type SearchIndex = ReadonlyMap<string, IndexedMap>;
@@ -42,12 +44,14 @@ export function useSearchIndex(
       ({ id, revision }) => latestIndex.current.get(id)?.revision !== revision,
     );
     const updateIndex = async () => {
+      let batchSize = INITIAL_BATCH_SIZE;
       while (staleSummaries.length > 0 && !isCancelled) {
         const batch = await Promise.all(
           staleSummaries
-            .splice(0, BATCH_SIZE)
+            .splice(0, batchSize)
             .map(summary => dispatch(indexMap(summary))),
         );
+        batchSize = Math.min(2 * batchSize, MAX_BATCH_SIZE);
         if (!isCancelled) {
           latestIndex.current = new Map([...latestIndex.current, ...batch]);
           setIndex(latestIndex.current);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ElementReference } from '@abstract/records/tree';
@@ -7,8 +8,9 @@ import { Icon } from '@shared/ui/Icon';
 import { Text } from '@shared/ui/Text';
 import { Touchable } from '@shared/ui/Touchable';
 
-import { Excerpt } from './Excerpt';
+import { findMatches } from '../lib/searchEntries';
 import type { MapSearchResult } from '../model/searchMaps';
+import { Excerpt } from './Excerpt';
 
 const MAX_ROW_COUNT = 4;
 const ICON_BY_KIND = {
@@ -25,18 +27,19 @@ const ROW_STYLE = {
   paddingVertical: 4,
 } as const;
 
-type Props = {
-  result: MapSearchResult;
+type Props = Pick<MapSearchResult, 'summary' | 'entries'> & {
   terms: string[];
   onOpen: (mapId: string, element?: ElementReference) => void;
 };
 
-export function SearchResultCard({
-  result: { summary, matches },
+export const SearchResultCard = memo(function SearchResultCard({
+  summary,
+  entries = [],
   terms,
   onOpen,
 }: Props) {
   const { t } = useTranslation(['search', 'common']);
+  const matches = findMatches(entries, terms);
   // The title row already shows the root node when both have the same text.
   const rowMatches =
     matches[0]?.text === summary.title ? matches.slice(1) : matches;
@@ -89,4 +92,4 @@ export function SearchResultCard({
       )}
     </Card>
   );
-}
+});

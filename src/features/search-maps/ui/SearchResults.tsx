@@ -1,3 +1,4 @@
+import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
@@ -8,10 +9,10 @@ import { EmptyState } from '@shared/ui/EmptyState';
 import { Box } from '@shared/ui/Stacks';
 import { Text } from '@shared/ui/Text';
 
-import { SearchResultCard } from './SearchResultCard';
 import { parseQueryTerms } from '../lib/foldText';
-import { searchMaps } from '../model/searchMaps';
+import { type MapSearchResult, searchMaps } from '../model/searchMaps';
 import type { SearchIndex } from '../model/useSearchIndex';
+import { SearchResultCard } from './SearchResultCard';
 
 type Props = {
   query: string;
@@ -29,11 +30,16 @@ export function SearchResults({
   onOpen,
 }: Props) {
   const { t } = useTranslation('search');
-  const terms = parseQueryTerms(query);
+  const listRef = useRef<FlatList<MapSearchResult>>(null);
+  const terms = useMemo(() => parseQueryTerms(query), [query]);
   const results = searchMaps(summaries, index, terms);
   const isComplete = summaries.every(
     ({ id, revision }) => index.get(id)?.revision === revision,
   );
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
 
   if (isComplete && results.length === 0) {
     return (
@@ -48,13 +54,13 @@ export function SearchResults({
   }
   return (
     <FlatList
-      // A new query starts at the top and renders only the first cards at once.
-      key={query}
+      ref={listRef}
       data={results}
-      keyExtractor={result => result.summary.id}
+      // Keys by position let a new query reuse the mounted cards.
+      keyExtractor={(_result, resultIndex) => String(resultIndex)}
       initialNumToRender={4}
       maxToRenderPerBatch={4}
-      windowSize={3}
+      windowSize={2}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{
@@ -72,7 +78,12 @@ export function SearchResults({
         </Text>
       }
       renderItem={({ item: result }) => (
-        <SearchResultCard result={result} terms={terms} onOpen={onOpen} />
+        <SearchResultCard
+          summary={result.summary}
+          entries={result.entries}
+          terms={terms}
+          onOpen={onOpen}
+        />
       )}
     />
   );

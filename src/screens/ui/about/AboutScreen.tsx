@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@shared/lib/store/hooks';
 import { Heading } from '@shared/ui/Heading';
+import { MapIllustration } from '@shared/ui/MapIllustration';
 import { ScreenLayout } from '@shared/ui/ScreenLayout';
 import { Section } from '@shared/ui/Section';
 import { YStack } from '@shared/ui/Stacks';
 import { Text } from '@shared/ui/Text';
-import { MapIllustration } from '@shared/ui/MapIllustration';
 
 import { RouteRow } from '../navigation/RouteRow';
 

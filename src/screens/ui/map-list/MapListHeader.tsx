@@ -16,7 +16,8 @@ import {
   GRID_MAX_WIDTH,
 } from '@widgets/map-grid/lib/computeGridLayout';
 
-const SEARCH_FIELD_MAX_WIDTH = 480;
+/** Equal columns on both sides centre the search field when there is space. */
+const SIDE_COLUMN_WIDTH = 290;
 
 type Props = { searchField: ReactNode; onOpenMap: (mapId: string) => void };
 
@@ -40,6 +41,7 @@ export function MapListHeader({ searchField, onOpenMap }: Props) {
         <Heading
           level={1}
           flexGrow={1}
+          maxWidth={SIDE_COLUMN_WIDTH}
           fontSize={38}
           lineHeight={50}
           maxFontSizeMultiplier={1.1}
@@ -47,14 +49,15 @@ export function MapListHeader({ searchField, onOpenMap }: Props) {
           {t('appName')}
         </Heading>
         {isWide && (
-          <Box flex={100} maxWidth={SEARCH_FIELD_MAX_WIDTH}>
+          <Box flexGrow={1} flexShrink={1} flexBasis={360}>
             {searchField}
           </Box>
         )}
         <XStack
-          flexGrow={1}
           justifyContent="flex-end"
-          marginRight={isWide ? 0 : -8}
+          {...(isWide
+            ? { minWidth: SIDE_COLUMN_WIDTH }
+            : { flexGrow: 1, marginRight: -8 })}
         >
           <ImportButton onOpenMap={onOpenMap} />
           <IconButton

@@ -1,6 +1,7 @@
 import { useCallback, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { ElementReference } from '@abstract/records/tree';
 import { selectMapSummaries } from '@entities/map/model/librarySlice';
 import { NewMapButton } from '@features/manage-map/ui/NewMapButton';
 import { useSearchIndex } from '@features/search-maps/model/useSearchIndex';
@@ -9,7 +10,8 @@ import { SearchResults } from '@features/search-maps/ui/SearchResults';
 import type { ScreenProps } from '@shared/config/routes';
 import { useFocusedSelector } from '@shared/lib/hooks/useFocusedSelector';
 import { useIsWideLayout } from '@shared/lib/hooks/useIsWideLayout';
-import { Box, YStack } from '@shared/ui/Stacks';
+import { ScreenFrame } from '@shared/ui/ScreenFrame';
+import { Box } from '@shared/ui/Stacks';
 import { LibraryGate } from '@widgets/map-grid/ui/LibraryGate';
 import { MapGrid } from '@widgets/map-grid/ui/MapGrid';
 
@@ -34,17 +36,15 @@ export function MapListScreen({ navigation }: ScreenProps<'MapList'>) {
     (mapId: string) => navigation.navigate('Editor', { mapId }),
     [navigation],
   );
+  const openSearchResult = useCallback(
+    (mapId: string, focus?: ElementReference) =>
+      navigation.navigate('Editor', { mapId, focus, query: focus && query }),
+    [navigation, query],
+  );
   useEditorPreload();
 
   return (
-    <YStack
-      role="main"
-      flex={1}
-      backgroundColor="$background"
-      paddingTop={safeArea.top}
-      paddingRight={safeArea.right}
-      paddingLeft={safeArea.left}
-    >
+    <ScreenFrame>
       <MapListHeader
         onOpenMap={openMap}
         searchField={
@@ -70,12 +70,14 @@ export function MapListScreen({ navigation }: ScreenProps<'MapList'>) {
       )}
       <LibraryGate>
         {!hasMaps && <EmptyLibrary bottomInset={bottomInset} />}
-        {hasMaps && !isSearching && (
-          <MapGrid
-            summaries={summaries}
-            bottomInset={bottomInset}
-            onOpenMap={openMap}
-          />
+        {hasMaps && (
+          <Box flex={1} display={isSearching ? 'none' : 'flex'}>
+            <MapGrid
+              summaries={summaries}
+              bottomInset={bottomInset}
+              onOpenMap={openMap}
+            />
+          </Box>
         )}
         {isSearching && (
           <SearchResults
@@ -83,16 +85,10 @@ export function MapListScreen({ navigation }: ScreenProps<'MapList'>) {
             summaries={summaries}
             index={searchIndex}
             bottomInset={bottomInset}
-            onOpen={(mapId, focus) =>
-              navigation.navigate('Editor', {
-                mapId,
-                focus,
-                query: focus && query,
-              })
-            }
+            onOpen={openSearchResult}
           />
         )}
       </LibraryGate>
-    </YStack>
+    </ScreenFrame>
   );
 }

@@ -4,6 +4,12 @@ import { useTranslation } from 'react-i18next';
 import type { RootStackParamList } from '@shared/config/routes';
 import { useReducedMotion } from '@shared/lib/hooks/useReducedMotion';
 
+import { AboutScreen } from '../about/AboutScreen';
+import { PolicyScreen } from '../about/PolicyScreen';
+import { DeletedMapsScreen } from '../DeletedMapsScreen';
+import { EditorScreen } from '../editor/EditorScreen';
+import { MapListScreen } from '../map-list/MapListScreen';
+import { SettingsScreen } from '../SettingsScreen';
 import {
   AccountScreen,
   FontLicensesScreen,
@@ -13,12 +19,6 @@ import {
   SyncScreen,
 } from './lazyScreens';
 import { ScreenBoundary } from './ScreenBoundary';
-import { AboutScreen } from '../about/AboutScreen';
-import { PolicyScreen } from '../about/PolicyScreen';
-import { DeletedMapsScreen } from '../DeletedMapsScreen';
-import { EditorScreen } from '../editor/EditorScreen';
-import { MapListScreen } from '../map-list/MapListScreen';
-import { SettingsScreen } from '../SettingsScreen';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 

@@ -1,7 +1,7 @@
 import { Component, type ReactNode } from 'react';
 
-import { ScreenError } from './ScreenError';
 import { retryScreen } from '../../lib/retryScreen';
+import { ScreenError } from './ScreenError';
 
 type Props = { children: ReactNode };
 type State = { hasError: boolean };

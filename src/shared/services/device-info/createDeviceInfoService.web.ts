@@ -1,6 +1,6 @@
+import { version } from '../../../../package.json';
 import { describeUserAgent } from './describeUserAgent';
 import type { DeviceInfoService } from './types';
-import { version } from '../../../../package.json';
 
 export function createDeviceInfoService(): DeviceInfoService {
   return {

@@ -34,9 +34,9 @@ beforeEach(() => {
 it('renders each revision once, and reports the stale thumbnail meanwhile', async () => {
   const collectUris = await createUriCollector();
 
-  expect(await collectUris('a')).toEqual(['uri1']);
-  expect(await collectUris('a')).toEqual(['uri1']);
-  expect(await collectUris('b')).toEqual(['uri1', 'uri2']);
+  expect(await collectUris(1)).toEqual(['uri1']);
+  expect(await collectUris(1)).toEqual(['uri1']);
+  expect(await collectUris(2)).toEqual(['uri1', 'uri2']);
 });
 
 it('skips an aborted render, and continues after a failed one', async () => {
@@ -46,8 +46,8 @@ it('skips an aborted render, and continues after a failed one', async () => {
   jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
   renderThumbnail.mockRejectedValueOnce(new Error('Font download failed'));
 
-  expect(await collectUris('a', controller.signal)).toEqual([]);
+  expect(await collectUris(1, controller.signal)).toEqual([]);
   expect(renderThumbnail).not.toHaveBeenCalled();
-  expect(await collectUris('a')).toEqual([]);
-  expect(await collectUris('a')).toEqual(['uri1']);
+  expect(await collectUris(1)).toEqual([]);
+  expect(await collectUris(1)).toEqual(['uri1']);
 });

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { FlatList, useWindowDimensions } from 'react-native';
 
 import type { MapSummary } from '@entities/map/api/types';
@@ -6,11 +6,11 @@ import {
   MapActionsMenu,
   type MapMenuTarget,
 } from '@features/manage-map/ui/MapActionsMenu';
+import { useCurrentTime } from '@shared/lib/hooks/useCurrentTime';
 import { Box } from '@shared/ui/Stacks';
 
-import { MapCard } from './MapCard';
 import { computeGridLayout, GRID_MAX_WIDTH } from '../lib/computeGridLayout';
-import { useCurrentTime } from '@shared/lib/hooks/useCurrentTime';
+import { MapCard } from './MapCard';
 
 const TIME_STEP_MS = 20_000;
 
@@ -20,7 +20,11 @@ type Props = {
   onOpenMap: (mapId: string) => void;
 };
 
-export function MapGrid({ summaries, bottomInset, onOpenMap }: Props) {
+export const MapGrid = memo(function MapGrid({
+  summaries,
+  bottomInset,
+  onOpenMap,
+}: Props) {
   const { width, height, fontScale } = useWindowDimensions();
   const { columnCount, gap, padding, rowHeight } = computeGridLayout(
     width,
@@ -74,4 +78,4 @@ export function MapGrid({ summaries, bottomInset, onOpenMap }: Props) {
       <MapActionsMenu target={menuTarget} onClose={() => setMenuTarget(null)} />
     </>
   );
-}
+});
