@@ -4,9 +4,9 @@ import '../testing/setUpSkia';
 import { MAP_FONTS } from '@abstract/records/constants';
 import { readFontFile } from '@shared/lib/fonts/readFontFile';
 
+import { createTestTree, listFanNodes } from '../testing/createTestTree';
 import { computeWithFonts, getTextEngine, resetFailedFonts } from './fontStore';
 import { getScene } from './getScene';
-import { createTestTree, listFanNodes } from '../testing/createTestTree';
 
 const style = { fontSize: 20, lineHeight: 25, maxWidth: 260 };
 
