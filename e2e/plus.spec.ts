@@ -24,6 +24,7 @@ import {
   createTestEmail,
   openSettingsScreen,
   signIn,
+  signOut,
   test,
   waitUntilSynced,
 } from './support/sync';
@@ -153,4 +154,24 @@ test('dates each lapse stage of the cloud maps, and gives notice before deletion
   await buyOnPaywall(page, 'Monthly');
   await expect(getHeading(page, 'Monthly')).toBeVisible();
   await expect(page.getByText('will be deleted')).toHaveCount(0);
+});
+
+test('moves a purchase to a second account only after a confirmed restore', async ({
+  openDevice,
+}) => {
+  const page = await openDevice();
+  const linkWarning = page.getByText('so this account can’t sync with it');
+  await grantPlus(page, 'lifetime');
+  await signIn(page, 'Google', createTestEmail());
+  await waitUntilSynced(page);
+  await signOut(page, 'Keep maps');
+  await signIn(page, 'Google', createTestEmail());
+  await openSettingsScreen(page, 'Plus');
+  await expect(linkWarning).toBeVisible();
+
+  await getButton(page, 'Restore purchases').click();
+  await answerDialog(page, 'Move Plus to this account?', 'Move Plus');
+
+  await expect(linkWarning).toBeHidden();
+  await waitUntilSynced(page);
 });

@@ -15,6 +15,7 @@ it('reports browser globals and the Intl constructors that Hermes lacks', () => 
 
 it('ignores local bindings, property names and types', () => {
   const source = `
+    class Failure { constructor(readonly reason: string) { String(reason); } }
     type Options = Record<string, Blob>;
     export function Title({ document }: Partial<Options>) {
       setTimeout(() => console.log(document.window as unknown as File));

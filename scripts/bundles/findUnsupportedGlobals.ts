@@ -52,6 +52,8 @@ export function findUnsupportedGlobals(
   traverse(ast, {
     'TSType|TSTypeAliasDeclaration|TSInterfaceDeclaration|TSModuleDeclaration':
       path => path.skip(),
+    TSParameterProperty: path =>
+      path.scope.registerBinding('param', path.get('parameter')),
     Identifier(path) {
       const { node, parent, scope } = path;
       if (!path.isReferencedIdentifier() || scope.getBinding(node.name)) {

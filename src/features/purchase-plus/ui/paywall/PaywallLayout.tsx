@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWideLayout } from '@shared/lib/hooks/useIsWideLayout';
 import { IconButton } from '@shared/ui/IconButton';
 import { Panel } from '@shared/ui/Panel';
+import { ScreenFrame } from '@shared/ui/ScreenFrame';
 import { Box, XStack, YStack } from '@shared/ui/Stacks';
 
 type Props = { showcase: ReactNode; children: ReactNode; onClose: () => void };
@@ -16,14 +17,7 @@ export function PaywallLayout({ showcase, children, onClose }: Props) {
   const safeArea = useSafeAreaInsets();
 
   return (
-    <YStack
-      role="main"
-      flex={1}
-      backgroundColor="$background"
-      paddingTop={safeArea.top}
-      paddingRight={safeArea.right}
-      paddingLeft={safeArea.left}
-    >
+    <ScreenFrame>
       <Box
         position="absolute"
         zIndex={1}
@@ -57,6 +51,6 @@ export function PaywallLayout({ showcase, children, onClose }: Props) {
           </YStack>
         )}
       </ScrollView>
-    </YStack>
+    </ScreenFrame>
   );
 }
