@@ -2,7 +2,7 @@ const DRAG_STEP_COUNT = 6;
 
 const touchSessions = new WeakMap();
 
-export function hasTouchScreen(page) {
+function hasTouchScreen(page) {
   return page.evaluate(() => matchMedia('(pointer: coarse)').matches);
 }
 

@@ -4,9 +4,9 @@ import { selectSelection } from '@entities/map/model/selectionSlice';
 import { getScene } from '@entities/scene/model/getScene';
 import type { AppThunk } from '@shared/lib/store/types';
 
+import { findFreePosition } from '../lib/decorationPlacement';
 import { attachDecoration, selectPlacedContent } from './placementThunks';
 import { applyStrokeToNode } from './strokeThunks';
-import { findFreePosition } from '../lib/decorationPlacement';
 
 /** Applies the active sticker, note or stroke tool without a pointer. */
 export function decorateSelectedNode(): AppThunk {

@@ -22,7 +22,7 @@ import type { AppThunk, RootState } from '@shared/lib/store/types';
 
 import { computeAnchor } from '../lib/decorationPlacement';
 
-export type PlacedContent = Exclude<DecorationContent, { kind: 'stroke' }>;
+type PlacedContent = Exclude<DecorationContent, { kind: 'stroke' }>;
 
 /** Returns the sticker or note that the active tool adds, if any. */
 export function selectPlacedContent(state: RootState): PlacedContent | null {

@@ -5,7 +5,7 @@ import { selectionActions } from '@entities/map/model/selectionSlice';
 import { createId } from '@shared/lib/createId';
 import type { AppThunk, RootState } from '@shared/lib/store/types';
 
-export function selectRelationSourceId(state: RootState): string | null {
+function selectRelationSourceId(state: RootState): string | null {
   const tool = selectTool(state);
   return tool.kind === 'relation' ? tool.fromNodeId : null;
 }

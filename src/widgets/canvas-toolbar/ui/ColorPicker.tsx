@@ -33,7 +33,7 @@ export function ColorPicker<Color extends StrokeColor>({
         <ColorSwatch
           key={color}
           color={colorValues[color]}
-          label={t(`common:colors.${color as StrokeColor}`)}
+          label={t(`common:colors.${color}`)}
           isSelected={color === value}
           onPress={() => onChange(color)}
         />

@@ -11,8 +11,8 @@ import { IconButton } from '@shared/ui/IconButton';
 import { Panel } from '@shared/ui/Panel';
 import { XStack } from '@shared/ui/Stacks';
 
-import { ColorPicker } from './ColorPicker';
 import { useSelectionActions } from '../model/useSelectionActions';
+import { ColorPicker } from './ColorPicker';
 
 /** Sits above the toolbar, where it covers no neighbour of the selection. */
 export function SelectionBar() {

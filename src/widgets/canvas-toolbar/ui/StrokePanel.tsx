@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { MARKER_COLORS, STROKE_COLORS } from '@abstract/records/constants';
@@ -16,7 +15,6 @@ import { StrokeModePicker } from './StrokeModePicker';
 import { ToolPanel } from './ToolPanel';
 
 export function StrokePanel() {
-  const { t } = useTranslation('canvas');
   const dispatch = useAppDispatch();
   const { strokeMode, strokeColors } = useAppSelector(selectToolOptions);
   const setOptions = (options: Partial<ToolOptions>) =>

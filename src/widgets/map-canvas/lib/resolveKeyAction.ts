@@ -39,7 +39,7 @@ export type SimpleKeyAction =
   | 'revealNext'
   | 'coverLast';
 
-export type KeyAction =
+type KeyAction =
   | SimpleKeyAction
   | { kind: 'navigate'; direction: Point }
   | { kind: 'zoom'; direction: -1 | 1 };

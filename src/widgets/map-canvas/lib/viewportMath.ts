@@ -4,8 +4,8 @@ import {
 } from '@entities/scene/lib/geometry/rects';
 import type { Point, Rect, Scene, Viewport } from '@entities/scene/model/types';
 
-export const MIN_ZOOM = 0.25;
-export const MAX_ZOOM = 4;
+const MIN_ZOOM = 0.25;
+const MAX_ZOOM = 4;
 export const MIN_LEGIBLE_ZOOM = 0.8;
 const ZOOM_STEPS = [MIN_ZOOM, 0.35, 0.5, 0.75, 1, 1.25, 1.5, 2, 3, MAX_ZOOM];
 const ZOOM_STEP_TOLERANCE = 0.01;

@@ -7,7 +7,6 @@ import { getElementBounds } from '@entities/scene/lib/queries/getElementBounds';
 import { getLabelFrame } from '@entities/scene/lib/queries/getLabelFrame';
 import type { Scene } from '@entities/scene/model/types';
 
-import type { ViewportController } from './createViewportController';
 import {
   alignPoints,
   computeFitViewport,
@@ -16,6 +15,7 @@ import {
   MIN_LEGIBLE_ZOOM,
   zoomAtPoint,
 } from '../lib/viewportMath';
+import type { ViewportController } from './createViewportController';
 
 const REVEAL_MARGIN = 16;
 

@@ -1,8 +1,8 @@
 import { setMapStyle } from '@entities/map/model/commands/mapCommands';
 import { writeInputText } from '@features/edit-node/model/textEditThunks';
 
-import { handleKeyPress } from './handleKeyPress';
 import { createEditorHarness } from '../testing/createEditorHarness';
+import { handleKeyPress } from './handleKeyPress';
 
 jest.mock('@entities/scene/model/fontStore', () =>
   jest.requireActual('../testing/estimatedFontStore'),

@@ -7,14 +7,14 @@ import {
 import { selectSelection } from '@entities/map/model/selectionSlice';
 import type { AppThunk, RootState } from '@shared/lib/store/types';
 
-import { KEY_ACTION_THUNKS } from './keyActionThunks';
-import { navigateSelection } from './navigationThunks';
 import {
   type FocusScope,
   type KeyContext,
   type KeyPress,
   resolveKeyAction,
 } from '../lib/resolveKeyAction';
+import { KEY_ACTION_THUNKS } from './keyActionThunks';
+import { navigateSelection } from './navigationThunks';
 
 function selectKeyMode(state: RootState): KeyContext['mode'] {
   if (selectIsOutlineOpen(state)) {

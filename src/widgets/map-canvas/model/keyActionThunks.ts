@@ -22,12 +22,12 @@ import {
 } from '@features/study-map/model/studyThunks';
 import type { AppThunk } from '@shared/lib/store/types';
 
+import type { SimpleKeyAction } from '../lib/resolveKeyAction';
 import {
   cycleAttachments,
   selectAndRevealElement,
   selectReferenceNode,
 } from './navigationThunks';
-import type { SimpleKeyAction } from '../lib/resolveKeyAction';
 
 /** Applies the active tool to the selected node; with no tool, adds a sibling. */
 const activateSelection: AppThunk = (dispatch, getState) => {

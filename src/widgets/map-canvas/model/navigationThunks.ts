@@ -14,9 +14,9 @@ import type { Point, SceneNode } from '@entities/scene/model/types';
 import { dropDecoration } from '@features/decorate-node/model/placementThunks';
 import type { AppThunk, RootState } from '@shared/lib/store/types';
 
-import { selectScene } from './selectScene';
 import { findAdjacentNode } from '../lib/findAdjacentNode';
 import { listOwnerNodeIds } from '../lib/listOwnerNodeIds';
+import { selectScene } from './selectScene';
 
 const DECORATION_STEP_DISTANCE = 12;
 

@@ -11,8 +11,8 @@ import {
 import { selectSelection } from '@entities/map/model/selectionSlice';
 import { useAppSelector, useAppStore } from '@shared/lib/store/hooks';
 
-import { listenForFocusChanges } from './listenForFocusChanges.web';
 import { focusCanvas, getFocusScope } from '../lib/focusScope.web';
+import { listenForFocusChanges } from './listenForFocusChanges.web';
 
 /** Returns the keyboard focus to the canvas whenever no other control needs it. */
 export function useCanvasFocus(isScreenFocused: boolean): void {

@@ -4,13 +4,13 @@ import { useIsScreenFocused } from '@shared/lib/hooks/useIsScreenFocused';
 import { isComposingKey } from '@shared/lib/keyboard/isComposingKey';
 import { useAppDispatch } from '@shared/lib/store/hooks';
 
-import { handleKeyPress } from './handleKeyPress';
-import { useCanvasFocus } from './useCanvasFocus.web';
 import {
   focusSearchField,
   getFocusScope,
   isModalOpen,
 } from '../lib/focusScope.web';
+import { handleKeyPress } from './handleKeyPress';
+import { useCanvasFocus } from './useCanvasFocus.web';
 
 export function useCanvasKeyboard(): void {
   const dispatch = useAppDispatch();

@@ -1,13 +1,13 @@
 import { useEffect } from 'react';
 
-import type { ViewportController } from './createViewportController';
-import type { GestureTracker } from './pointer/createGestureTracker';
 import {
   CANVAS_FRAME_ID,
   CANVAS_INPUT_ID,
   CANVAS_SURFACE_ID,
 } from '../lib/elementIds';
 import { clampValue, zoomAtPoint } from '../lib/viewportMath';
+import type { ViewportController } from './createViewportController';
+import type { GestureTracker } from './pointer/createGestureTracker';
 
 const WHEEL_LINE_HEIGHT = 20;
 /** A trackpad pinch reports deltas of a few pixels, a wheel notch about 100. */

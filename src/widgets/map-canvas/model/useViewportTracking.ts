@@ -11,9 +11,9 @@ import type { Rect, Scene, Viewport } from '@entities/scene/model/types';
 import { useReducedMotion } from '@shared/lib/hooks/useReducedMotion';
 import { useAppSelector } from '@shared/lib/store/hooks';
 
+import { computeInitialViewport } from '../lib/viewportMath';
 import { applyViewportRequest } from './applyViewportRequest';
 import type { ViewportController } from './createViewportController';
-import { computeInitialViewport } from '../lib/viewportMath';
 
 type Options = {
   controller: ViewportController;

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { selectSelection } from '@entities/map/model/selectionSlice';
 import { useAppSelector } from '@shared/lib/store/hooks';
 
-import { AccessibleElementList } from './AccessibleElementList';
 import { ACCESSIBILITY_LAYER_ID } from '../lib/elementIds';
 import type { ViewportController } from '../model/createViewportController';
 import { SceneContext } from '../model/SceneContext';
 import { useValueAfterPaint } from '../model/useValueAfterPaint';
+import { AccessibleElementList } from './AccessibleElementList';
 
 type Props = { controller: ViewportController };
 

@@ -12,12 +12,12 @@ import type { Rect, Scene } from '@entities/scene/model/types';
 import { selectCoveredNodeIds } from '@features/study-map/model/studySelectors';
 import { useAppSelector } from '@shared/lib/store/hooks';
 
-import { AccessibleElement } from './AccessibleElement';
-import { MapSpaceView } from './MapSpaceView';
 import { describeDecoration, describeNode } from '../lib/describeElements';
 import { listAccessibleElements } from '../lib/listAccessibleElements';
 import type { ViewportController } from '../model/createViewportController';
 import { useSettledViewport } from '../model/useSettledViewport';
+import { AccessibleElement } from './AccessibleElement';
+import { MapSpaceView } from './MapSpaceView';
 
 const RELATION_HANDLE_SIZE = { width: 24, height: 24 };
 

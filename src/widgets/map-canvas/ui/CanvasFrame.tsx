@@ -7,10 +7,10 @@ import type { Rect } from '@entities/scene/model/types';
 import { PAPER_COLOR_VALUES } from '@shared/config/mapColors';
 import { useAppSelector } from '@shared/lib/store/hooks';
 
-import { CanvasInput } from './CanvasInput';
 import { CANVAS_FRAME_ID } from '../lib/elementIds';
 import type { ViewportController } from '../model/createViewportController';
 import { useCanvasKeyboard } from '../model/useCanvasKeyboard';
+import { CanvasInput } from './CanvasInput';
 
 // A browser scrolls an `overflow: hidden` element to a focused descendant.
 const frameStyle = Platform.select<object>({

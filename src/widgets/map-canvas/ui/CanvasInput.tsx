@@ -4,9 +4,9 @@ import { useScene } from '@entities/scene/model/useScene';
 import { Spinner } from '@shared/ui/Spinner';
 import { Box } from '@shared/ui/Stacks';
 
-import { InPlaceEditor } from './InPlaceEditor';
 import type { ViewportController } from '../model/createViewportController';
 import { useViewportTracking } from '../model/useViewportTracking';
+import { InPlaceEditor } from './InPlaceEditor';
 
 type Props = {
   controller: ViewportController;

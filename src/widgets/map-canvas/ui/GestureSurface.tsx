@@ -7,12 +7,12 @@ import { gestureTargetProps } from '@shared/lib/gestures/gestureTargetProps';
 import { useAppSelector } from '@shared/lib/store/hooks';
 import { Box } from '@shared/ui/Stacks';
 
-import { AccessibilityLayer } from './AccessibilityLayer';
 import { CANVAS_SURFACE_ID } from '../lib/elementIds';
 import type { ViewportController } from '../model/createViewportController';
 import type { GestureTracker } from '../model/pointer/createGestureTracker';
 import { selectIsPointerSelecting } from '../model/pointer/tapThunks';
 import { useCanvasGesture } from '../model/useCanvasGesture';
+import { AccessibilityLayer } from './AccessibilityLayer';
 
 type Props = { controller: ViewportController; tracker: GestureTracker };
 

@@ -10,11 +10,11 @@ import { selectInputText } from '@features/edit-node/model/textEditThunks';
 import { useAppSelector } from '@shared/lib/store/hooks';
 import { LengthCounter } from '@shared/ui/LengthCounter';
 
-import { CanvasTextInput } from './CanvasTextInput';
-import { MapSpaceView } from './MapSpaceView';
 import { computeInputRect } from '../lib/computeInputRect';
 import { hasHardwareKeyboard } from '../lib/hasHardwareKeyboard';
 import type { ViewportController } from '../model/createViewportController';
+import { CanvasTextInput } from './CanvasTextInput';
+import { MapSpaceView } from './MapSpaceView';
 
 const PLACEHOLDER_WIDTH = 150;
 

@@ -1,5 +1,5 @@
-import { shallowEqual } from 'react-redux';
 import { useMemo } from 'react';
+import { shallowEqual } from 'react-redux';
 
 import type { MapTree } from '@abstract/records/tree';
 import {
@@ -14,12 +14,12 @@ import { selectCoveredNodeIds } from '@features/study-map/model/studySelectors';
 import { useAppSelector } from '@shared/lib/store/hooks';
 import type { RootState } from '@shared/lib/store/types';
 
-import { GestureSurface } from './GestureSurface';
 import { CANVAS_INPUT_ID } from '../lib/elementIds';
 import type { ViewportController } from '../model/createViewportController';
 import { SceneContext } from '../model/SceneContext';
 import { usePointerInteraction } from '../model/usePointerInteraction';
 import { useSharedViewport } from '../model/useSharedViewport';
+import { GestureSurface } from './GestureSurface';
 
 const selectOverlayState = (state: RootState) => ({
   selection: selectSelection(state),

@@ -1,7 +1,7 @@
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { getMapSpaceLayout, type MapSpaceViewProps } from './mapSpaceLayout';
 import { useSharedViewport } from '../model/useSharedViewport';
+import { getMapSpaceLayout, type MapSpaceViewProps } from './mapSpaceLayout';
 
 /** A view that pans and zooms with the map. */
 export function MapSpaceView({

@@ -4,8 +4,8 @@ import { Sheet } from '@shared/ui/Sheet';
 import { YStack } from '@shared/ui/Stacks';
 import { Text } from '@shared/ui/Text';
 
-import { ShortcutRow } from './ShortcutRow';
 import { SHORTCUT_GROUPS } from '../lib/shortcutGroups';
+import { ShortcutRow } from './ShortcutRow';
 
 type Props = { onClose: () => void };
 

@@ -5,8 +5,8 @@ import { useAppDispatch } from '@shared/lib/store/hooks';
 import { IconButton } from '@shared/ui/IconButton';
 import { Panel } from '@shared/ui/Panel';
 
-import { ZoomLevelButton } from './ZoomLevelButton';
 import type { ViewportController } from '../model/createViewportController';
+import { ZoomLevelButton } from './ZoomLevelButton';
 
 type Props = { controller: ViewportController };
 

@@ -1,9 +1,9 @@
 import { addVector, ORIGIN } from '@entities/scene/lib/geometry/points';
 
+import { computeAutoPanVelocity } from '../../lib/computeAutoPanVelocity';
 import { type PointerInput, samplePointer } from './samplePointer';
 import { startDragOperation } from './startDragOperation';
 import type { DragOperation, PointerContext } from './types';
-import { computeAutoPanVelocity } from '../../lib/computeAutoPanVelocity';
 
 /** Bounds the auto-pan distance after a stalled frame. */
 const MAX_FRAME_DURATION_MS = 50;

@@ -3,9 +3,9 @@ import { editorActions } from '@entities/editor/model/editorSlice';
 import { setMapStyle } from '@entities/map/model/commands/mapCommands';
 import { undoEdit } from '@entities/map/model/history/historyThunks';
 
-import { createGestureTracker } from './createGestureTracker';
 import { createEditorHarness } from '../../testing/createEditorHarness';
 import { createViewportController } from '../createViewportController';
+import { createGestureTracker } from './createGestureTracker';
 
 jest.mock('@entities/scene/model/fontStore', () =>
   jest.requireActual('../../testing/estimatedFontStore'),

@@ -2,12 +2,12 @@ import { selectTool } from '@entities/editor/model/editorSlice';
 import { getDistance, ORIGIN } from '@entities/scene/lib/geometry/points';
 import type { Point } from '@entities/scene/model/types';
 
+import { getEventTime } from '../../lib/getEventTime';
+import { followPointers } from '../../lib/viewportMath';
 import { createDragHandlers } from './createDragHandlers';
 import { createPressHandlers } from './createPressHandlers';
 import type { PointerInput } from './samplePointer';
 import type { PointerContext } from './types';
-import { getEventTime } from '../../lib/getEventTime';
-import { followPointers } from '../../lib/viewportMath';
 
 // In screen pixels.
 const DRAG_THRESHOLDS = { touch: 9, mouse: 5, stroke: 2 };

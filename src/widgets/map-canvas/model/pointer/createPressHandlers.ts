@@ -4,6 +4,8 @@ import { selectSelection } from '@entities/map/model/selectionSlice';
 import { getDistance } from '@entities/scene/lib/geometry/points';
 import { editSelection } from '@features/edit-node/model/textEditThunks';
 
+import { getEventTime } from '../../lib/getEventTime';
+import { MIN_LEGIBLE_ZOOM, zoomAtPoint } from '../../lib/viewportMath';
 import { computeHoverOverlay } from './computeHoverOverlay';
 import { type PointerInput, samplePointer } from './samplePointer';
 import {
@@ -13,8 +15,6 @@ import {
   selectIsPointerSelecting,
 } from './tapThunks';
 import type { PointerContext } from './types';
-import { getEventTime } from '../../lib/getEventTime';
-import { MIN_LEGIBLE_ZOOM, zoomAtPoint } from '../../lib/viewportMath';
 
 const DOUBLE_TAP_DISTANCE = 24;
 

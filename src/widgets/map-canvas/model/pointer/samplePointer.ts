@@ -1,8 +1,8 @@
 import type { Point } from '@entities/scene/model/types';
 
-import type { PointerContext, PointerSample } from './types';
 import { convertToMapPoint } from '../../lib/viewportMath';
 import { selectScene } from '../selectScene';
+import type { PointerContext, PointerSample } from './types';
 
 // In screen pixels.
 const TOUCH_TOLERANCE = 14;
