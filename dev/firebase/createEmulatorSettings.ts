@@ -1,8 +1,8 @@
 import type { FirebaseSettings } from '@shared/services/firebase/types';
 
-import { getEmulatorHost } from './getEmulatorHost';
 import { emulators } from '../../firebase.dev.json';
 import { DEVELOPMENT_PROJECT_ID } from '../functions/src/constants';
+import { getEmulatorHost } from './getEmulatorHost';
 
 export function createEmulatorSettings(): Required<FirebaseSettings> {
   return {

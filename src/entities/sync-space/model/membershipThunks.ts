@@ -3,9 +3,9 @@ import type { AppThunk } from '@shared/lib/store/types';
 import { getFailureReason } from '@shared/services/firebase/getFailureReason';
 import { readJsonItem } from '@shared/services/storage/readJsonItem';
 
+import { getSpaceAccess } from '../lib/getSpaceAccess';
 import { selectMembership, selectSpace } from './selectors';
 import { type MembershipState, syncSpaceActions } from './syncSpaceSlice';
-import { getSpaceAccess } from '../lib/getSpaceAccess';
 
 const MEMBERSHIP_STORAGE_KEY = 'sync-space/membership';
 const SPACE_STORAGE_KEY = 'sync-space/document';

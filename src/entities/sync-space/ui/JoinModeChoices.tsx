@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceList } from './ChoiceList';
 import type { JoinMode } from '../model/types';
+import { ChoiceList } from './ChoiceList';
 
 type Props = { isPending: boolean; onSelect: (mode: JoinMode) => void };
 

@@ -12,9 +12,9 @@ import { showToast } from '@shared/ui/showToast';
 import { XStack } from '@shared/ui/Stacks';
 import { Text } from '@shared/ui/Text';
 
-import { PairCodeNote } from './PairCodeNote';
 import { formatCountdown } from '../lib/formatPairCode';
 import { createPairCode } from '../model/pairingThunks';
+import { PairCodeNote } from './PairCodeNote';
 
 const COUNTDOWN_INTERVAL_MS = 500;
 

@@ -12,10 +12,10 @@ import { Section } from '@shared/ui/Section';
 import { YStack } from '@shared/ui/Stacks';
 import { Text } from '@shared/ui/Text';
 
+import { selectPairingStage } from '../model/selectors';
 import { EnterCodeDialog } from './EnterCodeDialog';
 import { PairCodeCard } from './PairCodeCard';
 import { PairingButtons } from './PairingButtons';
-import { selectPairingStage } from '../model/selectors';
 
 export function PairingPanel() {
   const { t } = useTranslation('sync');

@@ -12,6 +12,7 @@ export type SetupPrompt = {
 };
 
 type AccountSetupState = {
+  /** The current account may still be reverted. */
   isSigningIn: boolean;
   prompt: SetupPrompt | null;
   /** The user closed `prompt`. It returns on request, or at the next launch. */

@@ -14,11 +14,11 @@ import {
 } from '@features/pair-device/model/pairingThunks';
 import { createId } from '@shared/lib/createId';
 
+import { createTestDevice } from '../testing/createTestDevice';
 import { selectIsSigningIn, selectSetupPrompt } from './accountSetupSlice';
 import { answerUpgradePrompt } from './accountSpaceThunks';
 import { signOutOfAccount } from './signOutThunks';
 import { verifySession } from './verifySession';
-import { createTestDevice } from '../testing/createTestDevice';
 
 jest.mock('../../../../dev/firebase/getEmulatorHost', () => ({
   getEmulatorHost: () => '127.0.0.1',
@@ -95,6 +95,25 @@ it('undoes an authentication that completes after cancellation', async () => {
 
   expect(device.client.auth.currentUser.isAnonymous).toBe(true);
   expect(device.select(selectAccount)).toBeNull();
+  await expectPaired(device, spaceId);
+});
+
+it('reverts a sign-in that is cancelled during registerDevice', async () => {
+  const email = createEmail();
+  const owner = await createTestDevice({ hasPlus: true });
+  await owner.signIn(email);
+  const { device, spaceId } = await createPair();
+  const controller = new AbortController();
+  const { callFunction } = device.client;
+  device.client.callFunction = (name, request) => {
+    controller.abort();
+    return callFunction(name, request);
+  };
+
+  await device.signIn(email, controller.signal);
+
+  expect(device.select(selectAccount)).toBeNull();
+  expect((await owner.fetchSpace()).deviceIds).toHaveLength(1);
   await expectPaired(device, spaceId);
 });
 

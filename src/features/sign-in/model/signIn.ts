@@ -2,52 +2,64 @@ import { type Auth, signInWithCredential } from 'firebase/auth';
 
 import { changeSession } from '@entities/sync-space/model/sessionLock';
 import type { AppThunk } from '@shared/lib/store/types';
-import type { IdentityProvider } from '@shared/services/identity/types';
+import type {
+  IdentityCredential,
+  IdentityProvider,
+} from '@shared/services/identity/types';
 
 import { accountSetupActions } from './accountSetupSlice';
+import { applyRegistration } from './accountSpaceThunks';
+import { revertSignIn } from './signOutThunks';
 import { switchUser } from './switchUser';
 import { createAuthCredential } from '../lib/createAuthCredential';
 
+function completeSignIn(
+  credential: IdentityCredential,
+  signal: AbortSignal,
+): AppThunk<Promise<void>> {
+  async function authenticateUser(auth: Auth) {
+    await signInWithCredential(auth, createAuthCredential(credential));
+    if (signal.aborted) {
+      throw new Error('signal was aborted during signInWithCredential');
+    }
+  }
+
+  return async dispatch => {
+    dispatch(accountSetupActions.setSigningIn(true));
+    try {
+      const registration = await dispatch(switchUser(authenticateUser));
+      await dispatch(
+        signal.aborted
+          ? revertSignIn(registration.spaceId)
+          : applyRegistration(registration),
+      );
+    } finally {
+      dispatch(accountSetupActions.setSigningIn(false));
+    }
+  };
+}
+
 /**
- * Dispatch it synchronously from a press handler. Aborting `signal` ends the
- * pending state at once, and undoes an authentication that completes later.
+ * Dispatch it synchronously from a press handler. After `signal` is aborted, a
+ * request that still succeeds is reverted, and one that fails is not reported.
  */
 export function signIn(
   provider: IdentityProvider,
   signal: AbortSignal,
 ): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { services }) => {
-    const endPendingState = () => {
-      signal.removeEventListener('abort', endPendingState);
-      dispatch(accountSetupActions.setSigningIn(false));
-    };
-    signal.addEventListener('abort', endPendingState);
-    dispatch(accountSetupActions.setSigningIn(true));
-
+  return async (dispatch, _getState, { services: { identity } }) => {
     try {
-      const credential = await services.identity.requestCredential(
-        provider,
-        signal,
-      );
-      if (!credential || signal.aborted) {
-        return;
+      const credential = await identity.requestCredential(provider, signal);
+      if (credential && !signal.aborted) {
+        await dispatch(
+          changeSession(completeSignIn(credential, signal), {
+            suspendsSync: true,
+          }),
+        );
       }
-      const authenticate = async (auth: Auth) => {
-        await signInWithCredential(auth, createAuthCredential(credential));
-        if (signal.aborted) {
-          throw new Error('signal was aborted during signInWithCredential');
-        }
-      };
-      await dispatch(
-        changeSession(switchUser(authenticate), { suspendsSync: true }),
-      );
     } catch (error) {
       if (!signal.aborted) {
         throw error;
-      }
-    } finally {
-      if (!signal.aborted) {
-        endPendingState();
       }
     }
   };

@@ -9,7 +9,7 @@ import { changeSession } from '@entities/sync-space/model/sessionLock';
 import type { AppThunk } from '@shared/lib/store/types';
 
 import { selectSetupPrompt } from './accountSetupSlice';
-import { clearSession } from './accountSpaceThunks';
+import { applyRegistration, clearSession } from './accountSpaceThunks';
 import { selectIsInAccountSpace } from './selectors';
 import { switchUser } from './switchUser';
 
@@ -25,26 +25,41 @@ function tryUnregisterDevice(spaceId: string): AppThunk<Promise<void>> {
   };
 }
 
-/** `keepsMaps` applies only in the account's space. A pairing continues. */
+/**
+ * Signs out a device that does not sync with the account's space, although
+ * `registeredSpaceId` may list it. A pairing continues under an anonymous user.
+ */
+export function revertSignIn(
+  registeredSpaceId: string | null,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const membership = selectMembership(getState());
+    if (registeredSpaceId && registeredSpaceId !== membership?.spaceId) {
+      await dispatch(tryUnregisterDevice(registeredSpaceId));
+    }
+    if (membership) {
+      const registration = await dispatch(switchUser(signInAnonymously));
+      await dispatch(applyRegistration(registration));
+    } else {
+      await dispatch(clearSession());
+    }
+  };
+}
+
+/** `keepsMaps` applies only in the account's space. */
 export function signOutOfAccount({ keepsMaps }: { keepsMaps: boolean }) {
   return changeSession(
     async (dispatch, getState) => {
       const membership = selectMembership(getState());
-      const prompt = selectSetupPrompt(getState());
-      if (prompt?.kind === 'join' && prompt.spaceId !== membership?.spaceId) {
-        await dispatch(tryUnregisterDevice(prompt.spaceId));
+      if (!membership || !selectIsInAccountSpace(getState())) {
+        const prompt = selectSetupPrompt(getState());
+        await dispatch(revertSignIn(prompt?.spaceId ?? null));
+        return;
       }
-
-      if (!membership) {
-        await dispatch(clearSession());
-      } else if (selectIsInAccountSpace(getState())) {
-        await dispatch(tryUnregisterDevice(membership.spaceId));
-        await dispatch(clearSession());
-        if (!keepsMaps) {
-          await dispatch(removeLocalMaps());
-        }
-      } else {
-        await dispatch(switchUser(signInAnonymously));
+      await dispatch(tryUnregisterDevice(membership.spaceId));
+      await dispatch(clearSession());
+      if (!keepsMaps) {
+        await dispatch(removeLocalMaps());
       }
     },
     { suspendsSync: true },

@@ -4,12 +4,12 @@ import { useAppDispatch } from '@shared/lib/store/hooks';
 import { Button } from '@shared/ui/Button';
 import { Dialog } from '@shared/ui/Dialog';
 
-import { JoinQuestion } from './JoinQuestion';
-import { UpgradeQuestion } from './UpgradeQuestion';
 import {
   accountSetupActions,
   type SetupPrompt,
 } from '../model/accountSetupSlice';
+import { JoinQuestion } from './JoinQuestion';
+import { UpgradeQuestion } from './UpgradeQuestion';
 
 type Props = { prompt: SetupPrompt };
 

@@ -1,21 +1,19 @@
 import { useTranslation } from 'react-i18next';
 
 import { selectEntitlement } from '@entities/entitlement/model/selectors';
-import { useSessionRequest } from '@entities/sync-space/model/useSessionRequest';
 import { useAppSelector } from '@shared/lib/store/hooks';
 import type { IdentityProvider } from '@shared/services/identity/types';
 import { ConfirmDialog } from '@shared/ui/ConfirmDialog';
 import { showToast } from '@shared/ui/showToast';
 
 import { deleteAccount } from '../model/signOutThunks';
-import { useAbortSignal } from '../model/useAbortSignal';
+import { useAbortableRequest } from '../model/useAbortableRequest';
 
 type Props = { provider: IdentityProvider; onClose: () => void };
 
 export function DeleteAccountDialog({ provider, onClose }: Props) {
   const { t } = useTranslation('account');
-  const { isPending, sendRequest } = useSessionRequest();
-  const { createSignal } = useAbortSignal();
+  const { isPending, startRequest } = useAbortableRequest();
   const { renewingProduct } = useAppSelector(selectEntitlement);
   const paragraphs = [
     t('delete.message'),
@@ -24,7 +22,7 @@ export function DeleteAccountDialog({ provider, onClose }: Props) {
   ];
 
   function confirmDeletion() {
-    sendRequest(deleteAccount(createSignal()), isDeleted => {
+    startRequest(deleteAccount, isDeleted => {
       if (isDeleted) {
         showToast({ message: t('delete.done') });
       }

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { selectIsOnline } from '@entities/map/model/librarySlice';
-import { useSessionRequest } from '@entities/sync-space/model/useSessionRequest';
 import { useAppSelector } from '@shared/lib/store/hooks';
 import { Button } from '@shared/ui/Button';
 import { showToast } from '@shared/ui/showToast';
@@ -9,25 +8,22 @@ import { Spinner } from '@shared/ui/Spinner';
 import { XStack, YStack } from '@shared/ui/Stacks';
 import { Text } from '@shared/ui/Text';
 
-import { ProviderButton } from './ProviderButton';
-import { selectIsSigningIn } from '../model/accountSetupSlice';
 import { signIn } from '../model/signIn';
-import { useAbortSignal } from '../model/useAbortSignal';
+import { useAbortableRequest } from '../model/useAbortableRequest';
+import { ProviderButton } from './ProviderButton';
 
 const PROVIDERS = ['apple', 'google'] as const;
 
 export function SignInButtons() {
   const { t } = useTranslation(['account', 'common']);
   const isOnline = useAppSelector(selectIsOnline);
-  const isSigningIn = useAppSelector(selectIsSigningIn);
-  const { createSignal, abortSignal } = useAbortSignal();
-  const { sendRequest } = useSessionRequest(cause =>
+  const { isPending, startRequest, abortRequest } = useAbortableRequest(cause =>
     showToast({ message: t('errors.signInFailed', { cause }), tone: 'error' }),
   );
 
   return (
     <YStack gap={10}>
-      {isSigningIn ? (
+      {isPending ? (
         <>
           <XStack role="status" justifyContent="center" gap={10} minHeight={48}>
             <Spinner color="$text" />
@@ -37,7 +33,7 @@ export function SignInButtons() {
             variant="secondary"
             label={t('common:cancel')}
             minHeight={48}
-            onPress={abortSignal}
+            onPress={abortRequest}
           />
         </>
       ) : (
@@ -46,7 +42,7 @@ export function SignInButtons() {
             key={provider}
             provider={provider}
             isDisabled={!isOnline}
-            onPress={() => sendRequest(signIn(provider, createSignal()))}
+            onPress={() => startRequest(signal => signIn(provider, signal))}
           />
         ))
       )}

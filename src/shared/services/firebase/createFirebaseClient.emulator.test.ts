@@ -1,11 +1,11 @@
 import { deleteApp, getApps } from 'firebase/app';
 import { signInAnonymously, signOut } from 'firebase/auth';
 
-import { createFirebaseClient } from './createFirebaseClient';
-import { getFailureReason } from './getFailureReason';
 import { createEmulatorSettings } from '../../../../dev/firebase/createEmulatorSettings';
 import { createId } from '../../lib/createId';
 import { createMemoryStorage } from '../storage/testing/createMemoryStorage';
+import { createFirebaseClient } from './createFirebaseClient';
+import { getFailureReason } from './getFailureReason';
 
 jest.mock('../../../../dev/firebase/getEmulatorHost', () => ({
   getEmulatorHost: () => '127.0.0.1',

@@ -14,9 +14,9 @@ import type {
   CallableResponse,
 } from '@abstract/callables/types';
 
+import type { KeyValueStorage } from '../storage/types';
 import { createAuthPersistence } from './createAuthPersistence';
 import type { FirebaseClient, FirebaseSettings } from './types';
-import type { KeyValueStorage } from '../storage/types';
 
 /** Resolves after the stored user, if there is one, has been restored. */
 export async function createFirebaseClient(

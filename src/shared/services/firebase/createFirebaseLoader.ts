@@ -1,5 +1,5 @@
-import type { FirebaseClient } from './types';
 import type { Services } from '../types';
+import type { FirebaseClient } from './types';
 
 /** Returns a memoized loader. A failed load is repeated on the next call. */
 export function createFirebaseLoader({
