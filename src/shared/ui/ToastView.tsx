@@ -1,4 +1,4 @@
-import { Theme, useThemeName } from '@tamagui/core';
+import { Theme } from '@tamagui/core';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from './Button';
@@ -8,12 +8,12 @@ import { Panel } from './Panel';
 import { hideToast, type ToastOptions } from './showToast';
 import { Text } from './Text';
 
+/** Dark in both themes, because it is shown over light paper. */
 export function ToastView({ message, tone, action }: ToastOptions) {
   const { t } = useTranslation('common');
-  const inverseThemeName = useThemeName() === 'dark' ? 'light' : 'dark';
 
   return (
-    <Theme name={inverseThemeName}>
+    <Theme name="dark">
       <Panel
         role="alert"
         flexDirection="row"
@@ -22,6 +22,7 @@ export function ToastView({ message, tone, action }: ToastOptions) {
         marginHorizontal={12}
         padding={4}
         paddingLeft={14}
+        borderColor="$borderStrong"
         pointerEvents="auto"
       >
         {tone === 'error' && <Icon name="alert-circle" color="$danger" />}
