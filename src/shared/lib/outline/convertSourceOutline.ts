@@ -103,7 +103,7 @@ export function convertSourceOutline({
       if (!WEB_ADDRESS_PATTERN.test(link)) {
         omissions.push('fileLink');
       } else if (!source.text.includes(link.replace(/^mailto:/, ''))) {
-        attachNote(node, link);
+        node.children.push(...createTextNodes(link));
       }
     }
     if (key !== undefined) {

@@ -1,7 +1,7 @@
 import { MAX_NODE_COUNT, MAX_NODE_TEXT_LENGTH } from '@abstract/records/limits';
 
 import { parseTextOutline } from './parseTextOutline';
-import { listNoteTexts, listRows } from './testing/outlineHelpers';
+import { listRows } from './testing/outlineHelpers';
 
 const EXPECTED_ROWS = ['Food', '>Rice', '>>Brown', 'Gear'];
 
@@ -46,6 +46,18 @@ describe('indented text', () => {
     '•\tFood\no\tRice\n\uF0A7\tBrown\n•\tGear',
     '1. Food\n1.1. Rice\n1.1.1. Brown\n2. Gear',
     'Food\n- Rice\n  - Brown\nGear',
+    '·      Food\no   Rice\n§  Brown\n·      Gear',
+    '1.\tFood\na.\tRice\ni.\tBrown\n2.\tGear',
+    '1. Food\n   a. Rice\n      i. Brown\n2. Gear',
+    'I.\tFood\nA.\tRice\n1.\tBrown\nII.\tGear',
+    '1\tFood\n1.1\tRice\n1.1.1\tBrown\n2\tGear',
+    '1. Food\n1.1 Rice\n- Brown\n2. Gear',
+    '1. Food\nRice\n- Brown\n2. Gear',
+    '１．Food\n（１）Rice\n①Brown\n２．Gear',
+    '１\u3000Food\n(1) Rice\nア．Brown\n２\u3000Gear',
+    '■Food\n○Rice\n・Brown\n■Gear',
+    '○Food\n・Rice\n- Brown\n〇Gear',
+    'Food\n└── Rice\n    └── Brown\nGear',
   ])('nests the bullets of %j', text => {
     expect(parseRows(text)).toEqual(EXPECTED_ROWS);
   });
@@ -59,8 +71,41 @@ describe('indented text', () => {
       '<b>',
       '#tag',
       'o clock',
+      '1914. War begins',
+      '1915. Gallipoli',
+      '1 egg',
+      '2 apples',
+      '(555) 123-4567',
+      'Q. Why?',
+      'A. Lincoln',
+      '①と②の違い',
+      '○○さん',
+      '○月○日',
+      '・・・',
     ];
     expect(parseRows(lines.join('\n'))).toEqual(lines);
+  });
+
+  it('removes four-digit numbers that continue a sequence', () => {
+    const lines = Array.from({ length: 1200 }, (_, index) => `${index + 1}. a`);
+    expect(new Set(parseRows(lines.join('\n')))).toEqual(new Set(['a']));
+  });
+
+  it.each([
+    ['h.\tFood\ni.\tGear', ['Food', 'Gear']],
+    ['o\tRice\n•\tGear\no\tTent', ['Rice', 'Gear', '>Tent']],
+    ['- Food\n  "note"\n  - Rice', ['Food', '>"note"', '>Rice']],
+    [
+      '【議題】\n■日程\n※雨天中止\n■予算\n【次回】',
+      ['【議題】', '>日程', '>>※雨天中止', '>予算', '【次回】'],
+    ],
+    ['Stock\n# of chairs\nLamps', ['Stock', '# of chairs', 'Lamps']],
+    [
+      '---\nAgenda: Monday\n- Budget\n---\nNotes',
+      ['Agenda: Monday', '>Budget', 'Notes'],
+    ],
+  ])('resolves the ambiguous structure of %j', (text, expectedRows) => {
+    expect(parseRows(text)).toEqual(expectedRows);
   });
 
   it('continues long text in child nodes without splitting an emoji', () => {
@@ -141,13 +186,36 @@ describe('Markdown', () => {
     ).toEqual(['Bold code', '>List<String>', '>[TODO]: call']);
   });
 
-  it('keeps web addresses on notes, and reports images and file links', () => {
+  it('keeps web addresses in child nodes, and reports images and file links', () => {
     const { nodes, omissions } = parseTextOutline(
       '# [Docs][d] <https://b.example>\n![](a.png)\n- ![Chart](b.png) [file](c.pdf)\n\n[d]: https://a.example',
     );
-    expect(listRows(nodes)).toEqual(['Docs https://b.example', '>Chart file']);
-    expect(listNoteTexts(nodes[0])).toEqual(['https://a.example']);
+    expect(listRows(nodes)).toEqual([
+      'Docs https://b.example',
+      '>https://a.example',
+      '>Chart file',
+    ]);
     expect(omissions.sort()).toEqual(['fileLink', 'image', 'image']);
+  });
+
+  it.each([
+    ['- **Food**\n  - *Rice*', ['Food', '>Rice']],
+    ['- [[Cell wall|Wall]] and [[Nucleus]]', ['Wall and Nucleus']],
+    ['# A\n- 2*3*4\n- 2. Act', ['A', '>2*3*4', '>2. Act']],
+    ['# A\nTags: trip\nStatus: open', ['A', '>Tags: trip\nStatus: open']],
+    ['# A\n<aside>\nBook early\n\n</aside>', ['A', '>Book early']],
+    ['# A\n> - Food\n>   - Rice', ['A', '>Food', '>>Rice']],
+    ['# A\n1. Food\n   a. Rice', ['A', '>Food', '>>Rice']],
+    ['# 果物\n・りんご\n\u3000・ふじ', ['果物', '>りんご', '>>ふじ']],
+    ['# **注意：**これは**「重要」**です', ['注意：これは「重要」です']],
+    ['# A\n- Food\n  id:: 64a1-b2c3', ['A', '>Food']],
+  ])('reads the dialect of %j', (text, expectedRows) => {
+    expect(parseRows(text)).toEqual(expectedRows);
+  });
+
+  it('reports an embedded image', () => {
+    const { nodes, omissions } = parseTextOutline('# A\n![[Photo 1.png|300]]');
+    expect([listRows(nodes), omissions]).toEqual([['A'], ['image']]);
   });
 
   it('keeps a TeX formula verbatim, and accepts U+3000 after a heading marker', () => {

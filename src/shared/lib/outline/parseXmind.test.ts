@@ -20,11 +20,17 @@ it.each([
   const [trip, budget] = parseEntries(entries);
   const [food, visa] = trip.nodes[0].children;
 
-  expect(listRows(trip.nodes)).toEqual(['Trip', '>Food', '>>米', '>Visa']);
+  expect(listRows(trip.nodes)).toEqual([
+    'Trip',
+    '>Food',
+    '>>米',
+    '>Visa',
+    '>>https://a.example',
+  ]);
   expect([trip.nodes[0], food, visa].map(listNoteTexts)).toEqual([
     [],
     ['Book early', 'cheap, local'],
-    ['https://a.example'],
+    [],
   ]);
   expect(food.collapsed).toBe(true);
   expect(trip.relations).toEqual([

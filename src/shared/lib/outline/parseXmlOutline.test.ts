@@ -17,7 +17,8 @@ describe('OPML', () => {
 
   it.each([
     ['A&nbsp;B', 'A\u00A0B'],
-    ['A &amp;amp; B&#10;C', 'A &amp; B\nC'],
+    ['A &amp;amp; B&#10;C', 'A & B\nC'],
+    ['Write &amp;lt;', 'Write &lt;'],
     ['&lt;b&gt;A &amp;amp; B&lt;/b&gt;', 'A & B'],
     ['The &lt;b&gt; tag', 'The <b> tag'],
   ])('decodes text %s', (text, expected) => {

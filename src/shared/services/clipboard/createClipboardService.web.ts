@@ -1,6 +1,8 @@
+import { restoreListIndentation } from './restoreListIndentation.web';
 import type { ClipboardEventListener, ClipboardService } from './types';
 
 const TEXT_MIME_TYPE = 'text/plain';
+const HTML_MIME_TYPE = 'text/html';
 const APP_DATA_MIME_TYPE = 'application/x-inksprig+json';
 
 function isTextField(
@@ -35,7 +37,10 @@ function subscribeToEvents(listener: ClipboardEventListener) {
     }
     if (type === 'paste') {
       const isHandled = listener.onPaste({
-        text: clipboardData.getData(TEXT_MIME_TYPE),
+        text: restoreListIndentation(
+          clipboardData.getData(TEXT_MIME_TYPE),
+          clipboardData.getData(HTML_MIME_TYPE),
+        ),
         appData: clipboardData.getData(APP_DATA_MIME_TYPE),
       });
       if (isHandled) {

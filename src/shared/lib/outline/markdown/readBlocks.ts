@@ -3,32 +3,20 @@ import MarkdownIt, { type Env, type Token } from 'markdown-it';
 import { createSourceNode } from '../sourceNodes';
 import type { SourceNode } from '../types';
 import { convertHtmlTags } from '../xml/inlineHtml';
+import { applyInlineRules } from './applyInlineRules';
 
 /** Text that is one paragraph without markup, which needs no tokenizing. */
 const PLAIN_TEXT_PATTERN = /^(?![#>+-]|\d+[.)])[^\n\\`*_[<&~]+$/;
 
-const FORMULA_PATTERN = /^(\$\$?)[^$]+\1/;
-const TEX_COMMAND_PATTERN = /\\[a-z]/i;
-
 const definitionParser = new MarkdownIt();
-// Without these rules, the text in an HTML block or a footnote is a paragraph.
+// Without these rules, an HTML block, a footnote and the `2.` of `- 2. Act` are text.
 const blockParser = new MarkdownIt({ html: true }).disable([
   'html_block',
+  'list',
   'reference',
 ]);
 
-// In a TeX formula, a backslash or an asterisk is not Markdown.
-blockParser.inline.ruler.before('escape', 'formula', (state, isSilent) => {
-  const formula =
-    state.src[state.pos] === '$' &&
-    FORMULA_PATTERN.exec(state.src.slice(state.pos, state.posMax))?.[0];
-  if (!formula || !TEX_COMMAND_PATTERN.test(formula)) {
-    return false;
-  }
-  state.pending += isSilent ? '' : formula;
-  state.pos += formula.length;
-  return true;
-});
+blockParser.inline.ruler.before('escape', 'extensions', applyInlineRules);
 
 export type Block = { node: SourceNode; headingLevel?: number };
 
@@ -41,7 +29,6 @@ export function readLinkDefinitions(lines: string[]): Env {
 function readInlineToken(token: Token, node: SourceNode): string {
   switch (token.type) {
     case 'softbreak':
-      return ' ';
     case 'hardbreak':
       return '\n';
     case 'link_open':
@@ -63,7 +50,13 @@ function readInlineToken(token: Token, node: SourceNode): string {
 }
 
 function readInlineText({ children }: Token, node: SourceNode): string {
-  const parts = (children ?? []).map(token => readInlineToken(token, node));
+  // A line that starts in lower case continues a hard-wrapped sentence.
+  const parts = (children ?? []).map((token, index, tokens) =>
+    token.type === 'softbreak' &&
+    /^[a-zß-ÿа-я]/.test(tokens[index + 1]?.content ?? '')
+      ? ' '
+      : readInlineToken(token, node),
+  );
   // Removed markup can leave white space at an end. Escaped white space stays.
   return parts.includes('') ? parts.join('').trim() : parts.join('');
 }

@@ -1,8 +1,10 @@
 import { assertSourceSize } from '../sourceNodes';
+import { findListMarkers } from '../text/findListMarkers';
 import { isThematicBreak, measureIndent } from '../text/textLines';
 
-export const LIST_MARKER_PATTERN =
-  /^\s*(?:[-*+•]|\d{1,9}[.)])(?:[ \t\u00A0\u3000]+|$)/;
+const QUOTED_LIST_PREFIX_PATTERN = /^(?:> ?){1,9}(?=\s*(?:[-*+]|\d+[.)])\s)/;
+/** Logseq's internal block properties. */
+const BLOCK_PROPERTY_PATTERN = /^(?:id|collapsed|logseq\.[\w-]+):: \S+$/;
 const LINK_DEFINITION_PATTERN =
   /^ {0,3}\[[^\]^][^\]]*\]: *<?(?=\w+:|[#/]|[\w.-]*[./]\w)\S*(?: +["'(].*)?\s*$/;
 const COMMENT_END_PATTERN = /^.*?-->\s*/;
@@ -33,8 +35,14 @@ export function splitSegments(lines: string[]) {
   let verbatimEnd: RegExp | null = null;
   let verbatimOffset = 0;
   let verbatimStartIndex = 0;
+  const markers = findListMarkers(
+    lines.map(line => line.replace(QUOTED_LIST_PREFIX_PATTERN, '').trimStart()),
+  );
 
-  for (const line of lines) {
+  for (const [index, sourceLine] of lines.entries()) {
+    const line: string = verbatimEnd
+      ? sourceLine
+      : sourceLine.replace(QUOTED_LIST_PREFIX_PATTERN, '');
     let content = line.trimStart();
     if (verbatimEnd || !content) {
       const indentLength = line.length - content.length;
@@ -55,11 +63,14 @@ export function splitSegments(lines: string[]) {
       linkDefinitions.push(line);
       continue;
     }
+    if (BLOCK_PROPERTY_PATTERN.test(content)) {
+      continue;
+    }
     const indent = measureIndent(line);
-    const marker = !isThematicBreak(line) && LIST_MARKER_PATTERN.exec(line);
+    const marker = !isThematicBreak(line) && markers[index];
     if (marker) {
       assertSourceSize({ nodeCount: ++listItemCount });
-      content = line.slice(marker[0].length);
+      content = content.slice(marker.length);
     }
     if (
       marker ||

@@ -1,38 +1,35 @@
 import { convertSourceOutline } from '../convertSourceOutline';
-import { createHierarchyBuilder, createSourceNode } from '../sourceNodes';
+import {
+  assertSourceSize,
+  createHierarchyBuilder,
+  createSourceNode,
+} from '../sourceNodes';
 import type { ParsedOutline } from '../types';
+import { computeLineDepths } from './computeLineDepths';
+import { findListMarkers } from './findListMarkers';
 import { isThematicBreak, measureIndent, splitLines } from './textLines';
-import { BULLET_PATTERN } from './textPatterns';
-
-/** Less than one column for any bullet rank, so that indentation takes precedence. */
-const LEVEL_PER_BULLET_RANK = 0.01;
-
-/**
- * Orders lines of equal indentation: a bullet nests under a plain line, and a
- * word processor marks deeper levels only by their bullets.
- */
-function getBulletRank(bullet: string): number {
-  if (/^[◦○o]/.test(bullet)) {
-    return 2;
-  }
-  if (/^[▪\uF0A7]/.test(bullet)) {
-    return 3;
-  }
-  return bullet.match(/\d+/g)?.length ?? Number(bullet !== '');
-}
+import { TREE_PREFIX_PATTERN } from './textPatterns';
 
 export function parseIndentedText(text: string): ParsedOutline {
-  const { lines, title } = splitLines(text);
+  const { lines: allLines, title } = splitLines(text);
+  const lines = allLines
+    .map(line =>
+      line.replace(TREE_PREFIX_PATTERN, prefix => ' '.repeat(prefix.length)),
+    )
+    .map(line => ({ indent: measureIndent(line), content: line.trim() }))
+    .filter(({ content }) => content && !isThematicBreak(content));
+  assertSourceSize({ nodeCount: lines.length });
+
+  const markers = findListMarkers(lines.map(line => line.content));
+  const depths = computeLineDepths(
+    lines.map((line, index) => ({ ...line, marker: markers[index] })),
+  );
   const hierarchy = createHierarchyBuilder();
-  for (const line of lines) {
-    const content = line.trim();
-    if (content && !isThematicBreak(content)) {
-      const bullet = BULLET_PATTERN.exec(content)?.[0] ?? '';
-      hierarchy.appendNode(
-        createSourceNode(content.slice(bullet.length)),
-        measureIndent(line) + getBulletRank(bullet) * LEVEL_PER_BULLET_RANK,
-      );
-    }
-  }
+  lines.forEach(({ content }, index) =>
+    hierarchy.appendNode(
+      createSourceNode(content.slice(markers[index]?.length)),
+      depths[index] ?? 0,
+    ),
+  );
   return convertSourceOutline({ title, nodes: hierarchy.nodes });
 }

@@ -1,7 +1,8 @@
 import { listSubtreeNodes, type TreeNode } from '@abstract/records/tree';
 
+import { findListMarkers } from './findListMarkers';
 import { isThematicBreak } from './textLines';
-import { BULLET_PATTERN, HEADING_PATTERN } from './textPatterns';
+import { HEADING_PATTERN, TREE_PREFIX_PATTERN } from './textPatterns';
 
 /**
  * Writes one tab-indented line per node. Every line gets a bullet when some
@@ -15,13 +16,15 @@ export function serializeIndentedText(subtreeRoot: TreeNode): string {
     indent: '\t'.repeat(depth - subtreeRoot.depth),
     text: record.text.replace(/\n+/g, ' ').trim(),
   }));
-  const needsBullets = rows.some(
-    ({ text }) =>
-      !text ||
-      isThematicBreak(text) ||
-      BULLET_PATTERN.test(text) ||
-      HEADING_PATTERN.test(text),
-  );
+  const needsBullets =
+    findListMarkers(rows.map(row => row.text)).some(Boolean) ||
+    rows.some(
+      ({ text }) =>
+        !text ||
+        isThematicBreak(text) ||
+        TREE_PREFIX_PATTERN.test(text) ||
+        HEADING_PATTERN.test(text),
+    );
   return rows
     .map(({ indent, text }) => `${indent}${needsBullets ? '• ' : ''}${text}`)
     .join('\n');

@@ -26,6 +26,25 @@ export function isThematicBreak(line: string): boolean {
   return /^(?:---+|\*\*\*+|___+)$/.test(line.replace(/\s+/g, ''));
 }
 
+/** Distinguishes front matter from content between two thematic breaks. */
+function isFrontMatterLine(
+  line: string,
+  index: number,
+  lines: string[],
+): boolean {
+  const previousLine = lines[index - 1];
+  if (FRONT_MATTER_KEY_PATTERN.test(line)) {
+    return true;
+  }
+  // A YAML sequence follows only a key that has no inline value.
+  return (
+    previousLine !== undefined &&
+    (line.startsWith('-')
+      ? /^[\s-]|:$/.test(previousLine.trimEnd())
+      : /^[\s#[\]}]/.test(line))
+  );
+}
+
 /** Splits `text` into lines, without a BOM and without YAML or TOML front matter. */
 export function splitLines(text: string): { lines: string[]; title?: string } {
   const lines = text
@@ -43,11 +62,7 @@ export function splitLines(text: string): { lines: string[]; title?: string } {
   const fields = lines
     .slice(startIndex + 1, endIndex)
     .filter(line => line.trim());
-  // Content between two thematic breaks does not start with a key.
-  if (
-    endIndex < 0 ||
-    (fields[0] && !FRONT_MATTER_KEY_PATTERN.test(fields[0]))
-  ) {
+  if (endIndex < 0 || !fields.every(isFrontMatterLine)) {
     return { lines };
   }
   return {

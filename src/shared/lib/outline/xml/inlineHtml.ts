@@ -5,14 +5,14 @@ export const HTML_BLOCK_NAME_PATTERN =
   /^(?:p|div|li|tr|h[1-6]|pre|blockquote|summary)$/i;
 
 const TAG_NAMES =
-  'a|b|i|u|s|p|br|em|strong|span|font|code|mark|del|ins|strike|sub|sup|kbd|small|img|div|center|' +
+  'a|b|i|u|s|p|br|em|strong|span|font|code|mark|del|ins|strike|sub|sup|kbd|small|img|div|center|aside|time|' +
   'ul|ol|li|h[1-6]|pre|blockquote|details|summary|table|thead|tbody|tr|td|th|html|head|body';
 const TAG_PATTERN = new RegExp(
   `<(/?)(${TAG_NAMES})(?:\\s[^<>=]*=[^<>]*|\\s*/?)>`,
   'gi',
 );
 const MARKUP_PATTERN = new RegExp(
-  `</(?:${TAG_NAMES})>|<br ?/?>|<img\\s|^<html>`,
+  `</(?:${TAG_NAMES})>|<br ?/?>|<img\\s|^<html>|&amp;`,
   'i',
 );
 
