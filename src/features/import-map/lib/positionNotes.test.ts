@@ -47,3 +47,20 @@ it('keeps notes near their nodes and clear of labels and other notes', async () 
     expect(getDistanceToRect(position, node)).toBeLessThan(250);
   }
 });
+
+it('aligns each note of a dense list with its own leaf', async () => {
+  const children = Array.from({ length: 30 }, () => createSubtree(3, 1));
+  const document = await positionNotes(
+    createTestDocument({
+      root: { text: 'Root', children: [{ text: 'List', children }] },
+    }),
+  );
+  const { decorations } = getScene(getTree(document));
+
+  expect(decorations.map(note => note.record.dy)).toEqual(Array(30).fill(0));
+  for (const { position } of decorations) {
+    expect(
+      decorations.filter(note => getDistanceToRect(position, note.bounds) < 30),
+    ).toHaveLength(1);
+  }
+});

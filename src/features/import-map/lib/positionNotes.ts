@@ -10,13 +10,14 @@ import { computeWithFonts } from '@entities/scene/model/fontStore';
 import { getScene } from '@entities/scene/model/getScene';
 import type {
   GrowthDirection,
-  Point,
   Rect,
   Scene,
+  SceneDecoration,
   SceneNode,
 } from '@entities/scene/model/types';
 
 import { createObstacleIndex } from './createObstacleIndex';
+import { findAlignedRect, findLowestCostRect } from './noteRects';
 
 // A position costs its gap from the node, in pixels, plus each covered area times its weight.
 const LABEL_WEIGHT = 4;
@@ -24,15 +25,6 @@ const NOTE_WEIGHT = 0.5;
 const CONNECTOR_WEIGHT = 0.02;
 
 const LABEL_MARGIN = 6;
-const GAPS = [8, 24, 48, 80, 120, 170, 230, 300, 380, 470, 570];
-
-/** Points on the unit square, with the middle of each side before its corners. */
-const DIRECTIONS: Point[] = [0, 0.33, -0.33, 0.67, -0.67, 1].flatMap(offset => [
-  { x: 1, y: offset },
-  { x: -1, y: -offset },
-  { x: -offset, y: 1 },
-  { x: offset, y: -1 },
-]);
 
 /** Returns the area between `parent` and its children on each side. */
 function listConnectorAreas(parent: SceneNode): Rect[] {
@@ -56,46 +48,45 @@ function listConnectorAreas(parent: SceneNode): Rect[] {
 }
 
 function positionVisibleNotes({ nodes, decorations }: Scene): RecordEntry[] {
-  const obstacles = createObstacleIndex();
+  const obstacles = {
+    branches: createObstacleIndex(),
+    notes: createObstacleIndex(),
+  };
   for (const node of nodes) {
-    obstacles.addObstacle(inflateRect(node, LABEL_MARGIN), LABEL_WEIGHT);
+    obstacles.branches.addObstacle(
+      inflateRect(node, LABEL_MARGIN),
+      LABEL_WEIGHT,
+    );
     listConnectorAreas(node).forEach(rect =>
-      obstacles.addObstacle(rect, CONNECTOR_WEIGHT),
+      obstacles.branches.addObstacle(rect, CONNECTOR_WEIGHT),
     );
   }
 
-  return decorations.map(({ record, node, bounds }) => {
-    const center = getRectCenter(node);
-    const { width, height } = bounds;
-    let best = { cost: Infinity, dx: record.dx, dy: record.dy, rect: bounds };
-    for (const gap of GAPS) {
-      for (const direction of DIRECTIONS) {
-        if (gap >= best.cost) {
-          break;
-        }
-        const dx = Math.round(direction.x * ((node.width + width) / 2 + gap));
-        const dy = Math.round(direction.y * ((node.height + height) / 2 + gap));
-        const rect = {
-          x: center.x + dx - width / 2,
-          y: center.y + dy - height / 2,
-          width,
-          height,
-        };
-        const cost = gap + obstacles.measureOverlap(rect);
-        if (cost < best.cost) {
-          best = { cost, dx, dy, rect };
-        }
-      }
-    }
-    obstacles.addObstacle(best.rect, NOTE_WEIGHT);
+  const isOnLeaf = (note: SceneDecoration) => note.node.children.length === 0;
+  const sortedNotes = [...decorations].sort(
+    (first, second) =>
+      Number(isOnLeaf(second)) - Number(isOnLeaf(first)) ||
+      first.node.y - second.node.y,
+  );
+  return sortedNotes.map(note => {
+    const rect =
+      (isOnLeaf(note) && findAlignedRect(note, obstacles)) ||
+      findLowestCostRect(note, obstacles);
+    obstacles.notes.addObstacle(rect, NOTE_WEIGHT);
+    const noteCenter = getRectCenter(rect);
+    const nodeCenter = getRectCenter(note.node);
     return {
       collection: 'decorations',
-      record: { ...record, dx: best.dx, dy: best.dy },
+      record: {
+        ...note.record,
+        dx: Math.round(noteCenter.x - nodeCenter.x),
+        dy: Math.round(noteCenter.y - nodeCenter.y),
+      },
     };
   });
 }
 
-/** Moves each note to the position near its node that covers the least. */
+/** Moves each note to a free position near its node. */
 export async function positionNotes(
   document: MapDocument,
 ): Promise<MapDocument> {

@@ -14,6 +14,9 @@ jest.mock('@shared/lib/fonts/readFontFile', () => ({
 
 const EXPORT_TEXT = readFixture('version-1-export.json').toString();
 
+const LATIN1_OPML =
+  '<?xml version="1.0" encoding="ISO-8859-1"?><opml><body><outline text="café"/></body></opml>';
+
 const VERSION_1_CONTENT = {
   map: {
     title: '京都 trip',
@@ -164,6 +167,34 @@ it('refuses an oversized file from its header, and imports the other files', asy
   expect(failures).toEqual([{ fileName: 'large.opml', reason: 'sizeLimit' }]);
   expect(readBytes.mock.calls).toEqual([[64]]);
   expect(mapIds).toHaveLength(1);
+});
+
+it.each([
+  ['UTF-16LE', Buffer.from('\uFEFFcafé\r\n\t京都', 'utf16le')],
+  ['UTF-16BE', Buffer.from('\uFEFFcafé\r\n\t京都', 'utf16le').swap16()],
+  ['declared ISO-8859-1', Buffer.from(LATIN1_OPML, 'latin1')],
+  ['UTF-8 declared as ISO-8859-1', Buffer.from(LATIN1_OPML)],
+])('decodes %s', async (_encoding, content) => {
+  const { importFile } = await createImportHarness();
+  const { documents } = await importFile('a.txt', content);
+  expect(documents[0].map.title).toBe('café');
+});
+
+it('keeps no map of a backup when storage fails after the first one', async () => {
+  const { services, importFile, getMapCount } = await createImportHarness();
+  const backup = readFixture('version-1-backup.zip');
+  let isFull = false;
+  services.storage.getWriteFault = () =>
+    (isFull ||= getMapCount() > 0) ? 'before' : null;
+  expect(await importFile('a.zip', backup)).toMatchObject({
+    mapIds: [],
+    failures: [{ reason: 'storageFull' }],
+  });
+  expect(getMapCount()).toBe(0);
+
+  services.storage.getWriteFault = () => null;
+  await importFile('a.zip', backup);
+  expect(getMapCount()).toBe(2);
 });
 
 it('reports a storage failure', async () => {

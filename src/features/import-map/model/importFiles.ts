@@ -1,7 +1,7 @@
 import { selectHasEverHadPlus } from '@entities/entitlement/model/selectors';
 import { CommandError } from '@entities/map/model/commands/types';
 import { createWriteContext } from '@entities/map/model/executeCommand';
-import { addDocuments } from '@entities/map/model/libraryThunks';
+import { addDocuments, purgeMap } from '@entities/map/model/libraryThunks';
 import { ParseError } from '@shared/lib/file-content/ParseError';
 import { getDefaultMapFont } from '@shared/lib/i18n/getDefaultMapFont';
 import type { AppThunk } from '@shared/lib/store/types';
@@ -68,6 +68,7 @@ export function importFiles(
     );
     const mapIds: string[] = [];
     for (const { fileName, iterateDocuments } of preparedFiles) {
+      const firstMapIndex = mapIds.length;
       try {
         for (const document of iterateDocuments()) {
           await reportProgress(fileName, (1 + mapIds.length / mapCount) / 2);
@@ -79,6 +80,10 @@ export function importFiles(
           mapIds.push(document.map.id);
         }
       } catch {
+        // A retry must add no duplicates. A purge also reaches synced copies.
+        for (const mapId of mapIds.splice(firstMapIndex)) {
+          await dispatch(purgeMap(mapId));
+        }
         failures.push({ fileName, reason: 'storageFull' });
       }
     }
