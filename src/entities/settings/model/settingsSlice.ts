@@ -10,6 +10,8 @@ export type Settings = {
   language: LanguagePreference;
   /** The map that the next launch opens. */
   lastOpenMapId: string | null;
+  /** The centre, in map space, and zoom of recently viewed maps, newest first. */
+  mapViewports: { mapId: string; x: number; y: number; zoom: number }[];
 };
 
 declare module '@shared/lib/store/types' {
@@ -24,6 +26,7 @@ const initialState: Settings = {
   notificationsAllowed: false,
   language: 'system',
   lastOpenMapId: null,
+  mapViewports: [],
 };
 
 const settingsSlice = createSlice({
