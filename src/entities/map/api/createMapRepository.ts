@@ -1,6 +1,7 @@
 import { createEmitter } from '@shared/lib/createEmitter';
 import type { KeyValueStorage } from '@shared/services/storage/types';
 
+import { listRecordEntries } from '../lib/mapDocument';
 import { createThumbnailCache } from './createThumbnailCache';
 import type { WriteQueue } from './edits/createWriteQueue';
 import {
@@ -13,7 +14,6 @@ import type { MapStore } from './store/MapStore';
 import { createStoredMap, putRecord, removeStoredMap } from './store/storedMap';
 import type { StoredMap } from './store/types';
 import type { DocumentSnapshot, MapRepository, MapSummary } from './types';
-import { listRecordEntries } from '../lib/mapDocument';
 
 const UNKNOWN_TIMESTAMP = new Date(0).toISOString();
 

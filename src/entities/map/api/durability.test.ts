@@ -1,12 +1,12 @@
 import { seedGlobalRandom } from '@shared/lib/testing/seedGlobalRandom';
 
-import { listSegmentKeys } from './store/storageKeys';
 import { addDecoration } from '../model/commands/decorationCommands';
 import { setNodeText } from '../model/commands/nodeCommands';
 import { addDocuments } from '../model/libraryThunks';
 import { applyRandomEdit } from '../testing/applyRandomEdit';
 import { createTestProfile } from '../testing/createTestProfile';
 import { generateDocument } from '../testing/generateDocument';
+import { listSegmentKeys } from './store/storageKeys';
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -53,7 +53,7 @@ it.each(Array.from({ length: 10 }, (_, index) => index + 1))(
     expect(generations.size).toBeGreaterThan(1);
 
     profile.storage.getWriteFault = () => null;
-    await jest.runAllTimersAsync();
+    await jest.advanceTimersByTimeAsync(60_000);
     const { mapStore } = (await profile.openTab()).repository;
     await mapStore.removeOrphanSegments();
     expect(tab.getSaveStatus()).toBe('saved');
@@ -78,7 +78,7 @@ it('reports "saved" only after the write, and recovers a write that never ends',
   });
   profile.storage.setMany = () => new Promise(() => {});
   tab.setText('Root', 'Exam');
-  await jest.runAllTimersAsync();
+  await jest.advanceTimersByTimeAsync(60_000);
   tab.tabs.hideTab();
   tab.setText('Exam', 'Exam Friday');
 

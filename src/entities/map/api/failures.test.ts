@@ -30,7 +30,7 @@ it('keeps unsaved maps readable, and stores them when storage recovers', async (
   expect((await tab.dispatch(readDocument(mapId))).nodes.size).toBe(2);
 
   profile.storage.getWriteFault = () => null;
-  await jest.runAllTimersAsync();
+  await jest.advanceTimersByTimeAsync(60_000);
   expect(tab.getSaveStatus()).toBe('saved');
   expect((await profile.openTab(mapId)).getNotation()).toBe('Trip(Visa)');
 });

@@ -1,13 +1,10 @@
-import { DAY_MS } from '@abstract/entitlement/constants';
-import { TOMBSTONE_RETENTION_DAYS } from '@abstract/records/limits';
-
+import { isTombstoneExpired } from '../lib/isTombstoneExpired';
+import { listContentEntries } from '../lib/mapDocument';
+import type { WriteContext } from '../model/commands/types';
 import { purgeRecords } from './edits/purgeRecords';
 import type { MapStore } from './store/MapStore';
 import { dropContent, getRecordKey, removeStoredMap } from './store/storedMap';
 import type { StoredMap } from './store/types';
-import { listContentEntries } from '../lib/mapDocument';
-import { formatTimestamp } from '../model/commands/recordChanges';
-import type { WriteContext } from '../model/commands/types';
 
 /**
  * Removes the records and maps that were deleted over 30 days ago, except
@@ -18,11 +15,8 @@ export async function purgeTombstones(
   currentSpaceId: string | null,
   context: WriteContext,
 ): Promise<void> {
-  const cutoff = formatTimestamp(
-    context.time - TOMBSTONE_RETENTION_DAYS * DAY_MS,
-  );
-  const isExpired = (deletedAt?: string | null) =>
-    !!deletedAt && deletedAt < cutoff;
+  const isExpired = (deletedAt: string | null) =>
+    isTombstoneExpired(deletedAt, context.time);
   const isSynced = ({ spaceId }: Pick<StoredMap, 'spaceId'>) =>
     spaceId !== null && spaceId === currentSpaceId;
 

@@ -18,7 +18,7 @@ beforeEach(async () => {
 });
 
 async function expectConvergence() {
-  await jest.runAllTimersAsync();
+  await jest.advanceTimersByTimeAsync(60_000);
   const expectedRecords = (await profile.openTab(mapId)).getRecords();
   expect(first.getRecords()).toEqual(expectedRecords);
   expect(second.getRecords()).toEqual(expectedRecords);
@@ -62,11 +62,11 @@ it('closes a map that is deleted in another tab, and reopens it when restored', 
   const getStatuses = () =>
     [first, second].map(tab => selectOpenMapStatus(tab.getState()));
   await first.dispatch(deleteMap(mapId));
-  await jest.runAllTimersAsync();
+  await jest.advanceTimersByTimeAsync(60_000);
   expect(getStatuses()).toEqual(['notFound', 'notFound']);
 
   await second.dispatch(restoreMap(mapId));
-  await jest.runAllTimersAsync();
+  await jest.advanceTimersByTimeAsync(60_000);
   expect(getStatuses()).toEqual(['ready', 'ready']);
 });
 

@@ -4,10 +4,10 @@ import type {
   RecordMetadata,
 } from '@abstract/records/types';
 
-import { getTree } from './buildTree';
-import { assembleDocument } from './mapDocument';
 import { formatTimestamp } from '../model/commands/recordChanges';
 import type { WriteContext } from '../model/commands/types';
+import { getTree } from './buildTree';
+import { assembleDocument } from './mapDocument';
 
 /**
  * Returns the live records of `document`, linked as displayed, under new ids.

@@ -1,10 +1,10 @@
 import type { AppThunk } from '@shared/lib/store/types';
 
+import type { SaveStatus } from '../api/types';
 import { historyActions } from './history/historySlice';
 import { libraryActions } from './librarySlice';
 import { loadLibrary } from './libraryThunks';
 import { mergeRecords } from './openMapThunks';
-import type { SaveStatus } from '../api/types';
 
 /** Loads the library, and keeps it and the open map current from then on. */
 export function connectLibrary(): AppThunk<Promise<void>> {

@@ -1,7 +1,10 @@
 import { DAY_MS } from '@abstract/entitlement/constants';
 
-import { addRelation } from './commands/relationCommands';
+import { purgeTombstones } from '../api/purgeTombstones';
+import { createTestProfile } from '../testing/createTestProfile';
 import { createDeletion } from './commands/recordChanges';
+import { addRelation } from './commands/relationCommands';
+import { createWriteContext } from './executeCommand';
 import { selectMapSummaries } from './librarySlice';
 import {
   deleteMap,
@@ -10,9 +13,6 @@ import {
   renameMap,
   restoreMap,
 } from './libraryThunks';
-import { purgeTombstones } from '../api/purgeTombstones';
-import { createWriteContext } from './executeCommand';
-import { createTestProfile } from '../testing/createTestProfile';
 
 let profile, tab, mapId;
 beforeEach(async () => {

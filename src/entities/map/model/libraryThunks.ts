@@ -3,13 +3,13 @@ import type { MapDocument, MapRecord } from '@abstract/records/types';
 import type { AppThunk } from '@shared/lib/store/types';
 import { normalizeText } from '@shared/lib/text/normalizeText';
 
+import { copyDocument } from '../lib/copyDocument';
+import { listInsertChanges } from '../lib/mapDocument';
 import { createUpdate, formatTimestamp } from './commands/recordChanges';
 import { selectDocument } from './documentSlice';
 import { applyRecordChanges, createWriteContext } from './executeCommand';
 import { libraryActions, selectMapSummary } from './librarySlice';
 import { mergeRecords } from './openMapThunks';
-import { copyDocument } from '../lib/copyDocument';
-import { listInsertChanges } from '../lib/mapDocument';
 
 async function normalizeTitle(title: string): Promise<string> {
   const text = normalizeText(title);

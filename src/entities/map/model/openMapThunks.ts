@@ -2,13 +2,6 @@ import type { ElementReference } from '@abstract/records/tree';
 import type { MapDocument, RecordEntry } from '@abstract/records/types';
 import type { AppThunk } from '@shared/lib/store/types';
 
-import {
-  createDocument,
-  type DocumentContent,
-} from './commands/createDocument';
-import { documentActions } from './documentSlice';
-import { createWriteContext } from './executeCommand';
-import { selectionActions } from './selectionSlice';
 import { getTree } from '../lib/buildTree';
 import {
   applyRecordEntries,
@@ -16,6 +9,13 @@ import {
   listInsertChanges,
 } from '../lib/mapDocument';
 import { shareRecords } from '../lib/shareRecords';
+import {
+  createDocument,
+  type DocumentContent,
+} from './commands/createDocument';
+import { documentActions } from './documentSlice';
+import { createWriteContext } from './executeCommand';
+import { selectionActions } from './selectionSlice';
 
 /** Returns `stored` with the displayed version of the record being typed into. */
 function keepDraftRecord(

@@ -1,14 +1,14 @@
 import type { AppThunk } from '@shared/lib/store/types';
 
-import { formatTimestamp } from './commands/recordChanges';
-import { createWriteContext } from './executeCommand';
 import { abandonDownloads } from '../api/abandonDownloads';
-import { SYNC_LOCK_NAME, writeSyncState } from '../api/syncState';
 import { copyStoredRecords, removeStoredMap } from '../api/store/storedMap';
 import type { StoredMap } from '../api/store/types';
+import { SYNC_LOCK_NAME, writeSyncState } from '../api/syncState';
 import { copyDocument } from '../lib/copyDocument';
 import { isPlusEntry } from '../lib/isPlusEntry';
 import { listRecordEntries } from '../lib/mapDocument';
+import { formatTimestamp } from './commands/recordChanges';
+import { createWriteContext } from './executeCommand';
 
 /** Drops the cursors, then runs `updateMap` on every readable map, without sync. */
 export function resetSyncState(

@@ -1,6 +1,5 @@
 import { createId } from '@shared/lib/createId';
 
-import { parseNotation } from './createCommandHarness';
 import { listRecordEntries } from '../lib/mapDocument';
 import { addChildNode } from '../model/commands/insertNodes';
 import { setNodeText } from '../model/commands/nodeCommands';
@@ -12,6 +11,7 @@ import {
   selectSaveStatus,
 } from '../model/librarySlice';
 import { createMap, openMap } from '../model/openMapThunks';
+import { parseNotation } from './createCommandHarness';
 
 /** `Root(A[note] B(B1))`: children in parentheses, sticky notes in brackets. */
 function formatNode({ record, decorations, children }) {

@@ -2,13 +2,13 @@ import { deleteApp, initializeApp } from 'firebase/app';
 import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
 import * as lite from 'firebase/firestore/lite';
 
-import { createFirestoreStore } from './createFirestoreStore';
 import { setUpRulesEnvironment } from '../../../../functions/src/testing/setUpRulesEnvironment';
 import { testRecords } from '../../../../functions/src/testing/testRecords';
 import {
   describeRemoteStore,
   TEST_PAGE_SIZE,
 } from '../testing/describeRemoteStore';
+import { createFirestoreStore } from './createFirestoreStore';
 
 const environment = setUpRulesEnvironment();
 const issuedAtTime = new Date().toUTCString();

@@ -10,7 +10,6 @@ import { createMemoryStorage } from '@shared/services/storage/testing/createMemo
 import { createTabGroup } from '@shared/services/tabs/testing/createTabGroup';
 import { showToast } from '@shared/ui/showToast';
 
-import { connectSync } from './connectSync';
 import { RemoteError } from '../api/types';
 import {
   createConnection,
@@ -18,6 +17,7 @@ import {
 } from '../testing/createMemoryRemoteStore';
 import { createMemorySpace } from '../testing/createMemorySpace';
 import { waitForSync } from '../testing/createTestDevice';
+import { connectSync } from './connectSync';
 
 jest.mock('@shared/ui/showToast', () => ({ showToast: jest.fn() }));
 

@@ -9,6 +9,7 @@ import type { SyncTarget } from '@entities/sync-space/model/types';
 import type { AppDependencies, AppStore } from '@shared/lib/store/types';
 import { watchSelector } from '@shared/lib/store/watchSelector';
 
+import type { RemoteStore } from '../api/types';
 import { createStatusReporter } from './createStatusReporter';
 import {
   startSyncEngine,
@@ -16,7 +17,6 @@ import {
   type SyncEngine,
 } from './startSyncEngine';
 import type { PlusContentPolicy } from './types';
-import type { RemoteStore } from '../api/types';
 
 type SyncMessage =
   | { type: 'status'; status: EngineStatus }

@@ -2,11 +2,11 @@ import { readSyncState } from '@entities/map/api/syncState';
 import type { SyncStatus } from '@entities/sync-space/model/types';
 import { createRetryTimer } from '@shared/lib/createRetryTimer';
 
+import { getErrorReason } from '../api/types';
 import { startDownload } from './download/startDownload';
 import { SyncSession } from './SyncSession';
 import type { SessionActivity, SyncOptions } from './types';
 import { MAX_RETRY_DELAY_MS, startUpload } from './upload/startUpload';
-import { getErrorReason } from '../api/types';
 
 /** A transfer of fewer records ends before a progress bar could be read. */
 const MIN_PROGRESS_RECORD_COUNT = 100;

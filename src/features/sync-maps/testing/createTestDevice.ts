@@ -5,12 +5,12 @@ import { cleanUpStorage } from '@jobs/startLibrary';
 import { createFakeNetwork } from '@shared/services/network/testing/createFakeNetwork';
 import { createMemoryStorage } from '@shared/services/storage/testing/createMemoryStorage';
 
+import { countUnsentRecords } from '../model/countUnsentRecords';
+import { startSyncEngine } from '../model/startSyncEngine';
 import {
   createConnection,
   createMemoryRemoteStore,
 } from './createMemoryRemoteStore';
-import { countUnsentRecords } from '../model/countUnsentRecords';
-import { startSyncEngine } from '../model/startSyncEngine';
 
 /** Longer than the longest backoff. Requires fake timers. */
 export const waitForSync = () => jest.advanceTimersByTimeAsync(120_000);

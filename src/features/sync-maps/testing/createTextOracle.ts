@@ -23,7 +23,15 @@ export function createTextOracle() {
 
   return {
     createWord: () => `<${wordCount++}>`,
-    excuseDocument: document => excuseWords(listWords(document)),
+    excuseDocument: document =>
+      excuseWords(
+        listWords(
+          document && {
+            ...document,
+            map: { ...document.map, deletedAt: null },
+          },
+        ),
+      ),
 
     /** Records the difference that `runEdit` makes to the document on screen. */
     observeEdit(getDocument, runEdit) {

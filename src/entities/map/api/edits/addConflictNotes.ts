@@ -1,21 +1,16 @@
 import { MAX_NOTE_TEXT_LENGTH } from '@abstract/records/limits';
 import type { RecordEntry } from '@abstract/records/types';
 
-import { createConflictNoteId } from './conflictNoteIds';
-import {
-  deleteSupersededNotes,
-  listConflictNotes,
-} from './deleteSupersededNotes';
-import { findNearestLiveNode } from './findNearestLiveNode';
-import { getVersion, writeLocalRecord } from './writeLocalRecord';
+import { buildTree } from '../../lib/buildTree';
+import { estimateNoteOffset } from '../../lib/estimateNoteOffset';
 import { getLiveText } from '../../lib/recordContent';
 import type { WriteContext } from '../../model/commands/types';
 import { getRecordKey, setQueueEntry } from '../store/storedMap';
 import type { StoredMap } from '../store/types';
-
-// Offsets from the centre of the node, in map units.
-const FIRST_NOTE_OFFSET = { dx: 40, dy: 110 };
-const NOTE_SPACING = 200;
+import { createConflictNoteId } from './conflictNoteIds';
+import { deleteSupersededNotes } from './deleteSupersededNotes';
+import { findNearestLiveNode } from './findNearestLiveNode';
+import { getVersion, writeLocalRecord } from './writeLocalRecord';
 
 function getAnchorNodeId({ collection, record }: RecordEntry): string | null {
   switch (collection) {
@@ -31,14 +26,9 @@ function getAnchorNodeId({ collection, record }: RecordEntry): string | null {
 }
 
 function findFreeOffset(storedMap: StoredMap, nodeId: string) {
-  const usedOffsets = listConflictNotes(storedMap).flatMap(({ record }) =>
-    record.nodeId === nodeId ? record.dx : [],
-  );
-  let { dx } = FIRST_NOTE_OFFSET;
-  while (usedOffsets.includes(dx)) {
-    dx += NOTE_SPACING;
-  }
-  return { ...FIRST_NOTE_OFFSET, dx };
+  const { map } = storedMap;
+  const node = map && buildTree({ ...storedMap, map }).nodesById.get(nodeId);
+  return node ? estimateNoteOffset(node, map.layout) : { dx: 0, dy: 0 };
 }
 
 async function splitNoteText(text: string): Promise<string[]> {

@@ -4,8 +4,6 @@ import type {
   RecordEntry,
 } from '@abstract/records/types';
 
-import { addConflictNotes } from './addConflictNotes';
-import { updateLocalRecord, writeLocalRecord } from './writeLocalRecord';
 import { getChangeEntry } from '../../lib/mapDocument';
 import {
   areRecordsEqual,
@@ -15,6 +13,8 @@ import {
 import type { WriteContext } from '../../model/commands/types';
 import { findStoredEntry, getRecordKey } from '../store/storedMap';
 import type { StoredMap } from '../store/types';
+import { addConflictNotes } from './addConflictNotes';
+import { updateLocalRecord, writeLocalRecord } from './writeLocalRecord';
 
 /**
  * Applies only the fields that `change` wrote to `current`, which another tab

@@ -1,7 +1,7 @@
 import type { KeyValueStorage } from '@shared/services/storage/types';
 
-import type { PendingChange } from './pendingChanges';
 import { serializeChunks } from '../store/serializeChunks';
+import type { PendingChange } from './pendingChanges';
 
 const JOURNAL_PREFIX = 'inksprig-journal/';
 

@@ -3,12 +3,12 @@ import { createEmitter } from '@shared/lib/createEmitter';
 import { createId } from '@shared/lib/createId';
 import { createRetryTimer } from '@shared/lib/createRetryTimer';
 
-import { createJournal } from './createJournal';
-import { applyPendingChanges, type PendingChange } from './pendingChanges';
 import type { WriteContext } from '../../model/commands/types';
 import type { MapStore } from '../store/MapStore';
 import { NewerFormatError } from '../store/storageErrors';
 import type { SaveStatus, StorageServices } from '../types';
+import { createJournal } from './createJournal';
+import { applyPendingChanges, type PendingChange } from './pendingChanges';
 
 const MAX_RETRY_DELAY_MS = 10_000;
 

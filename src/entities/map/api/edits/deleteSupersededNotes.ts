@@ -1,11 +1,11 @@
 import type { DecorationRecord } from '@abstract/records/types';
 
-import { parseConflictNoteId } from './conflictNoteIds';
-import { updateLocalRecord } from './writeLocalRecord';
 import { getText } from '../../lib/recordContent';
 import { formatTimestamp } from '../../model/commands/recordChanges';
 import type { WriteContext } from '../../model/commands/types';
 import type { StoredMap } from '../store/types';
+import { parseConflictNoteId } from './conflictNoteIds';
+import { updateLocalRecord } from './writeLocalRecord';
 
 export function listConflictNotes({ decorations }: StoredMap) {
   return [...decorations.values()].flatMap(record => {

@@ -1,6 +1,5 @@
 import type { MapDocument, RecordChange } from '@abstract/records/types';
 
-import { applyLocalChanges } from './applyLocalChanges';
 import { applyRecordEntries, getChangeEntry } from '../../lib/mapDocument';
 import { coalesceChanges } from '../../model/commands/recordChanges';
 import type { WriteContext } from '../../model/commands/types';
@@ -10,6 +9,7 @@ import {
   removeStoredMap,
 } from '../store/storedMap';
 import type { MapHeader, StoredMap } from '../store/types';
+import { applyLocalChanges } from './applyLocalChanges';
 
 const MAX_WRITER_COUNT = 8;
 

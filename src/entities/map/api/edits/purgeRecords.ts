@@ -1,16 +1,13 @@
 import type { RecordMetadata } from '@abstract/records/types';
 
-import { findNearestLiveNode } from './findNearestLiveNode';
-import { updateLocalRecord } from './writeLocalRecord';
 import type { WriteContext } from '../../model/commands/types';
 import { removeRecord } from '../store/storedMap';
 import type { ContentEntry, StoredMap } from '../store/types';
+import { findNearestLiveNode } from './findNearestLiveNode';
+import { updateLocalRecord } from './writeLocalRecord';
 
-/**
- * Removes `entries` without tombstones. A live record under a removed node moves
- * to the node under which it was displayed.
- */
-export function purgeRecords(
+/** Moves each live record under one of `entries` to the node under which it is displayed. */
+export function reattachOrphans(
   storedMap: StoredMap,
   entries: ContentEntry[],
   context: WriteContext,
@@ -43,5 +40,14 @@ export function purgeRecords(
       });
     }
   }
+}
+
+/** Removes `entries` without tombstones, and without rearranging the map. */
+export function purgeRecords(
+  storedMap: StoredMap,
+  entries: ContentEntry[],
+  context: WriteContext,
+): void {
+  reattachOrphans(storedMap, entries, context);
   entries.forEach(entry => removeRecord(storedMap, entry));
 }

@@ -1,3 +1,4 @@
+import { listContentEntries } from '../../lib/mapDocument';
 import { UnreadableValueError } from './storageErrors';
 import { getManifestKey } from './storageKeys';
 import type {
@@ -7,7 +8,6 @@ import type {
   SegmentLayout,
   StoredMap,
 } from './types';
-import { listContentEntries } from '../../lib/mapDocument';
 
 /** Throws `UnreadableValueError` unless `value` is the manifest of map `mapId`. */
 export function parseManifest(mapId: string, value: string): Manifest {

@@ -1,9 +1,9 @@
 import { createId } from '@shared/lib/createId';
 
+import { listContentEntries } from '../../lib/mapDocument';
 import { encodeSegments } from './rowCodec';
 import { getRecordKey } from './storedMap';
 import type { Row, SegmentLayout, StoredMap } from './types';
-import { listContentEntries } from '../../lib/mapDocument';
 
 /** Bounds the number of small values that opening a map reads. */
 const MAX_LOG_COUNT = 64;

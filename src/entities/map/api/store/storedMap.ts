@@ -5,6 +5,7 @@ import type {
   RecordEntry,
 } from '@abstract/records/types';
 
+import { listContentEntries } from '../../lib/mapDocument';
 import type {
   ContentEntry,
   QueueEntry,
@@ -12,7 +13,6 @@ import type {
   Row,
   StoredMap,
 } from './types';
-import { listContentEntries } from '../../lib/mapDocument';
 
 export function createStoredMap(mapId: string): StoredMap {
   return {

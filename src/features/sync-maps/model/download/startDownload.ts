@@ -5,11 +5,11 @@ import type { CollectionName } from '@abstract/records/types';
 import type { RecordKey } from '@entities/map/api/store/types';
 import type { Cursors } from '@entities/map/api/syncState';
 
-import { storeCloudEntries } from './storeCloudEntries';
-import { CURSOR_OVERLAP_MS, watchCollection } from './watchCollection';
 import type { CloudRecords, RemoteStore } from '../../api/types';
 import { reconcileMap } from '../merge/reconcileMap';
 import type { SyncSession } from '../SyncSession';
+import { storeCloudEntries } from './storeCloudEntries';
+import { CURSOR_OVERLAP_MS, watchCollection } from './watchCollection';
 
 /** Beyond this age, the server may have purged a tombstone after the cursor. */
 const MAX_CURSOR_AGE_MS = (TOMBSTONE_RETENTION_DAYS - 1) * DAY_MS;

@@ -4,6 +4,7 @@ import {
   buildLatestDocument,
   listUnsavedChanges,
 } from '@entities/map/api/edits/pendingChanges';
+import { reattachOrphans } from '@entities/map/api/edits/purgeRecords';
 import { updateLocalRecord } from '@entities/map/api/edits/writeLocalRecord';
 import {
   dropContent,
@@ -13,6 +14,8 @@ import {
 import type { StoredMap } from '@entities/map/api/store/types';
 import type { MapRepository } from '@entities/map/api/types';
 import { copyDocument } from '@entities/map/lib/copyDocument';
+import { isTombstoneExpired } from '@entities/map/lib/isTombstoneExpired';
+import { listContentEntries } from '@entities/map/lib/mapDocument';
 import type { WriteContext } from '@entities/map/model/commands/types';
 
 import { compareWithBase, mergeCloudRecord } from './mergeCloudRecord';
@@ -100,6 +103,26 @@ async function mergeMapRecord(
   }
 }
 
+/** Another device may have purged these tombstones, and would show their orphans elsewhere. */
+function reattachExpiredOrphans(
+  storedMap: StoredMap,
+  newEntries: RecordEntry[],
+  context: WriteContext,
+): void {
+  const isExpired = ({ record }: RecordEntry) =>
+    isTombstoneExpired(record.deletedAt, context.time);
+  if (
+    isTombstoneExpired(storedMap.manifest?.oldestTombstoneAt, context.time) ||
+    newEntries.some(isExpired)
+  ) {
+    reattachOrphans(
+      storedMap,
+      listContentEntries(storedMap).filter(isExpired),
+      context,
+    );
+  }
+}
+
 /** Merges downloaded records of one map. Idempotent. */
 export async function mergeCloudEntries(
   storedMap: StoredMap,
@@ -119,6 +142,7 @@ export async function mergeCloudEntries(
       cancelUnsentPurge(storedMap, context);
     }
   }
+  reattachExpiredOrphans(storedMap, entries, context);
   if (entries.length > 0) {
     deleteSupersededNotes(storedMap, context);
     relinkTitle(storedMap, context);

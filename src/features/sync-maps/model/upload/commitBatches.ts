@@ -6,8 +6,8 @@ import {
 import { getMapKey, getRecordKey } from '@entities/map/api/store/storedMap';
 import type { RecordKey } from '@entities/map/api/store/types';
 
-import type { Batch, Upload, UploadPlan } from './prepareBatches';
 import { getErrorReason, type RemoteStore } from '../../api/types';
+import type { Batch, Upload, UploadPlan } from './prepareBatches';
 
 export type CommitResult = {
   sentEntries?: RecordEntry[];

@@ -1,13 +1,13 @@
 import type { RecordKey } from '@entities/map/api/store/types';
 import { createRetryTimer } from '@shared/lib/createRetryTimer';
 
+import type { RemoteErrorReason, RemoteStore } from '../../api/types';
+import type { SyncSession } from '../SyncSession';
 import {
   listUnsentMapIds,
   MAX_REFUSAL_COUNT,
   uploadQueue,
 } from './uploadQueue';
-import type { RemoteErrorReason, RemoteStore } from '../../api/types';
-import type { SyncSession } from '../SyncSession';
 
 export const MAX_RETRY_DELAY_MS = 60_000;
 /** The first edit is sent at once; keystrokes after it share a write. */

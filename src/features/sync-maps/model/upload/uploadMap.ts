@@ -1,11 +1,11 @@
 import type { RecordKey } from '@entities/map/api/store/types';
 
-import { commitBatches, type CommitResult } from './commitBatches';
-import { prepareBatches, type UploadPlan } from './prepareBatches';
 import type { RemoteStore } from '../../api/types';
 import { acceptPurge, mergeCloudEntries } from '../merge/mergeCloudEntries';
 import { acknowledgeRecord } from '../merge/mergeCloudRecord';
 import type { SyncSession } from '../SyncSession';
+import { commitBatches, type CommitResult } from './commitBatches';
+import { prepareBatches, type UploadPlan } from './prepareBatches';
 
 /** Commits the next batches of map `mapId` and stores their results. */
 export async function uploadMap(

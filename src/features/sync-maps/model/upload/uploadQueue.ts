@@ -1,7 +1,6 @@
 import { compareStrings } from '@abstract/records/versions';
 import type { RecordKey } from '@entities/map/api/store/types';
 
-import { uploadMap } from './uploadMap';
 import {
   getErrorReason,
   type RemoteErrorReason,
@@ -9,6 +8,7 @@ import {
 } from '../../api/types';
 import { countUnsentRecords } from '../countUnsentRecords';
 import type { SyncSession } from '../SyncSession';
+import { uploadMap } from './uploadMap';
 
 const MAX_CONCURRENT_MAP_COUNT = 4;
 /** A larger upload pauses the listeners, which would report each commit back. */
