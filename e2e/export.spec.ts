@@ -7,17 +7,12 @@ import {
   rasterizeImage,
   readPngSize,
 } from './support/images';
+import { openSeededMap } from './support/openSeededMap';
 import { buyOnPaywall, getPaywall, grantPlus } from './support/plus';
-import { seedMaps } from './support/seed';
 import { expect, test } from './support/test';
 import { exportMap, openExportSheet } from './support/transfer';
 
 const BLOCK_SIZE = 16;
-
-async function openSeededMap(page, seed) {
-  const [mapId] = await seedMaps(page, [seed]);
-  await page.goto(`/?screen=map&mapId=${mapId}`);
-}
 
 test('the SVG matches the PNG without its fonts, and keeps labels as text', async ({
   page,

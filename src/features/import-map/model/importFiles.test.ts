@@ -184,8 +184,10 @@ it('keeps no map of a backup when storage fails after the first one', async () =
   const { services, importFile, getMapCount } = await createImportHarness();
   const backup = readFixture('version-1-backup.zip');
   let isFull = false;
-  services.storage.getWriteFault = () =>
-    (isFull ||= getMapCount() > 0) ? 'before' : null;
+  services.storage.getWriteFault = () => {
+    isFull ||= getMapCount() > 0;
+    return isFull ? 'before' : null;
+  };
   expect(await importFile('a.zip', backup)).toMatchObject({
     mapIds: [],
     failures: [{ reason: 'storageFull' }],

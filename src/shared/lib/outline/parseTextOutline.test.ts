@@ -92,6 +92,8 @@ describe('indented text', () => {
   });
 
   it.each([
+    ['1. A\n  + B\n* C\n2. D', ['A', '>B', 'C', 'D']],
+    ['1. A\n- B\n2. C\n- D', ['A', '>B', 'C', '>D']],
     ['h.\tFood\ni.\tGear', ['Food', 'Gear']],
     ['o\tRice\n•\tGear\no\tTent', ['Rice', 'Gear', '>Tent']],
     ['- Food\n  "note"\n  - Rice', ['Food', '>"note"', '>Rice']],
@@ -200,6 +202,11 @@ describe('Markdown', () => {
 
   it.each([
     ['- **Food**\n  - *Rice*', ['Food', '>Rice']],
+    ['Food\n- **Rice**\nGear', ['Food', '>Rice', 'Gear']],
+    [
+      '# A\n**Pros**\n- Fast\n\nCons:\n\n- Loud\n\nText.\n- Item',
+      ['A', '>Pros', '>>Fast', '>Cons:', '>>Loud', '>Text.', '>Item'],
+    ],
     ['- [[Cell wall|Wall]] and [[Nucleus]]', ['Wall and Nucleus']],
     ['# A\n- 2*3*4\n- 2. Act', ['A', '>2*3*4', '>2. Act']],
     ['# A\nTags: trip\nStatus: open', ['A', '>Tags: trip\nStatus: open']],

@@ -1,16 +1,21 @@
 import { convertSourceOutline } from '../convertSourceOutline';
 import { createHierarchyBuilder, createSourceNode } from '../sourceNodes';
 import { splitLines } from '../text/textLines';
+import { HEADING_PATTERN } from '../text/textPatterns';
 import type { ParsedOutline, SourceNode } from '../types';
 import { readBlocks, readLinkDefinitions } from './readBlocks';
 import { splitSegments } from './splitSegments';
 
 /** Makes heading levels 1 to 6 negative, so that they rank above every indent. */
 const HEADING_LEVEL_OFFSET = -7;
+/** Ranks a paragraph above the list items of equal indentation. */
+const PARAGRAPH_LEVEL_OFFSET = -0.5;
+const CAPTION_PATTERN = /(?:[:：]|(?:^|\n)\*\*[^*]+\*\*)$/;
 
 /**
  * Headings nest by level and list items by indentation. Every other block is a
- * child of the heading or list item that contains it.
+ * child of the heading or list item that contains it. A caption, such as
+ * `Pros:`, is the parent of the list below it.
  */
 export function parseMarkdown(text: string): ParsedOutline {
   const { lines, title } = splitLines(text);
@@ -18,9 +23,16 @@ export function parseMarkdown(text: string): ParsedOutline {
   const environment = readLinkDefinitions(linkDefinitions);
   const hierarchy = createHierarchyBuilder();
   const emptyNodes: SourceNode[] = [];
+  const hasHeading = lines.some(line => HEADING_PATTERN.test(line));
 
   for (const { isListItem, indent, lines: segmentLines } of segments) {
-    const blocks = readBlocks(segmentLines.join('\n').trimEnd(), environment);
+    const source = segmentLines.join('\n').trimEnd();
+    const blocks = readBlocks(source, environment);
+    const endsWithCaption =
+      !isListItem &&
+      (CAPTION_PATTERN.test(source) ||
+        (!hasHeading && Boolean(segmentLines.at(-1)?.trim())));
+    const captionNode = endsWithCaption && blocks.at(-1)?.node;
     if (isListItem) {
       hierarchy.appendNode(blocks.shift()?.node ?? createSourceNode(), indent);
     }
@@ -28,7 +40,11 @@ export function parseMarkdown(text: string): ParsedOutline {
       if (headingLevel && !isListItem) {
         hierarchy.appendNode(node, headingLevel + HEADING_LEVEL_OFFSET);
       } else if (node.text.trim() || node.links.length > 0) {
-        hierarchy.appendNode(node, indent + Number(isListItem), false);
+        hierarchy.appendNode(
+          node,
+          indent + (isListItem ? 1 : PARAGRAPH_LEVEL_OFFSET),
+          node === captionNode,
+        );
       } else {
         emptyNodes.push(node);
       }

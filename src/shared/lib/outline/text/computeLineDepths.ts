@@ -6,6 +6,7 @@ type Level = { indent: number; style: string; isSection: boolean };
 
 const PLAIN_STYLE = '';
 const DEFAULT_BULLET_STYLE = '-';
+const MARKDOWN_STYLES = [DEFAULT_BULLET_STYLE, '1.', '1)'];
 const INNER_BULLET_STYLES = ['◦', '▪'];
 const HEADING_STYLES = ['【】', '■', '◆', '▼'];
 
@@ -13,28 +14,35 @@ function getLineStyle({ content, marker }: OutlineLine): string {
   return marker?.style ?? (/^【[^】]*】$/.test(content) ? '【】' : PLAIN_STYLE);
 }
 
-/** Returns the keys of the numbered lists that other lines interrupt. */
+function getListKey(line: OutlineLine): string {
+  return `${line.indent} ${getLineStyle(line)}`;
+}
+
+/**
+ * Returns the keys of the numbered lists that other lines interrupt. Markdown
+ * markers interrupt none when the text nests its lists by indentation.
+ */
 function findSectionKeys(lines: OutlineLine[]): Set<string> {
-  const lastKeysByIndent = new Map<number, string>();
+  const markerIndents = new Set(
+    lines.flatMap(({ marker, indent }) => (marker ? indent : [])),
+  );
+  const lastStylesByIndent = new Map<number, string>();
   const seenKeys = new Set<string>();
   const sectionKeys = new Set<string>();
   for (const line of lines) {
     const key = getListKey(line);
-    if (
-      line.marker?.hasPredecessor &&
-      seenKeys.has(key) &&
-      lastKeysByIndent.get(line.indent) !== key
-    ) {
+    const style = getLineStyle(line);
+    const lastStyle = lastStylesByIndent.get(line.indent) ?? style;
+    const isInterrupted =
+      lastStyle !== style &&
+      !(markerIndents.size > 1 && MARKDOWN_STYLES.includes(lastStyle));
+    if (isInterrupted && line.marker?.hasPredecessor && seenKeys.has(key)) {
       sectionKeys.add(key);
     }
     seenKeys.add(key);
-    lastKeysByIndent.set(line.indent, key);
+    lastStylesByIndent.set(line.indent, style);
   }
   return sectionKeys;
-}
-
-function getListKey(line: OutlineLine): string {
-  return `${line.indent} ${getLineStyle(line)}`;
 }
 
 function canContainLevel(outer: Level, inner: Level): boolean {
@@ -61,7 +69,7 @@ export function computeLineDepths(lines: OutlineLine[]): number[] {
     const isSection =
       HEADING_STYLES.includes(style) || sectionKeys.has(getListKey(line));
     // Markdown's numbers and bullets are interchangeable.
-    const isDefaultBullet = !isSection && /^1[.)]$/.test(style);
+    const isDefaultBullet = !isSection && MARKDOWN_STYLES.includes(style);
     const level = {
       indent,
       isSection,
