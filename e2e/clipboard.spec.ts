@@ -96,10 +96,51 @@ test('the text view pastes one line into the row and several lines as a subtree'
   await expect(rows.first()).toHaveValue('Trip');
   await rows.first().press('End');
 
-  await pasteText(' plan');
-  await pasteText('Food\r\n\u3000Rice');
+  const expectRows = expectedRows =>
+    expect
+      .poll(() =>
+        rows.evaluateAll(inputs =>
+          inputs.map(
+            input =>
+              '>'.repeat(input.ariaLabel.match(/\d+/) ?? 0) + input.value,
+          ),
+        ),
+      )
+      .toEqual(expectedRows);
+  const focusedRow = page.locator('textarea:focus');
 
-  await expect
-    .poll(() => rows.evaluateAll(fields => fields.map(field => field.value)))
-    .toEqual(['Trip plan', 'Food', 'Rice']);
+  await pasteText(' plan\r\n');
+  await pasteText('Food\r\n\u3000Rice');
+  const foodRows = ['Trip plan', '>Food', '>>Rice'];
+  await expectRows(foodRows);
+
+  // A list from a web page is nested only in its HTML. It replaces the empty row.
+  await rows.nth(1).press('End');
+  await page.keyboard.press('Enter');
+  await page.evaluate(() =>
+    navigator.clipboard.write([
+      new ClipboardItem({
+        'text/plain': 'Gear\nTent\nMaps',
+        'text/html':
+          '<ul><li><p>Gear</p></li><ul><li><p>Tent</p></li></ul><li>Maps</li></ul>',
+      }),
+    ]),
+  );
+  await page.keyboard.press('ControlOrMeta+v');
+  await expectRows([...foodRows, '>Gear', '>>Tent', '>Maps']);
+  await expect(focusedRow).toHaveValue('Maps');
+
+  // A phone keyboard inserts the text without a paste event.
+  await page.keyboard.insertText('Rail\n\tPass');
+  await expectRows([
+    ...foodRows,
+    '>Gear',
+    '>>Tent',
+    '>Maps',
+    '>>Rail',
+    '>>>Pass',
+  ]);
+
+  await page.keyboard.press('ControlOrMeta+x');
+  await expect(focusedRow).toHaveValue('Trip plan');
 });

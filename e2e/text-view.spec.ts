@@ -69,7 +69,10 @@ test('builds and restructures a three-level map with the keyboard alone', async 
     '    Tent',
   ]);
 
-  await pressKeys(page, 'End Enter Backspace ArrowUp Alt+ArrowUp');
+  await pressKeys(
+    page,
+    'ArrowRight Enter Backspace End Enter Backspace ArrowUp Alt+ArrowUp',
+  );
   const expectedRows = [
     'Trip',
     '  Gear',

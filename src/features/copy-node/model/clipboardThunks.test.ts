@@ -137,7 +137,29 @@ it('pastes newer external text instead of the last copy, as one undo step', asyn
   expect(listRows()).toEqual(['Trip']);
 });
 
-it.each(['- 5°C', '2. Act', '', '---', '--'])(
+it.each([
+  [[], ['Trip', '>Food', '>>Rice', '>Tea', '>Gear']],
+  [[NOTE], ['Trip', '>', '>>Food', '>>>Rice', '>>Tea', '>Gear']],
+])(
+  'replaces an empty leaf unless it has decorations: %j',
+  async (decorations, expectedRows) => {
+    const { store, clipboard, runThunk, listRows } = await createHarness({
+      root: createNode(
+        'Trip',
+        { ...createNode(''), decorations },
+        createNode('Gear'),
+      ),
+    });
+    await clipboard.writeText('Food\n\tRice\nTea');
+    await runThunk(pasteIntoNode, '');
+    expect(listRows()).toEqual(expectedRows);
+
+    store.dispatch(undoEdit());
+    expect(listRows()).toEqual(['Trip', '>', '>Gear']);
+  },
+);
+
+it.each(['- 5°C', '2. Act', '', '---', '--', '■予算', '└ a', '**a**'])(
   'round-trips node text %j through plain text',
   async text => {
     const source = await createHarness({

@@ -67,6 +67,15 @@ function writeNode(
 export const copyNode = (nodeId: string) => writeNode(nodeId, 'copy');
 export const cutNode = (nodeId: string) => writeNode(nodeId, 'cut');
 
+/** Pastes `text` that a text field received from the clipboard. */
+export function pasteText(
+  nodeId: string,
+  text: string,
+): AppThunk<Promise<void>> {
+  return (dispatch, _getState, { services: { clipboard } }) =>
+    dispatch(pasteContent(nodeId, restoreAppData(clipboard, { text })));
+}
+
 export function pasteIntoNode(nodeId: string): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services: { clipboard } }) => {
     const content = await clipboard.readText().then(

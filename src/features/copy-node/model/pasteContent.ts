@@ -1,12 +1,6 @@
 import type { Outline } from '@abstract/records/outline';
 import { selectHasEverHadPlus } from '@entities/entitlement/model/selectors';
-import { insertOutline } from '@entities/map/model/commands/insertNodes';
-import { getLiveNode } from '@entities/map/model/commands/recordChanges';
-import type { MapCommand } from '@entities/map/model/commands/types';
-import {
-  executeCommand,
-  reportRejection,
-} from '@entities/map/model/executeCommand';
+import { reportRejection } from '@entities/map/model/executeCommand';
 import { ParseError } from '@shared/lib/file-content/ParseError';
 import { i18n } from '@shared/lib/i18n/i18n';
 import type { AppThunk } from '@shared/lib/store/types';
@@ -14,19 +8,7 @@ import type { ClipboardContent } from '@shared/services/clipboard/types';
 import { showToast } from '@shared/ui/showToast';
 
 import { hasPlusStickers, substituteFreeStickers } from '../lib/plusStickers';
-
-function pasteOutline(parentId: string, outline: Outline) {
-  const command: MapCommand = context => {
-    const { markerColor } = getLiveNode(context, parentId);
-    // A colour equal to the parent's is inherited, so it follows later changes.
-    const nodes = outline.nodes.map(node =>
-      node.markerColor === markerColor ? { ...node, markerColor: null } : node,
-    );
-    return insertOutline({ parentId, outline: { ...outline, nodes } })(context);
-  };
-  // After a lapse, saved Plus stickers can still be moved by cut and paste.
-  return executeCommand(command, undefined, { copiesSavedContent: true });
-}
+import { pasteOutline } from './pasteOutline';
 
 function reportPasteFailure(error: unknown): AppThunk {
   return dispatch => {
@@ -42,9 +24,9 @@ function reportPasteFailure(error: unknown): AppThunk {
   };
 }
 
-/** Adds `content` under node `parentId` as one undo step. */
+/** Parses `content` and pastes it on node `nodeId` as one undo step. */
 export function pasteContent(
-  parentId: string,
+  nodeId: string,
   content: ClipboardContent,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
@@ -68,12 +50,11 @@ export function pasteContent(
         message: i18n.t('transfer:clipboard.plusNotice'),
         action: {
           label: i18n.t('transfer:clipboard.pasteAnyway'),
-          onPress: () =>
-            dispatch(pasteOutline(parentId, { ...outline, nodes })),
+          onPress: () => dispatch(pasteOutline(nodeId, { ...outline, nodes })),
         },
       });
     } else {
-      dispatch(pasteOutline(parentId, outline));
+      dispatch(pasteOutline(nodeId, outline));
     }
   };
 }

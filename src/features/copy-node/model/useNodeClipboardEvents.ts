@@ -15,6 +15,8 @@ type Options = {
   fieldScopeId?: string;
   /** Leaves a paste of a single line to the focused text field. */
   isEditingText?: boolean;
+  /** Called after a cut or paste, which can delete the selected node. */
+  onEdit?: () => void;
 };
 
 /** Applies the system's copy, cut and paste commands to the selected node. */
@@ -22,6 +24,7 @@ export function useNodeClipboardEvents({
   isEnabled,
   fieldScopeId,
   isEditingText = false,
+  onEdit,
 }: Options): void {
   const store = useAppStore();
   const { clipboard } = useServices();
@@ -38,19 +41,23 @@ export function useNodeClipboardEvents({
     return clipboard.subscribeToEvents?.({
       fieldScopeId,
       onCopy: () => captureSelectedNode('copy'),
-      onCut: () => captureSelectedNode('cut'),
+      onCut: () => {
+        const content = captureSelectedNode('cut');
+        onEdit?.();
+        return content;
+      },
       onPaste: eventContent => {
         const state = store.getState();
-        const parent = selectSelectedNode(state) ?? selectTree(state)?.root;
+        const target = selectSelectedNode(state) ?? selectTree(state)?.root;
         const content = restoreAppData(clipboard, eventContent);
         const isSingleLine =
           !content.appData && !/[\r\n]/.test(content.text.trim());
-        if (!parent || (isEditingText && isSingleLine)) {
+        if (!target || (isEditingText && isSingleLine)) {
           return false;
         }
-        void store.dispatch(pasteContent(parent.id, content));
+        void store.dispatch(pasteContent(target.id, content)).then(onEdit);
         return true;
       },
     });
-  }, [clipboard, fieldScopeId, isActive, isEditingText, store]);
+  }, [clipboard, fieldScopeId, isActive, isEditingText, onEdit, store]);
 }

@@ -2,8 +2,14 @@ import { addDecoration } from '@entities/map/model/commands/decorationCommands';
 import { moveNode } from '@entities/map/model/commands/moveCommands';
 import { createCommandHarness } from '@entities/map/testing/createCommandHarness';
 
-import { moveOutlineNode, splitNode, unwrapNode } from './outlineCommands';
 import { findDropPosition } from '../lib/findDropPosition';
+import { findJoinTarget } from '../lib/findJoinTarget';
+import {
+  joinNodes,
+  moveOutlineNode,
+  splitNode,
+  unwrapNode,
+} from './outlineCommands';
 
 it.each([
   ['AB', 1, 'Root(A(C) B)'],
@@ -18,6 +24,27 @@ it.each([
   expect(getNotation()).toBe(expectedNotation);
   undoEdit();
   expect(getNotation()).toBe('Root(AB(C))');
+});
+
+it.each([
+  ['Root(A B)', 'Root(AB)'],
+  ['Root(A(B C))', 'Root(AB(C))'],
+  ['Root(A B(C))', 'Root(AB(C))'],
+])('joins B with the row above in %s', (notation, expectedNotation) => {
+  const { execute, getNode, getNotation, getTree } =
+    createCommandHarness(notation);
+  const node = getNode('B');
+  execute(joinNodes(findJoinTarget(getTree(), node).id, node.id));
+  expect(getNotation()).toBe(expectedNotation);
+});
+
+it.each([
+  ['a deeper row above', 'Root(A(C) B)'],
+  ['children on both rows', 'Root(A(B(C)))'],
+  ['text over the limit', `Root(${'a'.repeat(500)} B)`],
+])('finds no join target with %s', (_description, notation) => {
+  const { getNode, getTree } = createCommandHarness(notation);
+  expect(findJoinTarget(getTree(), getNode('B'))).toBeUndefined();
 });
 
 it('keeps the children and notes of an unwrapped node', () => {

@@ -1,8 +1,12 @@
 import { getTree } from '@entities/map/lib/buildTree';
+import { isUnreferencedLeaf } from '@entities/map/lib/isUnreferencedLeaf';
 import { combineCommands } from '@entities/map/model/commands/combineCommands';
 import { addChildNode } from '@entities/map/model/commands/insertNodes';
 import { moveNode } from '@entities/map/model/commands/moveCommands';
-import { setNodeText } from '@entities/map/model/commands/nodeCommands';
+import {
+  deleteNode,
+  setNodeText,
+} from '@entities/map/model/commands/nodeCommands';
 import {
   createDeletion,
   createUpdate,
@@ -40,6 +44,24 @@ export function splitNode(
           ? node.parent.children.indexOf(node) + Number(!isAtStart)
           : 0,
       }),
+    )(context);
+  };
+}
+
+/** Concatenates two nodes' texts in the one that other records refer to. */
+export function joinNodes(firstId: string, secondId: string): MapCommand {
+  return context => {
+    const second = getLiveNode(context, secondId);
+    const text = getLiveNode(context, firstId).record.text + second.record.text;
+    const [keptId, deletedId] = isUnreferencedLeaf(
+      getTree(context.document),
+      second,
+    )
+      ? [firstId, secondId]
+      : [secondId, firstId];
+    return combineCommands(
+      deleteNode(deletedId),
+      setNodeText(keptId, text),
     )(context);
   };
 }

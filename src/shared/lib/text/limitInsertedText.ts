@@ -1,7 +1,5 @@
+import { findInsertedRange } from './findInsertedRange';
 import { truncateText } from './truncateText';
-
-const isLowSurrogateAt = (text: string, index: number) =>
-  /[\uDC00-\uDFFF]/.test(text.charAt(index));
 
 /**
  * Returns `nextText` within `maxLength` code units. Only the part that differs
@@ -16,35 +14,10 @@ export function limitInsertedText(
   if (nextText.length <= maxLength) {
     return nextText;
   }
-  const maxCommonLength = Math.min(previousText.length, maxLength);
-  let prefixLength = 0;
-  while (
-    prefixLength < maxCommonLength &&
-    previousText[prefixLength] === nextText[prefixLength]
-  ) {
-    prefixLength++;
-  }
-  if (prefixLength > 0 && isLowSurrogateAt(nextText, prefixLength)) {
-    prefixLength--;
-  }
-  let suffixLength = 0;
-  while (
-    prefixLength + suffixLength < maxCommonLength &&
-    previousText[previousText.length - 1 - suffixLength] ===
-      nextText[nextText.length - 1 - suffixLength]
-  ) {
-    suffixLength++;
-  }
-  if (isLowSurrogateAt(nextText, nextText.length - suffixLength)) {
-    suffixLength--;
-  }
-  const suffixIndex = nextText.length - suffixLength;
+  const { start, end } = findInsertedRange(previousText, nextText, maxLength);
   const head = truncateText(
-    nextText.slice(0, suffixIndex),
-    maxLength - suffixLength,
+    nextText.slice(0, end),
+    maxLength - (nextText.length - end),
   );
-  return (
-    nextText.slice(0, Math.max(prefixLength, head.length)) +
-    nextText.slice(suffixIndex)
-  );
+  return nextText.slice(0, Math.max(start, head.length)) + nextText.slice(end);
 }

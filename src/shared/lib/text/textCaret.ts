@@ -1,11 +1,13 @@
 import type { TextInput } from 'react-native';
 
-/** `reportedIndex` is the start of the last `onSelectionChange` selection. */
-export function getCaretIndex(
+import type { TextRange } from './findInsertedRange';
+
+/** `reportedRange` is the selection of the last `onSelectionChange` event. */
+export function getSelectionRange(
   _input: TextInput,
-  reportedIndex: number,
-): number {
-  return reportedIndex;
+  reportedRange: TextRange,
+): TextRange {
+  return reportedRange;
 }
 
 export function focusAtIndex(input: TextInput, caretIndex: number): void {

@@ -1,6 +1,8 @@
+import type { TextRange } from './findInsertedRange';
+
 /** Reads the element, because selection events lag behind fast typing. */
-export function getCaretIndex(input: HTMLTextAreaElement): number {
-  return input.selectionStart;
+export function getSelectionRange(input: HTMLTextAreaElement): TextRange {
+  return { start: input.selectionStart, end: input.selectionEnd };
 }
 
 export function focusAtIndex(

@@ -1,9 +1,11 @@
 import type { MoveDirection } from '@features/edit-outline/lib/findMovePosition';
 import type { KeyDownEvent } from '@shared/lib/keyboard/createKeyDownProps';
+import type { TextRange } from '@shared/lib/text/findInsertedRange';
 
 export type RowAction =
   | MoveDirection
   | 'split'
+  | 'join'
   | 'remove'
   | 'focusPrevious'
   | 'focusNext'
@@ -13,7 +15,7 @@ export type RowAction =
   | 'close';
 
 type CaretState = {
-  caretIndex: number;
+  selection: TextRange;
   textLength: number;
   isMultiline: boolean;
 };
@@ -21,7 +23,7 @@ type CaretState = {
 /** Returns the action for a key, or `undefined` when the text input handles it. */
 export function resolveRowKey(
   event: Partial<KeyDownEvent>,
-  { caretIndex, textLength, isMultiline }: CaretState,
+  { selection, textLength, isMultiline }: CaretState,
 ): RowAction | undefined {
   const { key = '', altKey, shiftKey } = event;
   if (event.ctrlKey || event.metaKey) {
@@ -34,12 +36,15 @@ export function resolveRowKey(
     return altKey ? undefined : actionsByKey[key.toLowerCase()];
   }
   const leavesRowAt = (edgeIndex: number) =>
-    !shiftKey && (!isMultiline || caretIndex === edgeIndex);
+    !shiftKey && (!isMultiline || selection.start === edgeIndex);
   switch (key) {
     case 'Enter':
       return shiftKey ? undefined : 'split';
     case 'Backspace':
-      return textLength === 0 ? 'remove' : undefined;
+      if (textLength === 0) {
+        return 'remove';
+      }
+      return selection.end === 0 ? 'join' : undefined;
     case 'Tab':
       return shiftKey ? 'outdent' : 'indent';
     case 'Escape':

@@ -3,7 +3,9 @@ import { collapseNode } from '@entities/map/model/commands/collapseCommands';
 import { selectTree } from '@entities/map/model/documentSlice';
 import { executeCommand } from '@entities/map/model/executeCommand';
 import { redoEdit, undoEdit } from '@entities/map/model/history/historyThunks';
+import { findJoinTarget } from '@features/edit-outline/lib/findJoinTarget';
 import {
+  joinNodes,
   moveOutlineNode,
   splitNode,
   unwrapNode,
@@ -24,8 +26,9 @@ export function performRowAction(
 ): AppThunk<CaretPosition | undefined> {
   return (dispatch, getState) => {
     const { nodeId, caretIndex } = caret;
-    const node = selectTree(getState())?.nodesById.get(nodeId);
-    if (!node) {
+    const tree = selectTree(getState());
+    const node = tree?.nodesById.get(nodeId);
+    if (!tree || !node) {
       return undefined;
     }
     const rows = selectOutlineRows(getState());
@@ -55,6 +58,22 @@ export function performRowAction(
         return isApplied && !isInsertedBefore
           ? { nodeId: newNodeId, caretIndex: 0 }
           : caret;
+      }
+      case 'join': {
+        const target = findJoinTarget(tree, node);
+        if (!target) {
+          return undefined;
+        }
+        const result = dispatch(executeCommand(joinNodes(target.id, nodeId)));
+        const joinedCaret = result.isApplied
+          ? findCaretAfter(result.changes)
+          : undefined;
+        return (
+          joinedCaret && {
+            ...joinedCaret,
+            caretIndex: target.record.text.length,
+          }
+        );
       }
       case 'remove':
         if (node.parent) {

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import type { VirtualRows } from './useVirtualRows';
 import { MIN_ROW_HEIGHT } from '../lib/rowMetrics';
+import type { VirtualRows } from './useVirtualRows';
 
 /**
  * Scrolls row `rowIndex` into view when `rowKey`, the row's height or the

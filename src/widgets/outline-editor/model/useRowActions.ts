@@ -1,10 +1,17 @@
 import { useCallback, useState } from 'react';
 
-import { selectionActions } from '@entities/map/model/selectionSlice';
-import { useAppDispatch } from '@shared/lib/store/hooks';
+import {
+  selectionActions,
+  selectSelectedNode,
+} from '@entities/map/model/selectionSlice';
+import { pasteText } from '@features/copy-node/model/clipboardThunks';
+import { useNodeClipboardEvents } from '@features/copy-node/model/useNodeClipboardEvents';
+import { useAppDispatch, useAppStore } from '@shared/lib/store/hooks';
 
-import { type CaretPosition, performRowAction } from './performRowAction';
 import type { RowAction } from '../lib/resolveRowKey';
+import { type CaretPosition, performRowAction } from './performRowAction';
+
+export const LIST_ELEMENT_ID = 'outline-list';
 
 export type RowActionHandler = (
   action: RowAction,
@@ -17,6 +24,7 @@ export function useRowActions(
   onClose: () => void,
 ) {
   const dispatch = useAppDispatch();
+  const store = useAppStore();
   const [focusRequest, setFocusRequest] = useState(initialFocus);
 
   const handleAction: RowActionHandler = useCallback(
@@ -37,5 +45,21 @@ export function useRowActions(
   );
   const clearFocusRequest = useCallback(() => setFocusRequest(null), []);
 
-  return { focusRequest, clearFocusRequest, handleAction };
+  const focusSelectedRow = useCallback(() => {
+    const node = selectSelectedNode(store.getState());
+    setFocusRequest(node && { nodeId: node.id });
+  }, [store]);
+  const handlePaste = useCallback(
+    (nodeId: string, text: string) =>
+      void dispatch(pasteText(nodeId, text)).then(focusSelectedRow),
+    [dispatch, focusSelectedRow],
+  );
+  useNodeClipboardEvents({
+    isEnabled: true,
+    fieldScopeId: LIST_ELEMENT_ID,
+    isEditingText: true,
+    onEdit: focusSelectedRow,
+  });
+
+  return { focusRequest, clearFocusRequest, handleAction, handlePaste };
 }

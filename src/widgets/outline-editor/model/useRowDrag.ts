@@ -6,8 +6,8 @@ import { executeCommand } from '@entities/map/model/executeCommand';
 import { findDropPosition } from '@features/edit-outline/lib/findDropPosition';
 import { useAppDispatch } from '@shared/lib/store/hooks';
 
-import type { VirtualRows } from './useVirtualRows';
 import { findRowIndex, INDENT_WIDTH, MIN_ROW_HEIGHT } from '../lib/rowMetrics';
+import type { VirtualRows } from './useVirtualRows';
 
 const AUTO_SCROLL_MARGIN = 56;
 const AUTO_SCROLL_INTERVAL_MS = 16;

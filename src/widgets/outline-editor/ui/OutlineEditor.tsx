@@ -7,10 +7,10 @@ import { useAppSelector } from '@shared/lib/store/hooks';
 import { Card } from '@shared/ui/Card';
 import { Box, YStack } from '@shared/ui/Stacks';
 
+import { useRowActions } from '../model/useRowActions';
 import { KeyboardSafeArea } from './KeyboardSafeArea';
 import { OutlineList } from './OutlineList';
 import { OutlineToolbar } from './OutlineToolbar';
-import { useRowActions } from '../model/useRowActions';
 
 const MAX_WIDTH = 800;
 const MARGIN = 10;
@@ -25,10 +25,8 @@ export function OutlineEditor({ topInset, onClose }: Props) {
   );
   // On a phone, the keyboard stays closed until a row is tapped.
   const initialFocus = useIsWideLayout() && nodeId ? { nodeId } : null;
-  const { focusRequest, clearFocusRequest, handleAction } = useRowActions(
-    initialFocus,
-    onClose,
-  );
+  const { focusRequest, clearFocusRequest, handleAction, handlePaste } =
+    useRowActions(initialFocus, onClose);
 
   return (
     <Box position="absolute" inset={0} backgroundColor="$background">
@@ -51,6 +49,7 @@ export function OutlineEditor({ topInset, onClose }: Props) {
                 focusRequest={focusRequest}
                 onFocusApplied={clearFocusRequest}
                 onAction={handleAction}
+                onPaste={handlePaste}
               />
             )}
           </Card>

@@ -21,11 +21,11 @@ import { getMapFontStyle } from '@shared/lib/fonts/getMapFontStyle';
 import type { KeyDownEvent } from '@shared/lib/keyboard/createKeyDownProps';
 import { isComposingKey } from '@shared/lib/keyboard/isComposingKey';
 import { useAppDispatch } from '@shared/lib/store/hooks';
-import { limitInsertedText } from '@shared/lib/text/limitInsertedText';
-import { focusAtIndex, getCaretIndex } from '@shared/lib/text/textCaret';
+import { focusAtIndex, getSelectionRange } from '@shared/lib/text/textCaret';
 import { LengthCounter } from '@shared/ui/LengthCounter';
 
 import { resolveRowKey } from '../lib/resolveRowKey';
+import { resolveTextChange } from '../lib/resolveTextChange';
 import { getFontSize, LINE_HEIGHT, MIN_ROW_HEIGHT } from '../lib/rowMetrics';
 import type { CaretPosition } from '../model/performRowAction';
 import type { RowActionHandler } from '../model/useRowActions';
@@ -38,6 +38,7 @@ export type OutlineInputProps = {
   focusRequest: CaretPosition | null;
   onFocusApplied: () => void;
   onAction: RowActionHandler;
+  onPaste: (nodeId: string, outlineText: string) => void;
 };
 
 export function OutlineInput({
@@ -48,12 +49,13 @@ export function OutlineInput({
   focusRequest,
   onFocusApplied,
   onAction,
+  onPaste,
 }: OutlineInputProps) {
   const { t } = useTranslation('outline');
   const dispatch = useAppDispatch();
   const colors = useThemeColors();
   const inputRef = useRef<TextInput>(null);
-  const reportedCaretIndex = useRef(text.length);
+  const reportedSelection = useRef({ start: text.length, end: text.length });
   /** Set while focused, so that the typing of one visit is one undo step. */
   const [historyKey, setHistoryKey] = useState<string>();
   const element = useMemo(
@@ -64,23 +66,37 @@ export function OutlineInput({
 
   useLayoutEffect(() => {
     if (focusRequest && inputRef.current) {
-      reportedCaretIndex.current = focusRequest.caretIndex ?? text.length;
-      focusAtIndex(inputRef.current, reportedCaretIndex.current);
+      const caretIndex = focusRequest.caretIndex ?? text.length;
+      reportedSelection.current = { start: caretIndex, end: caretIndex };
+      focusAtIndex(inputRef.current, caretIndex);
       onFocusApplied();
     }
   }, [focusRequest, onFocusApplied, text.length]);
 
+  const handleTextChange = (nextText: string) => {
+    const change = resolveTextChange(
+      text,
+      nextText,
+      reportedSelection.current.start,
+    );
+    if ('outlineText' in change) {
+      onPaste(nodeId, change.outlineText);
+    } else {
+      dispatch(executeCommand(setNodeText(nodeId, change.text), historyKey));
+    }
+  };
+
   const handleKey = (event: Partial<KeyDownEvent>) => {
-    const caretIndex = inputRef.current
-      ? getCaretIndex(inputRef.current, reportedCaretIndex.current)
-      : text.length;
+    const selection = inputRef.current
+      ? getSelectionRange(inputRef.current, reportedSelection.current)
+      : reportedSelection.current;
     const action = resolveRowKey(event, {
-      caretIndex,
+      selection,
       textLength: text.length,
       isMultiline,
     });
     if (action) {
-      onAction(action, { nodeId, caretIndex });
+      onAction(action, { nodeId, caretIndex: selection.start });
     }
     return action !== undefined;
   };
@@ -116,19 +132,9 @@ export function OutlineInput({
           placeholder={t(depth === 0 ? 'rootPlaceholder' : 'placeholder')}
           placeholderTextColor={colors.textSecondary}
           style={[textStyle, StyleSheet.absoluteFill, { color: colors.text }]}
-          onChangeText={nextText =>
-            dispatch(
-              executeCommand(
-                setNodeText(
-                  nodeId,
-                  limitInsertedText(text, nextText, MAX_NODE_TEXT_LENGTH),
-                ),
-                historyKey,
-              ),
-            )
-          }
+          onChangeText={handleTextChange}
           onSelectionChange={event => {
-            reportedCaretIndex.current = event.nativeEvent.selection.start;
+            reportedSelection.current = event.nativeEvent.selection;
           }}
           onKeyPress={handleKeyPress}
           onSubmitEditing={() => handleKey({ key: 'Enter' })}

@@ -3,41 +3,34 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { isInSubtree } from '@abstract/records/tree';
 import type { MapFont } from '@abstract/records/types';
-import { selectSelectedNode } from '@entities/map/model/selectionSlice';
-import { useNodeClipboardEvents } from '@features/copy-node/model/useNodeClipboardEvents';
 import { selectOutlineRows } from '@features/edit-outline/model/selectOutlineRows';
 import { useAppSelector } from '@shared/lib/store/hooks';
 
+import { computeIndent, MIN_ROW_HEIGHT } from '../lib/rowMetrics';
+import { useRevealRow } from '../model/useRevealRow';
+import { LIST_ELEMENT_ID } from '../model/useRowActions';
+import { useRowDrag } from '../model/useRowDrag';
+import { useVirtualRows } from '../model/useVirtualRows';
+import { useVisibleSelection } from '../model/useVisibleSelection';
 import { DragPreview } from './DragPreview';
 import type { OutlineInputProps } from './OutlineInput';
 import { OutlineRow } from './OutlineRow';
-import { computeIndent, MIN_ROW_HEIGHT } from '../lib/rowMetrics';
-import { useRevealRow } from '../model/useRevealRow';
-import { useRowDrag } from '../model/useRowDrag';
-import { useVirtualRows } from '../model/useVirtualRows';
-
-const LIST_ELEMENT_ID = 'outline-list';
 
 type Props = Pick<
   OutlineInputProps,
-  'focusRequest' | 'onFocusApplied' | 'onAction'
+  'focusRequest' | 'onFocusApplied' | 'onAction' | 'onPaste'
 > & { font: MapFont };
 
 export function OutlineList({ focusRequest, ...rowProps }: Props) {
   const { t } = useTranslation('outline');
   const rows = useAppSelector(selectOutlineRows);
-  const selectedNode = useAppSelector(selectSelectedNode);
+  const selectedNode = useVisibleSelection();
   const selectedIndex = selectedNode ? rows.indexOf(selectedNode) : -1;
   const virtualRows = useVirtualRows(rows);
   const { rowOffsets, firstIndex, lastIndex, size } = virtualRows;
   const { draggedNode, draggedIndex, pointerOffset, dropPosition, handleDrag } =
     useRowDrag(rows, virtualRows);
   useRevealRow(virtualRows, selectedIndex, selectedNode?.record);
-  useNodeClipboardEvents({
-    isEnabled: true,
-    fieldScopeId: LIST_ELEMENT_ID,
-    isEditingText: true,
-  });
 
   const visibleIndexes = Array.from(
     { length: lastIndex - firstIndex + 1 },

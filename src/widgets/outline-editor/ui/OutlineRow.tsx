@@ -5,11 +5,11 @@ import type { MarkerColor } from '@abstract/records/types';
 import { useThemeColors } from '@shared/config/theme/useThemeColors';
 import { Badge } from '@shared/ui/Badge';
 
+import { MIN_ROW_HEIGHT } from '../lib/rowMetrics';
+import type { RowDragEvent } from '../model/useRowDrag';
 import { DragHandle } from './DragHandle';
 import { OutlineInput, type OutlineInputProps } from './OutlineInput';
 import { RowBullet } from './RowBullet';
-import { MIN_ROW_HEIGHT } from '../lib/rowMetrics';
-import type { RowDragEvent } from '../model/useRowDrag';
 
 type Props = OutlineInputProps & {
   indent: number;
