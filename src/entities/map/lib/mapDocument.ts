@@ -13,7 +13,9 @@ export function applyRecordEntries(
   entries: Iterable<RecordEntry>,
 ): MapDocument {
   let map = document.map;
-  let nodes, decorations, relations;
+  let nodes: Map<string, RecordByCollection['nodes']> | undefined;
+  let decorations: Map<string, RecordByCollection['decorations']> | undefined;
+  let relations: Map<string, RecordByCollection['relations']> | undefined;
   for (const { collection, record } of entries) {
     if (collection === 'maps') {
       map = record;

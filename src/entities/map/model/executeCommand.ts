@@ -5,6 +5,8 @@ import type { RecordChange } from '@abstract/records/types';
 import { createId } from '@shared/lib/createId';
 import type { AppDependencies, AppThunk } from '@shared/lib/store/types';
 
+import { getTree } from '../lib/buildTree';
+import { getChangeEntry } from '../lib/mapDocument';
 import { combineCommands } from './commands/combineCommands';
 import { createIncidentalUpdate } from './commands/recordChanges';
 import {
@@ -15,8 +17,6 @@ import {
 } from './commands/types';
 import { documentActions, selectDocument } from './documentSlice';
 import { historyActions } from './history/historySlice';
-import { getTree } from '../lib/buildTree';
-import { getChangeEntry } from '../lib/mapDocument';
 
 declare module '@shared/lib/store/types' {
   interface AppDependencies {

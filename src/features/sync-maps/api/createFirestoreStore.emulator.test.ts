@@ -83,3 +83,48 @@ it('reports a request without a response as unreachable', async () => {
 
   expect(error).toMatchObject({ reason: 'unreachable' });
 });
+
+it('listens in pages, and misses no late commit between them', async () => {
+  const { path, store } = await createSpace();
+  const receivedKeys = new Set();
+  const snapshotSizes = [];
+  let onCurrent;
+  const waitForCount = count =>
+    new Promise(
+      resolve =>
+        (onCurrent = () =>
+          receivedKeys.size >= count && resolve(receivedKeys.size)),
+    );
+  function writeNodes(count, syncedAt) {
+    const batch = environment.adminFirestore.batch();
+    for (let index = 0; index < count; index++) {
+      const id = `${syncedAt}-${index}`;
+      batch.set(environment.adminFirestore.doc(`${path}/nodes/${id}`), {
+        ...testRecords.node.record,
+        id,
+        syncedAt: new Date(syncedAt),
+      });
+    }
+    return batch.commit();
+  }
+
+  await writeNodes(20, 3000);
+  const onError = jest.fn();
+  const unsubscribe = store.subscribe(
+    'nodes',
+    0,
+    ({ keys, state }) => {
+      snapshotSizes.push(keys.length);
+      keys.forEach(key => receivedKeys.add(key));
+      return state === 'current' && onCurrent();
+    },
+    onError,
+  );
+  expect(await waitForCount(0)).toBe(20);
+  await Promise.all([waitForCount(32), writeNodes(12, 2000)]);
+  await Promise.all([waitForCount(42), writeNodes(10, 4000)]);
+  unsubscribe();
+
+  expect(Math.max(...snapshotSizes)).toBe(TEST_PAGE_SIZE);
+  expect(onError).not.toHaveBeenCalled();
+});

@@ -14,7 +14,6 @@ import {
   type DocumentReference,
   type DocumentSnapshot,
   type Firestore,
-  type Timestamp,
   type Transaction,
 } from 'firebase/firestore/lite';
 
@@ -26,10 +25,10 @@ import type { RecordKey } from '@entities/map/api/store/types';
 import type { FirebaseClient } from '@shared/services/firebase/types';
 
 import { awaitResponse, convertFirebaseError } from './firebaseErrors';
-import { listenToCollection } from './listenToCollection';
+import { getSyncedAt, listenToCollection } from './listenToCollection';
 import { RemoteError, type CloudRecords, type RemoteStore } from './types';
 
-const PAGE_SIZE = 500;
+const PAGE_SIZE = 1000;
 
 type DocumentReader = (
   reference: DocumentReference,
@@ -63,12 +62,6 @@ export function createFirestoreStore(
 ): RemoteStore {
   const getPath = (name: CollectionName) =>
     `${SPACES_COLLECTION}/${spaceId}/${name}`;
-  const createQuery = (name: CollectionName, beforeTime: number) =>
-    query(
-      collection(liteFirestore, getPath(name)),
-      where('syncedAt', '<', new Date(beforeTime)),
-      orderBy('syncedAt'),
-    );
 
   async function readEntries(
     keys: RecordKey[],
@@ -97,14 +90,20 @@ export function createFirestoreStore(
       return Date.parse(token.issuedAtTime);
     },
 
-    countRecords: async (name, beforeTime) =>
-      (await awaitResponse(getCount(createQuery(name, beforeTime)))).data()
-        .count,
+    countRecords: async name =>
+      (
+        await awaitResponse(getCount(collection(liteFirestore, getPath(name))))
+      ).data().count,
 
     readRecords: keys => readEntries(keys, getDoc),
 
     async fetchRecords(name, beforeTime, onPage) {
-      const firstPage = query(createQuery(name, beforeTime), limit(pageSize));
+      const firstPage = query(
+        collection(liteFirestore, getPath(name)),
+        where('syncedAt', '<', new Date(beforeTime)),
+        orderBy('syncedAt'),
+        limit(pageSize),
+      );
       for (let page = firstPage; ;) {
         const { docs } = await awaitResponse(getDocs(page));
         await onPage(parseDocuments(name, docs));
@@ -117,26 +116,25 @@ export function createFirestoreStore(
     },
 
     subscribe: (name, sinceTime, onSnapshot, onError) =>
-      listenToCollection(firestore, getPath(name), sinceTime, {
-        onDocuments: documents =>
+      listenToCollection(firestore, {
+        path: getPath(name),
+        sinceTime,
+        pageSize,
+        onDocuments: (documents, isComplete) =>
           onSnapshot({
             ...parseDocuments(name, documents),
-            latestSyncedAt: documents.reduce(
-              (time, document) =>
-                Math.max(
-                  time,
-                  (document.get('syncedAt') as Timestamp).toMillis(),
-                ),
+            latestSyncedAt: Math.max(
               0,
+              ...documents.map(document => getSyncedAt(document).toMillis()),
             ),
-            isCurrent: true,
+            state: isComplete ? 'current' : 'partial',
           }),
         onInterruption: () =>
           onSnapshot({
             entries: [],
             keys: [],
             latestSyncedAt: 0,
-            isCurrent: false,
+            state: 'interrupted',
           }),
         onError: error => onError(convertFirebaseError(error, 'read')),
       }),

@@ -1,59 +1,91 @@
 import {
   collection,
-  onSnapshot,
+  limit,
+  orderBy,
   query,
+  startAfter,
   where,
   type Firestore,
-  type FirestoreError,
   type QueryDocumentSnapshot,
+  type Timestamp,
 } from 'firebase/firestore';
 
-/** The SDK also emits a cached snapshot while it is merely connecting. */
-const INTERRUPTION_DELAY_MS = 5000;
+import { listenToQuery, type FailureListener } from './listenToQuery';
 
-type CollectionListener = {
-  /** Receives the documents that may have changed since its previous call. */
-  onDocuments: (documents: QueryDocumentSnapshot[]) => void;
-  onInterruption: () => void;
-  onError: (error: FirestoreError) => void;
+type Parameters = FailureListener & {
+  path: string;
+  sinceTime: number;
+  pageSize: number;
+  /** `isComplete` is false while further pages are loading. */
+  onDocuments: (
+    documents: QueryDocumentSnapshot[],
+    isComplete: boolean,
+  ) => void;
 };
 
-/** Reports only what the server confirmed: a cached snapshot can be stale or empty. */
+type Page = { startKey: string; isLoaded: boolean; unsubscribe: () => void };
+
+export const getSyncedAt = (document: QueryDocumentSnapshot) =>
+  document.get('syncedAt') as Timestamp;
+
+/** Sorts as the query does. */
+const getSortKey = (document?: QueryDocumentSnapshot) =>
+  document ? `${getSyncedAt(document).valueOf()}/${document.id}` : '';
+
+/**
+ * Listens to the documents synced from `sinceTime` on, through one listener per
+ * page, so that a bulk upload arrives in snapshots of bounded size.
+ */
 export function listenToCollection(
   firestore: Firestore,
-  path: string,
-  sinceTime: number,
-  listener: CollectionListener,
+  parameters: Parameters,
 ): () => void {
-  let wasCurrent = false;
-  let timeout: ReturnType<typeof setTimeout> | undefined;
-  const unsubscribe = onSnapshot(
-    query(
-      collection(firestore, path),
-      where('syncedAt', '>=', new Date(sinceTime)),
-    ),
-    { includeMetadataChanges: true },
-    snapshot => {
-      const isCurrent = !snapshot.metadata.fromCache;
-      clearTimeout(timeout);
-      if (!isCurrent) {
-        timeout = setTimeout(listener.onInterruption, INTERRUPTION_DELAY_MS);
-      } else if (wasCurrent) {
-        // A deletion is a tombstone; `removed` only means that one was purged.
-        listener.onDocuments(
-          snapshot
-            .docChanges()
-            .flatMap(change => (change.type === 'removed' ? [] : change.doc)),
-        );
-      } else {
-        listener.onDocuments(snapshot.docs);
-      }
-      wasCurrent = isCurrent;
-    },
-    listener.onError,
+  const { path, sinceTime, pageSize, onDocuments } = parameters;
+  const firstQuery = query(
+    collection(firestore, path),
+    where('syncedAt', '>=', new Date(sinceTime)),
+    orderBy('syncedAt'),
+    limit(pageSize),
   );
-  return () => {
-    clearTimeout(timeout);
-    unsubscribe();
-  };
+  const pages: Page[] = [];
+  const closePages = (firstIndex: number) =>
+    pages.splice(firstIndex).forEach(page => page.unsubscribe());
+
+  function openPage(
+    index: number,
+    previousDocument?: QueryDocumentSnapshot,
+  ): void {
+    closePages(index);
+    const unsubscribe = listenToQuery(
+      previousDocument
+        ? query(firstQuery, startAfter(previousDocument))
+        : firstQuery,
+      (changedDocuments, allDocuments) => {
+        page.isLoaded = true;
+        const lastDocument = allDocuments[pageSize - 1];
+        const nextPage = pages[index + 1];
+        // A late commit makes a full page end earlier, which would leave a gap.
+        if (
+          lastDocument &&
+          (!nextPage || getSortKey(lastDocument) < nextPage.startKey)
+        ) {
+          openPage(index + 1, lastDocument);
+        }
+        onDocuments(
+          changedDocuments,
+          pages.every(({ isLoaded }) => isLoaded),
+        );
+      },
+      parameters,
+    );
+    const page = {
+      startKey: getSortKey(previousDocument),
+      isLoaded: false,
+      unsubscribe,
+    };
+    pages.push(page);
+  }
+
+  openPage(0);
+  return () => closePages(0);
 }

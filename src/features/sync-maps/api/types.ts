@@ -14,18 +14,15 @@ export type CloudRecords = {
 export type CloudSnapshot = CloudRecords & {
   /** The highest `syncedAt` of the documents, in ms; 0 without documents. */
   latestSyncedAt: number;
-  /** False while the server is unreachable: changes may be missing. */
-  isCurrent: boolean;
+  /** Unless `current`, changes may be missing: more follow, or the server is unreachable. */
+  state: 'current' | 'partial' | 'interrupted';
 };
 
 /** The records of one sync space. Every method fails with a `RemoteError`. */
 export type RemoteStore = {
   /** Resolves to a recent server time, in ms, that is not in the future. */
   getServerTime: () => Promise<number>;
-  countRecords: (
-    collection: CollectionName,
-    beforeTime: number,
-  ) => Promise<number>;
+  countRecords: (collection: CollectionName) => Promise<number>;
   /** Omits the keys that have no document. */
   readRecords: (keys: RecordKey[]) => Promise<RecordEntry[]>;
   /** Passes the records synced before `beforeTime` to `onPage`, page by page. */

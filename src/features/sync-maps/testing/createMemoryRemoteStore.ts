@@ -61,9 +61,9 @@ export function createMemoryRemoteStore(
   return {
     getServerTime: () => transmitMessage().then(() => Date.now()),
 
-    async countRecords(collection, beforeTime) {
+    async countRecords(collection) {
       await sendRead();
-      return queryDocuments(collection, time => time < beforeTime).length;
+      return queryDocuments(collection, () => true).length;
     },
 
     async readRecords(keys) {
@@ -117,7 +117,11 @@ export function createMemoryRemoteStore(
             onError(createDenial());
           } else if (isSubscribed) {
             const latestSyncedAt = documents.at(-1)?.syncedAt ?? 0;
-            onSnapshot({ ...getRecords(documents), latestSyncedAt, isCurrent });
+            onSnapshot({
+              ...getRecords(documents),
+              latestSyncedAt,
+              state: isCurrent ? 'current' : 'interrupted',
+            });
           }
         }, deliveryTime - performance.now());
       }

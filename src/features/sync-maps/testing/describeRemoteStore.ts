@@ -66,7 +66,7 @@ function collectSnapshots(store, sinceTime, count = 1, onFirst = () => {}) {
   return new Promise((resolve, reject) => {
     const snapshots = [];
     const handleSnapshot = snapshot => {
-      if (snapshot.isCurrent && snapshots.push(snapshot) === 1) {
+      if (snapshot.state === 'current' && snapshots.push(snapshot) === 1) {
         onFirst();
       }
       if (snapshots.length === count) {
@@ -121,7 +121,7 @@ export function describeRemoteStore(name, createSpace) {
       const pages = await fetchPages(store, 'nodes');
       expect(pages.map(page => page.length)).toEqual([8, 8, 4]);
       expect(new Set(pages.flat())).toEqual(new Set(nodeEntries));
-      expect(await store.countRecords('nodes', FUTURE_TIME)).toBe(20);
+      expect(await store.countRecords('nodes')).toBe(20);
     });
 
     it('splits records between pages and listeners at the same time', async () => {
@@ -197,10 +197,7 @@ export function describeRemoteStore(name, createSpace) {
     it('denies every read by another user', async () => {
       await expectFailure(readEntries(deniedStore, [nodeKey]), 'denied');
       await expectFailure(fetchPages(deniedStore, 'nodes'), 'denied');
-      await expectFailure(
-        deniedStore.countRecords('nodes', FUTURE_TIME),
-        'denied',
-      );
+      await expectFailure(deniedStore.countRecords('nodes'), 'denied');
       await expectFailure(collectSnapshots(deniedStore, 0), 'denied');
     });
   });

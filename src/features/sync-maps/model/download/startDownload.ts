@@ -86,14 +86,14 @@ export async function startDownload(
       collection,
       cursor: cursors[collection],
       async storeSnapshot(snapshot, cursor) {
-        interruptedCollections[snapshot.isCurrent ? 'delete' : 'add'](
-          collection,
-        );
+        interruptedCollections[
+          snapshot.state === 'interrupted' ? 'add' : 'delete'
+        ](collection);
         session.reportActivity({
           isInterrupted: interruptedCollections.size > 0,
         });
         await storeRecords(snapshot);
-        if (snapshot.isCurrent) {
+        if (snapshot.state === 'current') {
           cursors[collection] = Math.max(cursor, serverTime);
           if (stage === 'listening') {
             await storeCursors();
@@ -106,7 +106,7 @@ export async function startDownload(
   if (!isResumed) {
     await session.updateState({ cursors: null });
     const counts = await Promise.all(
-      COLLECTION_NAMES.map(name => remoteStore.countRecords(name, settledTime)),
+      COLLECTION_NAMES.map(name => remoteStore.countRecords(name)),
     );
     totalCount = counts.reduce((sum, count) => sum + count);
   }

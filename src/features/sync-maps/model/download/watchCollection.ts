@@ -36,9 +36,9 @@ export function watchCollection(
 
     async function handleSnapshot(snapshot: CloudSnapshot): Promise<void> {
       latestSyncedAt = Math.max(latestSyncedAt, snapshot.latestSyncedAt);
-      cursor = snapshot.isCurrent ? latestSyncedAt : cursor;
+      cursor = snapshot.state === 'current' ? latestSyncedAt : cursor;
       await storeSnapshot(snapshot, cursor);
-      if (snapshot.isCurrent) {
+      if (snapshot.state === 'current') {
         resolve();
       }
       recordCount += snapshot.keys.length;
