@@ -11,6 +11,7 @@ import {
 } from '../support/canvas';
 import { openSeededMap } from '../support/openSeededMap';
 import { dragPointer, offsetPoint, tapControl } from '../support/pointer';
+import { accessStorage } from '../support/seed';
 import { expect, test } from '../support/test';
 
 async function expectNodeAt(page, text, { x, y }) {
@@ -19,7 +20,7 @@ async function expectNodeAt(page, text, { x, y }) {
     .toEqual({ x: expect.closeTo(x, -0.5), y: expect.closeTo(y, -0.5) });
 }
 
-test('pans and zooms with the mouse, the wheel and the zoom buttons', async ({
+test('pans and zooms with the mouse, wheel and buttons, and restores the viewport', async ({
   page,
 }) => {
   const zoomControls = page.getByRole('group', { name: 'Zoom' });
@@ -44,6 +45,16 @@ test('pans and zooms with the mouse, the wheel and the zoom buttons', async ({
 
   await tapButton(page, 'Zoom in');
   await expect(zoomControls).toContainText('150%');
+
+  const zoomedCenter = await getNodeCenter(page, 'Plan');
+  await expect
+    .poll(async () =>
+      new Map(await accessStorage(page)).get('persist:settings'),
+    )
+    .toMatch(/zoom\W+1\.5\}/);
+  await page.reload();
+  await expectNodeAt(page, 'Plan', zoomedCenter);
+
   await tapButton(page, 'Fit');
   await expect(zoomControls).toContainText('100%');
   await expectNodeAt(page, 'Plan', start);

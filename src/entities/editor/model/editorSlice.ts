@@ -86,9 +86,10 @@ const editorSlice = createSlice({
     setSearchMatch(state, { payload }: PayloadAction<ElementReference | null>) {
       state.searchMatch = payload;
     },
-    startStudy: ({ toolOptions }) => ({
+    startStudy: ({ toolOptions }): EditorState => ({
       ...initialState,
       toolOptions,
+      viewportRequest: { kind: 'anchor' },
       revealedNodeIds: [],
     }),
     setRevealedNodeIds(state, { payload }: PayloadAction<string[]>) {
@@ -96,6 +97,7 @@ const editorSlice = createSlice({
     },
     stopStudy(state) {
       state.revealedNodeIds = null;
+      state.viewportRequest = { kind: 'anchor' };
     },
   },
 });

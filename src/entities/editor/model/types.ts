@@ -32,10 +32,19 @@ export type ViewportRequest =
   | { kind: 'fit' }
   /** One step about the centre. `direction` 0 returns to 100%. */
   | { kind: 'zoom'; direction: -1 | 0 | 1 }
-  /** Keeps the node at its screen position through a layout change. */
-  | { kind: 'anchor'; nodeId: string }
-  /** `reveal` pans as little as possible; `focus` also makes the text legible. */
-  | { kind: 'reveal' | 'focus' | 'center'; element: ElementReference };
+  /**
+   * Keeps a node at its screen position through a layout change. `nodeId`
+   * defaults to the node nearest to the centre of the screen.
+   */
+  | { kind: 'anchor'; nodeId?: string }
+  /**
+   * `reveal` pans as little as possible, and `focus` also makes the text
+   * legible. `follow` centres the element only when it is near or past an edge.
+   */
+  | {
+      kind: 'reveal' | 'focus' | 'follow' | 'center';
+      element: ElementReference;
+    };
 
 export type EditorDialog =
   | { kind: 'style' | 'export' | 'shortcuts' | 'collapseDepth' }

@@ -24,13 +24,13 @@ const MAX_MARGIN = 2;
  */
 export function useRecordedRegion(
   viewport: DerivedValue<Viewport>,
-  size: DerivedValue<Size>,
+  size: Size,
 ): Rect | null {
   const [region, setRegion] = useState<Rect | null>(null);
   const requestedRegion = useSharedValue<Rect | null>(null);
 
   useAnimatedReaction(
-    () => getVisibleRect(viewport.get(), size.get()),
+    () => getVisibleRect(viewport.get(), size),
     visibleRect => {
       const extent = Math.max(visibleRect.width, visibleRect.height);
       const current = requestedRegion.get();

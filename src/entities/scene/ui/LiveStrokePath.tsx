@@ -10,7 +10,7 @@ import type { LiveStroke } from '../model/types';
 
 type Props = { stroke: SharedValue<LiveStroke | null> };
 
-/** Builds the path on the UI thread, in the frame of the touch event. */
+/** Builds the path on the UI thread, without a React render. */
 export function LiveStrokePath({ stroke }: Props) {
   const path = useDerivedValue(
     () =>

@@ -1,10 +1,7 @@
 import { Canvas, Group, Paint, Picture } from '@shopify/react-native-skia';
 import { StyleSheet } from 'react-native';
-import {
-  useDerivedValue,
-  useSharedValue,
-  type DerivedValue,
-} from 'react-native-reanimated';
+import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { getDragOpacity } from '../lib/drawables/getDragOpacity';
 import type { Viewport } from '../model/types';
@@ -26,7 +23,8 @@ export function SceneSurface(props: SceneViewProps) {
   const dragOpacity = useDerivedValue(() =>
     getDragOpacity(draggedElement, liveOverlay.get()),
   );
-  const size = useSharedValue({ width: 0, height: 0 });
+  // The canvas's `onSize` would measure it on every frame, even when idle.
+  const size = useSafeAreaFrame();
   const dragViewport = useDerivedValue(() => {
     const { x, y, zoom } = viewport.get();
     const offset = liveOverlay.get().dragOffset ?? { x: 0, y: 0 };
@@ -41,7 +39,7 @@ export function SceneSurface(props: SceneViewProps) {
   const dragTransform = useTransform(dragViewport);
 
   return (
-    <Canvas testID="scene-view" style={StyleSheet.absoluteFill} onSize={size}>
+    <Canvas testID="scene-view" style={StyleSheet.absoluteFill}>
       <Group transform={transform}>
         <Picture picture={scenePicture} />
         <Picture picture={overlayPicture} />

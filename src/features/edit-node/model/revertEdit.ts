@@ -1,6 +1,8 @@
 import {
   type ElementReference,
   listAncestorNodes,
+  type MapTree,
+  type TreeNode,
 } from '@abstract/records/tree';
 import type { RecordChange } from '@abstract/records/types';
 import { editorActions } from '@entities/editor/model/editorSlice';
@@ -13,36 +15,54 @@ import {
 } from '@entities/map/model/selectionSlice';
 import type { AppThunk } from '@shared/lib/store/types';
 
-/** Returns the node that a step restored or edited, when it is the only one. */
-function findChangedNode(changes: RecordChange[]): ElementReference | null {
-  const [change, otherChange] = changes.filter(
-    ({ collection }) => collection === 'nodes',
-  );
-  return change && !otherChange && !change.after.deletedAt
-    ? { kind: 'node', id: change.after.id }
-    : null;
+/**
+ * Returns the only edited node, the root of a restored subtree, or the parent
+ * of a deleted one.
+ */
+function findChangedNode(
+  changes: RecordChange[],
+  tree: MapTree | null,
+): ElementReference | null {
+  const nodeChanges = changes.filter(change => change.collection === 'nodes');
+  const record = nodeChanges.find(
+    ({ before, after }) =>
+      nodeChanges.length === 1 ||
+      (before?.deletedAt !== after.deletedAt &&
+        tree?.nodesById.has(after.parentId ?? '')),
+  )?.after;
+  const id = record?.deletedAt ? record.parentId : record?.id;
+  return id ? { kind: 'node', id } : null;
 }
 
-/** Undoes or redoes a step, shows its effect and keeps a live node selected. */
+/** Returns `previousNode` in `tree`, or its nearest ancestor that is drawn. */
+function findVisibleNode(tree: MapTree, previousNode: TreeNode): TreeNode {
+  const liveNode =
+    [previousNode, ...listAncestorNodes(previousNode)]
+      .map(({ id }) => tree.nodesById.get(id))
+      .find(Boolean) ?? tree.root;
+  return (
+    listAncestorNodes(liveNode)
+      .filter(({ record }) => record.collapsed)
+      .at(-1) ?? liveNode
+  );
+}
+
+/** Undoes or redoes a step, shows its effect and keeps a visible node selected. */
 export function revertEdit(direction: HistoryDirection): AppThunk {
   return (dispatch, getState) => {
     const previousNode = selectSelectedNode(getState());
     dispatch(editorActions.closeTextEdit());
-    const element = findChangedNode(
-      dispatch(direction === 'undo' ? undoEdit() : redoEdit()),
-    );
+    const changes = dispatch(direction === 'undo' ? undoEdit() : redoEdit());
+    const tree = selectTree(getState());
+    const element = findChangedNode(changes, tree);
     if (element) {
       dispatch(editorActions.requestViewport({ kind: 'reveal', element }));
     }
-    if (previousNode && !selectSelectedNode(getState())) {
-      const tree = selectTree(getState());
-      const ancestor = listAncestorNodes(previousNode).find(({ id }) =>
-        tree?.nodesById.has(id),
-      );
+    const visibleNode =
+      tree && previousNode && findVisibleNode(tree, previousNode);
+    if (visibleNode && visibleNode.id !== previousNode.id) {
       dispatch(
-        selectionActions.setSelection(
-          ancestor ? { kind: 'node', id: ancestor.id } : null,
-        ),
+        selectionActions.setSelection({ kind: 'node', id: visibleNode.id }),
       );
     }
   };

@@ -11,7 +11,7 @@ const createSticker = (stickerId: StickerId, dx: number, dy: number) =>
 type ExampleOptions = {
   /** Describes the mouse and keyboard instead of touch gestures. */
   hasPointer: boolean;
-  /** A narrow window gets the rightward layout, which suits a portrait page. */
+  /** A narrow window gets a narrow map, so that it opens at a legible zoom. */
   isWide: boolean;
 };
 
@@ -30,14 +30,14 @@ export function createExampleContent(
   });
   const suffix = hasPointer ? '_pointer' : '';
 
-  const root = createNode('root', {
+  const root = createNode(isWide ? 'root' : 'root_narrow', {
     decorations: [
       {
         kind: 'note',
         text: t('example.note'),
         color: 'yellow',
-        dx: 0,
-        dy: 190,
+        dx: isWide ? 0 : 40,
+        dy: isWide ? 190 : 320,
       },
     ],
     children: [
@@ -78,7 +78,7 @@ export function createExampleContent(
         children: [
           createNode('marker', { markerColor: 'pink' }),
           createNode('sticker', {
-            decorations: [createSticker('star', isWide ? -100 : 100, 0)],
+            decorations: [createSticker('star', isWide ? -100 : 92, 0)],
           }),
           createNode('highlight', {
             decorations: [
@@ -100,7 +100,11 @@ export function createExampleContent(
   return {
     root,
     relations: [
-      { fromKey: 'drag', toKey: 'drop', label: t('example.relation') },
+      {
+        fromKey: 'drag',
+        toKey: 'drop',
+        label: isWide ? t('example.relation') : undefined,
+      },
     ],
     style: { layout: isWide ? 'balanced' : 'right' },
   };

@@ -1,21 +1,24 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
-import { listSubtreeNodes } from '@abstract/records/tree';
 import {
   selectIsStudying,
   selectRevealedNodeIds,
 } from '@entities/editor/model/editorSlice';
-import { selectTree } from '@entities/map/model/documentSlice';
 import type { RootState } from '@shared/lib/store/types';
+
+import { selectCanvasTree } from './selectCanvasTree';
 
 const MIN_COVERED_DEPTH = 2;
 
-/** The drawn nodes with text below the root children, in reading order. */
+/** The nodes with text below the root children, in reading order. */
 export const selectStudyNodeIds = createSelector(
-  [(state: RootState) => (selectIsStudying(state) ? selectTree(state) : null)],
+  [
+    (state: RootState) =>
+      selectIsStudying(state) ? selectCanvasTree(state) : null,
+  ],
   tree =>
     tree
-      ? listSubtreeNodes(tree.root, ({ record }) => !record.collapsed)
+      ? tree.nodes
           .filter(
             ({ depth, record }) =>
               depth >= MIN_COVERED_DEPTH && record.text.trim() !== '',

@@ -29,13 +29,13 @@ export function toggleNodeCover(nodeId: string): AppThunk {
   };
 }
 
-function toggleAndFocusNode(nodeId: string | undefined): AppThunk {
+function toggleAndFollowNode(nodeId: string | undefined): AppThunk {
   return dispatch => {
     if (nodeId) {
       dispatch(toggleNodeCover(nodeId));
       dispatch(
         editorActions.requestViewport({
-          kind: 'focus',
+          kind: 'follow',
           element: { kind: 'node', id: nodeId },
         }),
       );
@@ -46,11 +46,11 @@ function toggleAndFocusNode(nodeId: string | undefined): AppThunk {
 export function revealNextNode(): AppThunk {
   return (dispatch, getState) => {
     const [nodeId] = selectCoveredNodeIds(getState()) ?? [];
-    dispatch(toggleAndFocusNode(nodeId));
+    dispatch(toggleAndFollowNode(nodeId));
   };
 }
 
 export function coverLastNode(): AppThunk {
   return (dispatch, getState) =>
-    dispatch(toggleAndFocusNode(selectRevealedNodeIds(getState())?.at(-1)));
+    dispatch(toggleAndFollowNode(selectRevealedNodeIds(getState())?.at(-1)));
 }

@@ -2,7 +2,7 @@ import {
   editorActions,
   selectIsOutlineOpen,
 } from '@entities/editor/model/editorSlice';
-import { selectTree } from '@entities/map/model/documentSlice';
+import { selectCanvasTree } from '@features/study-map/model/selectCanvasTree';
 import { useAppDispatch, useAppSelector } from '@shared/lib/store/hooks';
 import type { ViewportController } from '@widgets/map-canvas/model/createViewportController';
 import { MapCanvas } from '@widgets/map-canvas/ui/MapCanvas';
@@ -14,7 +14,7 @@ export function EditorContent({ controller, topInset }: Props) {
   const dispatch = useAppDispatch();
   const isOutlineOpen = useAppSelector(selectIsOutlineOpen);
   const tree = useAppSelector(state =>
-    isOutlineOpen ? null : selectTree(state),
+    isOutlineOpen ? null : selectCanvasTree(state),
   );
 
   return isOutlineOpen ? (

@@ -2,6 +2,7 @@ import { useEffectEvent, useLayoutEffect } from 'react';
 
 import { editorActions } from '@entities/editor/model/editorSlice';
 import { closeMap, openMap } from '@entities/map/model/openMapThunks';
+import { selectionActions } from '@entities/map/model/selectionSlice';
 import { editSelection } from '@features/edit-node/model/textEditThunks';
 import type { RootStackParamList } from '@shared/config/routes';
 import { useAppDispatch, useAppSelector } from '@shared/lib/store/hooks';
@@ -30,6 +31,8 @@ export function useEditorSession({
   const applyParameters = useEffectEvent(() => {
     if (isNew) {
       dispatch(editSelection());
+    } else {
+      dispatch(selectionActions.setSelection(null));
     }
     if (query) {
       dispatch(editorActions.setFindOpen(true));

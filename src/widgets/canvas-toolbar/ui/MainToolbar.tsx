@@ -9,6 +9,7 @@ import { Button } from '@shared/ui/Button';
 import { Panel } from '@shared/ui/Panel';
 import { Box, XStack } from '@shared/ui/Stacks';
 
+import { useHasSingleRow } from '../model/useHasSingleRow';
 import { HistoryButtons } from './HistoryButtons';
 import { ToolbarButton } from './ToolbarButton';
 import { ToolButtons } from './ToolButtons';
@@ -17,6 +18,7 @@ export const MainToolbar = memo(function MainToolbar() {
   const { t } = useTranslation('canvas');
   const dispatch = useAppDispatch();
   const isWide = useIsWideLayout();
+  const hasSingleRow = useHasSingleRow();
 
   const addButton = (
     <Button
@@ -41,8 +43,8 @@ export const MainToolbar = memo(function MainToolbar() {
     'aria-label': t('toolbar.group'),
   } as const;
 
-  return isWide ? (
-    <Panel {...panelProps} flexDirection="row" padding={7}>
+  return hasSingleRow ? (
+    <Panel {...panelProps} flexDirection="row" minWidth={600} padding={7}>
       {addButton}
       <ToolButtons />
       <Box width={1} margin={7} backgroundColor="$border" />

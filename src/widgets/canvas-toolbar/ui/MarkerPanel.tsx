@@ -7,10 +7,10 @@ import { executeCommand } from '@entities/map/model/executeCommand';
 import { selectSelectedNode } from '@entities/map/model/selectionSlice';
 import { MARKER_COLOR_VALUES } from '@shared/config/mapColors';
 import { TOUCH_TARGET_SIZE } from '@shared/config/theme/metrics';
-import { useIsWideLayout } from '@shared/lib/hooks/useIsWideLayout';
 import { useAppDispatch, useAppSelector } from '@shared/lib/store/hooks';
 import { Button } from '@shared/ui/Button';
 
+import { useHasSingleRow } from '../model/useHasSingleRow';
 import { ColorPicker } from './ColorPicker';
 import { ToolHint } from './ToolHint';
 import { ToolPanel } from './ToolPanel';
@@ -20,7 +20,7 @@ const HALF_ROW_WIDTH = (TOUCH_TARGET_SIZE * MARKER_COLORS.length) / 2;
 export function MarkerPanel() {
   const { t } = useTranslation('canvas');
   const dispatch = useAppDispatch();
-  const isWide = useIsWideLayout();
+  const hasSingleRow = useHasSingleRow();
   const node = useAppSelector(selectSelectedNode);
 
   if (!node?.parent) {
@@ -49,7 +49,7 @@ export function MarkerPanel() {
         colors={MARKER_COLORS}
         colorValues={MARKER_COLOR_VALUES}
         value={node.markerColor}
-        maxWidth={isWide ? undefined : HALF_ROW_WIDTH}
+        maxWidth={hasSingleRow ? undefined : HALF_ROW_WIDTH}
         onChange={applyColor}
       />
     </ToolPanel>

@@ -50,7 +50,7 @@ export function SelectionBar() {
               label={label}
               color={isDestructive ? '$danger' : '$text'}
               isDisabled={isDisabled}
-              width={56}
+              width={note ? 50 : 56}
               flexShrink={1}
               onPress={onSelect}
             />

@@ -2,9 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { StickerId } from '@abstract/records/types';
 import { StickerImage } from '@entities/scene/ui/StickerImage';
-import { useIsWideLayout } from '@shared/lib/hooks/useIsWideLayout';
 import { RadioGroup } from '@shared/ui/RadioGroup';
 import { Touchable } from '@shared/ui/Touchable';
+
+import { useHasSingleRow } from '../model/useHasSingleRow';
 
 type Props = {
   label: string;
@@ -14,7 +15,7 @@ type Props = {
 
 export function StickerGrid({ label, stickerIds, onSelect }: Props) {
   const { t } = useTranslation('canvas');
-  const rowCount = useIsWideLayout() ? 1 : 2;
+  const rowCount = useHasSingleRow() ? 1 : 2;
 
   return (
     <RadioGroup label={label} paddingHorizontal={3}>

@@ -33,6 +33,7 @@ export type SimpleKeyAction =
   | 'undo'
   | 'redo'
   | 'openFind'
+  | 'openExport'
   | 'openShortcuts'
   | 'fitMap'
   | 'dismiss'
@@ -71,6 +72,7 @@ const KEY_TABLES: Record<
     control: COMMAND_KEYS,
     canvas: {
       ...COMMAND_KEYS,
+      'Mod+e': 'openExport',
       Tab: 'addChild',
       Enter: 'activateSelection',
       F2: 'editText',

@@ -37,6 +37,7 @@ export const SHORTCUT_GROUPS = [
       ['undo', 'Ctrl', 'Z'],
       ['redo', 'Ctrl', 'Shift', 'Z'],
       ['openFind', 'Ctrl', 'F'],
+      ['openExport', 'Ctrl', 'E'],
       ['zoom', 'Ctrl', '+ / −'],
       ['fitMap', 'Ctrl', '0'],
       ['revealNext', 'Space'],

@@ -23,6 +23,14 @@ export function convertToMapPoint(
   return { x: (point.x - x) / zoom, y: (point.y - y) / zoom };
 }
 
+export function convertToMapRect(viewport: Viewport, rect: Rect): Rect {
+  return {
+    ...convertToMapPoint(viewport, rect),
+    width: rect.width / viewport.zoom,
+    height: rect.height / viewport.zoom,
+  };
+}
+
 /** Returns the viewport that shows `mapPoint` at `screenPoint`. */
 export function alignPoints(
   mapPoint: Point,
@@ -73,8 +81,28 @@ export function getNextZoom(zoom: number, direction: -1 | 1): number {
   return steps.at(direction > 0 ? 0 : -1) ?? zoom;
 }
 
-function getFitZoom(rect: Rect, area: Rect): number {
+export function getFitZoom(rect: Rect, area: Rect): number {
   return Math.min(area.width / rect.width, area.height / rect.height);
+}
+
+/** Centres `point`, or the nearest point that shows no less of `bounds`. */
+export function centerWithinBounds(
+  point: Point,
+  bounds: Rect,
+  area: Rect,
+  zoom: number,
+): Viewport {
+  const center = getRectCenter(bounds);
+  const overflowX = Math.max(0, bounds.width - area.width / zoom) / 2;
+  const overflowY = Math.max(0, bounds.height - area.height / zoom) / 2;
+  return alignPoints(
+    {
+      x: clampValue(point.x, center.x - overflowX, center.x + overflowX),
+      y: clampValue(point.y, center.y - overflowY, center.y + overflowY),
+    },
+    getRectCenter(area),
+    zoom,
+  );
 }
 
 /** On an axis on which the map cannot fit, the root is kept in view. */
@@ -83,29 +111,7 @@ export function computeFitViewport(
   area: Rect,
 ): Viewport {
   const zoom = clampValue(getFitZoom(bounds, area), MIN_ZOOM, 1);
-  const center = getRectCenter(bounds);
-  const rootCenter = getRectCenter(root);
-  const overflowX = Math.max(0, bounds.width - area.width / zoom) / 2;
-  const overflowY = Math.max(0, bounds.height - area.height / zoom) / 2;
-  return alignPoints(
-    {
-      x: clampValue(rootCenter.x, center.x - overflowX, center.x + overflowX),
-      y: clampValue(rootCenter.y, center.y - overflowY, center.y + overflowY),
-    },
-    getRectCenter(area),
-    zoom,
-  );
-}
-
-/** Shows the whole map, or `fallbackRect` at full size when the map cannot fit. */
-export function computeInitialViewport(
-  scene: SceneExtent,
-  area: Rect,
-  fallbackRect: Rect,
-): Viewport {
-  return getFitZoom(scene.bounds, area) >= MIN_ZOOM
-    ? computeFitViewport(scene, area)
-    : alignPoints(getRectCenter(fallbackRect), getRectCenter(area), 1);
+  return centerWithinBounds(getRectCenter(root), bounds, area, zoom);
 }
 
 /** Prefers the end of a range that is too long, since the caret is there. */

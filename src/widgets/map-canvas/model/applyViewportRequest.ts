@@ -1,28 +1,31 @@
 import type { ElementReference } from '@abstract/records/tree';
 import type { ViewportRequest } from '@entities/editor/model/types';
-import { subtractPoints } from '@entities/scene/lib/geometry/points';
-import { getRectCenter, inflateRect } from '@entities/scene/lib/geometry/rects';
-import { getInputPort } from '@entities/scene/lib/layout/nodeGeometry';
+import {
+  containsRect,
+  getRectCenter,
+  inflateRect,
+} from '@entities/scene/lib/geometry/rects';
+import { findNearestNode } from '@entities/scene/lib/queries/findNodes';
 import { getElementBounds } from '@entities/scene/lib/queries/getElementBounds';
 import { getLabelFrame } from '@entities/scene/lib/queries/getLabelFrame';
 import type { Scene } from '@entities/scene/model/types';
 
+import { computeAnchorOffset } from '../lib/computeAnchorOffset';
 import {
   alignPoints,
   computeFitViewport,
   computeRevealViewport,
+  convertToMapRect,
   getNextZoom,
   MIN_LEGIBLE_ZOOM,
   zoomAtPoint,
 } from '../lib/viewportMath';
 import type { ViewportController } from './createViewportController';
 
+// In map pixels.
 const REVEAL_MARGIN = 16;
-
-function getAnchorPoint(scene: Scene, nodeId: string) {
-  const node = scene.nodesById.get(nodeId);
-  return node && (node.parent ? getInputPort(node) : getRectCenter(node));
-}
+/** Leaves room for the adjacent node. */
+const FOLLOW_MARGIN = 32;
 
 function getRevealRect(scene: Scene, element: ElementReference) {
   const rect =
@@ -52,11 +55,14 @@ export function applyViewportRequest(
     controller.animateViewport(computeFitViewport(scene, area));
     return;
   }
+  const visibleRect = convertToMapRect(viewport, area);
   if (request.kind === 'anchor') {
-    const start = getAnchorPoint(previousScene, request.nodeId);
-    const end = getAnchorPoint(scene, request.nodeId);
-    if (start && end && (start.x !== end.x || start.y !== end.y)) {
-      controller.compensateMovement(subtractPoints(end, start));
+    const node = request.nodeId
+      ? previousScene.nodesById.get(request.nodeId)
+      : findNearestNode(previousScene, getRectCenter(visibleRect));
+    const offset = node && computeAnchorOffset(node, scene);
+    if (offset && (offset.x !== 0 || offset.y !== 0)) {
+      controller.compensateMovement(offset);
     }
     return;
   }
@@ -66,7 +72,11 @@ export function applyViewportRequest(
   }
   const minZoom = request.kind === 'reveal' ? undefined : MIN_LEGIBLE_ZOOM;
   const isCentered =
-    request.kind === 'center' || viewport.zoom < (minZoom ?? 0);
+    request.kind === 'center' ||
+    (request.kind === 'follow' &&
+      !containsRect(inflateRect(visibleRect, 1), scene.bounds) &&
+      !containsRect(visibleRect, inflateRect(rect, FOLLOW_MARGIN))) ||
+    viewport.zoom < (minZoom ?? 0);
   controller.animateViewport(
     computeRevealViewport(
       isCentered

@@ -18,6 +18,10 @@ export function createViewportController() {
   let transition: { start: Viewport; end: Viewport } | null = null;
   const listeners = new Set<() => void>();
 
+  const subscribe = (listener: () => void) => {
+    listeners.add(listener);
+    return () => void listeners.delete(listener);
+  };
   const publishViewport = (nextViewport: Viewport) => {
     viewport = nextViewport;
     listeners.forEach(listener => listener());
@@ -108,9 +112,18 @@ export function createViewportController() {
     setEnvironment(environment: { area: Rect; isMotionReduced: boolean }) {
       ({ area, isMotionReduced } = environment);
     },
-    subscribe: (listener: () => void) => {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
+    subscribe,
+    /** Calls `listener` once the viewport has not changed for `delayMs`. */
+    subscribeDebounced(listener: () => void, delayMs: number) {
+      let timeout: ReturnType<typeof setTimeout> | undefined;
+      const unsubscribe = subscribe(() => {
+        clearTimeout(timeout);
+        timeout = setTimeout(listener, delayMs);
+      });
+      return () => {
+        clearTimeout(timeout);
+        unsubscribe();
+      };
     },
   };
 }

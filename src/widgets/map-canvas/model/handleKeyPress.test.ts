@@ -1,4 +1,5 @@
 import { setMapStyle } from '@entities/map/model/commands/mapCommands';
+import { confirmNodeDeletion } from '@features/edit-node/model/deletionThunks';
 import { writeInputText } from '@features/edit-node/model/textEditThunks';
 
 import { createEditorHarness } from '../testing/createEditorHarness';
@@ -75,6 +76,37 @@ describe('handleKeyPress', () => {
 
     expect(editor.getNotation()).toBe(NOTATION);
     expect(editor.getSelectedText()).toBe('B');
+  });
+
+  it('moves the selection out of a subtree that undo collapses', async () => {
+    const editor = await createKeyboard('A');
+    editor.pressKey('/', { ctrlKey: true });
+    editor.pressKey('/', { ctrlKey: true });
+    editor.selectNode('A1');
+
+    editor.pressKey('z', { ctrlKey: true });
+
+    expect(editor.getSelectedText()).toBe('A');
+  });
+
+  it('reveals a subtree that undo restores, and its parent on redo', async () => {
+    const editor = await createKeyboard('B');
+    const getRevealedId = () =>
+      editor.getState().editor.viewportRequest.element.id;
+    editor.dispatch(confirmNodeDeletion(editor.getId('A')));
+
+    editor.pressKey('z', { ctrlKey: true });
+    expect(getRevealedId()).toBe(editor.getId('A'));
+    editor.pressKey('y', { ctrlKey: true });
+    expect(getRevealedId()).toBe(editor.getId('R'));
+  });
+
+  it('opens the export sheet with Mod+E', async () => {
+    const editor = await createKeyboard('A');
+
+    editor.pressKey('e', { ctrlKey: true });
+
+    expect(editor.getState().editor.dialog).toEqual({ kind: 'export' });
   });
 
   it.each([

@@ -65,6 +65,8 @@ export const KEY_ACTION_THUNKS: Record<SimpleKeyAction, AppThunk> = {
   coverLast: coverLastNode(),
   finishText: dispatch => dispatch(editorActions.closeTextEdit()),
   openFind: dispatch => dispatch(editorActions.setFindOpen(true)),
+  openExport: dispatch =>
+    dispatch(editorActions.openDialog({ kind: 'export' })),
   openShortcuts: dispatch =>
     dispatch(editorActions.openDialog({ kind: 'shortcuts' })),
   fitMap: dispatch => dispatch(editorActions.requestViewport({ kind: 'fit' })),

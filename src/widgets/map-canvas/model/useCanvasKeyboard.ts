@@ -1,9 +1,12 @@
 import { useEffect } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Keyboard, Platform } from 'react-native';
 
 import { dismissEditorMode } from '@entities/editor/model/dismissEditorMode';
+import { editorActions } from '@entities/editor/model/editorSlice';
 import { useIsScreenFocused } from '@shared/lib/hooks/useIsScreenFocused';
 import { useAppDispatch } from '@shared/lib/store/hooks';
+
+import { isWindowFocused } from '../lib/isWindowFocused';
 
 /** Android's Back key leaves the active mode before it leaves the screen. */
 export function useCanvasKeyboard(): void {
@@ -17,4 +20,14 @@ export function useCanvasKeyboard(): void {
     );
     return () => subscription.remove();
   }, [dispatch, isScreenFocused]);
+
+  // An open soft keyboard consumes the key, and the input keeps the focus.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidHide', () => {
+      if (Platform.OS === 'android' && isWindowFocused()) {
+        dispatch(editorActions.closeTextEdit());
+      }
+    });
+    return () => subscription.remove();
+  }, [dispatch]);
 }

@@ -13,11 +13,11 @@ export function useSettledViewport(controller: ViewportController): Viewport {
   useEffect(() => {
     const updateViewport = () =>
       startTransition(() => setViewport(controller.getViewport()));
-    let timeout = setTimeout(updateViewport, 0);
-    const unsubscribe = controller.subscribe(() => {
-      clearTimeout(timeout);
-      timeout = setTimeout(updateViewport, SETTLE_DELAY_MS);
-    });
+    const timeout = setTimeout(updateViewport, 0);
+    const unsubscribe = controller.subscribeDebounced(
+      updateViewport,
+      SETTLE_DELAY_MS,
+    );
     return () => {
       clearTimeout(timeout);
       unsubscribe();

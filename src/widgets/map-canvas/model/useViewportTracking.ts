@@ -11,9 +11,9 @@ import type { Rect, Scene, Viewport } from '@entities/scene/model/types';
 import { useReducedMotion } from '@shared/lib/hooks/useReducedMotion';
 import { useAppSelector } from '@shared/lib/store/hooks';
 
-import { computeInitialViewport } from '../lib/viewportMath';
 import { applyViewportRequest } from './applyViewportRequest';
 import type { ViewportController } from './createViewportController';
+import { useViewportRestoration } from './useViewportRestoration';
 
 type Options = {
   controller: ViewportController;
@@ -37,7 +37,6 @@ export function useViewportTracking({
   const markerTarget =
     useAppSelector(selectTool).kind === 'marker' && selection;
   const previousSceneRef = useRef(scene);
-  const initialViewportRef = useRef(controller.getViewport());
   const previewStartRef = useRef<{ viewport: Viewport; layout: string }>(null);
   const { layout } = scene.tree.map;
 
@@ -54,21 +53,7 @@ export function useViewportTracking({
     controller.setEnvironment({ area, isMotionReduced });
   }, [controller, area, isMotionReduced]);
 
-  // Repeated with the measured labels unless the viewport has moved since.
-  const initializeViewport = useEffectEvent(() => {
-    if (controller.getTargetViewport() === initialViewportRef.current) {
-      const selectedNode = selection && scene.nodesById.get(selection.id);
-      initialViewportRef.current = computeInitialViewport(
-        scene,
-        area,
-        selectedNode ?? scene.root,
-      );
-      controller.setViewport(initialViewportRef.current);
-    } else if (request?.kind === 'center') {
-      applyRequest(request);
-    }
-  });
-  useLayoutEffect(() => initializeViewport(), [scene.isProvisional]);
+  useViewportRestoration(controller, scene);
 
   useLayoutEffect(() => {
     if (request) {

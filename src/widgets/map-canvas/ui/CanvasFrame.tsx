@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 
 import { selectIsOutlineOpen } from '@entities/editor/model/editorSlice';
-import { selectTree } from '@entities/map/model/documentSlice';
 import type { Rect } from '@entities/scene/model/types';
+import { selectCanvasTree } from '@features/study-map/model/selectCanvasTree';
 import { PAPER_COLOR_VALUES } from '@shared/config/mapColors';
 import { useAppSelector } from '@shared/lib/store/hooks';
 
@@ -32,7 +32,7 @@ type Props = {
  */
 export function CanvasFrame({ children, ...inputProps }: Props) {
   const tree = useAppSelector(state =>
-    selectIsOutlineOpen(state) ? null : selectTree(state),
+    selectIsOutlineOpen(state) ? null : selectCanvasTree(state),
   );
   useCanvasKeyboard();
 

@@ -69,6 +69,8 @@ export function CanvasTextInput({ scene, element, frame, text }: Props) {
       placeholder={labelKey && t(`placeholders.${labelKey}`)}
       placeholderTextColor={frame.color + PLACEHOLDER_ALPHA}
       selectionColor={SELECTION_COLOR}
+      // A native view ignores `focus()` until its screen is attached to the window.
+      autoFocus={Platform.OS !== 'web'}
       multiline
       scrollEnabled={false}
       allowFontScaling={false}

@@ -35,6 +35,9 @@ const BENDS = [
   WIDEST_BEND,
 ];
 const MAX_BASE_REACH = 170;
+/** The ends diverge between close ports on one side, where they would form a cusp. */
+const LOOP_CHORD_WEIGHT = -0.4;
+const MAX_LOOP_DISTANCE = 160;
 /** A shorter arrow is mostly arrowhead. */
 const MIN_PREFERRED_LENGTH = 80;
 const SHORTFALL_COST = 7;
@@ -77,12 +80,13 @@ function createCurve(
     addVector(start.normal, end.normal),
     perpendicular,
   );
+  const distance = getDistance(start.point, end.point);
   const reach =
     reachFactor *
-    Math.min(
-      MAX_BASE_REACH,
-      22 * Math.abs(sideways) + 0.33 * getDistance(start.point, end.point),
-    );
+    Math.min(MAX_BASE_REACH, 22 * Math.abs(sideways) + 0.33 * distance);
+  const loopRatio =
+    (Math.abs(sideways) / 2) * Math.max(0, 1 - distance / MAX_LOOP_DISTANCE);
+  const endWeight = chordWeight + (LOOP_CHORD_WEIGHT - chordWeight) * loopRatio;
   // Both ends lean to the same side, so that facing ports are joined by an arc.
   const lean = addVector(ORIGIN, perpendicular, sideways > 0 ? 0.5 : -0.5);
   const getControlPoint = ({ point, normal }: Port, weight: number) =>
@@ -93,8 +97,8 @@ function createCurve(
     );
   return [
     start.point,
-    getControlPoint(start, chordWeight),
-    getControlPoint(end, -chordWeight),
+    getControlPoint(start, endWeight),
+    getControlPoint(end, -endWeight),
     end.point,
   ];
 }

@@ -1,8 +1,9 @@
 import type { ElementReference } from '@abstract/records/tree';
 import { INK_COLOR, RELATION_COLOR } from '@shared/config/mapColors';
 
-import type { LabelFrame, Rect, Scene } from '../../model/types';
+import type { LabelFrame, Rect, Scene, SceneRelation } from '../../model/types';
 import { getRecordSeed } from '../geometry/noise';
+import { getCurvePoint } from '../geometry/polylines';
 import { createCenteredRect } from '../geometry/rects';
 import { getNoteRotation, NOTE_TEXT_STYLE } from '../layout/layoutDecorations';
 import { RELATION_TEXT_STYLE } from '../layout/layoutRelations';
@@ -28,6 +29,20 @@ function createFrame(
   };
 }
 
+/** The placeholder of an empty label extends away from the curve. */
+function getRelationLabelFrame({
+  record,
+  getRoute,
+}: SceneRelation): LabelFrame {
+  const { curve, labelBounds } = getRoute();
+  const placeholderAlign =
+    labelBounds.x > getCurvePoint(curve, 0.5).x ? 'left' : 'right';
+  return createFrame(labelBounds, RELATION_TEXT_STYLE, {
+    color: RELATION_COLOR,
+    textAlign: record.label ? 'center' : placeholderAlign,
+  });
+}
+
 /** Returns `null` for an element that is hidden or cannot have text. */
 export function getLabelFrame(
   scene: Scene,
@@ -42,12 +57,8 @@ export function getLabelFrame(
       : null;
   }
   if (kind === 'relation') {
-    const route = findRelation(scene, id)?.getRoute();
-    return route
-      ? createFrame(route.labelBounds, RELATION_TEXT_STYLE, {
-          color: RELATION_COLOR,
-        })
-      : null;
+    const relation = findRelation(scene, id);
+    return relation ? getRelationLabelFrame(relation) : null;
   }
   const decoration = findDecoration(scene, id);
   if (decoration?.record.kind !== 'note') {

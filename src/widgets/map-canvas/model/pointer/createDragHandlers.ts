@@ -1,4 +1,7 @@
+import { selectTool } from '@entities/editor/model/editorSlice';
+import { selectSelection } from '@entities/map/model/selectionSlice';
 import { addVector, ORIGIN } from '@entities/scene/lib/geometry/points';
+import type { RootState } from '@shared/lib/store/types';
 
 import { computeAutoPanVelocity } from '../../lib/computeAutoPanVelocity';
 import { type PointerInput, samplePointer } from './samplePointer';
@@ -8,11 +11,21 @@ import type { DragOperation, PointerContext } from './types';
 /** Bounds the auto-pan distance after a stalled frame. */
 const MAX_FRAME_DURATION_MS = 50;
 
-type Drag = { operation: DragOperation; input: PointerInput };
+type Drag = {
+  operation: DragOperation;
+  input: PointerInput;
+  unsubscribe: () => void;
+};
+
+/** A change of this value, as by Escape or a deletion, cancels a running drag. */
+function selectDragKey(state: RootState): string {
+  const { kind } = selectTool(state);
+  return kind === 'stroke' ? kind : `${kind} ${selectSelection(state)?.id}`;
+}
 
 /** Runs the edit operation of a drag, with its preview and auto-pan. */
 export function createDragHandlers(context: PointerContext) {
-  const { controller } = context;
+  const { store, controller } = context;
   let drag: Drag | null = null;
 
   const runOperation = (method: 'updateDrag' | 'commitDrag') => {
@@ -24,6 +37,7 @@ export function createDragHandlers(context: PointerContext) {
 
   const cancelDrag = () => {
     if (drag) {
+      drag.unsubscribe();
       drag = null;
       context.setDraggedElement(null);
       context.setLiveOverlay({});
@@ -51,7 +65,16 @@ export function createDragHandlers(context: PointerContext) {
     startDrag(input: PointerInput): boolean {
       const sample = samplePointer(context, input);
       const operation = sample && startDragOperation(context, sample);
-      drag = operation && { operation, input };
+      const dragKey = selectDragKey(store.getState());
+      drag = operation && {
+        operation,
+        input,
+        unsubscribe: store.subscribe(() => {
+          if (selectDragKey(store.getState()) !== dragKey) {
+            cancelDrag();
+          }
+        }),
+      };
       if (drag?.operation.hasAutoPan) {
         scheduleAutoPan(drag, Date.now());
       }

@@ -5,6 +5,7 @@ import { undoEdit } from '@entities/map/model/history/historyThunks';
 
 import { createEditorHarness } from '../../testing/createEditorHarness';
 import { createViewportController } from '../createViewportController';
+import { KEY_ACTION_THUNKS } from '../keyActionThunks';
 import { createGestureTracker } from './createGestureTracker';
 
 jest.mock('@entities/scene/model/fontStore', () =>
@@ -156,6 +157,26 @@ describe('dragging a node', () => {
     expect(y).toBeLessThan(-100);
     expect(canvas.controller.getViewport().y).toBe(y);
     expect(canvas.getPoint('C1').y + y).toBeCloseTo(500, -0.5);
+  });
+});
+
+describe('pressing Escape during a drag', () => {
+  it.each([
+    { kind: 'select' },
+    { kind: 'stroke' },
+    { kind: 'sticker', stickerId: 'star' },
+    { kind: 'relation', fromNodeId: null },
+  ])('cancels the operation of the $kind tool', async tool => {
+    const canvas = await createCanvas();
+    const document = canvas.getDocument();
+    canvas.setTool(tool);
+
+    canvas.holdPointer(canvas.getPoint('A1'), canvas.getPoint('C'));
+    canvas.dispatch(KEY_ACTION_THUNKS.dismiss);
+    canvas.releasePointer();
+
+    expect(canvas.getDocument()).toBe(document);
+    expect(canvas.getState().editor.tool.kind).toBe('select');
   });
 });
 

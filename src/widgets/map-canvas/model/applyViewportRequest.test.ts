@@ -1,0 +1,45 @@
+import { editorActions } from '@entities/editor/model/editorSlice';
+import { getRectCenter } from '@entities/scene/lib/geometry/rects';
+import { listNodesInRect } from '@entities/scene/lib/queries/findNodes';
+import { toggleNodeCollapse } from '@features/edit-node/model/collapseThunks';
+import { selectCoveredNodeIds } from '@features/study-map/model/studySelectors';
+import { startStudy } from '@features/study-map/model/studyThunks';
+
+import { alignPoints, convertToMapRect } from '../lib/viewportMath';
+import { createEditorHarness } from '../testing/createEditorHarness';
+import { applyViewportRequest } from './applyViewportRequest';
+import { createViewportController } from './createViewportController';
+
+jest.mock('@entities/scene/model/fontStore', () =>
+  jest.requireActual('../testing/estimatedFontStore'),
+);
+
+const area = { x: 0, y: 0, width: 300, height: 300 };
+
+it('covers a collapsed subtree in study mode, and then returns to its root', async () => {
+  const editor = await createEditorHarness('R(A(B(C(D(E(F(G)))))))');
+  const controller = createViewportController();
+  controller.setEnvironment({ area, isMotionReduced: true });
+  editor.dispatch(toggleNodeCollapse(editor.getId('A')));
+  const document = editor.getDocument();
+
+  editor.dispatch(startStudy());
+  const studyScene = editor.getScene();
+  expect(selectCoveredNodeIds(editor.getState()).size).toBe(6);
+  controller.setViewport(
+    alignPoints(editor.getPoint('G'), getRectCenter(area), 1),
+  );
+  editor.dispatch(editorActions.stopStudy());
+  applyViewportRequest(
+    controller,
+    editor.getState().editor.viewportRequest,
+    editor.getScene(),
+    studyScene,
+  );
+
+  const visibleRect = convertToMapRect(controller.getViewport(), area);
+  expect(
+    listNodesInRect(editor.getScene(), visibleRect).map(({ id }) => id),
+  ).toContain(editor.getId('A'));
+  expect(editor.getDocument()).toBe(document);
+});

@@ -1,0 +1,72 @@
+import { useEffectEvent, useLayoutEffect, useRef } from 'react';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { selectViewportRequest } from '@entities/editor/model/editorSlice';
+import { selectSelection } from '@entities/map/model/selectionSlice';
+import { subtractPoints } from '@entities/scene/lib/geometry/points';
+import type { Scene } from '@entities/scene/model/types';
+import { useAppStore } from '@shared/lib/store/hooks';
+
+import { computeInitialViewport } from '../lib/computeInitialViewport';
+import { computeRevealViewport } from '../lib/viewportMath';
+import { applyViewportRequest } from './applyViewportRequest';
+import type { ViewportController } from './createViewportController';
+import { selectStoredViewport, storeViewport } from './storedViewports';
+
+const STORE_DELAY_MS = 500;
+
+/** Opens a map at its last viewport, and keeps its centre through a rotation. */
+export function useViewportRestoration(
+  controller: ViewportController,
+  scene: Scene,
+): void {
+  const store = useAppStore();
+  const { width, height } = useSafeAreaFrame();
+  const screenCenter = { x: width / 2, y: height / 2 };
+  const screenCenterRef = useRef(screenCenter);
+  const initialViewportRef = useRef(controller.getTargetViewport());
+  const mapId = scene.tree.map.id;
+
+  const updateViewport = useEffectEvent(() => {
+    const state = store.getState();
+    const request = selectViewportRequest(state);
+    const offset = subtractPoints(screenCenter, screenCenterRef.current);
+    screenCenterRef.current = screenCenter;
+    if (controller.getTargetViewport() === initialViewportRef.current) {
+      const area = controller.getArea();
+      const node = scene.nodesById.get(selectSelection(state)?.id ?? '');
+      const viewport = computeInitialViewport(
+        scene,
+        area,
+        selectStoredViewport(state, mapId, screenCenter),
+      );
+      initialViewportRef.current = node?.parent
+        ? computeRevealViewport(viewport, node, area)
+        : viewport;
+      controller.setViewport(initialViewportRef.current);
+    } else if (offset.x !== 0) {
+      controller.panViewport(offset);
+    } else if (request?.kind === 'center') {
+      applyViewportRequest(controller, request, scene);
+    }
+  });
+  // A change of height alone can be the soft keyboard.
+  useLayoutEffect(() => updateViewport(), [scene.isProvisional, width]);
+
+  useLayoutEffect(() => {
+    const storeMovedViewport = () => {
+      const viewport = controller.getTargetViewport();
+      if (viewport !== initialViewportRef.current) {
+        store.dispatch(storeViewport(mapId, viewport, screenCenterRef.current));
+      }
+    };
+    const unsubscribe = controller.subscribeDebounced(
+      storeMovedViewport,
+      STORE_DELAY_MS,
+    );
+    return () => {
+      unsubscribe();
+      storeMovedViewport();
+    };
+  }, [controller, store, mapId]);
+}
