@@ -62,6 +62,12 @@ async function loadAppleTokenRevoker() {
   });
 }
 
+/** A verifier caches OCSP results or an access token, so calls share one. */
+function memoizeLoader<Value>(load: () => Promise<Value>) {
+  let promise: Promise<Value> | undefined;
+  return () => (promise ??= load());
+}
+
 const app = initializeApp();
 
 module.exports = createFunctions(
@@ -69,8 +75,8 @@ module.exports = createFunctions(
     firestore: getFirestore(app),
     auth: getAuth(app),
     getTime: Date.now,
-    loadAppleVerifier,
-    loadGoogleVerifier,
+    loadAppleVerifier: memoizeLoader(loadAppleVerifier),
+    loadGoogleVerifier: memoizeLoader(loadGoogleVerifier),
     loadAppleTokenRevoker,
   },
   [applePrivateKey],

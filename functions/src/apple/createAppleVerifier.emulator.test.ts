@@ -241,7 +241,7 @@ describe('a notification', () => {
     expect((await server.readEntitlement(device)).plus).toBe(true);
   });
 
-  it('applies a billing grace period and a cancellation', async () => {
+  it('applies a billing grace period, and dates the lapse from its end', async () => {
     await submitProof(transactions.purchase, signRenewalInfo());
     server.clock.time = getDayTime(31);
     await postNotification(
@@ -260,6 +260,13 @@ describe('a notification', () => {
       expiresAt: formatDay(46),
       renewingProduct: null,
     });
+
+    server.clock.time = getDayTime(90);
+    await postNotification(
+      transactions.purchase,
+      signRenewalInfo({ autoRenewStatus: 0, signedDate: getDayTime(90) }),
+    );
+    expect((await server.readEntitlement(device)).lapsedAt).toBe(formatDay(46));
   });
 
   it('changes nothing unless both the payload and its transaction verify', async () => {

@@ -253,3 +253,49 @@ it('does not let a plan change give one subscription to a second account', async
   );
   expect((await server.readEntitlement(device)).plus).toBe(true);
 });
+
+it('restores the account of a subscription that is resumed in the Play Store', async () => {
+  mockSubscription('expired');
+  await submitProof('expired');
+  server.clock.time = getDayTime(200);
+  mockSubscription('resumed', {
+    outOfAppPurchaseContext: { expiredPurchaseToken: 'expired' },
+    item: { expiryTime: formatDay(230) },
+  });
+
+  await publishSubscriptionChange('resumed');
+
+  expect((await server.readEntitlement(device)).expiresAt).toBe(formatDay(230));
+});
+
+it('accepts a token that expired too long ago for a lookup, and keeps its lapse date', async () => {
+  mockSubscription('token');
+  await submitProof('token');
+  server.clock.time = getDayTime(100);
+  mockSubscription('token', {}, 410);
+
+  expect(await submitProof('token')).toMatchObject({
+    plus: false,
+    lapsedAt: formatDay(30),
+  });
+});
+
+it.each([
+  ['ON_HOLD', 60],
+  ['EXPIRED', 40],
+])(
+  'dates the lapse from the end of a grace period that becomes %s on day %d',
+  async (state, dayCount) => {
+    mockSubscription('token', {
+      subscriptionState: 'SUBSCRIPTION_STATE_IN_GRACE_PERIOD',
+      item: { expiryTime: formatDay(60) },
+    });
+    await submitProof('token');
+    server.clock.time = getDayTime(dayCount);
+    mockSubscription('token', {
+      subscriptionState: `SUBSCRIPTION_STATE_${state}`,
+    });
+
+    expect((await submitProof('token')).lapsedAt).toBe(formatDay(dayCount));
+  },
+);

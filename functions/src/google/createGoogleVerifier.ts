@@ -18,8 +18,11 @@ import {
 
 const packageName = APPLICATION_ID;
 const VOIDED_PRODUCT_TYPE_SUBSCRIPTION = 1;
-// 410 is the response for a subscription that expired over 60 days ago.
-const INVALID_TOKEN_STATUSES = [400, 404, 410];
+// The response for a subscription that expired over 60 days ago.
+const GONE_STATUS = 410;
+const INVALID_TOKEN_STATUSES = [400, 404, GONE_STATUS];
+
+type HttpError = { status?: number };
 
 const tokenSchema = z.object({ purchaseToken: z.string() });
 const notificationSchema = z.object({
@@ -34,7 +37,7 @@ const notificationSchema = z.object({
     .optional(),
 });
 
-function throwLookupError({ status }: { status?: number }): never {
+function throwLookupError({ status }: HttpError): never {
   throw new CallableError(
     status && INVALID_TOKEN_STATUSES.includes(status)
       ? 'purchaseInvalid'
@@ -45,7 +48,7 @@ function throwLookupError({ status }: { status?: number }): never {
 
 // Google refunds a purchase that stays unacknowledged for three days. The
 // device acknowledges too, and may have done so since the lookup.
-function logAcknowledgementError({ status }: { status?: number }): void {
+function logAcknowledgementError({ status }: HttpError): void {
   logger.warn(`Acknowledgement failed with status ${status}`);
 }
 
@@ -55,9 +58,15 @@ export function createGoogleVerifier(
 ): GoogleVerifier {
   async function verifySubscription(token: string): Promise<PurchaseUpdate> {
     const verifiedAt = getTime();
-    const { data } = await purchases.subscriptionsv2
+    const response = await purchases.subscriptionsv2
       .get({ packageName, token })
-      .catch(throwLookupError);
+      .catch((error: HttpError) =>
+        error.status === GONE_STATUS ? null : throwLookupError(error),
+      );
+    if (!response) {
+      return createVoidedUpdate(token, verifiedAt);
+    }
+    const { data } = response;
     const update = readGoogleSubscription(token, data, verifiedAt);
     if (data.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING') {
       await purchases.subscriptions

@@ -16,11 +16,12 @@ const PENDING_STATES = [
   'SUBSCRIPTION_STATE_PENDING',
   'SUBSCRIPTION_STATE_PENDING_PURCHASE_CANCELED',
 ];
+const GRACE_PERIOD_STATE = 'SUBSCRIPTION_STATE_IN_GRACE_PERIOD';
 // CANCELED means that renewal is off; access lasts until `expiryTime`.
 const ENTITLED_STATES = [
   'SUBSCRIPTION_STATE_ACTIVE',
   'SUBSCRIPTION_STATE_CANCELED',
-  'SUBSCRIPTION_STATE_IN_GRACE_PERIOD',
+  GRACE_PERIOD_STATE,
 ];
 
 /** A purchase token is a bearer proof, so only its hash is stored. */
@@ -96,7 +97,10 @@ export function readGoogleSubscription(
   const isTrial =
     item.offerPhase?.freeTrial !== undefined ||
     item.offerPhase?.prorationPeriod?.originalOfferPhaseType === 'FREE_TRIAL';
-  const { linkedPurchaseToken, startTime } = subscription;
+  // The second is set by resubscribing in the Play Store, outside the app.
+  const predecessorToken =
+    subscription.linkedPurchaseToken ??
+    subscription.outOfAppPurchaseContext?.expiredPurchaseToken;
 
   return {
     id: getPurchaseId(purchaseToken),
@@ -111,14 +115,16 @@ export function readGoogleSubscription(
     },
     renewal: {
       renewingProduct: item.autoRenewingPlan?.autoRenewEnabled ? product : null,
-      gracePeriodEndsAt: null,
+      gracePeriodEndsAt: state === GRACE_PERIOD_STATE ? expiresAt : null,
       verifiedAt,
     },
     voidedAt: null,
-    predecessor: linkedPurchaseToken
+    predecessor: predecessorToken
       ? {
-          id: getPurchaseId(linkedPurchaseToken),
-          replacedAt: new Date(startTime ?? verifiedAt).toISOString(),
+          id: getPurchaseId(predecessorToken),
+          replacedAt: new Date(
+            subscription.startTime ?? verifiedAt,
+          ).toISOString(),
         }
       : undefined,
   };

@@ -15,6 +15,7 @@ export async function getPurchaseRecord(
       renewal: null,
       voidedAt: null,
       successorId: null,
+      maxGracePeriodEndsAt: null,
     }
   );
 }

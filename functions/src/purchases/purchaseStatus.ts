@@ -1,6 +1,11 @@
 import type { Purchase } from '@abstract/entitlement/types';
 
-import type { PurchasePeriod, PurchaseStatus, RenewalStatus } from './types';
+import type {
+  PurchasePeriod,
+  PurchaseRecord,
+  PurchaseStatus,
+  RenewalStatus,
+} from './types';
 
 function selectGreater<Value>(
   first: Value | null,
@@ -27,43 +32,63 @@ function compareRenewals(first: RenewalStatus, second: RenewalStatus): number {
   return first.verifiedAt - second.verifiedAt;
 }
 
+function compareDates(first: string, second: string): number {
+  return Date.parse(first) - Date.parse(second);
+}
+
 /** Idempotent and independent of order, as store notifications require. */
-export function mergePurchaseStatus<Stored extends PurchaseStatus>(
-  stored: Stored,
+export function mergePurchaseStatus(
+  stored: PurchaseRecord,
   { period = null, renewal = null, voidedAt = null }: Partial<PurchaseStatus>,
-): Stored {
+): PurchaseRecord {
   return {
     ...stored,
     period: selectGreater(stored.period, period, comparePeriods),
     renewal: selectGreater(stored.renewal, renewal, compareRenewals),
-    voidedAt: selectGreater(
-      stored.voidedAt,
-      voidedAt,
-      (first, second) => Date.parse(second) - Date.parse(first),
+    voidedAt: selectGreater(stored.voidedAt, voidedAt, (first, second) =>
+      compareDates(second, first),
+    ),
+    maxGracePeriodEndsAt: selectGreater(
+      stored.maxGracePeriodEndsAt,
+      renewal?.gracePeriodEndsAt ?? null,
+      compareDates,
     ),
   };
 }
 
-/** Returns `null` while no store has reported a paid or trial period. */
-export function toPurchase({
-  period,
+/**
+ * Returns 0 if there was no billing grace period. A store stops reporting one
+ * when it ends, which must not move the lapse and its deadlines earlier.
+ */
+function getGracePeriodEndTime({
   renewal,
-  voidedAt,
-}: PurchaseStatus): Purchase | null {
+  maxGracePeriodEndsAt,
+}: PurchaseRecord): number {
+  if (!renewal || !maxGracePeriodEndsAt) {
+    return 0;
+  }
+  return renewal.gracePeriodEndsAt
+    ? Date.parse(renewal.gracePeriodEndsAt)
+    : Math.min(Date.parse(maxGracePeriodEndsAt), renewal.verifiedAt);
+}
+
+/** Returns `null` while no store has reported a paid or trial period. */
+export function convertToPurchase(record: PurchaseRecord): Purchase | null {
+  const { period, renewal, voidedAt } = record;
   if (!period) {
     return null;
   }
   const { product, trialEndsAt, expiresAt } = period;
-  const gracePeriodEndsAt = renewal?.gracePeriodEndsAt;
-  // A subscription renews unless the store has said otherwise.
+  // A subscription renews unless the store has reported otherwise.
   const defaultRenewingProduct = product === 'lifetime' ? null : product;
   return {
     product,
     trialEndsAt,
     expiresAt:
-      expiresAt && gracePeriodEndsAt && gracePeriodEndsAt > expiresAt
-        ? gracePeriodEndsAt
-        : expiresAt,
+      expiresAt &&
+      new Date(
+        Math.max(Date.parse(expiresAt), getGracePeriodEndTime(record)),
+      ).toISOString(),
     revokedAt: period.revokedAt ?? voidedAt,
     renewingProduct: renewal ? renewal.renewingProduct : defaultRenewingProduct,
   };

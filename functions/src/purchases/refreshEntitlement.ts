@@ -11,7 +11,7 @@ import {
   saveSpace,
 } from '../spaces/spaceRepository';
 import { listPurchaseRecords } from './purchaseRepository';
-import { toPurchase } from './purchaseStatus';
+import { convertToPurchase } from './purchaseStatus';
 
 /**
  * Derives the entitlement of `uid` from its purchases, and writes it with
@@ -23,7 +23,7 @@ export async function refreshEntitlement(
 ): Promise<Entitlement> {
   const records = await listPurchaseRecords(work, uid);
   const entitlement = deriveEntitlement(
-    records.flatMap(record => toPurchase(record) ?? []),
+    records.flatMap(record => convertToPurchase(record) ?? []),
     work.now,
   );
   const { hasVerifiedPurchase } = await getUserIndex(work, uid);

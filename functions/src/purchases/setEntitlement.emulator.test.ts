@@ -123,3 +123,33 @@ it('transfers a purchase on confirmation, and starts the lapse of the previous a
   expect((await server.readEntitlement(other)).plus).toBe(false);
   expect((await server.readSpace(spaceId)).writableUntil).toBeNull();
 });
+
+it('never transfers a purchase from an account to an anonymous uid', async () => {
+  const { owner } = await server.createAccountSpace(LIFETIME);
+  const anonymous = await server.createAnonymousDevice();
+
+  await expectRefusal(
+    anonymous.call('setEntitlement', {
+      proofs: [server.createProof(LIFETIME)],
+      allowsTransfer: true,
+    }),
+    'accountRequired',
+  );
+  expect((await server.readEntitlement(owner)).plus).toBe(true);
+});
+
+it('leaves an expired purchase with its account, without refusing the call', async () => {
+  const { owner } = await server.createAccountSpace();
+  const expiredProof = server.createProof();
+  const other = await server.createAccountDevice();
+  server.clock.time = getDayTime(40);
+
+  const { entitlement } = await other.call('setEntitlement', {
+    proofs: [expiredProof, server.createProof(LIFETIME)],
+  });
+
+  expect(entitlement.product).toBe('lifetime');
+  expect((await server.readDocument('purchases/fake:subscription')).uid).toBe(
+    owner.uid,
+  );
+});

@@ -1,11 +1,13 @@
+import { isPurchaseActive } from '@abstract/entitlement/deriveEntitlement';
 import type { PurchaseProof } from '@abstract/entitlement/types';
 
 import { CallableError } from '../callables/CallableError';
-import { type Caller, findUser } from '../callables/caller';
+import { assertAccount, type Caller, findUser } from '../callables/caller';
 import type { CallableHandler } from '../callables/types';
 import { runUnitOfWork } from '../database/unitOfWork';
 import { updateUserIndex } from '../database/userIndex';
 import type { ServerDependencies } from '../types';
+import { convertToPurchase } from './purchaseStatus';
 import { bindPurchase, recordPurchase } from './recordPurchase';
 import { refreshEntitlement } from './refreshEntitlement';
 import type { PurchaseUpdate } from './types';
@@ -36,6 +38,10 @@ export const setEntitlement: CallableHandler<'setEntitlement'> = async (
   caller,
   { proofs, allowsTransfer },
 ) => {
+  // A transfer starts an account's lapse, and an anonymous uid cannot use it.
+  if (allowsTransfer) {
+    assertAccount(caller);
+  }
   const verifications = await Promise.allSettled(
     proofs.map(proof => verifyProof(dependencies, proof)),
   );
@@ -57,19 +63,20 @@ export const setEntitlement: CallableHandler<'setEntitlement'> = async (
           await bindPurchase(work, record, caller.uid);
           continue;
         }
-        // The device still has Plus from its store, so the paper and stickers
-        // that it places have to sync.
-        if (record.period) {
-          await updateUserIndex(work, caller.uid, {
-            hasVerifiedPurchase: true,
-          });
+        const purchase = convertToPurchase(record);
+        if (!purchase) {
+          continue;
         }
-        errors.push(
-          new CallableError(
-            'purchaseAlreadyBound',
-            'The purchase is bound to another account and allowsTransfer is false',
-          ),
-        );
+        // The paper and stickers that the device placed still have to sync.
+        await updateUserIndex(work, caller.uid, { hasVerifiedPurchase: true });
+        if (isPurchaseActive(purchase, work.now)) {
+          errors.push(
+            new CallableError(
+              'purchaseAlreadyBound',
+              'The purchase is bound to another account and allowsTransfer is false',
+            ),
+          );
+        }
       }
       return {
         entitlement: await refreshEntitlement(work, caller.uid),

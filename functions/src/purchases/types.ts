@@ -9,7 +9,7 @@ import type {
 export type PurchasePeriod = Omit<Purchase, 'renewingProduct'> & {
   /** Increases with each renewal. */
   sequenceNumber: number;
-  /** When the store vouched for these values, in epoch milliseconds. */
+  /** When the store signed or returned these values, in epoch milliseconds. */
   verifiedAt: number;
 };
 
@@ -24,12 +24,12 @@ export type PurchaseStatus = {
   id: string;
   period: PurchasePeriod | null;
   renewal: RenewalStatus | null;
-  /** Ends the purchase for good, whatever `period` says later. */
+  /** Ends the purchase permanently, regardless of a later `period`. */
   voidedAt: string | null;
 };
 
 export type PurchaseUpdate = PurchaseStatus & {
-  /** The purchase that this one replaced through a plan change. */
+  /** The purchase that this one replaced by a plan change or resubscription. */
   predecessor?: { id: string; replacedAt: string };
 };
 
@@ -37,6 +37,8 @@ export type PurchaseUpdate = PurchaseStatus & {
 export type PurchaseRecord = PurchaseStatus & {
   uid: string | null;
   successorId: string | null;
+  /** The latest `gracePeriodEndsAt` that the store has ever reported. */
+  maxGracePeriodEndsAt: string | null;
 };
 
 /**

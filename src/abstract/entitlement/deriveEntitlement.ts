@@ -16,6 +16,10 @@ function getEndTime({ expiresAt, revokedAt }: Purchase): number {
   );
 }
 
+export function isPurchaseActive(purchase: Purchase, now: number): boolean {
+  return purchase.revokedAt === null && getEndTime(purchase) > now;
+}
+
 function findLongestPurchase(purchases: readonly Purchase[]) {
   const endTime = Math.max(...purchases.map(getEndTime));
   return purchases.find(purchase => getEndTime(purchase) === endTime);
@@ -26,8 +30,8 @@ export function deriveEntitlement(
   purchases: readonly Purchase[],
   now: number,
 ): Entitlement {
-  const activePurchases = purchases.filter(
-    purchase => purchase.revokedAt === null && getEndTime(purchase) > now,
+  const activePurchases = purchases.filter(purchase =>
+    isPurchaseActive(purchase, now),
   );
   const plus = activePurchases.length > 0;
   const purchase = findLongestPurchase(plus ? activePurchases : purchases);

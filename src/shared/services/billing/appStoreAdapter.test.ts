@@ -96,6 +96,11 @@ it.each([
     { expirationTime: getDayTime(-1), gracePeriodEndTime: getDayTime(5) },
   ],
   [
+    'a renewal after a billing grace period',
+    true,
+    { expirationTime: getDayTime(5), gracePeriodEndTime: getDayTime(-1) },
+  ],
+  [
     'a cancelled but paid period',
     true,
     { expirationTime: getDayTime(5), isAutoRenewing: false },

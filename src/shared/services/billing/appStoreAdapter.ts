@@ -17,6 +17,7 @@ function formatTime(time: number | undefined): string | null {
 
 function convertTransaction(transaction: NativePurchase): StorePurchase[] {
   const { productId, signedTransaction, signedRenewalInfo } = transaction;
+  const { expirationTime, gracePeriodEndTime = 0 } = transaction;
   const product = findAppleProduct(productId);
   if (!product || !signedTransaction || transaction.isFamilyShared) {
     return [];
@@ -29,11 +30,9 @@ function convertTransaction(transaction: NativePurchase): StorePurchase[] {
   return [
     {
       product,
-      trialEndsAt: transaction.isTrial
-        ? formatTime(transaction.expirationTime)
-        : null,
+      trialEndsAt: transaction.isTrial ? formatTime(expirationTime) : null,
       expiresAt: formatTime(
-        transaction.gracePeriodEndTime ?? transaction.expirationTime,
+        expirationTime && Math.max(expirationTime, gracePeriodEndTime),
       ),
       revokedAt: formatTime(transaction.revocationTime),
       renewingProduct: renewingProduct === 'lifetime' ? null : renewingProduct,

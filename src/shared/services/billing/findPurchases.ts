@@ -1,9 +1,5 @@
-import { deriveEntitlement } from '@abstract/entitlement/deriveEntitlement';
+import { isPurchaseActive } from '@abstract/entitlement/deriveEntitlement';
 import type { Purchase } from '@abstract/entitlement/types';
-
-export function isPurchaseActive(purchase: Purchase, time: number): boolean {
-  return deriveEntitlement([purchase], time).plus;
-}
 
 export function findActiveSubscription<Item extends Purchase>(
   purchases: Item[],
