@@ -11,6 +11,7 @@ import {
 import { entitlementReducer } from '@entities/entitlement/model/entitlementSlice';
 import {
   selectEntitlement,
+  selectConfirmedSources,
   selectHasEverHadPlus,
   selectHasPlus,
   selectPlusState,
@@ -51,6 +52,7 @@ jest.mock('@features/purchase-plus/api/listenToEntitlement', () => ({
 const NOW = Date.parse('2027-01-10T12:00:00.000Z');
 const MINUTE_MS = 60_000;
 const LIFETIME = { ...FREE_ENTITLEMENT, plus: true, product: 'lifetime' };
+const STORE_UNAVAILABLE_ERROR = { details: { reason: 'storeUnavailable' } };
 const ANONYMOUS_USER = { uid: 'uid', account: null };
 const SIGNED_IN_USER = {
   uid: 'uid',
@@ -161,7 +163,7 @@ describe('entitlement', () => {
     expect(laterApp.select(selectPlusState)).toBe('active');
   });
 
-  it('keeps a cached store purchase while the store does not respond', async () => {
+  it('uses the cached purchases, also for notices, while the store does not respond', async () => {
     const { storage, buyProduct } = await launchApp();
     await buyProduct('annual');
 
@@ -171,6 +173,20 @@ describe('entitlement', () => {
     });
 
     expect(app.select(selectPlusState)).toBe('active');
+    expect(app.select(selectConfirmedSources).store).toBe(false);
+    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+    expect(app.select(selectConfirmedSources).store).toBe(true);
+  });
+
+  it('reports a plan that renews in another store beside lifetime', async () => {
+    const app = await launchApp({ user: SIGNED_IN_USER });
+    await app.buyProduct('lifetime');
+
+    emitAccountEntitlement({ ...LIFETIME, renewingProduct: 'monthly' });
+    expect(app.select(selectRedundantPlan)).toBe('monthly');
+
+    emitAccountEntitlement(LIFETIME);
+    expect(app.select(selectRedundantPlan)).toBeNull();
   });
 
   it('caches the account entitlement, and clears only that one on sign-out', async () => {
@@ -254,6 +270,18 @@ describe('proof submission', () => {
 
     expect(await app.dispatch(restorePurchases())).toBe('transferRequired');
     expect(await app.dispatch(linkPurchases(true))).toBe('restored');
+
+    await app.setUser(ANONYMOUS_USER);
+    expect(await app.dispatch(restorePurchases())).toBe('restored');
+  });
+
+  it('retries while the server cannot reach the store', async () => {
+    const app = await launchApp({ user: SIGNED_IN_USER });
+    app.callFunction.mockRejectedValueOnce(STORE_UNAVAILABLE_ERROR);
+    await app.buyProduct('lifetime');
+    await jest.advanceTimersByTimeAsync(5 * MINUTE_MS);
+
+    expect(app.callFunction).toHaveBeenCalledTimes(2);
   });
 });
 
@@ -343,6 +371,29 @@ it('announces each lapse stage once, and the deletion notice every time', async 
     ['deletionNotice', true, true],
   ]);
 
+  app.callFunction.mockReturnValue(new Promise(jest.fn()));
   await app.buyProduct('annual');
   expect(app.select(selectIsLapseNoticeDue)).toBe(false);
 });
+
+it.each([
+  ['moved to another account', 'mockResolvedValue', {}],
+  ['cannot be verified', 'mockRejectedValue', STORE_UNAVAILABLE_ERROR],
+])(
+  'gives the deletion notice on a device whose active purchase %s',
+  async (_cause, mockMethodName, response) => {
+    const app = await launchApp({ user: SIGNED_IN_USER });
+    app.callFunction[mockMethodName](response);
+    await app.buyProduct('lifetime');
+    emitAccountEntitlement({
+      ...LIFETIME,
+      plus: false,
+      lapsedAt: new Date(NOW).toISOString(),
+    });
+    await advanceToDay(335);
+
+    expect(app.select(selectCloudLapse)).toMatchObject({
+      state: 'deletionNotice',
+    });
+  },
+);

@@ -13,6 +13,8 @@ import type { AppDependencies, AppStore } from '@shared/lib/store/types';
 import { watchSelector } from '@shared/lib/store/watchSelector';
 
 const REFRESH_INTERVAL_MS = 60_000;
+/** After this, notices use the cached purchases instead of waiting for the store. */
+const STORE_TIMEOUT_MS = 3000;
 
 /** Keeps the entitlement current. Returns the function that stops the job. */
 export function startEntitlementJob(
@@ -34,12 +36,14 @@ export function startEntitlementJob(
   if (!billing) {
     confirmStore();
   }
+  const storeTimeoutId = setTimeout(confirmStore, STORE_TIMEOUT_MS);
   const intervalId = setInterval(refreshEntitlement, REFRESH_INTERVAL_MS);
   const appStateSubscription = AppState.addEventListener(
     'change',
     refreshEntitlement,
   );
   const stopCallbacks = [
+    () => clearTimeout(storeTimeoutId),
     () => clearInterval(intervalId),
     () => appStateSubscription.remove(),
     billing?.onEntitlementChange(storePurchases => {

@@ -1,13 +1,13 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { CallableErrorReason } from '@abstract/callables/types';
 import type { Entitlement } from '@abstract/entitlement/types';
 import type { StorePurchase } from '@shared/services/billing/types';
+import type { FailureReason } from '@shared/services/firebase/getFailureReason';
 
 export type ProofSubmission = {
   /** Identifies the user and the purchase states that were sent. */
   key: string;
-  refusalReason: CallableErrorReason | null;
+  refusalReason: FailureReason | null;
 };
 
 /** The persisted part of the state, which keeps Plus usable offline. */

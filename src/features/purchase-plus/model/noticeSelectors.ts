@@ -29,10 +29,12 @@ const LAPSE_STATES = [
 /** The plan that a lifetime owner would still be charged for. */
 export function selectRedundantPlan(state: RootState) {
   const subscription = selectSubscription(state);
-  if (selectPlusState(state) !== 'lifetime' || !subscription?.renewingProduct) {
+  // A plan in another store appears only in the account's lifetime entitlement.
+  const { renewingProduct } = subscription ?? selectEntitlement(state);
+  if (selectPlusState(state) !== 'lifetime' || !renewingProduct) {
     return null;
   }
-  return subscription.isPlanKnown ? subscription.renewingProduct : 'unknown';
+  return subscription?.isPlanKnown === false ? 'unknown' : renewingProduct;
 }
 
 /** The running trial, unless its end neither charges the user nor ends Plus. */
@@ -59,9 +61,9 @@ export const selectTrial = createSelector(
   },
 );
 
-/** True while a store purchase is expected to renew the account's entitlement. */
+/** True until the server responds to a store purchase that may renew the account. */
 const selectIsAccountRenewalExpected = (state: RootState) =>
-  selectHasPlus(state) && !selectCurrentSubmission(state)?.refusalReason;
+  selectHasPlus(state) && !selectCurrentSubmission(state);
 
 /** The state of the signed-in account's cloud maps after a lapse. */
 export const selectCloudLapse = createSelector(

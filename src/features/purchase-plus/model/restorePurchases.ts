@@ -1,3 +1,4 @@
+import { selectAccount } from '@entities/account/model/accountSlice';
 import { selectHasStorePlus } from '@entities/entitlement/model/selectors';
 import type { AppThunk } from '@shared/lib/store/types';
 import { getFailureReason } from '@shared/services/firebase/getFailureReason';
@@ -11,12 +12,12 @@ export type RestoreResult =
 export function linkPurchases(
   allowsTransfer: boolean,
 ): AppThunk<Promise<RestoreResult>> {
-  return async dispatch => {
+  return async (dispatch, getState) => {
     const failureReason = await dispatch(sendProofs(allowsTransfer)).catch(
       getFailureReason,
     );
     if (failureReason === 'purchaseAlreadyBound' && !allowsTransfer) {
-      return 'transferRequired';
+      return selectAccount(getState()) ? 'transferRequired' : 'restored';
     }
     return failureReason ? 'unverified' : 'restored';
   };

@@ -1,6 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import type { CallableErrorReason } from '@abstract/callables/types';
 import { selectAccount, selectUid } from '@entities/account/model/accountSlice';
 import { updateEntitlementCache } from '@entities/entitlement/model/entitlementCache';
 import {
@@ -13,8 +12,9 @@ import {
   getFailureReason,
 } from '@shared/services/firebase/getFailureReason';
 
-/** Refusals that a retry with the same proofs would repeat. */
-const FINAL_REFUSAL_REASONS: CallableErrorReason[] = [
+/** The `refusalReason` values that a retry with the same proofs would repeat. */
+const FINAL_RESPONSES: (FailureReason | null)[] = [
+  null,
   'purchaseAlreadyBound',
   'purchaseFamilyShared',
   'purchaseInvalid',
@@ -57,28 +57,20 @@ export function sendProofs(
       return null;
     }
     const proofs = selectStorePurchases(getState()).map(({ proof }) => proof);
-    const recordResponse = (refusalReason: CallableErrorReason | null) =>
-      dispatch(
-        updateEntitlementCache({ lastSubmission: { key, refusalReason } }),
-      );
+    let refusalReason: FailureReason | null = null;
     try {
       const { callFunction } = await loadFirebaseClient();
       await callFunction('setEntitlement', { proofs, allowsTransfer });
-      recordResponse(null);
-      return null;
     } catch (error) {
-      const failureReason = getFailureReason(error);
-      if (failureReason === 'unreachable') {
+      refusalReason = getFailureReason(error);
+      if (refusalReason === 'unreachable') {
         throw error;
       }
-      const finalReason = FINAL_REFUSAL_REASONS.find(
-        reason => reason === failureReason,
-      );
-      if (finalReason) {
-        recordResponse(finalReason);
-      }
-      return failureReason;
     }
+    dispatch(
+      updateEntitlementCache({ lastSubmission: { key, refusalReason } }),
+    );
+    return refusalReason;
   };
 }
 
@@ -90,7 +82,8 @@ export function createPurchaseSubmitter(): () => AppThunk<Promise<void>> {
   let lastCall = Promise.resolve();
   return () => (dispatch, getState) => {
     const submitProofs = async () => {
-      if (!selectCurrentSubmission(getState())) {
+      const submission = selectCurrentSubmission(getState());
+      if (!submission || !FINAL_RESPONSES.includes(submission.refusalReason)) {
         await dispatch(sendProofs(false));
       }
     };

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { updateEntitlementCache } from '@entities/entitlement/model/entitlementCache';
+import { selectHasPlus } from '@entities/entitlement/model/selectors';
 import { useAppDispatch, useAppSelector } from '@shared/lib/store/hooks';
 import { ConfirmDialog } from '@shared/ui/ConfirmDialog';
 
@@ -18,6 +19,8 @@ export function LapseNotice() {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const noticeKey = useAppSelector(selectLapseNoticeKey);
+  // True when this device's store purchase does not apply to the account.
+  const hasPlus = useAppSelector(selectHasPlus);
   const cloudLapseText = useCloudLapseText();
   const planSummary = usePlanSummary();
   const { isOpen, closeNotice } = useNoticeVisibility(
@@ -35,15 +38,15 @@ export function LapseNotice() {
       title={cloudLapseText?.title ?? t('lapse.ended.title')}
       message={
         cloudLapseText
-          ? `${cloudLapseText.message}\n\n${planSummary}`
+          ? `${cloudLapseText.message}\n\n${hasPlus ? t('lapse.notLinked') : planSummary}`
           : planSummary
       }
       cancelLabel={t('lapse.notNow')}
-      confirmLabel={t('manage.resubscribe')}
+      confirmLabel={t(hasPlus ? 'trialReminder.review' : 'manage.resubscribe')}
       onCancel={dismissNotice}
       onConfirm={() => {
         dismissNotice();
-        navigation.navigate('Paywall');
+        navigation.navigate(hasPlus ? 'Plus' : 'Paywall');
       }}
     />
   );

@@ -9,6 +9,8 @@ import { Panel } from '@shared/ui/Panel';
 import { ScreenFrame } from '@shared/ui/ScreenFrame';
 import { Box, XStack, YStack } from '@shared/ui/Stacks';
 
+const CLOSE_ROW_HEIGHT = 64;
+
 type Props = { showcase: ReactNode; children: ReactNode; onClose: () => void };
 
 export function PaywallLayout({ showcase, children, onClose }: Props) {
@@ -38,7 +40,13 @@ export function PaywallLayout({ showcase, children, onClose }: Props) {
         }}
       >
         {isWide ? (
-          <XStack width="100%" maxWidth={1040} gap={48} padding={32}>
+          <XStack
+            width="100%"
+            maxWidth={1040}
+            gap={48}
+            paddingHorizontal={32}
+            paddingVertical={CLOSE_ROW_HEIGHT}
+          >
             <Box flex={1}>{showcase}</Box>
             <Panel width="50%" maxWidth={440} padding={24} gap={12}>
               {children}

@@ -18,7 +18,7 @@ export function AccountLinkBanner() {
   const account = useAppSelector(selectAccount);
   const hasPlus = useAppSelector(selectHasPlus);
   const hasAccountPlus = useAppSelector(selectHasAccountPlus);
-  const refusalReason = useAppSelector(selectCurrentSubmission)?.refusalReason;
+  const submission = useAppSelector(selectCurrentSubmission);
 
   if (!hasPlus) {
     return null;
@@ -36,14 +36,14 @@ export function AccountLinkBanner() {
       />
     );
   }
-  if (hasAccountPlus || !refusalReason) {
+  if (hasAccountPlus || !submission) {
     return null;
   }
   return (
     <Banner
       tone="warning"
       message={t(
-        refusalReason === 'purchaseAlreadyBound'
+        submission.refusalReason === 'purchaseAlreadyBound'
           ? 'manage.boundElsewhere'
           : 'manage.unverified',
       )}
