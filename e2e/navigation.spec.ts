@@ -34,6 +34,26 @@ test('each screen has a URL that survives reload and Back on a sub-path', async 
   await expect(page.getByText('a cloud store in Tokyo')).toBeVisible();
 });
 
+test('the Back of the browser keeps the state of the screens beneath', async ({
+  page,
+}) => {
+  await seedMaps(page, [{ root: createOutline('Trip') }]);
+  await page.goto('/');
+  const searchField = page.getByRole('searchbox', { name: 'Search maps' });
+  await searchField.fill('trip');
+  await expect(page.getByText('Found in 1 map')).toBeVisible();
+  await getButton(page, 'Trip').click();
+  await getButton(page, 'Style').click();
+  await page.getByRole('radio', { name: 'Dot' }).click();
+  await expect(page).toHaveURL('/?screen=paywall');
+
+  await page.goBack();
+  await expect(page.getByRole('radio', { name: 'Grid' })).toBeChecked();
+  await page.goBack();
+
+  await expect(searchField).toHaveValue('trip');
+});
+
 test('a later launch returns to the map that was open', async ({ page }) => {
   const [mapId] = await seedMaps(page, [{ root: createOutline('Trip') }]);
   await page.goto('/');
@@ -43,6 +63,7 @@ test('a later launch returns to the map that was open', async ({ page }) => {
   await page.goto('/');
   await expect(getNode(page, 'Trip')).toBeVisible();
   await expect(page).toHaveURL(`/?screen=map&mapId=${mapId}`);
+  await expect(page).toHaveTitle('Trip – Inksprig');
 
   await getButton(page, 'Back').click();
   await expect.poll(() => readStoredSettings(page)).not.toContain(mapId);

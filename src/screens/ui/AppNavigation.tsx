@@ -9,7 +9,6 @@ import { useThemeName } from '@tamagui/core';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { selectMapSummary } from '@entities/map/model/librarySlice';
 import {
   selectSettings,
   settingsActions,
@@ -59,15 +58,10 @@ export function AppNavigation({ children }: Props) {
   const formatDocumentTitle: DocumentTitleOptions['formatter'] = (
     options,
     route,
-  ) => {
-    const summary = selectMapSummary(
-      store.getState(),
-      getRouteMapId(route) ?? '',
-    );
-    return options?.title && route?.name !== 'MapList'
-      ? t('documentTitle', { title: summary?.title || String(options.title) })
+  ) =>
+    options?.title && route?.name !== 'MapList'
+      ? t('documentTitle', { title: String(options.title) })
       : t('appName');
-  };
 
   return (
     <NavigationContainer
