@@ -1,5 +1,3 @@
-import type { MapFont } from '@abstract/records/types';
-
 import { loadSkia } from '../lib/skia/loadSkia';
 import type * as imageRenderers from './imageRenderers';
 
@@ -26,18 +24,3 @@ export const renderPreview = createLazyRenderer(
 export const renderThumbnail = createLazyRenderer(
   renderers => renderers.renderThumbnail,
 );
-
-/** Loads Skia, the canvas and `font` before the first map opens. */
-export async function preloadRenderer(
-  font: MapFont = 'patrickHand',
-): Promise<void> {
-  const [{ loadSurface }, { computeWithFonts, getTextEngine }] =
-    await Promise.all([
-      import('../ui/loadSurface'),
-      import('../model/fontStore'),
-    ]);
-  await Promise.all([
-    loadSurface(),
-    computeWithFonts(() => getTextEngine(font)),
-  ]);
-}

@@ -1,10 +1,12 @@
 import type { MapTree } from '@abstract/records/tree';
 
-import type { Rect, Scene } from '../model/types';
+import type { Rect, Scene, SceneNode } from '../model/types';
 import { extendRect, inflateRect } from './geometry/rects';
 import { computeLayout } from './layout/computeLayout';
+import { createNodeIndex } from './layout/createNodeIndex';
 import { layoutDecorations } from './layout/layoutDecorations';
 import { layoutRelations } from './layout/layoutRelations';
+import { listSceneNodes } from './queries/findNodes';
 import type { TextEngine } from './text/types';
 
 /** Line widths, wobble, tape and shadows extend this far beyond layout boxes. */
@@ -16,16 +18,23 @@ export function buildScene(
   textEngine: TextEngine,
   isProvisional = false,
 ): Scene {
-  const layout = computeLayout(tree, textEngine.measureText);
-  const decorations = layoutDecorations(layout.nodes, textEngine.measureText);
+  const { measureText } = textEngine;
+  const root = computeLayout(tree, measureText);
+  const nodesById = createNodeIndex(tree, root);
+  const decorations = layoutDecorations({ tree, nodesById }, measureText);
   const relations = layoutRelations(
     tree,
-    { ...layout, decorations },
-    textEngine.measureText,
+    { root, nodesById, decorations },
+    measureText,
   );
+  let nodes: SceneNode[] | undefined;
   let bounds: Rect | undefined;
   return {
-    ...layout,
+    root,
+    get nodes() {
+      return (nodes ??= listSceneNodes(root));
+    },
+    nodesById,
     tree,
     decorations,
     relations,
@@ -37,7 +46,7 @@ export function buildScene(
           ...decorations,
           ...relations.map(relation => relation.getRoute()),
         ].reduce((union, element) => extendRect(union, element.bounds), {
-          ...layout.root.subtreeBounds,
+          ...root.subtreeBounds,
         }),
         BOUNDS_MARGIN,
       );

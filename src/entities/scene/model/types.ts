@@ -30,8 +30,8 @@ export type SceneNode = Rect & {
   id: string;
   treeNode: TreeNode;
   parent: SceneNode | null;
-  /** Empty when the node is collapsed. */
-  children: SceneNode[];
+  /** Empty when the node is collapsed. Positioned on the first read. */
+  readonly children: SceneNode[];
   direction: GrowthDirection;
   labelSize: Size;
   /** Contains the node, its descendants and the connectors to all of them. */
@@ -71,9 +71,9 @@ export type SceneRelation = {
 export type Scene = {
   tree: MapTree;
   root: SceneNode;
-  /** In depth-first pre-order. */
+  /** In depth-first pre-order. The first read positions every node. */
   nodes: SceneNode[];
-  nodesById: ReadonlyMap<string, SceneNode>;
+  nodesById: Pick<ReadonlyMap<string, SceneNode>, 'get' | 'has'>;
   /** In drawing order. */
   decorations: SceneDecoration[];
   relations: SceneRelation[];

@@ -5,7 +5,7 @@ function subscribeToViewport(listener: () => void): () => void {
   return () => window.visualViewport?.removeEventListener('resize', listener);
 }
 
-function getKeyboardInset(): number {
+function measureKeyboardInset(): number {
   const viewport = window.visualViewport;
   if (!viewport) {
     return 0;
@@ -14,7 +14,11 @@ function getKeyboardInset(): number {
   return Math.max(0, Math.floor(window.innerHeight - visibleHeight));
 }
 
+// Measuring forces a layout, so it is not done during a render.
+let keyboardInset = measureKeyboardInset();
+subscribeToViewport(() => (keyboardInset = measureKeyboardInset()));
+
 /** Returns the height of the window area that the soft keyboard covers. */
 export function useKeyboardInset(): number {
-  return useSyncExternalStore(subscribeToViewport, getKeyboardInset);
+  return useSyncExternalStore(subscribeToViewport, () => keyboardInset);
 }

@@ -1,5 +1,8 @@
 import { rectsIntersect } from '@entities/scene/lib/geometry/rects';
-import { listNodesInRect } from '@entities/scene/lib/queries/findNodes';
+import {
+  listNodesInRect,
+  listSceneNodes,
+} from '@entities/scene/lib/queries/findNodes';
 import type { Rect, Scene, SceneNode } from '@entities/scene/model/types';
 
 /** Up to this count a list is exposed whole; above it, only what is in view. */
@@ -15,19 +18,24 @@ function listNodesWithContext(scene: Scene, rect: Rect): SceneNode[] {
   ]);
   // Iteration also visits the ancestors that it adds.
   nodes.forEach(({ parent }) => parent && nodes.add(parent));
-  return scene.nodes.filter(node => nodes.has(node));
+  return listSceneNodes(scene.root, node => nodes.has(node));
 }
 
-function limitElements<Element extends { id: string }>(
+/** Stops past `MAX_COMPLETE_COUNT`, so that the rest of a large map is not positioned. */
+function listLeadingNodes({ root }: Scene): SceneNode[] {
+  let nodeCount = 0;
+  return listSceneNodes(root, () => nodeCount++ <= MAX_COMPLETE_COUNT);
+}
+
+function limitElements<Element>(
   elements: Element[],
-  selectedId: string | undefined,
+  selected: Element | undefined,
   listVisible: () => Element[],
 ): Element[] {
   if (elements.length <= MAX_COMPLETE_COUNT) {
     return elements;
   }
   const visible = listVisible().slice(0, MAX_VISIBLE_COUNT);
-  const selected = elements.find(({ id }) => id === selectedId);
   return selected && !visible.includes(selected)
     ? [...visible, selected]
     : visible;
@@ -39,15 +47,18 @@ export function listAccessibleElements(
   visibleRect: Rect,
   selectedId: string | undefined,
 ) {
-  const { nodes, decorations, relations } = scene;
+  const { nodesById, decorations, relations } = scene;
+  const isSelected = ({ id }: { id: string }) => id === selectedId;
   return {
-    nodes: limitElements(nodes, selectedId, () =>
-      listNodesWithContext(scene, visibleRect),
+    nodes: limitElements(
+      listLeadingNodes(scene),
+      nodesById.get(selectedId ?? ''),
+      () => listNodesWithContext(scene, visibleRect),
     ),
-    decorations: limitElements(decorations, selectedId, () =>
+    decorations: limitElements(decorations, decorations.find(isSelected), () =>
       decorations.filter(({ bounds }) => rectsIntersect(bounds, visibleRect)),
     ),
-    relations: limitElements(relations, selectedId, () =>
+    relations: limitElements(relations, relations.find(isSelected), () =>
       relations.filter(({ maxBounds }) =>
         rectsIntersect(maxBounds, visibleRect),
       ),

@@ -1,8 +1,7 @@
 import { getPaper } from '../shapes/paper';
 import { createPainter } from '../skia/createPainter';
-import { createRasterizer } from '../skia/createRasterizer';
 import { recordRegion } from '../skia/recordPicture';
-import { listPageDrawables } from './createPage';
+import { listPageDrawables, prepareLabels } from './createPage';
 import { createPngEncoder } from './createPngEncoder';
 import { runSteps } from './runSteps';
 import type { ImageSize, Page, ProgressOptions } from './types';
@@ -17,11 +16,15 @@ export async function encodePage(
 ): Promise<Uint8Array> {
   const stripHeight = Math.min(height, Math.ceil(STRIP_PIXEL_COUNT / width));
   const paper = page.hasPaper ? getPaper(page.scene.tree.map, scale) : null;
-  const rasterizer = createRasterizer({ width, height: stripHeight }, !paper);
+  const encoder = createPngEncoder({
+    width,
+    height,
+    stripHeight,
+    isTransparent: !paper,
+  });
   const painter = createPainter();
-  const encoder = createPngEncoder({ width, height });
 
-  const encodeStrip = (index: number) => {
+  const drawStrip = (index: number) => {
     const top = index * stripHeight;
     const region = {
       x: page.region.x,
@@ -29,24 +32,20 @@ export async function encodePage(
       width: width / scale,
       height: stripHeight / scale,
     };
+    const drawables = listPageDrawables(page, region);
+    prepareLabels(page, drawables);
     const picture = recordRegion(region, scale, canvas =>
-      painter.drawContent(canvas, region, {
-        paper,
-        drawables: listPageDrawables(page, region),
-      }),
+      painter.drawContent(canvas, region, { paper, drawables }),
     );
-    encoder.writeRows(
-      rasterizer.rasterizePicture(picture),
-      Math.min(stripHeight, height - top),
-    );
+    encoder.drawStrip(picture, top);
     picture.dispose();
   };
 
   try {
-    await runSteps(Math.ceil(height / stripHeight), encodeStrip, options);
-    return encoder.finishFile();
+    await runSteps(Math.ceil(height / stripHeight), drawStrip, options);
+    return await encoder.encodeImage();
   } finally {
     painter.dispose();
-    rasterizer.dispose();
+    encoder.dispose();
   }
 }

@@ -1,8 +1,9 @@
-import { ImageFormat, Skia } from '@shopify/react-native-skia';
+import { ImageFormat } from '@shopify/react-native-skia';
 
 import { createOverviewDrawable } from '../drawables/createOverviewDrawable';
 import { getPaper } from '../shapes/paper';
 import { createPainter } from '../skia/createPainter';
+import { createSurface } from '../skia/createSurface';
 import { recordRegion } from '../skia/recordPicture';
 import { listPageDrawables } from './createPage';
 import type { ImageSize, Page } from './types';
@@ -17,12 +18,7 @@ export function renderSmallImage(
   { width, height, scale }: ImageSize,
 ): string {
   const { scene, region, hasPaper } = page;
-  const surface = Skia.Surface.Make(width, height);
-  if (!surface) {
-    throw new Error(
-      `Cannot allocate a surface of width ${width} and height ${height}`,
-    );
-  }
+  const surface = createSurface({ width, height });
   const painter = createPainter();
   const picture = recordRegion(region, scale, canvas =>
     painter.drawContent(canvas, region, {

@@ -6,7 +6,7 @@ import { serializeGlyph } from '@shared/lib/fonts/serializeGlyph';
 import type { Rect } from '../../model/types';
 import { getPaper, RULING_LINE_WIDTH, type Paper } from '../shapes/paper';
 import { DRAWING_PASSES, type Drawable } from '../shapes/types';
-import { listPageDrawables } from './createPage';
+import { listPageDrawables, prepareLabels } from './createPage';
 import {
   createShapeSerializer,
   formatNumber,
@@ -14,6 +14,8 @@ import {
 } from './createShapeSerializer';
 import { runSteps } from './runSteps';
 import type { Page, ProgressOptions } from './types';
+
+const DRAWABLES_PER_STEP = 32;
 
 const XML_ENTITIES: Record<string, string> = {
   '&': '&amp;',
@@ -82,18 +84,25 @@ export async function serializeSvg(
   const drawables = listPageDrawables(page, region);
   const { serializeShape, glyphElementIds } = createShapeSerializer();
   const markupByPass = { marker: '', ink: '', foreground: '' };
-  await runSteps(
-    drawables.length,
-    index => {
-      const { position, opacity, createShapes } = drawables[index] as Drawable;
-      const shapesByPass = createShapes();
-      for (const pass of DRAWING_PASSES) {
-        const children = shapesByPass[pass];
-        if (children?.length) {
-          markupByPass[pass] +=
-            `${serializeShape({ ...position, opacity, children })}\n`;
-        }
+  const appendDrawable = ({ position, opacity, createShapes }: Drawable) => {
+    const shapesByPass = createShapes();
+    for (const pass of DRAWING_PASSES) {
+      const children = shapesByPass[pass];
+      if (children?.length) {
+        markupByPass[pass] +=
+          `${serializeShape({ ...position, opacity, children })}\n`;
       }
+    }
+  };
+  await runSteps(
+    Math.ceil(drawables.length / DRAWABLES_PER_STEP),
+    index => {
+      const batch = drawables.slice(
+        index * DRAWABLES_PER_STEP,
+        (index + 1) * DRAWABLES_PER_STEP,
+      );
+      prepareLabels(page, batch);
+      batch.forEach(appendDrawable);
     },
     options,
   );

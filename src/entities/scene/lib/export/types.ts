@@ -1,3 +1,5 @@
+import type { SkPicture } from '@shopify/react-native-skia';
+
 import type { Rect, Scene, Size } from '../../model/types';
 import type { Drawable } from '../shapes/types';
 
@@ -19,4 +21,16 @@ export type Page = {
   region: Rect;
   hasPaper: boolean;
   mark: Drawable | null;
+};
+
+export type PngEncoderOptions = Size & {
+  stripHeight: number;
+  isTransparent: boolean;
+};
+
+export type PngEncoder = {
+  /** Fills `stripHeight` rows from row `top` with the top of `picture`. */
+  drawStrip: (picture: SkPicture, top: number) => void;
+  encodeImage: () => Promise<Uint8Array>;
+  dispose: () => void;
 };

@@ -1,8 +1,10 @@
 import fc from 'fast-check';
 
+import { MAP_LAYOUTS } from '@abstract/records/constants';
 import { MAX_NODE_DEPTH } from '@abstract/records/limits';
 import { listSubtreeNodes } from '@abstract/records/tree';
 
+import { buildTree } from '../../../map/lib/buildTree';
 import { createTestTree, listFanNodes } from '../../testing/createTestTree';
 import { treeArbitrary } from '../../testing/treeArbitrary';
 import { subtractPoints } from '../geometry/points';
@@ -13,19 +15,32 @@ import {
   inflateRect,
   rectsIntersect,
 } from '../geometry/rects';
+import { listSceneNodes } from '../queries/findNodes';
 import { estimatedTextEngine } from '../text/estimatedTextEngine';
 import { computeLayout } from './computeLayout';
 import { getConnector, routeConnector } from './connectorRoutes';
 import { getInputPort } from './nodeGeometry';
 
-const layOutTree = tree =>
-  computeLayout(tree, estimatedTextEngine.measureText).nodes;
+const layOutTree = (tree, measureText = estimatedTextEngine.measureText) =>
+  listSceneNodes(computeLayout(tree, measureText));
 const assertForTrees = predicate =>
   fc.assert(fc.property(treeArbitrary, predicate), {
     seed: 1,
     numRuns: 150,
     endOnFailure: true,
   });
+
+/** The other records keep their identity. A new `id` in `fields` adds a sibling. */
+function editTree({ map, nodes }, nodeIndex, fields, layout = null) {
+  const records = nodes.map(({ record }) => record);
+  records.push({ ...records[nodeIndex], ...fields });
+  return buildTree({
+    map: { ...map, layout: layout ?? map.layout },
+    nodes: new Map(records.map(record => [record.id, record])),
+    decorations: new Map(),
+    relations: new Map(),
+  });
+}
 
 describe('computeLayout', () => {
   it('positions exactly the visible nodes, with no overlap', () => {
@@ -125,6 +140,54 @@ describe('computeLayout', () => {
     );
     expect(leaves.filter(leaf => leaf.trunkOffset).length).toBeGreaterThan(20);
     expect(detachedLines).toEqual([]);
+  });
+
+  it('gives the same result after any edits as without cached subtrees', () => {
+    const editArbitrary = fc.record({
+      nodeIndex: fc.nat(),
+      layout: fc.option(fc.constantFrom(...MAP_LAYOUTS), { freq: 2 }),
+      fields: fc.oneof(
+        fc.record({ text: fc.string({ maxLength: 200 }) }),
+        fc.record({ collapsed: fc.boolean() }),
+        fc.record({ side: fc.constantFrom('L', 'R') }),
+        fc.record({ order: fc.nat(90) }),
+        fc.record({ offsetX: fc.nat(300), offsetY: fc.nat(300) }),
+        fc.record({ parentId: fc.nat(20).map(index => `n${index}`) }),
+        fc.record({ id: fc.uuid().map(id => `new-${id}`) }),
+        fc.constant({ deletedAt: '2027-01-02T00:00:00.000Z' }),
+      ),
+    });
+    const listGeometry = nodes =>
+      nodes.map(({ id, x, y, width, height, subtreeBounds, trunkOffset }) =>
+        JSON.stringify([id, x, y, width, height, subtreeBounds, trunkOffset]),
+      );
+    fc.assert(
+      fc.property(treeArbitrary, fc.array(editArbitrary), (tree, edits) => {
+        layOutTree(tree);
+        for (const { nodeIndex, layout, fields } of edits) {
+          tree = editTree(tree, nodeIndex % tree.nodes.length, fields, layout);
+          const measureText = (text, style) =>
+            estimatedTextEngine.measureText(text, style);
+          expect(listGeometry(layOutTree(tree))).toEqual(
+            listGeometry(layOutTree(tree, measureText)),
+          );
+        }
+      }),
+      { seed: 1, numRuns: 100, endOnFailure: true },
+    );
+  });
+
+  it('measures only an edited node and its ancestors', () => {
+    const tree = createTestTree({ nodes: listFanNodes(50) });
+    const measureText = jest.fn(estimatedTextEngine.measureText);
+    layOutTree(tree, measureText);
+    measureText.mockClear();
+    layOutTree(editTree(tree, 20, { id: 'new', text: 'New' }), measureText);
+    expect(measureText.mock.calls.map(([text]) => text)).toEqual([
+      'Root',
+      'Major',
+      'New',
+    ]);
   });
 
   it('lays out a chain of MAX_NODE_DEPTH nodes', () => {

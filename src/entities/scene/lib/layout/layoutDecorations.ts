@@ -4,8 +4,8 @@ import { compareVersions } from '@abstract/records/versions';
 import type {
   Point,
   Rect,
+  Scene,
   SceneDecoration,
-  SceneNode,
   Size,
 } from '../../model/types';
 import { getRandomValue } from '../geometry/noise';
@@ -72,13 +72,14 @@ export function getDecorationBounds(
   );
 }
 
-/** Returns the decorations of `nodes`, with the most recently changed one on top. */
+/** Returns the decorations of visible nodes, with the most recently changed one on top. */
 export function layoutDecorations(
-  nodes: SceneNode[],
+  { tree, nodesById }: Pick<Scene, 'tree' | 'nodesById'>,
   measureText: MeasureText,
 ): SceneDecoration[] {
-  return nodes
-    .filter(node => node.treeNode.decorations.length > 0)
+  return tree.nodes
+    .filter(({ decorations }) => decorations.length > 0)
+    .flatMap(({ id }) => nodesById.get(id) ?? [])
     .flatMap(node =>
       node.treeNode.decorations.map(record => {
         const position = addVector(getRectCenter(node), {

@@ -3,17 +3,25 @@ import { getDistanceToRect, rectsIntersect } from '../geometry/rects';
 
 export type NodePredicate = (node: SceneNode) => boolean;
 
-/** Returns, in pre-order, the nodes under `root` whose subtree intersects `rect`. */
-export function listSubtreesInRect(root: SceneNode, rect: Rect): SceneNode[] {
+/** Returns the nodes under `root` in pre-order, without the subtrees that fail `isIncluded`. */
+export function listSceneNodes(
+  root: SceneNode,
+  isIncluded: NodePredicate = () => true,
+): SceneNode[] {
   const nodes: SceneNode[] = [];
   const visitNode = (node: SceneNode) => {
-    if (rectsIntersect(node.subtreeBounds, rect)) {
+    if (isIncluded(node)) {
       nodes.push(node);
       node.children.forEach(visitNode);
     }
   };
   visitNode(root);
   return nodes;
+}
+
+/** Returns, in pre-order, the nodes under `root` whose subtree intersects `rect`. */
+export function listSubtreesInRect(root: SceneNode, rect: Rect): SceneNode[] {
+  return listSceneNodes(root, node => rectsIntersect(node.subtreeBounds, rect));
 }
 
 /** Returns, in pre-order, the nodes whose box intersects `rect`. */

@@ -2,19 +2,23 @@ import {
   Skia,
   type SkCanvas,
   type SkPicture,
+  type SkPictureRecorder,
 } from '@shopify/react-native-skia';
 
 import type { Rect } from '../../model/types';
+
+/** A recorder costs more to create than most pictures do to record. Recordings nest. */
+const idleRecorders: SkPictureRecorder[] = [];
 
 /** Skia skips the picture when `bounds` is outside the clip. The caller disposes it. */
 export function recordPicture(
   bounds: Rect,
   draw: (canvas: SkCanvas) => void,
 ): SkPicture {
-  const recorder = Skia.PictureRecorder();
+  const recorder = idleRecorders.pop() ?? Skia.PictureRecorder();
   draw(recorder.beginRecording(bounds));
   const picture = recorder.finishRecordingAsPicture();
-  recorder.dispose();
+  idleRecorders.push(recorder);
   return picture;
 }
 

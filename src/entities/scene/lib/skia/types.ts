@@ -1,5 +1,3 @@
-import type { SkPicture } from '@shopify/react-native-skia';
-
 import type { Point } from '../../model/types';
 
 export type ParagraphRun = {
@@ -8,11 +6,4 @@ export type ParagraphRun = {
   glyphIds: number[];
   /** In paragraph coordinates. */
   positions: Point[];
-};
-
-/** A CPU surface of fixed size. */
-export type Rasterizer = {
-  /** Returns unpremultiplied RGBA pixels, which are valid until the next Skia call. */
-  rasterizePicture: (picture: SkPicture) => Uint8Array;
-  dispose: () => void;
 };

@@ -5,7 +5,8 @@ import type { GlyphRun, ShapedLine } from './types';
 export const WORD_FONT_SIZE = 100;
 
 const WORD_CACHE_CAPACITY = 3_000;
-const WORD_PATTERN = /[^ \u3000]+|[ \u3000]/g;
+const WORD_BATCH_SIZE = 32;
+const WORD_PATTERN = /[^ \u3000\n]+|[ \u3000]/g;
 
 function appendWord(line: ShapedLine, word: ShapedLine, scale: number): void {
   for (const {
@@ -31,35 +32,46 @@ function appendWord(line: ShapedLine, word: ShapedLine, scale: number): void {
   line.width += word.width * scale;
 }
 
-/**
- * Returns a function that assembles one line of simple text from cached words.
- * The new words of a line go to `shapeWords` together, since each call is costly.
- */
+/** Assembles lines of simple text from cached words. */
 export function createLineShaper(
   shapeWords: (words: string[]) => ShapedLine[],
   getAdvance: (charCode: number) => number,
 ) {
   const wordCache = createCache<ShapedLine>(WORD_CACHE_CAPACITY);
+  const createSpace = (token: string) => ({
+    width: getAdvance(token.charCodeAt(0)) * WORD_FONT_SIZE,
+    runs: [],
+  });
+  const createWord = (token: string) =>
+    (token.trim() && shapeWords([token])[0]) || createSpace(token);
 
-  return (text: string, fontSize: number): ShapedLine => {
-    const tokens = text.match(WORD_PATTERN) ?? [];
-    const newWords = tokens.filter(
-      token => token.trim() && !wordCache.get(token),
-    );
-    const shapedWords = newWords.length > 0 ? shapeWords(newWords) : [];
-    const createWord = (token: string) =>
-      shapedWords[newWords.indexOf(token)] ?? {
-        width: getAdvance(token.charCodeAt(0)) * WORD_FONT_SIZE,
-        runs: [],
-      };
-    const line: ShapedLine = { width: 0, runs: [] };
-    for (const token of tokens) {
-      appendWord(
-        line,
-        wordCache.getOrCreate(token, createWord),
-        fontSize / WORD_FONT_SIZE,
+  return {
+    /** Shapes the new words of `text` in batches, since each call of `shapeWords` is costly. */
+    cacheWords: (text: string): void => {
+      const newWords = [...new Set(text.match(WORD_PATTERN))].filter(
+        token => !wordCache.get(token) && token.trim(),
       );
-    }
-    return line;
+      while (newWords.length > 0) {
+        const words = newWords.splice(0, WORD_BATCH_SIZE);
+        const shapedWords = shapeWords(words);
+        words.forEach((word, index) =>
+          wordCache.getOrCreate(
+            word,
+            () => shapedWords[index] ?? createSpace(word),
+          ),
+        );
+      }
+    },
+    shapeLine: (text: string, fontSize: number): ShapedLine => {
+      const line: ShapedLine = { width: 0, runs: [] };
+      for (const token of text.match(WORD_PATTERN) ?? []) {
+        appendWord(
+          line,
+          wordCache.getOrCreate(token, createWord),
+          fontSize / WORD_FONT_SIZE,
+        );
+      }
+      return line;
+    },
   };
 }

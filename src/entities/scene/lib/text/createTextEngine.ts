@@ -75,23 +75,24 @@ export function createTextEngine({
       maxWidth,
       isRightToLeft: isRightToLeft(text),
     });
-  const shapeSimpleLine = createLineShaper(
+  const { cacheWords, shapeLine } = createLineShaper(
     words => shapeParagraph(words.join('\n'), WORD_FONT_SIZE, UNLIMITED_WIDTH),
     getAdvance,
   );
 
-  const shapeText = (text: string, style: TextStyle) =>
-    isSimpleText(text)
-      ? wrapSimpleText(text, style).map(line =>
-          shapeSimpleLine(line.text, style.fontSize),
-        )
-      : getCaches(style).lines.getOrCreate(text, () =>
-          shapeParagraph(
-            normalizeDisplayText(text),
-            style.fontSize,
-            style.maxWidth,
-          ),
-        );
+  const shapeText = (text: string, style: TextStyle) => {
+    const { fontSize, maxWidth } = style;
+    if (!isSimpleText(text)) {
+      return getCaches(style).lines.getOrCreate(text, () =>
+        shapeParagraph(normalizeDisplayText(text), fontSize, maxWidth),
+      );
+    }
+    const lines = wrapSimpleText(text, style).map(line => line.text);
+    cacheWords(lines.join('\n'));
+    return lines.map(line => shapeLine(line, fontSize));
+  };
+  const prepareTexts = (texts: string[]) =>
+    cacheWords(texts.filter(isSimpleText).join('\n'));
 
   const measureText = (text: string, style: TextStyle) =>
     getCaches(style).sizes.getOrCreate(text, () =>
@@ -103,5 +104,5 @@ export function createTextEngine({
       ),
     );
 
-  return { key, font, baselineRatio, measureText, shapeText };
+  return { key, font, baselineRatio, measureText, shapeText, prepareTexts };
 }

@@ -34,6 +34,8 @@ export type TextEngine = {
     style: TextStyle,
   ) => { width: number; height: number };
   shapeText: (text: string, style: TextStyle) => ShapedLine[];
+  /** Makes the following `shapeText` calls for `texts` faster. */
+  prepareTexts?: (texts: string[]) => void;
 };
 
 export type LoadedFont = {

@@ -16,7 +16,6 @@ import { rectsIntersect } from '../geometry/rects';
 import { getPaper } from '../shapes/paper';
 import type { TileSource } from './createTileGrid.web';
 import { createTileLayer, type Frame } from './createTileLayer.web';
-import { createTileRenderer } from './createTileRenderer.web';
 
 export type CompositorInput = {
   scene: Scene;
@@ -32,14 +31,15 @@ const PREFETCH_BUDGET_MS = 5;
 
 /** Composes the map, the overlay and the dragged element from cached tiles. */
 export function createCompositor(context: CanvasRenderingContext2D) {
-  const renderer = createTileRenderer(devicePixelRatio > 1.5 ? 384 : 256);
-  const sceneLayer = createTileLayer(renderer);
-  const dragLayer = createTileLayer(renderer);
-  const overlayLayer = createTileLayer(renderer);
+  const sceneLayer = createTileLayer();
+  const dragLayer = createTileLayer();
+  const overlayLayer = createTileLayer();
   let sources:
     | { dependencies: unknown[]; scene: TileSource; drag: TileSource }
     | undefined;
   let lastFrame: Frame | undefined;
+  /** The wobble of the last frame that was drawn completely. */
+  let settledWobble: number | undefined;
   let zoomChangeTime = -Infinity;
 
   const getSources = ({ scene, overlay, viewport }: CompositorInput) => {
@@ -89,6 +89,7 @@ export function createCompositor(context: CanvasRenderingContext2D) {
     /** Returns false when another frame is needed to reach full resolution. */
     drawFrame(input: CompositorInput, startTime: number): boolean {
       const { viewport, overlay, liveOverlay } = input;
+      const { wobble } = input.scene.tree.map;
       const zoom = viewport.zoom * devicePixelRatio;
       const getTransform = (offset = { x: 0, y: 0 }) => ({
         x: Math.round(viewport.x * devicePixelRatio + offset.x * zoom),
@@ -102,12 +103,17 @@ export function createCompositor(context: CanvasRenderingContext2D) {
         context,
         transform: getTransform(),
         isZooming: startTime - zoomChangeTime < ZOOM_SETTLE_DELAY_MS,
+        allowsStaleTiles:
+          wobble !== settledWobble && lastFrame?.transform.zoom === zoom,
         deadline: startTime + REFINE_BUDGET_MS,
       };
       const { scene, drag, paper } = getSources(input);
       context.fillStyle = paper.color;
       context.fillRect(0, 0, context.canvas.width, context.canvas.height);
       const isComplete = sceneLayer.drawLayer(lastFrame, scene);
+      if (isComplete) {
+        settledWobble = wobble;
+      }
       drawOverlay(lastFrame, input);
       if (overlay.draggedElement) {
         context.globalAlpha = getDragOpacity(
@@ -142,7 +148,6 @@ export function createCompositor(context: CanvasRenderingContext2D) {
     },
     dispose(): void {
       [sceneLayer, dragLayer, overlayLayer].forEach(layer => layer.clear());
-      renderer.dispose();
     },
   };
 }

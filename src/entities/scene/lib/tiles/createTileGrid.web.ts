@@ -6,7 +6,7 @@ import {
   rectsIntersect,
 } from '../geometry/rects';
 import type { LayerContent } from '../shapes/types';
-import type { TileBitmap, TileRenderer } from './createTileRenderer.web';
+import { type TileBitmap, tileRenderer } from './tileRenderer.web';
 
 /** Returns the content of a region. Changed content needs a new function. */
 export type TileSource = (region: Rect) => LayerContent;
@@ -33,8 +33,8 @@ function computeSignature({ paper, drawables }: LayerContent): string {
  * Caches one layer as tiles at `scale` device pixels per map pixel. A tile is
  * rasterized again only when the drawables in it have changed or moved.
  */
-export function createTileGrid(renderer: TileRenderer, scale: number) {
-  const extent = renderer.tileSize / scale;
+export function createTileGrid(scale: number) {
+  const extent = tileRenderer.tileSize / scale;
   const tiles = new Map<string, Tile>();
 
   const listStaleCells = (area: Rect, source: TileSource) => {
@@ -72,7 +72,7 @@ export function createTileGrid(renderer: TileRenderer, scale: number) {
   const removeTiles = (shouldRemove: (tile: Tile) => boolean) => {
     for (const [key, tile] of tiles) {
       if (shouldRemove(tile)) {
-        renderer.releaseBitmap(tile.bitmap);
+        tileRenderer.releaseBitmap(tile.bitmap);
         tiles.delete(key);
       }
     }
@@ -94,12 +94,12 @@ export function createTileGrid(renderer: TileRenderer, scale: number) {
         if (tile?.signature === signature) {
           tile.source = source;
         } else {
-          renderer.releaseBitmap(tile?.bitmap);
+          tileRenderer.releaseBitmap(tile?.bitmap);
           tiles.set(key, {
             region,
             source,
             signature,
-            bitmap: renderer.renderTile(region, scale, content),
+            bitmap: tileRenderer.renderTile(region, scale, content),
           });
         }
         return true;

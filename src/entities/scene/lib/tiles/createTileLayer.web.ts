@@ -5,13 +5,14 @@ import {
   type TileGrid,
   type TileSource,
 } from './createTileGrid.web';
-import type { TileRenderer } from './createTileRenderer.web';
 
 export type Frame = {
   context: CanvasRenderingContext2D;
   /** From map space to device pixels, with a whole-pixel translation. */
   transform: Viewport;
   isZooming: boolean;
+  /** The source differs so little from the previous one that old tiles may show meanwhile. */
+  allowsStaleTiles: boolean;
   /** The `performance.now()` value at which optional work stops. */
   deadline: number;
 };
@@ -22,7 +23,7 @@ const MAX_SCALE_RATIO = 1.6;
 const PREFETCH_MARGIN_IN_TILES = 0.6;
 
 /** Draws a source at any zoom. Tiles of the previous scale show until new ones exist. */
-export function createTileLayer(renderer: TileRenderer) {
+export function createTileLayer() {
   let grid: TileGrid | undefined;
   let previousGrid: TileGrid | undefined;
   let previousSource: TileSource | undefined;
@@ -35,7 +36,7 @@ export function createTileLayer(renderer: TileRenderer) {
   return {
     /** Returns true when the layer is drawn at full resolution. */
     drawLayer(
-      { context, transform, isZooming, deadline }: Frame,
+      { context, transform, isZooming, allowsStaleTiles, deadline }: Frame,
       source: TileSource,
     ): boolean {
       const area = getVisibleRect(transform, context.canvas);
@@ -49,18 +50,23 @@ export function createTileLayer(renderer: TileRenderer) {
           grid?.dispose();
         }
         previousGrid ??= grid;
-        grid = createTileGrid(renderer, transform.zoom);
+        grid = createTileGrid(transform.zoom);
       }
       if (source !== previousSource) {
         previousSource = source;
         disposePreviousGrid();
       }
-      if (grid.updateTiles(area, source, previousGrid ? deadline : Infinity)) {
+      const isUpToDate = grid.updateTiles(
+        area,
+        source,
+        previousGrid || allowsStaleTiles ? deadline : Infinity,
+      );
+      if (isUpToDate) {
         disposePreviousGrid();
       }
       previousGrid?.drawTiles(context, area, transform);
       grid.drawTiles(context, area, transform);
-      return !previousGrid && grid.scale === transform.zoom;
+      return isUpToDate && grid.scale === transform.zoom;
     },
     /** Returns true when the tiles around the viewport are up to date. */
     prefetchTiles(

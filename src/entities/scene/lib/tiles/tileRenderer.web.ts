@@ -1,16 +1,15 @@
 import type { Rect } from '../../model/types';
 import type { LayerContent } from '../shapes/types';
 import { createPainter } from '../skia/createPainter';
-import { createRasterizer } from '../skia/createRasterizer';
+import { createRasterizer } from '../skia/createRasterizer.web';
 import { recordRegion } from '../skia/recordPicture';
 
 export type TileBitmap = OffscreenCanvasRenderingContext2D;
-export type TileRenderer = ReturnType<typeof createTileRenderer>;
 
 const MAX_POOL_SIZE = 32;
 
 /** Rasterizes square tiles of `tileSize` device pixels into pooled 2D canvases. */
-export function createTileRenderer(tileSize: number) {
+function createTileRenderer(tileSize: number) {
   const size = { width: tileSize, height: tileSize };
   const painter = createPainter();
   const opaqueRasterizer = createRasterizer(size, false);
@@ -33,20 +32,11 @@ export function createTileRenderer(tileSize: number) {
       const picture = recordRegion(region, scale, canvas =>
         painter.drawContent(canvas, region, { paper, drawables }),
       );
-      const { buffer, byteOffset, length } = (
-        paper ? opaqueRasterizer : transparentRasterizer
-      ).rasterizePicture(picture);
+      const rasterizer = paper ? opaqueRasterizer : transparentRasterizer;
       const bitmap =
         bitmapPool.pop() ??
         new OffscreenCanvas(tileSize, tileSize).getContext('2d');
-      bitmap?.putImageData(
-        new ImageData(
-          new Uint8ClampedArray(buffer as ArrayBuffer, byteOffset, length),
-          tileSize,
-        ),
-        0,
-        0,
-      );
+      bitmap?.putImageData(rasterizer.rasterizePicture(picture), 0, 0);
       picture.dispose();
       return bitmap;
     },
@@ -56,11 +46,10 @@ export function createTileRenderer(tileSize: number) {
         bitmapPool.splice(MAX_POOL_SIZE).forEach(freeBitmap);
       }
     },
-    dispose(): void {
-      bitmapPool.splice(0).forEach(freeBitmap);
-      painter.dispose();
-      opaqueRasterizer.dispose();
-      transparentRasterizer.dispose();
-    },
   };
 }
+
+/** Shared, so that its bitmaps and pictures are ready when a map opens. */
+export const tileRenderer = createTileRenderer(
+  devicePixelRatio > 1.5 ? 384 : 256,
+);

@@ -1,0 +1,11 @@
+import type { MapTree } from '@abstract/records/tree';
+
+import { loadRenderer } from './loadRenderer';
+
+/** Prepares to draw maps like `sampleTree`. `signal` stops optional work. */
+export async function preloadRenderer(
+  sampleTree: MapTree,
+  _signal: AbortSignal,
+): Promise<void> {
+  await loadRenderer(sampleTree.map.font);
+}
