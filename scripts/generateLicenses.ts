@@ -6,6 +6,17 @@ import path from 'node:path';
 import type { License } from '../src/screens/ui/about/types';
 
 const FONT_PACKAGE_PREFIX = '@expo-google-fonts/';
+/** Build tools, type declarations and the Firebase products that no bundle contains. */
+const UNBUNDLED_PACKAGE_PATTERNS = [
+  /^@babel\/(?!runtime$)/,
+  /^@react-native\/(codegen|community-cli-plugin|gradle-plugin)$/,
+  /^(@types\/|@grpc\/|babel-plugin-|jest-|metro-(?!runtime$))/,
+  /^(commander|hermes-compiler|yargs)$/,
+  /^@firebase\/(?!(app|auth|component|firestore|functions|logger|util|webchannel-wrapper)$)/,
+];
+/** Its LICENSE file is the unmodified text, which names no copyright holder. */
+const APACHE_LICENSE_PACKAGE = 'typescript';
+const LICENSE_FILE_PATTERN = /^(licen[cs]e|copying|notice)/i;
 const rootDirectory = path.resolve(__dirname, '..');
 const outputDirectory = path.join(rootDirectory, 'assets/licenses');
 
@@ -42,7 +53,9 @@ function listProductionDirectories(): string[] {
       'package.json',
     );
     for (const name of Object.keys(dependencies)) {
-      directories.add(findPackageDirectory(name, directory));
+      if (!UNBUNDLED_PACKAGE_PATTERNS.some(pattern => pattern.test(name))) {
+        directories.add(findPackageDirectory(name, directory));
+      }
     }
   }
   return [...directories].slice(1);
@@ -62,6 +75,10 @@ function readLicenseText(directory: string, fileNamePattern: RegExp): string {
     .trim();
 }
 
+const apacheLicenseText = readLicenseText(
+  findPackageDirectory(APACHE_LICENSE_PACKAGE, rootDirectory),
+  LICENSE_FILE_PATTERN,
+);
 const licensesByList = {
   fonts: new Map<string, License>(),
   libraries: new Map<string, License>(),
@@ -82,7 +99,9 @@ for (const directory of listProductionDirectories()) {
     licensesByList.libraries.set(name, {
       name,
       summary: license ? `${version} · ${license}` : version,
-      text: readLicenseText(directory, /^(licen[cs]e|copying|notice)/i),
+      text:
+        readLicenseText(directory, LICENSE_FILE_PATTERN) ||
+        (license === 'Apache-2.0' ? apacheLicenseText : ''),
     });
   }
 }
