@@ -1,3 +1,5 @@
+import { unzipSync } from 'fflate';
+
 import {
   addNode,
   createMap,
@@ -83,7 +85,9 @@ test('a rejected write shows a warning with Export until it is stored', async ({
     page.getByRole('img', { name: 'Saved', exact: true }),
   ).toBeHidden();
   const { content } = await downloadFile(getButton(warning, 'Export'));
-  expect(content.toString()).toContain('Visa');
+  expect(Buffer.concat(Object.values(unzipSync(content))).toString()).toContain(
+    'Visa',
+  );
 
   await restoreWrites.evaluate(restore => restore());
   await expect(warning).toBeHidden();
