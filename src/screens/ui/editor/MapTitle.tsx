@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { selectOpenMap } from '@entities/map/model/documentSlice';
@@ -12,7 +13,11 @@ import { SaveIndicator } from './SaveIndicator';
 export function MapTitle() {
   const { t } = useTranslation('common');
   const navigation = useNavigation();
-  const title = useAppSelector(state => selectOpenMap(state)?.title.trim());
+  const title =
+    useAppSelector(state => selectOpenMap(state)?.title.trim()) ||
+    t('untitledMap');
+
+  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   return (
     <XStack flexGrow={1} flexShrink={1}>
@@ -30,7 +35,7 @@ export function MapTitle() {
         paddingLeft={2}
         paddingRight={10}
       >
-        {title || t('untitledMap')}
+        {title}
       </Heading>
       <SaveIndicator />
     </XStack>

@@ -11,9 +11,9 @@ import { executeCommand } from '@entities/map/model/executeCommand';
 import { collapseMapToDepth } from '@features/edit-node/model/collapseThunks';
 import { startStudy } from '@features/study-map/model/studyThunks';
 import { useIsWideLayout } from '@shared/lib/hooks/useIsWideLayout';
+import { hasHardwareKeyboard } from '@shared/lib/keyboard/hasHardwareKeyboard';
 import { useAppDispatch, useAppSelector } from '@shared/lib/store/hooks';
 import type { MenuItem } from '@shared/ui/menuTypes';
-import { hasHardwareKeyboard } from '@widgets/map-canvas/lib/hasHardwareKeyboard';
 
 import { useHasZoomControls } from './useHasZoomControls';
 

@@ -19,6 +19,7 @@ const STORE_DELAY_MS = 500;
 export function useViewportRestoration(
   controller: ViewportController,
   scene: Scene,
+  isPreviewing: boolean,
 ): void {
   const store = useAppStore();
   const { width, height } = useSafeAreaFrame();
@@ -53,13 +54,13 @@ export function useViewportRestoration(
   // A change of height alone can be the soft keyboard.
   useLayoutEffect(() => updateViewport(), [scene.isProvisional, width]);
 
+  const storeMovedViewport = useEffectEvent(() => {
+    const viewport = controller.getTargetViewport();
+    if (!isPreviewing && viewport !== initialViewportRef.current) {
+      store.dispatch(storeViewport(mapId, viewport, screenCenterRef.current));
+    }
+  });
   useLayoutEffect(() => {
-    const storeMovedViewport = () => {
-      const viewport = controller.getTargetViewport();
-      if (viewport !== initialViewportRef.current) {
-        store.dispatch(storeViewport(mapId, viewport, screenCenterRef.current));
-      }
-    };
     const unsubscribe = controller.subscribeDebounced(
       storeMovedViewport,
       STORE_DELAY_MS,
@@ -68,5 +69,5 @@ export function useViewportRestoration(
       unsubscribe();
       storeMovedViewport();
     };
-  }, [controller, store, mapId]);
+  }, [controller]);
 }

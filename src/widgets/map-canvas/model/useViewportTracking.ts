@@ -11,6 +11,7 @@ import type { Rect, Scene, Viewport } from '@entities/scene/model/types';
 import { useReducedMotion } from '@shared/lib/hooks/useReducedMotion';
 import { useAppSelector } from '@shared/lib/store/hooks';
 
+import { computeInitialViewport } from '../lib/computeInitialViewport';
 import { applyViewportRequest } from './applyViewportRequest';
 import type { ViewportController } from './createViewportController';
 import { useViewportRestoration } from './useViewportRestoration';
@@ -53,7 +54,7 @@ export function useViewportTracking({
     controller.setEnvironment({ area, isMotionReduced });
   }, [controller, area, isMotionReduced]);
 
-  useViewportRestoration(controller, scene);
+  useViewportRestoration(controller, scene, isPreviewing);
 
   useLayoutEffect(() => {
     if (request) {
@@ -86,10 +87,14 @@ export function useViewportTracking({
     previewStartRef.current = isPreviewing
       ? (previewStart ?? { viewport: controller.getTargetViewport(), layout })
       : null;
-    if (!isPreviewing && previewStart?.layout === layout) {
-      controller.animateViewport(previewStart.viewport);
-    } else if (isPreviewing || previewStart) {
+    if (isPreviewing) {
       applyRequest({ kind: 'fit' });
+    } else if (previewStart) {
+      controller.animateViewport(
+        previewStart.layout === layout
+          ? previewStart.viewport
+          : computeInitialViewport(scene, area),
+      );
     }
   }, [controller, isPreviewing, layout, scene, area]);
 }

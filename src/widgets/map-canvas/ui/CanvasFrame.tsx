@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform, StatusBar, View } from 'react-native';
 
 import { selectIsOutlineOpen } from '@entities/editor/model/editorSlice';
 import type { Rect } from '@entities/scene/model/types';
 import { selectCanvasTree } from '@features/study-map/model/selectCanvasTree';
 import { PAPER_COLOR_VALUES } from '@shared/config/mapColors';
+import { useIsScreenFocused } from '@shared/lib/hooks/useIsScreenFocused';
 import { useAppSelector } from '@shared/lib/store/hooks';
 
 import { CANVAS_FRAME_ID } from '../lib/elementIds';
@@ -34,6 +35,7 @@ export function CanvasFrame({ children, ...inputProps }: Props) {
   const tree = useAppSelector(state =>
     selectIsOutlineOpen(state) ? null : selectCanvasTree(state),
   );
+  const isScreenFocused = useIsScreenFocused();
   useCanvasKeyboard();
 
   return (
@@ -44,6 +46,8 @@ export function CanvasFrame({ children, ...inputProps }: Props) {
         tree && { backgroundColor: PAPER_COLOR_VALUES[tree.map.paperColor] },
       ]}
     >
+      {/* The paper is light in both themes. */}
+      {tree && isScreenFocused && <StatusBar barStyle="dark-content" />}
       {children}
       {tree && <CanvasInput tree={tree} {...inputProps} />}
     </View>

@@ -7,11 +7,11 @@ import { getLabelFrame } from '@entities/scene/lib/queries/getLabelFrame';
 import type { LabelFrame, Scene } from '@entities/scene/model/types';
 import { TEXT_FIELDS } from '@features/edit-node/lib/editableText';
 import { selectInputText } from '@features/edit-node/model/textEditThunks';
+import { hasHardwareKeyboard } from '@shared/lib/keyboard/hasHardwareKeyboard';
 import { useAppSelector } from '@shared/lib/store/hooks';
 import { LengthCounter } from '@shared/ui/LengthCounter';
 
 import { computeInputRect } from '../lib/computeInputRect';
-import { hasHardwareKeyboard } from '../lib/hasHardwareKeyboard';
 import type { ViewportController } from '../model/createViewportController';
 import { CanvasTextInput } from './CanvasTextInput';
 import { MapSpaceView } from './MapSpaceView';

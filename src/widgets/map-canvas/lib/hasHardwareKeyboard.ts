@@ -1,4 +1,0 @@
-/** iOS and Android show a soft keyboard for a focused input. */
-export function hasHardwareKeyboard(): boolean {
-  return false;
-}
