@@ -1,4 +1,4 @@
-export type IdentityErrorReason = 'popupBlocked' | 'providerNotConfigured';
+type IdentityErrorReason = 'popupBlocked' | 'providerNotConfigured';
 
 export class IdentityError extends Error {
   constructor(
