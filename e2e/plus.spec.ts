@@ -33,7 +33,7 @@ import { expect } from './support/test';
 const isMintPixel = (red, green, blue) =>
   red === 0xee && green === 0xf6 && blue === 0xee;
 
-test('stays on the paywall through a refused and a pending purchase @phone', async ({
+test('stays on the paywall through a cancelled, a refused and a pending purchase @phone', async ({
   page,
 }) => {
   await page.goto('/?screen=paywall');
@@ -42,6 +42,10 @@ test('stays on the paywall through a refused and a pending purchase @phone', asy
     .withTags(['wcag2a', 'wcag2aa'])
     .analyze();
   expect(violations).toEqual([]);
+
+  await setStoreResponse(page, 'User cancels');
+  await buyOnPaywall(page, 'Annual');
+  await expect(page.getByText('The purchase didn’t go through')).toBeHidden();
 
   await setStoreResponse(page, 'Failure');
   await buyOnPaywall(page, 'Annual');
@@ -61,7 +65,7 @@ test('stays on the paywall through a refused and a pending purchase @phone', asy
   await expect(getHeading(page, 'Annual')).toBeVisible();
 });
 
-test('switches a trial to annual, restores it, refunds it, and offers no second trial', async ({
+test('switches a trial to annual on approval, restores it, refunds it, and offers no second trial', async ({
   page,
 }) => {
   await page.goto('/?screen=plus');
@@ -71,7 +75,9 @@ test('switches a trial to annual, restores it, refunds it, and offers no second 
 
   await page.getByRole('button', { name: 'Switch to annual' }).click();
   await expect(page.getByText('Nothing to pay today')).toBeVisible();
+  await setStoreResponse(page, 'Pending');
   await getButton(page, 'Switch to annual').click();
+  await changeStoreAccount(page, 'Approve pending purchase');
   await expect(page.getByText('The annual plan starts then')).toBeVisible();
   await backdatePurchase(page, 15);
   await expect(getHeading(page, 'Annual')).toBeVisible();

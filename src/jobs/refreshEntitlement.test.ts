@@ -340,15 +340,18 @@ describe('trial notification', () => {
   });
 });
 
-it('announces each lapse stage once, and the deletion notice every time', async () => {
+it('announces each lapse stage of an account space once, and the deletion notice every time', async () => {
   const app = await launchApp({ user: SIGNED_IN_USER });
   const lapsedAt = new Date(NOW).toISOString();
-  emitAccountEntitlement({
+  const entitlement = {
     ...FREE_ENTITLEMENT,
     product: 'annual',
     expiresAt: lapsedAt,
     lapsedAt,
-  });
+  };
+  emitAccountEntitlement({ ...entitlement, hadAccountSpace: false });
+  expect(app.select(selectCloudLapse)).toBeNull();
+  emitAccountEntitlement({ ...entitlement, hadAccountSpace: true });
 
   const stages = [];
   for (const dayOffset of [1, 30, 335]) {
@@ -388,6 +391,7 @@ it.each([
     emitAccountEntitlement({
       ...LIFETIME,
       plus: false,
+      hadAccountSpace: true,
       lapsedAt: new Date(NOW).toISOString(),
     });
     await advanceToDay(335);

@@ -30,7 +30,12 @@ export async function refreshEntitlement(
   if (entitlement.product === null && !hasVerifiedPurchase) {
     return entitlement;
   }
-  work.set('entitlements', uid, entitlement);
+  const accountSpace = await findAccountSpace(work, uid);
+  const stored = await work.get('entitlements', uid);
+  work.set('entitlements', uid, {
+    ...entitlement,
+    hadAccountSpace: accountSpace !== null || stored?.hadAccountSpace === true,
+  });
 
   for (const space of await listMemberSpaces(work, uid)) {
     await saveSpace(work, { ...space, allowsPlusContent: true });
@@ -38,7 +43,6 @@ export async function refreshEntitlement(
 
   const timeline = getLapseTimeline(entitlement);
   const deadlines = timeline ?? NO_DEADLINES;
-  const accountSpace = await findAccountSpace(work, uid);
   if (accountSpace) {
     await saveSpace(work, { ...accountSpace, ...deadlines });
   }

@@ -29,7 +29,10 @@ it('allows Plus content in the pair space of an anonymous buyer, without deadlin
     lapsedAt: null,
     renewingProduct: 'monthly',
   });
-  expect(await server.readEntitlement(first)).toEqual(entitlement);
+  expect(await server.readEntitlement(first)).toEqual({
+    ...entitlement,
+    hadAccountSpace: false,
+  });
   expect(await server.readEntitlement(second)).toBeUndefined();
   expect(await server.readSpace(spaceId)).toMatchObject({
     allowsPlusContent: true,

@@ -47,6 +47,7 @@ it('keeps the space on both sides of days 30 and 335, and deletes it on day 365'
   expect(await server.readSpace(spaceId)).toEqual(space);
 
   expect(await runJobAt(getLapseDayTime(365))).toBe('deleted');
+  expect((await server.readEntitlement(owner)).hadAccountSpace).toBe(true);
   expect(await server.readSpace(spaceId)).toBeUndefined();
   expect(
     (await server.readDocument(`users/${owner.uid}`)).lapseCheckAt,

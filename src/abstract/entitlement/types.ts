@@ -28,6 +28,8 @@ export type Entitlement = {
   lapsedAt: string | null;
   /** The plan billed next. It can be set beside a lifetime `product`. */
   renewingProduct: SubscriptionProduct | null;
+  /** Only in `entitlements/{uid}`. Stays true after the space is deleted. */
+  hadAccountSpace?: boolean;
 };
 
 export type EntitlementState =

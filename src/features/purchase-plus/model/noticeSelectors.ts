@@ -5,7 +5,6 @@ import {
   getEntitlementState,
   getLapseTimeline,
 } from '@abstract/entitlement/entitlementState';
-import { selectAccount } from '@entities/account/model/accountSlice';
 import {
   selectAccountEntitlement,
   selectEntitlement,
@@ -68,16 +67,18 @@ const selectIsAccountRenewalExpected = (state: RootState) =>
 /** The state of the signed-in account's cloud maps after a lapse. */
 export const selectCloudLapse = createSelector(
   [
-    selectAccount,
     selectAccountEntitlement,
     selectIsAccountRenewalExpected,
     selectEntitlementTime,
   ],
-  (account, entitlement, isRenewalExpected, time) => {
+  (entitlement, isRenewalExpected, time) => {
     const accountState = getEntitlementState(entitlement, time);
     const state = LAPSE_STATES.find(lapseState => lapseState === accountState);
     const timeline = getLapseTimeline(entitlement);
-    return account && state && timeline && !isRenewalExpected
+    return entitlement.hadAccountSpace &&
+      state &&
+      timeline &&
+      !isRenewalExpected
       ? { state, timeline }
       : null;
   },

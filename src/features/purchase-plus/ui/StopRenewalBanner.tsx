@@ -13,7 +13,7 @@ export function StopRenewalBanner() {
   const { t } = useTranslation('plus');
   const plan = useAppSelector(selectRedundantPlan);
   const storeSubscription = useAppSelector(selectStoreSubscription);
-  const { manageSubscription } = useStoreActions();
+  const { pendingMethod, manageSubscription } = useStoreActions();
 
   if (!plan) {
     return null;
@@ -24,6 +24,7 @@ export function StopRenewalBanner() {
       <Banner tone="warning" message={message} />
       <Button
         label={t(`stopRenewal.${plan}.action`)}
+        isLoading={pendingMethod !== null}
         onPress={manageSubscription}
         minHeight={52}
       />

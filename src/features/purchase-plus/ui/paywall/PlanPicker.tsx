@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PlusProduct } from '@abstract/entitlement/types';
@@ -31,6 +31,18 @@ export function PlanPicker({ billing, initialProduct, onPurchased }: Props) {
     onPurchased,
   );
   const [selectedProduct, setSelectedProduct] = useState(initialProduct);
+  // A product is no longer offered once the user owns it.
+  const isApproved =
+    pendingProduct !== null &&
+    options !== null &&
+    options.length > 0 &&
+    options.every(({ product }) => product !== pendingProduct);
+
+  useEffect(() => {
+    if (isApproved) {
+      onPurchased();
+    }
+  }, [isApproved, onPurchased]);
 
   if (!options) {
     return (
@@ -68,7 +80,7 @@ export function PlanPicker({ billing, initialProduct, onPurchased }: Props) {
           />
         ))}
       </RadioGroup>
-      {options.some(({ product }) => product === pendingProduct) ? (
+      {pendingProduct ? (
         <Banner
           icon="clock"
           title={t('purchase.pendingTitle')}

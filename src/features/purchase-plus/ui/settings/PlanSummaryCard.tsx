@@ -24,7 +24,7 @@ export function PlanSummaryCard() {
           <Text variant="secondary">{t('manage.currentPlan')}</Text>
           <Heading>{statusLabel}</Heading>
         </YStack>
-        <StickerImage stickerId={hasPlus ? 'crown' : 'smile'} size={56} />
+        <StickerImage stickerId={hasPlus ? 'crown' : 'lightBulb'} size={56} />
       </XStack>
       <Text variant="body">{summary}</Text>
     </Card>

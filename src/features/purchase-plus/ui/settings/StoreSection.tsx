@@ -11,7 +11,8 @@ import { TransferDialog } from '../TransferDialog';
 export function StoreSection() {
   const { t } = useTranslation('plus');
   const restoreFlow = useRestore();
-  const { manageSubscription, requestRefund } = useStoreActions();
+  const { pendingMethod, manageSubscription, requestRefund } =
+    useStoreActions();
 
   return (
     <>
@@ -19,6 +20,7 @@ export function StoreSection() {
         <ListRow
           icon="credit-card"
           title={t('manage.manageSubscription')}
+          trailing={pendingMethod === 'openManageSubscription' && <Spinner />}
           onPress={manageSubscription}
         />
         <ListRow
@@ -30,6 +32,7 @@ export function StoreSection() {
         <ListRow
           icon="corner-up-left"
           title={t('manage.requestRefund')}
+          trailing={pendingMethod === 'requestRefund' && <Spinner />}
           onPress={requestRefund}
         />
       </Section>
