@@ -52,7 +52,7 @@ export function Dialog({
           <ScrollView keyboardShouldPersistTaps="handled">
             <YStack gap={12} paddingHorizontal={22} paddingVertical={4}>
               <Heading>{title}</Heading>
-              {message ? <Text variant="body">{message}</Text> : null}
+              {message ? <Text variant="paragraph">{message}</Text> : null}
               {children}
             </YStack>
           </ScrollView>

@@ -1,9 +1,8 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { Animated, Easing, Platform, type ViewStyle } from 'react-native';
 
+import { TRANSITION_DURATION_MS } from '@shared/config/theme/metrics';
 import { useReducedMotion } from '@shared/lib/hooks/useReducedMotion';
-
-const DURATION_MS = 180;
 
 type Props = {
   children: ReactNode;
@@ -30,7 +29,7 @@ export function EnterTransition({
   useEffect(() => {
     const animation = Animated.timing(offset, {
       toValue: { x: 0, y: 0 },
-      duration: isMotionReduced ? 0 : DURATION_MS,
+      duration: isMotionReduced ? 0 : TRANSITION_DURATION_MS,
       easing: Easing.out(Easing.poly(3)),
       useNativeDriver: Platform.OS !== 'web',
     });

@@ -46,7 +46,11 @@ export function OptionTile({ option, isSelected, onPress }: Props) {
           columnGap={6}
           maxWidth="100%"
         >
-          <Text fontSize={14} textAlign="center" flexShrink={1}>
+          <Text
+            fontSize={option.preview ? 12 : 14}
+            textAlign="center"
+            flexShrink={1}
+          >
             {option.label}
           </Text>
           {option.badge}

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONTENT_MAX_WIDTH } from '@shared/config/theme/metrics';
@@ -10,6 +9,7 @@ import { useKeyboardInset } from '@shared/lib/hooks/useKeyboardInset';
 import { Heading } from './Heading';
 import { IconButton } from './IconButton';
 import { ScreenFrame } from './ScreenFrame';
+import { ScrollArea } from './ScrollArea';
 import { XStack, YStack } from './Stacks';
 
 const COLUMN_STYLE = {
@@ -55,7 +55,7 @@ export function ScreenLayout({
         {actions}
       </XStack>
       {isScrollable ? (
-        <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
+        <ScrollArea label={title}>
           <YStack
             {...COLUMN_STYLE}
             gap={20}
@@ -65,7 +65,7 @@ export function ScreenLayout({
           >
             {children}
           </YStack>
-        </ScrollView>
+        </ScrollArea>
       ) : (
         <YStack {...COLUMN_STYLE} flex={1}>
           {children}

@@ -1,20 +1,22 @@
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useIsWideLayout } from '@shared/lib/hooks/useIsWideLayout';
+import { CONTENT_MAX_WIDTH, SHEET_PADDING } from '@shared/config/theme/metrics';
 
 import { EnterTransition } from './EnterTransition';
 import { Heading } from './Heading';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Panel } from './Panel';
+import { ScrollArea } from './ScrollArea';
 import { XStack, YStack } from './Stacks';
 import { useSwipeToClose } from './useSwipeToClose';
 
 const SIDE_PANEL_WIDTH = 436;
 const SIDE_PANEL_MARGIN = 16;
+const SIDE_PANEL_MIN_WINDOW_WIDTH = 600;
 
 export type SheetInset = { right: number; bottom: number };
 
@@ -30,6 +32,7 @@ type Props = {
   onInsetChange?: (inset: SheetInset) => void;
 };
 
+/** A side panel in a landscape window, and a bottom sheet otherwise. */
 export function Sheet({
   isOpen,
   title,
@@ -40,13 +43,16 @@ export function Sheet({
   onInsetChange,
 }: Props) {
   const { t } = useTranslation('common');
-  const isWide = useIsWideLayout();
+  const windowSize = useWindowDimensions();
+  const isSidePanel =
+    windowSize.width > Math.max(windowSize.height, SIDE_PANEL_MIN_WINDOW_WIDTH);
   const safeArea = useSafeAreaInsets();
   const [height, setHeight] = useState(0);
   const swipe = useSwipeToClose(onClose);
 
-  const right = isOpen && isWide ? SIDE_PANEL_WIDTH + SIDE_PANEL_MARGIN : 0;
-  const bottom = isOpen && !isWide ? height : 0;
+  const right =
+    isOpen && isSidePanel ? SIDE_PANEL_WIDTH + SIDE_PANEL_MARGIN : 0;
+  const bottom = isOpen && !isSidePanel ? height : 0;
   const reportInset = useEffectEvent((inset: SheetInset) =>
     onInsetChange?.(inset),
   );
@@ -61,28 +67,32 @@ export function Sheet({
       isDimmed={isDimmed}
       onClose={onClose}
       paddingTop={safeArea.top + SIDE_PANEL_MARGIN}
-      {...(isWide
+      {...(isSidePanel
         ? {
             alignItems: 'flex-end',
             paddingRight: safeArea.right + SIDE_PANEL_MARGIN,
             paddingBottom: safeArea.bottom + SIDE_PANEL_MARGIN,
           }
-        : { justifyContent: 'flex-end' })}
+        : { alignItems: 'center', justifyContent: 'flex-end' })}
     >
       <EnterTransition
-        offsetX={isWide ? 32 : 0}
-        offsetY={isWide ? 0 : 96}
+        offsetX={isSidePanel ? 32 : 0}
+        offsetY={isSidePanel ? 0 : 96}
         dragOffsetY={swipe.translateY}
         style={
-          isWide
+          isSidePanel
             ? { width: SIDE_PANEL_WIDTH, flexShrink: 1 }
-            : { maxHeight: isDimmed ? '96%' : '62%' }
+            : {
+                width: '100%',
+                maxWidth: CONTENT_MAX_WIDTH,
+                maxHeight: isDimmed ? '96%' : '64%',
+              }
         }
       >
         <Panel
           flexShrink={1}
           borderRadius="$sheet"
-          {...(!isWide && {
+          {...(!isSidePanel && {
             borderBottomLeftRadius: 0,
             borderBottomRightRadius: 0,
             borderBottomWidth: 0,
@@ -90,24 +100,24 @@ export function Sheet({
           })}
           onLayout={event => setHeight(event.nativeEvent.layout.height)}
         >
-          <XStack paddingTop={8} paddingLeft={18} paddingRight={8}>
+          <XStack paddingTop={8} paddingLeft={SHEET_PADDING} paddingRight={8}>
             <View
               style={{ flex: 1, paddingVertical: 5 }}
-              {...(!isWide && swipe.panHandlers)}
+              {...(!isSidePanel && swipe.panHandlers)}
             >
               <Heading userSelect="none">{title}</Heading>
             </View>
             <IconButton icon="x" label={t('close')} onPress={onClose} />
           </XStack>
-          <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
-            <YStack gap={20} padding={18} paddingTop={6}>
+          <ScrollArea label={title}>
+            <YStack gap={20} padding={SHEET_PADDING} paddingTop={6}>
               {children}
             </YStack>
-          </ScrollView>
+          </ScrollArea>
           {footer && (
             <YStack
               gap={8}
-              paddingHorizontal={18}
+              paddingHorizontal={SHEET_PADDING}
               paddingVertical={14}
               borderTopWidth={1}
               borderColor="$border"

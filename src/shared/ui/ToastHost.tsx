@@ -5,6 +5,9 @@ import Toast, {
   type ToastConfigParams,
 } from 'react-native-toast-message';
 
+import { TRANSITION_DURATION_MS } from '@shared/config/theme/metrics';
+import { useReducedMotion } from '@shared/lib/hooks/useReducedMotion';
+
 import { presentActiveToast, type ToastOptions } from './showToast';
 import { ToastView } from './ToastView';
 
@@ -24,6 +27,7 @@ const hostStack: ((isActive: boolean) => void)[] = [];
  */
 export function ToastHost() {
   const { top } = useSafeAreaInsets();
+  const duration = useReducedMotion() ? 0 : TRANSITION_DURATION_MS;
   const [isActive, setIsActive] = useState(false);
 
   useEffect(() => {
@@ -49,6 +53,7 @@ export function ToastHost() {
         config={config}
         topOffset={top + TOP_OFFSET}
         swipeable={false}
+        animationConfig={{ type: 'timing', duration }}
       />
     )
   );

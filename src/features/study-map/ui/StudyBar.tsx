@@ -52,6 +52,7 @@ export function StudyBar() {
         />
         <Button
           variant="secondary"
+          paddingHorizontal={14}
           label={t('common:done')}
           onPress={() => dispatch(editorActions.stopStudy())}
         />

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 
 import {
   DEFAULT_PAPER_COLOR,
@@ -10,12 +11,13 @@ import type { MapStyle } from '@abstract/records/types';
 import { usePlusGate } from '@entities/entitlement/model/usePlusGate';
 import { PlusBadgeButton } from '@entities/entitlement/ui/PlusBadgeButton';
 import { PAPER_COLOR_VALUES } from '@shared/config/mapColors';
-import { useIsWideLayout } from '@shared/lib/hooks/useIsWideLayout';
+import { SHEET_PADDING } from '@shared/config/theme/metrics';
 import { ColorSwatch } from '@shared/ui/ColorSwatch';
 import { OptionGroup } from '@shared/ui/OptionGroup';
 import { RadioGroup } from '@shared/ui/RadioGroup';
 import { YStack } from '@shared/ui/Stacks';
 
+const SWATCH_RING_WIDTH = 5;
 const FREE_PAPER = {
   paperType: DEFAULT_PAPER_TYPE,
   paperColor: DEFAULT_PAPER_COLOR,
@@ -26,7 +28,6 @@ type Props = { style: MapStyle; onChange: (style: Partial<MapStyle>) => void };
 export function PaperPicker({ style, onChange }: Props) {
   const { t } = useTranslation(['style', 'common']);
   const { requirePlus } = usePlusGate('paper');
-  const isWide = useIsWideLayout();
 
   function changePaper<Field extends keyof typeof FREE_PAPER>(
     field: Field,
@@ -52,18 +53,27 @@ export function PaperPicker({ style, onChange }: Props) {
         value={style.paperType}
         onChange={paperType => changePaper('paperType', paperType)}
       />
-      <RadioGroup label={t('paper.color')}>
-        {PAPER_COLORS.map(color => (
-          <ColorSwatch
-            key={color}
-            {...(!isWide && { width: '20%' })}
-            color={PAPER_COLOR_VALUES[color]}
-            label={t(`common:colors.${color}`)}
-            isSelected={color === style.paperColor}
-            onPress={() => changePaper('paperColor', color)}
-          />
-        ))}
-      </RadioGroup>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={{ marginHorizontal: -SHEET_PADDING }}
+      >
+        <RadioGroup
+          label={t('paper.color')}
+          flexWrap="nowrap"
+          paddingHorizontal={SHEET_PADDING - SWATCH_RING_WIDTH}
+        >
+          {PAPER_COLORS.map(color => (
+            <ColorSwatch
+              key={color}
+              color={PAPER_COLOR_VALUES[color]}
+              label={t(`common:colors.${color}`)}
+              isSelected={color === style.paperColor}
+              onPress={() => changePaper('paperColor', color)}
+            />
+          ))}
+        </RadioGroup>
+      </ScrollView>
     </YStack>
   );
 }

@@ -22,7 +22,7 @@ export function PolicyScreen({ route }: ScreenProps<'Privacy' | 'Terms'>) {
             <Heading level={3} aria-level={2}>
               {title}
             </Heading>
-            <Text variant="body" userSelect="text">
+            <Text variant="paragraph" userSelect="text">
               {text}
             </Text>
           </YStack>

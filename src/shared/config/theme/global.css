@@ -67,12 +67,17 @@ button {
   outline-offset: 1px;
 }
 
-span:lang(ja) {
+span {
+  text-wrap-style: pretty;
+}
+
+/* Zero specificity lets a paragraph set `wordBreak` and fill its lines. */
+:where(span:lang(ja)) {
   line-break: strict;
   word-break: auto-phrase;
 }
 
-/* Zen Kurenaido is thinner than the body text. */
-[role='heading']:lang(ja) {
-  -webkit-text-stroke-width: 0.5px;
+/* Tamagui's class for `$heading`. Zen Kurenaido is thinner than the body text. */
+.font_heading:lang(ja) {
+  -webkit-text-stroke-width: 0.4px;
 }

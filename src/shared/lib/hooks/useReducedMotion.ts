@@ -1,14 +1,21 @@
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
+/** The setting is read asynchronously, so a new component starts from this. */
+let latestValue = false;
+
 export function useReducedMotion(): boolean {
-  const [isReduced, setIsReduced] = useState(false);
+  const [isReduced, setIsReduced] = useState(latestValue);
 
   useEffect(() => {
-    void AccessibilityInfo.isReduceMotionEnabled().then(setIsReduced);
+    const updateValue = (value: boolean) => {
+      latestValue = value;
+      setIsReduced(value);
+    };
+    void AccessibilityInfo.isReduceMotionEnabled().then(updateValue);
     const subscription = AccessibilityInfo.addEventListener(
       'reduceMotionChanged',
-      setIsReduced,
+      updateValue,
     );
     return () => subscription.remove();
   }, []);
