@@ -29,7 +29,7 @@ test('the empty list opens an example map @responsive', async ({
     getNode(page, isMobile ? 'Double-tap to edit' : 'Double-click to edit'),
   ).toBeVisible();
   await getButton(page, 'Back').click();
-  await expect(getButton(page, 'Welcome!')).toBeVisible();
+  await expect(getButton(page, isMobile ? 'Tips' : 'Welcome!')).toBeVisible();
 });
 
 test('a map is renamed, duplicated and deleted from its card @responsive', async ({

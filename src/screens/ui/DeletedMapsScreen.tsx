@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
@@ -7,6 +8,7 @@ import { useCurrentTime } from '@shared/lib/hooks/useCurrentTime';
 import { useAppSelector } from '@shared/lib/store/hooks';
 import { EmptyState } from '@shared/ui/EmptyState';
 import { ScreenLayout } from '@shared/ui/ScreenLayout';
+import { hideToast } from '@shared/ui/showToast';
 import { Text } from '@shared/ui/Text';
 import { DeletedMapRow } from '@widgets/map-grid/ui/DeletedMapRow';
 import { LibraryGate } from '@widgets/map-grid/ui/LibraryGate';
@@ -18,6 +20,8 @@ export function DeletedMapsScreen() {
   const explanation = t('deleted.explanation', {
     dayCount: TOMBSTONE_RETENTION_DAYS,
   });
+  // The toast of a deletion would cover the first row, and offer Undo after a purge.
+  useEffect(hideToast, []);
 
   return (
     <ScreenLayout title={t('common:screens.DeletedMaps')} isScrollable={false}>

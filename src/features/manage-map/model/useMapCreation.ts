@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
 
 import type { DocumentContent } from '@entities/map/model/commands/createDocument';
 import { createMap } from '@entities/map/model/openMapThunks';
+import { hasHardwareKeyboard } from '@shared/lib/keyboard/hasHardwareKeyboard';
 import { useIsWideLayout } from '@shared/lib/hooks/useIsWideLayout';
 import { getDefaultMapFont } from '@shared/lib/i18n/getDefaultMapFont';
 import { useAppDispatch } from '@shared/lib/store/hooks';
@@ -31,7 +31,7 @@ export function useMapCreation() {
       openNewMap(
         createExampleContent(t, {
           isWide,
-          hasPointer: isWide && Platform.OS === 'web',
+          hasPointer: isWide && hasHardwareKeyboard(),
         }),
       ),
   };

@@ -15,15 +15,16 @@ export function DeleteMapDialog({ summary, onClose }: Props) {
   const { t } = useTranslation(['library', 'common']);
   const dispatch = useAppDispatch();
 
-  const confirmDeletion = async () => {
+  const confirmDeletion = () => {
     onClose();
-    await dispatch(deleteMap(summary.id));
+    const deletion = dispatch(deleteMap(summary.id));
     if (!summary.isUnreadable) {
       showToast({
         message: t('delete.done'),
         action: {
           label: t('common:undo'),
-          onPress: () => void dispatch(restoreMap(summary.id)),
+          onPress: () =>
+            void deletion.then(() => dispatch(restoreMap(summary.id))),
         },
       });
     }
@@ -43,7 +44,7 @@ export function DeleteMapDialog({ summary, onClose }: Props) {
             })
       }
       confirmLabel={t('common:delete')}
-      onConfirm={() => void confirmDeletion()}
+      onConfirm={confirmDeletion}
       onCancel={onClose}
     />
   );

@@ -7,7 +7,7 @@ import { useAppDispatch } from '@shared/lib/store/hooks';
 import { Button } from '@shared/ui/Button';
 import { ConfirmDialog } from '@shared/ui/ConfirmDialog';
 import { IconButton } from '@shared/ui/IconButton';
-import { hideToast, showToast } from '@shared/ui/showToast';
+import { showToast } from '@shared/ui/showToast';
 import { XStack } from '@shared/ui/Stacks';
 
 import { getDisplayTitle } from '../lib/getDisplayTitle';
@@ -47,8 +47,6 @@ export function DeletedMapActions({ summary }: Props) {
         confirmLabel={t('deleted.purge')}
         onConfirm={() => {
           setIsConfirming(false);
-          // The toast of the deletion may still offer Undo.
-          hideToast();
           void dispatch(purgeMap(summary.id));
         }}
         onCancel={() => setIsConfirming(false)}

@@ -14,9 +14,13 @@ import { RenameMapDialog } from './RenameMapDialog';
 
 export type MapMenuTarget = { mapId: string; anchor: MenuAnchor };
 
-type Props = { target: MapMenuTarget | null; onClose: () => void };
+type Props = {
+  target: MapMenuTarget | null;
+  onClose: () => void;
+  onDuplicate: () => void;
+};
 
-export function MapActionsMenu({ target, onClose }: Props) {
+export function MapActionsMenu({ target, onClose, onDuplicate }: Props) {
   const { t } = useTranslation(['library', 'common']);
   const dispatch = useAppDispatch();
   const targetSummary = useAppSelector(
@@ -38,7 +42,8 @@ export function MapActionsMenu({ target, onClose }: Props) {
         label: t('duplicate.action'),
         icon: 'copy',
         isDisabled,
-        onSelect: () => void dispatch(duplicateWithTitle(summary)),
+        onSelect: () =>
+          void dispatch(duplicateWithTitle(summary)).then(onDuplicate),
       },
       {
         label: t('common:delete'),

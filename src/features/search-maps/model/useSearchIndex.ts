@@ -9,7 +9,7 @@ import type { AppThunk } from '@shared/lib/store/types';
 import { listSearchEntries, type SearchEntry } from '../lib/searchEntries';
 
 /** Doubles with each batch, so the first results appear early. */
-const INITIAL_BATCH_SIZE = 4;
+const INITIAL_BATCH_SIZE = 2;
 const MAX_BATCH_SIZE = 32;
 
 type IndexedMap = { revision: MapSummary['revision']; entries: SearchEntry[] };

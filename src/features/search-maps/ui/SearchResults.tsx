@@ -58,7 +58,7 @@ export function SearchResults({
       data={results}
       // Keys by position let a new query reuse the mounted cards.
       keyExtractor={(_result, resultIndex) => String(resultIndex)}
-      initialNumToRender={4}
+      initialNumToRender={2}
       maxToRenderPerBatch={4}
       windowSize={2}
       keyboardDismissMode="on-drag"

@@ -1,20 +1,18 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OfflineBanner } from '@entities/map/ui/OfflineBanner';
 import { StorageWarning } from '@entities/map/ui/StorageWarning';
 import { useBackup } from '@features/export-map/model/useBackup';
-import { ImportButton } from '@features/import-map/ui/ImportButton';
-import { NewMapButton } from '@features/manage-map/ui/NewMapButton';
 import { useIsWideLayout } from '@shared/lib/hooks/useIsWideLayout';
 import { Heading } from '@shared/ui/Heading';
-import { IconButton } from '@shared/ui/IconButton';
 import { Box, XStack, YStack } from '@shared/ui/Stacks';
 import {
   getGridMetrics,
   GRID_MAX_WIDTH,
 } from '@widgets/map-grid/lib/computeGridLayout';
+
+import { MapListActions } from './MapListActions';
 
 /** Equal columns on both sides centre the search field when there is space. */
 const SIDE_COLUMN_WIDTH = 290;
@@ -23,7 +21,6 @@ type Props = { searchField: ReactNode; onOpenMap: (mapId: string) => void };
 
 export function MapListHeader({ searchField, onOpenMap }: Props) {
   const { t } = useTranslation('common');
-  const navigation = useNavigation();
   const isWide = useIsWideLayout();
   const { backUpMaps } = useBackup();
 
@@ -59,22 +56,7 @@ export function MapListHeader({ searchField, onOpenMap }: Props) {
             ? { minWidth: SIDE_COLUMN_WIDTH }
             : { flexGrow: 1, marginRight: -8 })}
         >
-          <ImportButton onOpenMap={onOpenMap} />
-          <IconButton
-            icon="trash-2"
-            label={t('screens.DeletedMaps')}
-            onPress={() => navigation.navigate('DeletedMaps')}
-          />
-          <IconButton
-            icon="settings"
-            label={t('screens.Settings')}
-            onPress={() => navigation.navigate('Settings')}
-          />
-          {isWide && (
-            <Box marginLeft={12}>
-              <NewMapButton />
-            </Box>
-          )}
+          <MapListActions onOpenMap={onOpenMap} />
         </XStack>
       </XStack>
       {!isWide && searchField}

@@ -58,7 +58,7 @@ export function MapListScreen({ navigation }: ScreenProps<'MapList'>) {
           )
         }
       />
-      {!isWide && (
+      {!isWide && !isSearching && (
         <Box
           position="absolute"
           right={safeArea.right + 16}
@@ -68,7 +68,7 @@ export function MapListScreen({ navigation }: ScreenProps<'MapList'>) {
           <NewMapButton isFloating />
         </Box>
       )}
-      <LibraryGate>
+      <LibraryGate bottomInset={bottomInset}>
         {!hasMaps && <EmptyLibrary bottomInset={bottomInset} />}
         {hasMaps && (
           <Box flex={1} display={isSearching ? 'none' : 'flex'}>

@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { FlatList, useWindowDimensions } from 'react-native';
 
 import type { MapSummary } from '@entities/map/api/types';
@@ -33,6 +33,7 @@ export const MapGrid = memo(function MapGrid({
   // Rounded, so that a render of the grid does not render every card again.
   const currentTime =
     Math.floor(useCurrentTime(TIME_STEP_MS) / TIME_STEP_MS) * TIME_STEP_MS;
+  const listRef = useRef<FlatList<MapSummary>>(null);
   const [menuTarget, setMenuTarget] = useState<MapMenuTarget | null>(null);
 
   return (
@@ -40,6 +41,7 @@ export const MapGrid = memo(function MapGrid({
       <FlatList
         // FlatList cannot change `numColumns` while it is mounted.
         key={columnCount}
+        ref={listRef}
         data={summaries}
         numColumns={columnCount}
         keyExtractor={summary => summary.id}
@@ -75,7 +77,14 @@ export const MapGrid = memo(function MapGrid({
           </Box>
         )}
       />
-      <MapActionsMenu target={menuTarget} onClose={() => setMenuTarget(null)} />
+      <MapActionsMenu
+        target={menuTarget}
+        onClose={() => setMenuTarget(null)}
+        // The copy is the newest map, and so the first card.
+        onDuplicate={() =>
+          listRef.current?.scrollToOffset({ offset: 0, animated: false })
+        }
+      />
     </>
   );
 });

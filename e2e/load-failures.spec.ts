@@ -1,0 +1,49 @@
+import { createOutline, getButton, getHeading } from './support/library';
+import { seedMaps } from './support/seed';
+import { expect, test } from './support/test';
+
+test('the map list reports a failed storage read, and Retry loads it', async ({
+  page,
+}) => {
+  await seedMaps(page, [{ root: createOutline('Trip') }]);
+  await page.addInitScript(() => {
+    const { getAllKeys } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.getAllKeys = () => {
+      throw new DOMException('', 'UnknownError');
+    };
+    window.addEventListener('pointerdown', () => {
+      IDBObjectStore.prototype.getAllKeys = getAllKeys;
+    });
+  });
+  // The smallest window, in which New map floats over the end of the message.
+  await page.setViewportSize({ width: 320, height: 400 });
+  await page.goto('/');
+  await expect(getHeading(page, 'Your maps could not be loaded')).toBeVisible();
+
+  await getButton(page, 'Retry').click();
+
+  await expect(getButton(page, 'Trip')).toBeVisible();
+});
+
+test('a screen whose module fails to download offers Back and Retry', async ({
+  page,
+  pageErrors,
+}) => {
+  const errorHeading = getHeading(page, 'This screen could not be shown');
+  await page.route('**/FontLicensesScreen*.js', route => route.abort());
+  await page.goto('/?screen=about');
+  await getButton(page, 'Font licences').click();
+  await expect(errorHeading).toBeVisible();
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Font licences').click();
+  await expect(errorHeading).toBeVisible();
+
+  await page.unrouteAll();
+  await getButton(page, 'Retry').click();
+
+  await expect(page.getByRole('button', { name: 'Caveat' })).toBeVisible();
+  // React logs each error that a boundary catches.
+  for (const message of pageErrors.splice(0)) {
+    expect(message).toContain('dynamically imported module');
+  }
+});
