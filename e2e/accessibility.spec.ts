@@ -1,5 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 
+import { readFixture } from '@features/import-map/testing/documentContent';
+
 import { chooseMenuItem, selectNode, waitForCanvas } from './support/canvas';
 import {
   createOutline,
@@ -7,9 +9,26 @@ import {
   getButton,
   getHeading,
 } from './support/library';
-import { getPaywall } from './support/plus';
+import {
+  backdatePurchase,
+  getPaywall,
+  grantPlus,
+  lapsePlus,
+} from './support/plus';
 import { seedMaps } from './support/seed';
-import { expect, test } from './support/test';
+import {
+  answerDialog,
+  createMapSeed,
+  createTestEmail,
+  enterPairCode,
+  openSettingsScreen,
+  signIn,
+  startPairing,
+  test,
+  waitUntilSynced,
+} from './support/sync';
+import { expect } from './support/test';
+import { importFiles } from './support/transfer';
 
 const TEXT_COLORS = { light: '#26303F', dark: '#F1EDE2' };
 
@@ -49,7 +68,7 @@ async function auditAndCloseDialog(page, name) {
   await expect(dialog).toBeHidden();
 }
 
-test('the map list and Recently deleted pass axe in both themes', async ({
+test('the map list, Import and Recently deleted pass axe in both themes', async ({
   page,
 }) => {
   await seedMaps(page, [{ root: createOutline('Trip', ['Hotel']) }]);
@@ -69,6 +88,16 @@ test('the map list and Recently deleted pass axe in both themes', async ({
   await getButton(page, 'Recently deleted').click();
   await expect(getButton(page, 'Restore')).toBeVisible();
   await auditPage(page, 'Recently deleted');
+
+  await getButton(page, 'Back').click();
+  await importFiles(page, [
+    { name: 'Trip.json', content: readFixture('version-1-export.json') },
+    { name: 'Empty.md', content: '' },
+  ]);
+  await expect(getButton(page, 'Import anyway')).toBeVisible();
+  await auditPage(page, 'import confirmation');
+  await getButton(page, 'Import anyway').click();
+  await auditAndCloseDialog(page, '1 map imported');
 });
 
 test('the settings screens pass axe in both themes @phone', async ({
@@ -100,6 +129,38 @@ test('the settings screens pass axe in both themes @phone', async ({
   await expect(getPaywall(page)).toBeVisible();
   await expect(page.getByRole('radio', { name: 'Lifetime' })).toBeVisible();
   await auditPage(page, 'paywall');
+});
+
+test('the paired, signed-in, trial and lapsed states pass axe in both themes', async ({
+  openDevice,
+}) => {
+  const [page, otherPage] = await Promise.all([
+    openDevice([createMapSeed('Trip')]),
+    openDevice(),
+  ]);
+  const code = await startPairing(otherPage);
+  await auditPage(otherPage, 'pairing code');
+  await enterPairCode(page, code);
+  await expect(getButton(page, 'Merge')).toBeVisible();
+  await auditPage(page, 'merge or replace');
+  await answerDialog(page, 'Merge or replace?', 'Merge');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await waitUntilSynced(page);
+  await auditPage(page, 'paired');
+  await signIn(page, 'Google', createTestEmail());
+  await getButton(page, 'Sign out').click();
+  await auditAndCloseDialog(page, 'Sign out?');
+  await auditPage(page, 'signed in');
+
+  await openSettingsScreen(otherPage, 'Plus');
+  await grantPlus(otherPage, 'monthly');
+  await auditPage(otherPage, 'trial');
+  await backdatePurchase(otherPage, 12);
+  await otherPage.reload();
+  await auditAndCloseDialog(otherPage, 'Your free trial ends in 2 days');
+  await lapsePlus(otherPage);
+  await expect(getHeading(otherPage, 'Ended')).toBeVisible();
+  await auditPage(otherPage, 'lapsed');
 });
 
 test('the editor and its sheets pass axe in both themes', async ({ page }) => {
