@@ -1,5 +1,7 @@
 import type { MapTree, TreeNode } from '@abstract/records/tree';
 
+/** A tree of up to this many nodes is not collapsed. */
+const MAX_COMPLETE_NODE_COUNT = 250;
 const MAX_VISIBLE_NODE_COUNT = 90;
 const MAX_DEPTH = 8;
 const MAX_ROOT_CHILD_COUNT = 30;
@@ -22,6 +24,9 @@ function listVisibleChildren({
  * recognizable and its cost does not grow with the map. Only `root` is replaced.
  */
 export function summarizeTree(tree: MapTree): MapTree {
+  if (tree.nodes.length <= MAX_COMPLETE_NODE_COUNT) {
+    return tree;
+  }
   let maxDepth = 0;
   let level = listVisibleChildren(tree.root);
   for (
