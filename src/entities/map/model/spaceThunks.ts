@@ -1,13 +1,12 @@
 import type { AppThunk } from '@shared/lib/store/types';
 
 import { abandonDownloads } from '../api/abandonDownloads';
-import { copyStoredRecords, removeStoredMap } from '../api/store/storedMap';
+import { replaceWithDeletedCopy } from '../api/replaceWithDeletedCopy';
+import { removeStoredMap } from '../api/store/storedMap';
 import type { StoredMap } from '../api/store/types';
 import { SYNC_LOCK_NAME, writeSyncState } from '../api/syncState';
-import { copyDocument } from '../lib/copyDocument';
 import { isPlusEntry } from '../lib/isPlusEntry';
 import { listRecordEntries } from '../lib/mapDocument';
-import { formatTimestamp } from './commands/recordChanges';
 import { createWriteContext } from './executeCommand';
 
 /** Drops the cursors, then runs `updateMap` on every readable map, without sync. */
@@ -32,26 +31,16 @@ export function resetSyncState(
 /** Removes every map from this device, without tombstones. */
 export const removeLocalMaps = () => resetSyncState(removeStoredMap);
 
-/**
- * Moves every map to Recently deleted as a copy with new ids, which stays on
- * this device unless it is restored.
- */
+/** Moves every map to Recently deleted, as a local-only copy. */
 export function replaceLocalMaps(): AppThunk<Promise<void>> {
   return (dispatch, _getState, dependencies) =>
     dispatch(
-      resetSyncState(async storedMap => {
-        const { map, contentState } = storedMap;
-        if (map && contentState !== 'dropped') {
-          const context = createWriteContext(dependencies);
-          const copy = copyDocument(copyStoredRecords(storedMap, map), context);
-          const deletedAt = map.deletedAt ?? formatTimestamp(context.time);
-          await dependencies.mapRepository.addDocument({
-            ...copy,
-            map: { ...copy.map, deletedAt },
-          });
-        }
-        removeStoredMap(storedMap);
-      }),
+      resetSyncState(storedMap =>
+        replaceWithDeletedCopy(storedMap, {
+          ...createWriteContext(dependencies),
+          addDocument: dependencies.mapRepository.addDocument,
+        }),
+      ),
     );
 }
 

@@ -13,8 +13,13 @@ import { createEmitter } from '@shared/lib/createEmitter';
 import { createId } from '@shared/lib/createId';
 
 import { attachMap } from './merge/attachMap';
-import type { MergeContext } from './merge/mergeCloudEntries';
-import type { SessionActivity, SessionListener, SyncOptions } from './types';
+import { detachDeletedMaps } from './merge/detachDeletedMaps';
+import type {
+  MergeContext,
+  SessionActivity,
+  SessionListener,
+  SyncOptions,
+} from './types';
 
 /** A suspended app can outlast the tombstones, so an old session is replaced. */
 const MAX_SESSION_AGE_MS = DAY_MS;
@@ -96,7 +101,9 @@ export class SyncSession {
       if (storedState?.spaceId === spaceId) {
         return storedState;
       }
-      await abandonDownloads(this.options.mapRepository.mapStore);
+      const { mapStore } = this.options.mapRepository;
+      await abandonDownloads(mapStore);
+      await detachDeletedMaps(mapStore, spaceId, this.createMergeContext());
       const state = { spaceId, cursors: null, lastSyncedAt: null };
       await writeSyncState(services.storage, state);
       return state;
@@ -114,16 +121,15 @@ export class SyncSession {
     mapIds: Iterable<string>,
     task: (storedMap: StoredMap, context: MergeContext) => void | Promise<void>,
   ): Promise<void> {
-    const { spaceId, deviceId, mapRepository, services } = this.options;
+    const { spaceId, mapRepository } = this.options;
     return this.runInSpace(async () => {
       let isContentMissing = false;
       await mapRepository.mapStore.updateReadableMaps(
         mapIds,
         async storedMap => {
           const wasDropped = storedMap.contentState === 'dropped';
-          const time = services.clock.getTime();
           attachMap(storedMap, spaceId);
-          await task(storedMap, { ...mapRepository, time, deviceId, createId });
+          await task(storedMap, this.createMergeContext());
           isContentMissing ||=
             wasDropped && storedMap.contentState !== 'dropped';
         },
@@ -136,6 +142,12 @@ export class SyncSession {
         this.listener.onExpire();
       }
     });
+  }
+
+  private createMergeContext(): MergeContext {
+    const { deviceId, mapRepository, services } = this.options;
+    const time = services.clock.getTime();
+    return { ...mapRepository, time, deviceId, createId };
   }
 
   private runLocked<Result>(

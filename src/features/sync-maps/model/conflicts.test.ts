@@ -187,6 +187,21 @@ it('makes one map and no note when three commit responses are dropped', async ()
   expect([first.getNotation(), second.getNotation()]).toEqual(['Trip', 'Trip']);
 });
 
+it('adds no note for a prefix that was uploaded during typing', async () => {
+  const { first, second, editOffline, getNotations } =
+    await createSyncedPair('Root(X)');
+  first.setText('X', 'Ho');
+  await jest.advanceTimersByTimeAsync(15);
+  first.setText('Ho', 'Hotel');
+  await jest.advanceTimersByTimeAsync(200);
+  await editOffline(
+    [() => createEdit(collapseNode, 'Ho', true)(second)],
+    [second, first],
+  );
+
+  expect(getNotations()).toEqual(['Root(Hotel)', 'Root(Hotel)']);
+});
+
 describe('while a draft is open', () => {
   let first, second, getNotations, endDraft;
   const startDraft = device =>

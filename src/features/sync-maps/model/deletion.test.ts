@@ -69,14 +69,42 @@ it.each([
   },
 );
 
-it('reduces an unsent purge to a deletion when the map was edited afterwards', async () => {
-  await editOffline(
-    [() => first.dispatch(purgeMap(mapId)), () => second.addNode('X', 'Visa')],
-    [second, first],
-  );
+describe.each([
+  ['deletion', deleteMap],
+  ['purge', purgeMap],
+])('an offline %s', (_name, removeMap) => {
+  it('is cancelled by text that another device uploaded meanwhile', async () => {
+    first.setOnline(false);
+    await first.dispatch(removeMap(mapId));
+    await skipDays(31);
+    second.addNode('X', 'Visa');
+    await waitForSync();
+    first.setOnline(true);
 
-  await first.dispatch(restoreMap(mapId));
-  await expectMap('Trip(X(Visa) Y Z)');
+    await expectMap('Trip(X(Visa) Y Z)');
+  });
+
+  it('is not cancelled by an unsent incidental write', async () => {
+    await editOffline([
+      () => first.dispatch(removeMap(mapId)),
+      () => second.runCommand(collapseNode(second.getId('X'), true)),
+    ]);
+
+    expect([first.listTitles(), second.listTitles()]).toEqual([[], []]);
+  });
+
+  it('is not cancelled by the text of a device that also deleted the map', async () => {
+    await editOffline(
+      [
+        () => second.addNode('X', 'Visa'),
+        () => second.dispatch(deleteMap(mapId)),
+        () => first.dispatch(removeMap(mapId)),
+      ],
+      [second, first],
+    );
+
+    expect([first.listTitles(), second.listTitles()]).toEqual([[], []]);
+  });
 });
 
 it.each([

@@ -2,7 +2,11 @@ import { addDecoration } from '@entities/map/model/commands/decorationCommands';
 import { setMapStyle } from '@entities/map/model/commands/mapCommands';
 import { deleteNode } from '@entities/map/model/commands/nodeCommands';
 import { selectDeletedMaps } from '@entities/map/model/librarySlice';
-import { deleteMap, restoreMap } from '@entities/map/model/libraryThunks';
+import {
+  deleteMap,
+  purgeMap,
+  restoreMap,
+} from '@entities/map/model/libraryThunks';
 import {
   detectPlusContent,
   removeLocalMaps,
@@ -13,9 +17,9 @@ import { createMemorySpace } from '../testing/createMemorySpace';
 import { createSyncedPair } from '../testing/createSyncedPair';
 import { createTestDevice, waitForSync } from '../testing/createTestDevice';
 
-let space, first, second, getNotations;
+let space, first, second, mapId, getNotations;
 beforeEach(async () => {
-  ({ space, first, second, getNotations } =
+  ({ space, first, second, mapId, getNotations } =
     await createSyncedPair('Trip(X Y)'));
 });
 
@@ -62,6 +66,46 @@ it('merges the edits of two unlinked devices in a new space', async () => {
   await waitForSync();
 
   expect(getNotations()).toEqual(['Trip(Y(Visa))', 'Trip(Y(Visa))']);
+});
+
+it('adds no note for text that an unlinked device replaced', async () => {
+  await Promise.all([first.leaveSpace(), second.leaveSpace()]);
+  second.setText('X', 'Hotel');
+  const newSpace = createMemorySpace();
+  for (const device of [first, second]) {
+    device.joinSpace(newSpace);
+    await waitForSync();
+  }
+
+  expect(getNotations()).toEqual(['Trip(Hotel Y)', 'Trip(Hotel Y)']);
+});
+
+describe.each([
+  ['the same', () => space],
+  ['a new', createMemorySpace],
+])('when an unlinked device joins %s space', (_spaceName, getSpace) => {
+  it.each([
+    ['deletion', deleteMap, ['Trip']],
+    ['purge', purgeMap, []],
+  ])(
+    'does not upload its earlier %s',
+    async (_name, removeMap, expectedDeletedTitles) => {
+      await first.leaveSpace();
+      await first.dispatch(removeMap(mapId));
+      const joinedSpace = getSpace();
+      for (const device of [second, first]) {
+        device.joinSpace(joinedSpace);
+        await waitForSync();
+      }
+
+      expect([first.listTitles(), second.listTitles()]).toEqual([
+        ['Trip'],
+        ['Trip'],
+      ]);
+      expect(getNotations()).toEqual(['Trip(X Y)', 'Trip(X Y)']);
+      expect(first.listDeletedTitles()).toEqual(expectedDeletedTitles);
+    },
+  );
 });
 
 it('removes maps at sign-out without deleting them elsewhere, and downloads them again', async () => {

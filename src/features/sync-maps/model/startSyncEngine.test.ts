@@ -118,6 +118,23 @@ it('backs off while the server is unreachable, and keeps the queue across a rest
   ]);
 });
 
+it.each([0, 1, 2])(
+  'syncs a new map when write %i succeeds but reports a failure',
+  async faultIndex => {
+    let writeIndex = 0;
+    first.getStorage().getWriteFault = () =>
+      writeIndex++ === faultIndex ? 'after' : null;
+    first.createMap('Exam');
+    await waitForSync();
+
+    expect(second.listTitles()).toEqual(['Exam', 'Trip']);
+    expect([first.getPhase(), first.countUnsentRecords()]).toEqual([
+      'synced',
+      0,
+    ]);
+  },
+);
+
 it('reports a denial and keeps the unsent edit', async () => {
   first.connection.isAuthorized = false;
   first.setText('X', 'Visa');

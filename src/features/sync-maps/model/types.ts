@@ -1,4 +1,5 @@
 import type { MapRepository } from '@entities/map/api/types';
+import type { WriteContext } from '@entities/map/model/commands/types';
 import type {
   SpaceAccess,
   SyncProgress,
@@ -19,6 +20,9 @@ export type SyncOptions = {
   loadRemoteStore: () => Promise<RemoteStore>;
   getPlusContentPolicy: () => PlusContentPolicy;
 };
+
+export type MergeContext = WriteContext &
+  Pick<MapRepository, 'addDocument' | 'listPendingChanges'>;
 
 export type SessionActivity = {
   /** The changes that the space had when the session started are stored. */

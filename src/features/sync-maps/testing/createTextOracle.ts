@@ -1,6 +1,8 @@
 import { listRecordEntries } from '@entities/map/lib/mapDocument';
 import { getLiveText } from '@entities/map/lib/recordContent';
 
+const MAX_TRANSIT_TIME_MS = 5000;
+
 const listEntryWords = entries =>
   entries.flatMap(({ record }) => getLiveText(record).match(/<\d+>/g) ?? []);
 
@@ -49,7 +51,10 @@ export function createTextOracle() {
       relations.forEach(record => relationRecords.add(record));
     },
 
-    /** A deletion of a map also covers what had reached the cloud before it. */
+    /**
+     * A purge also covers all text that reached the cloud before it. A deletion
+     * covers only the text that was still in transit to the deleting device.
+     */
     observeSpace(space) {
       space.subscribeToCommits(entries => {
         const map = entries.find(
@@ -59,9 +64,14 @@ export function createTextOracle() {
           excuseWords(
             listEntryWords([
               { record: { ...map, deletedAt: null } },
-              ...space
-                .listEntries()
-                .filter(({ record }) => record.mapId === map.id),
+              ...[...space.documents.values()]
+                .filter(
+                  ({ entry, syncedAt }) =>
+                    entry.record.mapId === map.id &&
+                    (map.purgeRequestedAt ||
+                      Date.now() - syncedAt < MAX_TRANSIT_TIME_MS),
+                )
+                .map(({ entry }) => entry),
             ]),
           );
         }

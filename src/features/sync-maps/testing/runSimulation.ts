@@ -19,6 +19,27 @@ import { createTextOracle } from './createTextOracle';
 const STEP_COUNT = 80;
 const CLOCK_OFFSETS_MS = [0, 0, 3000, -3000, 3_600_000, -DAY_MS, DAY_MS];
 
+/** Once the faults end, every engine and open map must catch up without a restart. */
+async function expectRecovery(devices) {
+  for (const device of devices) {
+    device.endDraft?.();
+    device.getStorage().getWriteFault = () => null;
+    device.connection.shouldDropResponse = () => false;
+    device.setOnline(true);
+  }
+  await waitForSync();
+  for (const device of devices.filter(({ space }) => space)) {
+    expect([device.getPhase(), device.countUnsentRecords()]).toEqual([
+      'synced',
+      0,
+    ]);
+    const document = device.getDocument();
+    expect(document).toEqual(
+      document && (await device.getRepository().readDocument(document.map.id)),
+    );
+  }
+}
+
 /** Drives 2 to 4 devices through random steps, then syncs them in one space. */
 export async function runSimulation(random) {
   const { getFloat, getInteger, pickItem } = random;
@@ -155,11 +176,11 @@ export async function runSimulation(random) {
     await jest.advanceTimersByTimeAsync(pickItem([0, 5, 50, 500, 5000]));
   }
 
+  await expectRecovery(devices);
+
   // Outlasts the clock offsets, so that all devices agree on what has expired.
   jest.setSystemTime(Date.now() + 3 * DAY_MS);
   for (const device of devices) {
-    device.connection.shouldDropResponse = () => false;
-    device.setOnline(true);
     device.joinSpace(spaces.at(-1));
     await device.restartApp();
   }

@@ -197,13 +197,16 @@ export class MapStore {
     this.cache.delete(mapId);
     try {
       const storedMap = await loadStoredMap(this.storage, mapId, cachedMap);
-      const knownManifest = this.manifests.get(mapId);
-      // A tab can close between its write and its announcement.
+      const knownManifest = this.manifests.get(mapId) ?? null;
+      // A tab can close between its write and its announcement. A write that
+      // changes only the queue keeps `revision`, so all fields are compared.
       if (
-        knownManifest &&
-        knownManifest.revision !== storedMap.manifest?.revision
+        JSON.stringify(knownManifest) !== JSON.stringify(storedMap.manifest)
       ) {
-        this.reportChange({ mapId, isDocumentStale: true }, storedMap.manifest);
+        this.reportChange(
+          { mapId, isDocumentStale: !!knownManifest },
+          storedMap.manifest,
+        );
       }
       return storedMap;
     } catch (error) {

@@ -15,9 +15,11 @@ export function attachMap(storedMap: StoredMap, spaceId: string): void {
     return;
   }
   for (const entry of listStoredEntries(storedMap)) {
-    setQueueEntry(storedMap, getRecordKey(entry), {
+    const key = getRecordKey(entry);
+    const replacedText = storedMap.queue.get(key)?.replacedText ?? '';
+    setQueueEntry(storedMap, key, {
       baseVersion: null,
-      ...(getLiveText(entry.record) !== '' && { replacedText: '' }),
+      ...(getLiveText(entry.record) !== '' && { replacedText }),
       ...(storedMap.spaceId === null && { isUnpublished: true }),
     });
   }

@@ -1,14 +1,12 @@
 import type { MapRecord, RecordEntry } from '@abstract/records/types';
 import { deleteSupersededNotes } from '@entities/map/api/edits/deleteSupersededNotes';
-import {
-  buildLatestDocument,
-  listUnsavedChanges,
-} from '@entities/map/api/edits/pendingChanges';
+import { buildLatestDocument } from '@entities/map/api/edits/pendingChanges';
 import { reattachOrphans } from '@entities/map/api/edits/purgeRecords';
 import { updateLocalRecord } from '@entities/map/api/edits/writeLocalRecord';
 import {
   dropContent,
   getMapKey,
+  putRecord,
   setQueueEntry,
 } from '@entities/map/api/store/storedMap';
 import type { StoredMap } from '@entities/map/api/store/types';
@@ -18,24 +16,10 @@ import { isTombstoneExpired } from '@entities/map/lib/isTombstoneExpired';
 import { listContentEntries } from '@entities/map/lib/mapDocument';
 import type { WriteContext } from '@entities/map/model/commands/types';
 
+import type { MergeContext } from '../types';
+import { cancelUnsentDeletion, hasUnsentEdits } from './deletionConflicts';
 import { compareWithBase, mergeCloudRecord } from './mergeCloudRecord';
 import { relinkTitle } from './titleConflicts';
-
-export type MergeContext = WriteContext &
-  Pick<MapRepository, 'addDocument' | 'listPendingChanges'>;
-
-/** True for a map that is live here and has edits that are unsent or not yet stored. */
-function hasUnsentEdits(storedMap: StoredMap, context: MergeContext): boolean {
-  const changes = listUnsavedChanges(
-    storedMap,
-    context.listPendingChanges(storedMap.mapId),
-  );
-  if (changes.length === 0 || storedMap.contentState === 'dropped') {
-    return storedMap.map?.deletedAt === null && storedMap.queue.size > 0;
-  }
-  const mapChanges = changes.filter(change => change.collection === 'maps');
-  return !mapChanges.at(-1)?.after.deletedAt;
-}
 
 /** Drops a map that the space purged. Unsent edits keep it, under new ids. */
 export async function acceptPurge(
@@ -54,30 +38,6 @@ export async function acceptPurge(
   storedMap.map = tombstone;
 }
 
-/**
- * Reduces an unsent purge to a deletion, because another device is still using
- * the map. Its work can then be restored from Recently deleted.
- */
-function cancelUnsentPurge(
-  storedMap: StoredMap,
-  context: WriteContext,
-  title?: string,
-): void {
-  const queueEntry = storedMap.queue.get(getMapKey(storedMap.mapId));
-  if (storedMap.map?.purgeRequestedAt && queueEntry) {
-    updateLocalRecord(
-      storedMap,
-      { ...context, time: 0 },
-      'maps',
-      storedMap.map,
-      {
-        purgeRequestedAt: null,
-        title: title ?? queueEntry.replacedText ?? '',
-      },
-    );
-  }
-}
-
 async function mergeMapRecord(
   storedMap: StoredMap,
   entry: RecordEntry<'maps'>,
@@ -87,12 +47,18 @@ async function mergeMapRecord(
   if (record.purgeRequestedAt) {
     return acceptPurge(storedMap, record, context);
   }
+  const { map } = storedMap;
+  // An unsent purge yields to a live version, and a deletion to another one.
+  const isLocalRemovalObsolete = map?.purgeRequestedAt
+    ? !record.deletedAt
+    : !!map?.deletedAt && !!record.deletedAt;
   if (
-    record.deletedAt === null &&
+    isLocalRemovalObsolete &&
     record.updatedBy !== context.deviceId &&
     compareWithBase(storedMap, entry) > 0
   ) {
-    cancelUnsentPurge(storedMap, context, record.title);
+    putRecord(storedMap, entry);
+    return setQueueEntry(storedMap, getMapKey(record.id), null);
   }
   const shouldStayLive = hasUnsentEdits(storedMap, context);
   await mergeCloudRecord(storedMap, entry, context);
@@ -130,16 +96,13 @@ export async function mergeCloudEntries(
   context: MergeContext,
 ): Promise<void> {
   for (const entry of entries) {
-    const { updatedAt, updatedBy } = entry.record;
     if (entry.collection === 'maps') {
       await mergeMapRecord(storedMap, entry, context);
-    } else if (storedMap.contentState !== 'dropped') {
+      continue;
+    }
+    cancelUnsentDeletion(storedMap, entry, context);
+    if (storedMap.contentState !== 'dropped') {
       await mergeCloudRecord(storedMap, entry, context);
-    } else if (
-      updatedBy !== context.deviceId &&
-      updatedAt > (storedMap.manifest?.updatedAt ?? updatedAt)
-    ) {
-      cancelUnsentPurge(storedMap, context);
     }
   }
   reattachExpiredOrphans(storedMap, entries, context);

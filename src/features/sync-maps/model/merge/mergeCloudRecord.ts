@@ -11,7 +11,7 @@ import {
   setQueueEntry,
 } from '@entities/map/api/store/storedMap';
 import type { RecordKey, StoredMap } from '@entities/map/api/store/types';
-import { areRecordsEqual } from '@entities/map/lib/recordContent';
+import { areRecordsEqual, getLiveText } from '@entities/map/lib/recordContent';
 import type { WriteContext } from '@entities/map/model/commands/types';
 
 import { resolveConflict } from './resolveConflict';
@@ -80,13 +80,21 @@ export function acknowledgeRecord(
   const key = getRecordKey(sentEntry);
   const localEntry = findStoredEntry(storedMap, key);
   const queueEntry = storedMap.queue.get(key);
-  if (localEntry && queueEntry && compareWithBase(storedMap, sentEntry) > 0) {
-    setQueueEntry(
-      storedMap,
-      key,
-      compareVersions(localEntry.record, sentEntry.record) === 0
-        ? null
-        : { ...queueEntry, baseVersion: getVersion(sentEntry.record) },
-    );
+  if (
+    !localEntry ||
+    !queueEntry ||
+    compareWithBase(storedMap, sentEntry) <= 0
+  ) {
+    return;
   }
+  if (compareVersions(localEntry.record, sentEntry.record) === 0) {
+    return setQueueEntry(storedMap, key, null);
+  }
+  const sentText = getLiveText(sentEntry.record);
+  setQueueEntry(storedMap, key, {
+    ...queueEntry,
+    baseVersion: getVersion(sentEntry.record),
+    replacedText:
+      sentText === getLiveText(localEntry.record) ? undefined : sentText,
+  });
 }

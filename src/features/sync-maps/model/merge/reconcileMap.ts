@@ -12,7 +12,8 @@ import type {
 import { listContentEntries } from '@entities/map/lib/mapDocument';
 import { getLiveText } from '@entities/map/lib/recordContent';
 
-import { acceptPurge, type MergeContext } from './mergeCloudEntries';
+import type { MergeContext } from '../types';
+import { acceptPurge } from './mergeCloudEntries';
 
 /**
  * Completes a full download. A record absent from `cloudKeys` was purged if the
