@@ -16,6 +16,8 @@ const UNBUNDLED_PACKAGE_PATTERNS = [
 ];
 /** Its LICENSE file is the unmodified text, which names no copyright holder. */
 const APACHE_LICENSE_PACKAGE = 'typescript';
+/** vite-plugin-pwa, a development dependency, bundles it into sw.js. */
+const SERVICE_WORKER_PACKAGE = 'workbox-precaching';
 const LICENSE_FILE_PATTERN = /^(licen[cs]e|copying|notice)/i;
 const rootDirectory = path.resolve(__dirname, '..');
 const outputDirectory = path.join(rootDirectory, 'assets/licenses');
@@ -46,7 +48,10 @@ function findPackageDirectory(name: string, dependentDirectory: string) {
 }
 
 function listProductionDirectories(): string[] {
-  const directories = new Set([rootDirectory]);
+  const directories = new Set([
+    rootDirectory,
+    findPackageDirectory(SERVICE_WORKER_PACKAGE, rootDirectory),
+  ]);
   for (const directory of directories) {
     const { dependencies = {} } = readJsonFile<Manifest>(
       directory,
