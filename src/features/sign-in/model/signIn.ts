@@ -7,11 +7,11 @@ import type {
   IdentityProvider,
 } from '@shared/services/identity/types';
 
+import { createAuthCredential } from '../lib/createAuthCredential';
 import { accountSetupActions } from './accountSetupSlice';
 import { applyRegistration } from './accountSpaceThunks';
 import { revertSignIn } from './signOutThunks';
 import { switchUser } from './switchUser';
-import { createAuthCredential } from '../lib/createAuthCredential';
 
 function completeSignIn(
   credential: IdentityCredential,
