@@ -30,16 +30,16 @@ export async function refreshEntitlement(
   if (entitlement.product === null && !hasVerifiedPurchase) {
     return entitlement;
   }
+  for (const space of await listMemberSpaces(work, uid)) {
+    await saveSpace(work, { ...space, allowsPlusContent: true });
+  }
+
   const accountSpace = await findAccountSpace(work, uid);
   const stored = await work.get('entitlements', uid);
   work.set('entitlements', uid, {
     ...entitlement,
     hadAccountSpace: accountSpace !== null || stored?.hadAccountSpace === true,
   });
-
-  for (const space of await listMemberSpaces(work, uid)) {
-    await saveSpace(work, { ...space, allowsPlusContent: true });
-  }
 
   const timeline = getLapseTimeline(entitlement);
   const deadlines = timeline ?? NO_DEADLINES;
