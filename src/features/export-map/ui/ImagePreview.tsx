@@ -32,7 +32,9 @@ export function ImagePreview({
     return (
       <PreviewFrame alignItems="center" justifyContent="center">
         {hasFailed ? (
-          <Text variant="secondary">{t('export.previewFailed')}</Text>
+          <Text variant="secondary" textAlign="center" padding={16}>
+            {t('export.previewFailed')}
+          </Text>
         ) : (
           <Spinner />
         )}

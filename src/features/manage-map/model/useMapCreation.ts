@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { DocumentContent } from '@entities/map/model/commands/createDocument';
 import { createMap } from '@entities/map/model/openMapThunks';
-import { hasHardwareKeyboard } from '@shared/lib/keyboard/hasHardwareKeyboard';
 import { useIsWideLayout } from '@shared/lib/hooks/useIsWideLayout';
 import { getDefaultMapFont } from '@shared/lib/i18n/getDefaultMapFont';
+import { hasHardwareKeyboard } from '@shared/lib/keyboard/hasHardwareKeyboard';
 import { useAppDispatch } from '@shared/lib/store/hooks';
 
 import { createExampleContent } from '../lib/createExampleContent';
