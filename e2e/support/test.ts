@@ -4,6 +4,9 @@ import { test as base, expect } from '@playwright/test';
 const NETWORK_ERROR_PATTERN =
   /Failed to load resource|Could not reach Cloud Firestore/;
 
+/** The Content Security Policy blocks the Firestore SDK's connectivity probe. */
+export const PROBE_URL = 'https://www.google.com/images/cleardot.gif';
+
 /** Collects the uncaught exceptions and console errors of every page in `context`. */
 export function collectPageErrors(context) {
   const messages = [];
@@ -11,7 +14,8 @@ export function collectPageErrors(context) {
   context.on('console', message => {
     if (
       message.type() === 'error' &&
-      !NETWORK_ERROR_PATTERN.test(message.text())
+      !NETWORK_ERROR_PATTERN.test(message.text()) &&
+      !message.text().includes(PROBE_URL)
     ) {
       messages.push(message.text());
     }

@@ -179,6 +179,12 @@ test('sends no map to a second account unasked', async ({ openDevice }) => {
   await waitUntilSynced(sharedDevice);
   await expectMapTitles(secondDevice, ['Work plan']);
   expect(await readStoredMaps(secondDevice)).toHaveLength(1);
+
+  await openSettingsScreen(sharedDevice, 'Account');
+  await pressButton(sharedDevice, 'Sign out');
+  await expect(sharedDevice.getByRole('dialog')).toContainText(
+    '1 map in Recently deleted is only on this device.',
+  );
 });
 
 test('cancels a slow sign-in and reports a refused one', async ({

@@ -1,6 +1,6 @@
 import { addNode, createMap } from '../support/canvas';
 import { openSettingsScreen, pressButton } from '../support/sync';
-import { expect, test } from '../support/test';
+import { expect, PROBE_URL, test } from '../support/test';
 import { exportMap } from '../support/transfer';
 
 test('makes no request outside its origin before the user starts sync', async ({
@@ -31,4 +31,22 @@ test('makes no request outside its origin before the user starts sync', async ({
   // Shows that this build has a Firebase configuration and the listener works.
   await pressButton(page, 'Start from this device');
   await expect.poll(() => externalUrls.length).toBeGreaterThan(0);
+});
+
+test('blocks the connectivity probe that follows a Firestore stream failure', async ({
+  page,
+}) => {
+  const probeErrors = [];
+  page.on('requestfailed', request => {
+    if (request.url().startsWith(PROBE_URL)) {
+      probeErrors.push(request.failure().errorText);
+    }
+  });
+  await page.route(/Firestore\/Listen/, route => route.abort());
+
+  await page.goto('/');
+  await openSettingsScreen(page, 'Sync');
+  await pressButton(page, 'Start from this device');
+
+  await expect.poll(() => probeErrors[0], { timeout: 60_000 }).toBe('csp');
 });

@@ -44,6 +44,14 @@ export function replaceLocalMaps(): AppThunk<Promise<void>> {
     );
 }
 
+/** Counts the maps in Recently deleted that have no cloud copy. */
+export function countLocalOnlyDeletedMaps(): AppThunk<number> {
+  return (_dispatch, _getState, { mapRepository }) =>
+    mapRepository.mapStore
+      .listReadableManifests()
+      .filter(({ spaceId, map }) => spaceId === null && map?.deletedAt).length;
+}
+
 /** Resolves to whether a live map shows Plus paper or a Plus sticker. */
 export function detectPlusContent(): AppThunk<Promise<boolean>> {
   return async (_dispatch, _getState, { mapRepository }) => {

@@ -3,6 +3,10 @@ import { disableNetwork } from 'firebase/firestore';
 
 import { selectAccount, selectUid } from '@entities/account/model/accountSlice';
 import {
+  saveSpace,
+  unregisterDevice,
+} from '@entities/sync-space/model/membershipThunks';
+import {
   selectActiveMembership,
   selectMembership,
   selectPairCode,
@@ -162,6 +166,18 @@ it('signs out of an account space while offline', async () => {
   expect(callFunction).not.toHaveBeenCalled();
   expect(device.client.auth.currentUser).toBeNull();
   expect(device.select(selectMembership)).toBeNull();
+});
+
+it('does not report an unlink for a space that is past its deletionAt', async () => {
+  const { device, spaceId } = await createPair();
+  const space = await device.fetchSpace();
+  device.dispatch(saveSpace({ ...space, deletionAt: 0 }));
+  await device.dispatch(unregisterDevice(spaceId));
+
+  await device.dispatch(verifySession());
+
+  expect(device.select(selectMembership)).toBeNull();
+  expect(device.select(selectWasUnlinked)).toBe(false);
 });
 
 it('does not treat an unreachable server as an unlink', async () => {

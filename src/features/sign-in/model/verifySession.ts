@@ -6,12 +6,25 @@ import {
   clearMembership,
   setMembership,
 } from '@entities/sync-space/model/membershipThunks';
-import { selectMembership } from '@entities/sync-space/model/selectors';
+import {
+  selectMembership,
+  selectSpace,
+} from '@entities/sync-space/model/selectors';
 import { changeSession } from '@entities/sync-space/model/sessionLock';
 import type { AppThunk } from '@shared/lib/store/types';
 import { getFailureReason } from '@shared/services/firebase/getFailureReason';
 
 import { clearSession, registerDevice } from './accountSpaceThunks';
+
+/** The deletion of a lapsed space has its own notice, and is not an unlink. */
+function clearRefusedMembership(): AppThunk<Promise<void>> {
+  return (dispatch, getState, { services }) => {
+    const deletionAt = selectSpace(getState())?.deletionAt ?? Infinity;
+    return dispatch(
+      clearMembership({ wasUnlinked: services.clock.getTime() < deletionAt }),
+    );
+  };
+}
 
 /** A signed-in device that `spaceId` refuses can have an outdated `ownerKey`. */
 function recoverMembership(
@@ -26,7 +39,7 @@ function recoverMembership(
       await dispatch(
         registration.spaceId === spaceId
           ? setMembership(spaceId)
-          : clearMembership({ wasUnlinked: true }),
+          : clearRefusedMembership(),
       );
     } catch (error) {
       if (auth.currentUser && getFailureReason(error) !== 'deviceUnlinked') {
@@ -53,7 +66,7 @@ export function verifySession() {
     await dispatch(
       user && !user.isAnonymous
         ? recoverMembership(auth, spaceId)
-        : clearMembership({ wasUnlinked: true }),
+        : clearRefusedMembership(),
     );
   });
 }

@@ -7,6 +7,7 @@ import { selectMembership } from '@entities/sync-space/model/selectors';
 import { syncSpaceReducer } from '@entities/sync-space/model/syncSpaceSlice';
 import { createId } from '@shared/lib/createId';
 import { createFirebaseClient } from '@shared/services/firebase/createFirebaseClient';
+import { createFakeNetwork } from '@shared/services/network/testing/createFakeNetwork';
 import { createMemoryStorage } from '@shared/services/storage/testing/createMemoryStorage';
 
 import { createEmulatorSettings } from '../../../../dev/firebase/createEmulatorSettings';
@@ -30,9 +31,13 @@ const createLifetimeProof = () =>
 export async function createTestDevice({ hasPlus = false } = {}) {
   const storage = createMemoryStorage();
   const identity = createTestIdentityService();
-  const client = await createFirebaseClient(createEmulatorSettings(), storage);
+  const network = createFakeNetwork();
+  const client = await createFirebaseClient(createEmulatorSettings(), {
+    storage,
+    network,
+  });
   const proofs = [createLifetimeProof()];
-  const { store, services } = await createTestStore({
+  const { store } = await createTestStore({
     reducers: {
       account: accountReducer,
       accountSetup: accountSetupReducer,
@@ -40,6 +45,7 @@ export async function createTestDevice({ hasPlus = false } = {}) {
     },
     services: {
       storage,
+      network,
       identity,
       deviceInfo: { getDeviceName: async () => 'Phone' },
     },
@@ -57,7 +63,7 @@ export async function createTestDevice({ hasPlus = false } = {}) {
 
   return {
     client,
-    network: services.network,
+    network,
     dispatch: store.dispatch,
     select,
     signIn(email, signal = new AbortController().signal) {

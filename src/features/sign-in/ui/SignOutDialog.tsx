@@ -1,13 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { countLocalOnlyDeletedMaps } from '@entities/map/model/spaceThunks';
 import {
   selectSpaceAccess,
   selectSyncStatus,
 } from '@entities/sync-space/model/selectors';
 import { useSessionRequest } from '@entities/sync-space/model/useSessionRequest';
 import { ChoiceList } from '@entities/sync-space/ui/ChoiceList';
-import { useAppSelector } from '@shared/lib/store/hooks';
+import { useAppDispatch, useAppSelector } from '@shared/lib/store/hooks';
 import { Banner } from '@shared/ui/Banner';
 import { Button } from '@shared/ui/Button';
 import { ConfirmDialog } from '@shared/ui/ConfirmDialog';
@@ -20,11 +21,15 @@ type Props = { onClose: () => void };
 
 export function SignOutDialog({ onClose }: Props) {
   const { t } = useTranslation(['account', 'common']);
+  const dispatch = useAppDispatch();
   const { isPending, sendRequest } = useSessionRequest();
   const { unsentCount } = useAppSelector(selectSyncStatus);
   const isLapsed = useAppSelector(selectSpaceAccess) !== 'readWrite';
   // Read once, because the membership ends before the sign-out does.
   const [hasCloudCopy] = useState(useAppSelector(selectIsInAccountSpace));
+  const [localOnlyMapCount] = useState(() =>
+    dispatch(countLocalOnlyDeletedMaps()),
+  );
   const confirmSignOut = (keepsMaps: boolean) =>
     sendRequest(signOutOfAccount({ keepsMaps }), onClose);
 
@@ -55,6 +60,12 @@ export function SignOutDialog({ onClose }: Props) {
         <Banner
           tone="danger"
           message={t('signOut.unsentWarning', { count: unsentCount })}
+        />
+      )}
+      {localOnlyMapCount > 0 && (
+        <Banner
+          tone="danger"
+          message={t('signOut.localOnlyWarning', { count: localOnlyMapCount })}
         />
       )}
       <ChoiceList

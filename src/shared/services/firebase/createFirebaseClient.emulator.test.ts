@@ -3,6 +3,7 @@ import { signInAnonymously, signOut } from 'firebase/auth';
 
 import { createEmulatorSettings } from '../../../../dev/firebase/createEmulatorSettings';
 import { createId } from '../../lib/createId';
+import { createFakeNetwork } from '../network/testing/createFakeNetwork';
 import { createMemoryStorage } from '../storage/testing/createMemoryStorage';
 import { createFirebaseClient } from './createFirebaseClient';
 import { getFailureReason } from './getFailureReason';
@@ -15,7 +16,10 @@ const deleteApps = () => Promise.all(getApps().map(deleteApp));
 
 async function launchClient(storage) {
   await deleteApps();
-  return createFirebaseClient(createEmulatorSettings(), storage);
+  return createFirebaseClient(createEmulatorSettings(), {
+    storage,
+    network: createFakeNetwork(),
+  });
 }
 
 async function createSignedInClient() {
@@ -48,6 +52,23 @@ it('calls a function as the same user after a relaunch', async () => {
   expect(await callFunction('createPairCode', device)).toMatchObject({
     spaceId,
   });
+});
+
+it('calls the regional function when URL accepts any string, as in React Native', async () => {
+  const StandardUrl = URL;
+  const urlSpy = jest
+    .spyOn(globalThis, 'URL')
+    .mockImplementation(
+      (url, base = 'http://127.0.0.1') => new StandardUrl(url, base),
+    );
+  const { client } = await createSignedInClient().finally(() =>
+    urlSpy.mockRestore(),
+  );
+  const device = { deviceId: createId(), deviceName: 'Phone' };
+
+  expect(await client.callFunction('createPairCode', device)).toHaveProperty(
+    'code',
+  );
 });
 
 it('removes the refresh token on sign-out', async () => {

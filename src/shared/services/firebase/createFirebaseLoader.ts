@@ -4,8 +4,11 @@ import type { FirebaseClient } from './types';
 /** Returns a memoized loader. A failed load is repeated on the next call. */
 export function createFirebaseLoader({
   firebase,
-  storage,
-}: Pick<Services, 'firebase' | 'storage'>): () => Promise<FirebaseClient> {
+  ...services
+}: Pick<
+  Services,
+  'firebase' | 'storage' | 'network'
+>): () => Promise<FirebaseClient> {
   let clientPromise: Promise<FirebaseClient> | null = null;
 
   async function loadClient() {
@@ -13,7 +16,7 @@ export function createFirebaseLoader({
       throw new Error('services.firebase is null');
     }
     const { createFirebaseClient } = await import('./createFirebaseClient');
-    return createFirebaseClient(firebase, storage);
+    return createFirebaseClient(firebase, services);
   }
 
   return () =>
