@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 
-import { buildTree } from './buildTree';
-import { DEFAULT_NODE_FIELDS } from './defaultNodeFields';
-import { assembleDocument } from './mapDocument';
+import { setMapStyle } from '../model/commands/mapCommands';
 import { setNodeText } from '../model/commands/nodeCommands';
 import { createDeletion, createUpdate } from '../model/commands/recordChanges';
 import { createCommandHarness } from '../testing/createCommandHarness';
+import { buildTree } from './buildTree';
+import { DEFAULT_NODE_FIELDS } from './defaultNodeFields';
+import { assembleDocument } from './mapDocument';
 
 it('reaches every live node once, in any record order, for arbitrary parentIds', () => {
   const { map } = createCommandHarness('Root').getDocument();
@@ -77,4 +78,14 @@ it('cuts a cycle at its newest node, and keeps that cut through later edits', ()
   expect(getNotation()).toBe('Root(Y(X))');
   execute(setNodeText(getId('X'), 'Z'));
   expect(getNotation()).toBe('Root(Y(Z))');
+});
+
+it('keeps the nodes of a tree across a style change, but not across an edit', () => {
+  const { execute, getTree, getId } = createCommandHarness('Root(A)');
+  const { root } = getTree();
+  execute(setMapStyle({ wobble: 7 }));
+  expect(getTree().map.wobble).toBe(7);
+  expect(getTree().root).toBe(root);
+  execute(setNodeText(getId('A'), 'B'));
+  expect(getTree().root.children[0].record.text).toBe('B');
 });

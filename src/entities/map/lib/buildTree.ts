@@ -176,10 +176,25 @@ export function buildTree(document: MapDocument): MapTree {
 }
 
 const treeCache = new WeakMap<MapDocument, MapTree>();
+const lastDocumentsByNodes = new WeakMap<MapDocument['nodes'], MapDocument>();
+
+/** Shares the nodes of the previous tree when only the Map record has changed. */
+function deriveTree(document: MapDocument): MapTree {
+  const { map, nodes, decorations, relations } = document;
+  const previous = lastDocumentsByNodes.get(nodes);
+  lastDocumentsByNodes.set(nodes, document);
+  // A substitute root shows the title.
+  const previousTree =
+    previous?.decorations === decorations &&
+    previous.relations === relations &&
+    previous.map.title === map.title &&
+    treeCache.get(previous);
+  return previousTree ? { ...previousTree, map } : buildTree(document);
+}
 
 /** `buildTree`, memoized per document. */
 export function getTree(document: MapDocument): MapTree {
-  const tree = treeCache.get(document) ?? buildTree(document);
+  const tree = treeCache.get(document) ?? deriveTree(document);
   treeCache.set(document, tree);
   return tree;
 }

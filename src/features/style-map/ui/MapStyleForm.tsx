@@ -1,39 +1,39 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MAP_FONTS, MAP_LAYOUTS } from '@abstract/records/constants';
-import { MAX_WOBBLE } from '@abstract/records/limits';
 import type { MapStyle } from '@abstract/records/types';
 import { setMapStyle } from '@entities/map/model/commands/mapCommands';
 import { selectOpenMap } from '@entities/map/model/documentSlice';
 import { executeCommand } from '@entities/map/model/executeCommand';
 import { useThemeColors } from '@shared/config/theme/useThemeColors';
-import { createId } from '@shared/lib/createId';
 import { TYPEFACES } from '@shared/lib/fonts/typefaces';
 import { TypefaceSample } from '@shared/lib/fonts/TypefaceSample';
 import { useAppDispatch, useAppSelector } from '@shared/lib/store/hooks';
 import { OptionGroup } from '@shared/ui/OptionGroup';
-import { Slider } from '@shared/ui/Slider';
 import { YStack } from '@shared/ui/Stacks';
 import { Text } from '@shared/ui/Text';
 
 import { LayoutIcon } from './LayoutIcon';
 import { PaperPicker } from './PaperPicker';
+import { WobbleSlider } from './WobbleSlider';
+
+/** Excludes `wobble`, so that a slider drag renders only the slider. */
+const OPTION_FIELDS = ['layout', 'font', 'paperType', 'paperColor'] as const;
 
 export function MapStyleForm() {
   const { t } = useTranslation('style');
   const colors = useThemeColors();
   const dispatch = useAppDispatch();
-  const map = useAppSelector(selectOpenMap);
-  // All changes of one slider drag share this key, and so one undo step.
-  const dragHistoryKey = useRef<string>(undefined);
+  const map = useAppSelector(selectOpenMap, (previous, next) =>
+    OPTION_FIELDS.every(field => previous?.[field] === next?.[field]),
+  );
 
   if (!map) {
     return null;
   }
 
-  const changeStyle = (style: Partial<MapStyle>, historyKey?: string) =>
-    dispatch(executeCommand(setMapStyle(style), historyKey));
+  const changeStyle = (style: Partial<MapStyle>) =>
+    dispatch(executeCommand(setMapStyle(style)));
 
   return (
     <YStack gap={14}>
@@ -48,21 +48,7 @@ export function MapStyleForm() {
         onChange={layout => changeStyle({ layout })}
       />
       <YStack gap={2}>
-        <Slider
-          label={t('wobble.label')}
-          minLabel={t('wobble.min')}
-          maxLabel={t('wobble.max')}
-          min={0}
-          max={MAX_WOBBLE}
-          value={map.wobble}
-          onChange={wobble => {
-            dragHistoryKey.current ??= createId();
-            changeStyle({ wobble }, dragHistoryKey.current);
-          }}
-          onCommit={() => {
-            dragHistoryKey.current = undefined;
-          }}
-        />
+        <WobbleSlider />
         <OptionGroup
           label={t('typeface')}
           badge={<Text variant="secondary">{TYPEFACES[map.font].name}</Text>}

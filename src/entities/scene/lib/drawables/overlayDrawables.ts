@@ -11,7 +11,11 @@ import type {
 import { getRecordSeed } from '../geometry/noise';
 import { createRoundedRectPath, createSmoothPath } from '../geometry/paths';
 import { addVector, ORIGIN } from '../geometry/points';
-import { joinPolylines, sampleCurve } from '../geometry/polylines';
+import {
+  joinPolylines,
+  listArcLengths,
+  sampleCurve,
+} from '../geometry/polylines';
 import {
   createCenteredRect,
   getBoundingRect,
@@ -65,6 +69,7 @@ const SEARCH_STYLE: HighlightStyle = {
 const OUTLINE_MARGIN = 4;
 const ROOT_OUTLINE_MARGIN = 11;
 const OUTLINE_RADIUS = 9;
+const DASHED_SECTION_LENGTH = 400;
 
 /** Overlay shapes are few and small, so their content serves as the key. */
 function createDrawable(bounds: Rect, shapes: Shape[]): Drawable {
@@ -80,6 +85,21 @@ function createLine(points: Point[], style: LineStyle): Drawable {
   return createDrawable(getBoundingRect(points), [
     { path: createSmoothPath(points), ...style },
   ]);
+}
+
+/** Skia dashes all of a path for each tile, so a long line is split into sections. */
+function createDashedSections(points: Point[]): Drawable[] {
+  const arcLengths = listArcLengths(points);
+  const endIndex = arcLengths.findIndex(
+    length => length > DASHED_SECTION_LENGTH,
+  );
+  if (endIndex < 0 || endIndex === points.length - 1) {
+    return [createLine(points, DASHED_LINE)];
+  }
+  return [
+    createLine(points.slice(0, endIndex + 1), DASHED_LINE),
+    ...createDashedSections(points.slice(endIndex)),
+  ];
 }
 
 function createHighlight(
@@ -130,11 +150,11 @@ function createDragConnector(
   scene: Scene,
   { draggedElement }: SceneOverlay,
   { dragParentId, dragOffset }: LiveOverlay,
-): Drawable | null {
+): Drawable[] {
   const node = draggedElement && scene.nodesById.get(draggedElement.id);
   const parent = dragParentId && scene.nodesById.get(dragParentId);
   if (!node || !parent || !dragOffset) {
-    return null;
+    return [];
   }
   const movedNode = {
     ...node,
@@ -147,11 +167,10 @@ function createDragConnector(
     movedNode.direction =
       getRectCenter(movedNode).x < getRectCenter(parent).x ? 'left' : 'right';
   }
-  return createLine(
+  return createDashedSections(
     joinPolylines(
       routeConnector(getConnector(parent, movedNode), getInputPort(movedNode)),
     ),
-    DASHED_LINE,
   );
 }
 
@@ -219,7 +238,7 @@ export function listOverlayDrawables(
           opacity: 0.25,
         })
       : null,
-    createDragConnector(scene, overlay, liveOverlay),
+    ...createDragConnector(scene, overlay, liveOverlay),
     createRelationPreview(scene, liveOverlay),
     createDecorationPreview(scene, liveOverlay),
   ].filter(drawable => drawable !== null);
