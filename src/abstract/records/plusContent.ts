@@ -11,7 +11,7 @@ import type {
   StickerId,
 } from './types';
 
-export function isPlusSticker(stickerId: StickerId): boolean {
+function isPlusSticker(stickerId: StickerId): boolean {
   return PLUS_STICKER_IDS.some(plusStickerId => plusStickerId === stickerId);
 }
 

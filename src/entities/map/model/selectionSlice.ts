@@ -3,8 +3,8 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { ElementReference, TreeNode } from '@abstract/records/tree';
 import type { RootState } from '@shared/lib/store/types';
 
-import { documentActions, selectDocument, selectTree } from './documentSlice';
 import { findRecord } from '../lib/mapDocument';
+import { documentActions, selectDocument, selectTree } from './documentSlice';
 
 type SelectionState = { element: ElementReference | null };
 
