@@ -10,7 +10,6 @@ import {
   setQueueEntry,
 } from '@entities/map/api/store/storedMap';
 import type { StoredMap } from '@entities/map/api/store/types';
-import type { MapRepository } from '@entities/map/api/types';
 import { copyDocument } from '@entities/map/lib/copyDocument';
 import { isTombstoneExpired } from '@entities/map/lib/isTombstoneExpired';
 import { listContentEntries } from '@entities/map/lib/mapDocument';
