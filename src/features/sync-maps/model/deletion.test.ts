@@ -69,6 +69,21 @@ it.each([
   },
 );
 
+it('closes a map that is purged while an edit of its title is unsaved', async () => {
+  let faultCount = 1;
+  second.getStorage().getWriteFault = () =>
+    faultCount-- > 0 ? 'before' : null;
+  second.setText('Trip', 'Tour');
+  await first.dispatch(purgeMap(mapId));
+  await waitForSync();
+
+  expect(second.getDocument()).toBeNull();
+  expect([first.listTitles(), second.listTitles()]).toEqual([
+    ['Tour'],
+    ['Tour'],
+  ]);
+});
+
 describe.each([
   ['deletion', deleteMap],
   ['purge', purgeMap],

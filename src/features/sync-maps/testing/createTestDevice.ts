@@ -47,6 +47,7 @@ export async function createTestDevice() {
     clockOffset: 0,
     statuses: [],
     getPhase: () => device.statuses.at(-1).phase,
+    getDeviceId: () => app.dependencies.deviceId,
     getStorage: () => app.services.storage,
     getRepository: () => app.dependencies.mapRepository,
     countUnsentRecords: () =>

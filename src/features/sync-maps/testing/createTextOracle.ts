@@ -1,10 +1,15 @@
 import { listRecordEntries } from '@entities/map/lib/mapDocument';
 import { getLiveText } from '@entities/map/lib/recordContent';
 
-const MAX_TRANSIT_TIME_MS = 5000;
+const MAX_IMMEDIATE_UPLOAD_DELAY_MS = 10_000;
 
 const listEntryWords = entries =>
   entries.flatMap(({ record }) => getLiveText(record).match(/<\d+>/g) ?? []);
+
+const listCloudWords = (space, mapId) =>
+  listEntryWords(
+    space.listEntries().filter(({ record }) => record.mapId === mapId),
+  );
 
 const countWord = (words, word) => words.filter(other => other === word).length;
 
@@ -51,28 +56,34 @@ export function createTextOracle() {
       relations.forEach(record => relationRecords.add(record));
     },
 
+    excuseCloudMap: (space, mapId) => excuseWords(listCloudWords(space, mapId)),
+
     /**
-     * A purge also covers all text that reached the cloud before it. A deletion
-     * covers only the text that was still in transit to the deleting device.
+     * A purge, or a deletion uploaded at once, also covers the text in the cloud.
+     * A delayed deletion covers only the text still in transit to its device.
      */
-    observeSpace(space) {
+    observeSpace(space, devices) {
       space.subscribeToCommits(entries => {
         const map = entries.find(
           ({ collection }) => collection === 'maps',
         )?.record;
         if (map?.deletedAt) {
+          const device = devices.find(
+            ({ getDeviceId }) => getDeviceId() === map.updatedBy,
+          );
+          const uploadDelay =
+            Date.now() + device.clockOffset - Date.parse(map.deletedAt);
+          const storedText =
+            map.purgeRequestedAt || uploadDelay < MAX_IMMEDIATE_UPLOAD_DELAY_MS
+              ? ''
+              : [...device.getStorage().values.values()].join();
           excuseWords(
-            listEntryWords([
-              { record: { ...map, deletedAt: null } },
-              ...[...space.documents.values()]
-                .filter(
-                  ({ entry, syncedAt }) =>
-                    entry.record.mapId === map.id &&
-                    (map.purgeRequestedAt ||
-                      Date.now() - syncedAt < MAX_TRANSIT_TIME_MS),
-                )
-                .map(({ entry }) => entry),
-            ]),
+            listEntryWords([{ record: { ...map, deletedAt: null } }]),
+          );
+          excuseWords(
+            listCloudWords(space, map.id).filter(
+              word => !storedText.includes(word),
+            ),
           );
         }
       });

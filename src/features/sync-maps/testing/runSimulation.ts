@@ -49,7 +49,7 @@ export async function runSimulation(random) {
 
   function createSpace() {
     spaces.push(createMemorySpace());
-    oracle.observeSpace(spaces.at(-1));
+    oracle.observeSpace(spaces.at(-1), devices);
     return spaces.at(-1);
   }
 
@@ -69,6 +69,9 @@ export async function runSimulation(random) {
     const summary = pickItem(selectSummaries(device.getState()));
     if (summary && createThunk !== restoreMap) {
       await excuseMap(device, summary.id);
+      if (summary.isLoading && device.space) {
+        oracle.excuseCloudMap(device.space, summary.id);
+      }
     }
     await (summary && device.dispatch(createThunk(summary.id)));
   };

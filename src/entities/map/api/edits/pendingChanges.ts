@@ -36,11 +36,14 @@ export function listUnsavedChanges(
     .map(({ change }) => change);
 }
 
-/** Returns the Map record as it is after `changes`. */
+/** Returns the Map record as it is after `changes`, which a dropped map ignores. */
 export function getLatestMapRecord(
   header: MapHeader | undefined,
   changes: RecordChange[],
 ) {
+  if (header?.contentState === 'dropped') {
+    return header.map;
+  }
   return changes.reduce(
     (map, change) =>
       change.collection === 'maps' && (map || !change.before)
