@@ -1,5 +1,5 @@
-import { estimateNoteOffset } from './estimateNoteOffset';
 import { createCommandHarness } from '../testing/createCommandHarness';
+import { estimateNoteOffset } from './estimateNoteOffset';
 
 const { getNode } = createCommandHarness('Root(Right(Child) Left)');
 

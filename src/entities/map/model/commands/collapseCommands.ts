@@ -1,8 +1,8 @@
 import { listAncestorNodes } from '@abstract/records/tree';
 
+import { getTree } from '../../lib/buildTree';
 import { createIncidentalUpdate, getLiveNode } from './recordChanges';
 import type { MapCommand } from './types';
-import { getTree } from '../../lib/buildTree';
 
 export function collapseNode(nodeId: string, collapsed: boolean): MapCommand {
   return context =>

@@ -1,8 +1,8 @@
 import type { RecordChange } from '@abstract/records/types';
 
+import { applyRecordEntries, getChangeEntry } from '../../lib/mapDocument';
 import { coalesceChanges } from './recordChanges';
 import type { MapCommand } from './types';
-import { applyRecordEntries, getChangeEntry } from '../../lib/mapDocument';
 
 /** Runs `commands` in sequence, each on the previous result, as one command. */
 export function combineCommands(...commands: MapCommand[]): MapCommand {

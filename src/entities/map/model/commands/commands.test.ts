@@ -1,5 +1,6 @@
 import { MAX_NODE_COUNT, MAX_NODE_DEPTH } from '@abstract/records/limits';
 
+import { createCommandHarness } from '../../testing/createCommandHarness';
 import {
   collapseNode,
   collapseToDepth,
@@ -11,7 +12,6 @@ import { setMapStyle, setMapTitle } from './mapCommands';
 import { moveNode, translateNode } from './moveCommands';
 import { deleteNode, setMarkerColor, setNodeText } from './nodeCommands';
 import { addRelation } from './relationCommands';
-import { createCommandHarness } from '../../testing/createCommandHarness';
 
 const createSticker = (nodeId, stickerId) =>
   addDecoration({

@@ -7,17 +7,17 @@ import { MAX_NODE_TEXT_LENGTH } from '@abstract/records/limits';
 import type { OutlineNode, OutlineRelation } from '@abstract/records/outline';
 import type { MapDocument, MapStyle } from '@abstract/records/types';
 
-import { createDecorationInsert } from './decorationCommands';
-import { insertOutline } from './insertNodes';
-import { validateText } from './limitChecks';
-import { formatTimestamp } from './recordChanges';
-import type { WriteContext } from './types';
 import { DEFAULT_NODE_FIELDS } from '../../lib/defaultNodeFields';
 import {
   applyRecordEntries,
   assembleDocument,
   getChangeEntry,
 } from '../../lib/mapDocument';
+import { createDecorationInsert } from './decorationCommands';
+import { insertOutline } from './insertNodes';
+import { validateText } from './limitChecks';
+import { formatTimestamp } from './recordChanges';
+import type { WriteContext } from './types';
 
 export type DocumentContent = {
   root?: OutlineNode;

@@ -2,6 +2,8 @@ import { MAX_NODE_TEXT_LENGTH } from '@abstract/records/limits';
 import type { Outline, OutlineNode } from '@abstract/records/outline';
 import type { NodeSide, RecordChange } from '@abstract/records/types';
 
+import { getTree } from '../../lib/buildTree';
+import { DEFAULT_NODE_FIELDS } from '../../lib/defaultNodeFields';
 import { createDecorationInsert } from './decorationCommands';
 import { assertNodeCount, assertNodeDepth, validateText } from './limitChecks';
 import {
@@ -14,8 +16,6 @@ import { createRelationInsert } from './relationCommands';
 import { createRootChildStyleAllocator } from './rootChildStyle';
 import { allocateOrders } from './siblingOrder';
 import type { MapCommand } from './types';
-import { getTree } from '../../lib/buildTree';
-import { DEFAULT_NODE_FIELDS } from '../../lib/defaultNodeFields';
 
 type InsertPosition = {
   parentId: string;

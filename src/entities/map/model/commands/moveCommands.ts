@@ -5,6 +5,7 @@ import {
 } from '@abstract/records/tree';
 import type { NodeRecord, NodeSide } from '@abstract/records/types';
 
+import { getTree } from '../../lib/buildTree';
 import { assertNodeDepth } from './limitChecks';
 import {
   createIncidentalUpdate,
@@ -15,7 +16,6 @@ import {
 import { createRootChildStyleAllocator } from './rootChildStyle';
 import { allocateOrders } from './siblingOrder';
 import { CommandError, type MapCommand } from './types';
-import { getTree } from '../../lib/buildTree';
 
 type MoveParameters = {
   nodeId: string;

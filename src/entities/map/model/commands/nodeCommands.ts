@@ -2,6 +2,7 @@ import { MAX_NODE_TEXT_LENGTH } from '@abstract/records/limits';
 import { listSubtreeNodes } from '@abstract/records/tree';
 import type { MarkerColor } from '@abstract/records/types';
 
+import { getTree } from '../../lib/buildTree';
 import { validateText } from './limitChecks';
 import {
   createDeletion,
@@ -11,7 +12,6 @@ import {
   getParentNode,
 } from './recordChanges';
 import type { MapCommand } from './types';
-import { getTree } from '../../lib/buildTree';
 
 /** The map title follows the root's text while the two are equal. */
 export function setNodeText(nodeId: string, inputText: string): MapCommand {

@@ -5,9 +5,9 @@ import type {
   RecordChange,
 } from '@abstract/records/types';
 
-import { CommandError, type CommandContext, type WriteContext } from './types';
 import { getTree } from '../../lib/buildTree';
 import { findRecord } from '../../lib/mapDocument';
+import { CommandError, type CommandContext, type WriteContext } from './types';
 
 type OmitFromUnion<Type, Key extends PropertyKey> = Type extends unknown
   ? Omit<Type, Key>

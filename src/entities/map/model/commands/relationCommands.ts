@@ -1,6 +1,7 @@
 import { MAX_RELATION_LABEL_LENGTH } from '@abstract/records/limits';
 import type { RecordChange, RelationRecord } from '@abstract/records/types';
 
+import { getTree } from '../../lib/buildTree';
 import { validateText } from './limitChecks';
 import {
   createDeletion,
@@ -10,7 +11,6 @@ import {
   getLiveRecord,
 } from './recordChanges';
 import { CommandError, type CommandContext, type MapCommand } from './types';
-import { getTree } from '../../lib/buildTree';
 
 type NewRelation = Pick<
   RelationRecord,

@@ -1,10 +1,10 @@
 import type { RecordChange } from '@abstract/records/types';
 import type { AppThunk, RootState } from '@shared/lib/store/types';
 
-import { historyActions, type HistoryDirection } from './historySlice';
-import { revertChanges } from './revertChanges';
 import { selectDocument } from '../documentSlice';
 import { applyRecordChanges, createWriteContext } from '../executeCommand';
+import { historyActions, type HistoryDirection } from './historySlice';
+import { revertChanges } from './revertChanges';
 
 function selectLastStep(state: RootState, direction: HistoryDirection) {
   const document = selectDocument(state);
