@@ -7,7 +7,7 @@ import {
   ORIGIN,
   rotateVector,
 } from '../geometry/points';
-import { getPolylineLength } from '../geometry/polylines';
+import { getPolylineLength, sampleCurve } from '../geometry/polylines';
 import { getRectCenter, inflateRect, unionRects } from '../geometry/rects';
 import { getCollapseBadgeRect } from './nodeGeometry';
 
@@ -41,6 +41,9 @@ const MAX_LOOP_DISTANCE = 160;
 /** A shorter arrow is mostly arrowhead. */
 const MIN_PREFERRED_LENGTH = 80;
 const SHORTFALL_COST = 7;
+/** A tighter bend looks like a corner. */
+const MIN_PREFERRED_RADIUS = 24;
+const RADIUS_SHORTFALL_COST = 12;
 
 /** No control point is farther than this from the box of its node. */
 export const MAX_RELATION_REACH = MAX_BASE_REACH * WIDEST_BEND.reachFactor;
@@ -103,6 +106,25 @@ function createCurve(
   ];
 }
 
+export function getMinCurvatureRadius(curve: CubicCurve): number {
+  const points = sampleCurve(curve);
+  return points.reduce((minRadius, point, index) => {
+    const previous = points[index - 1];
+    const next = points[index + 1];
+    if (!previous || !next) {
+      return minRadius;
+    }
+    const directionChange = getDistance(
+      getDirection(previous, point),
+      getDirection(point, next),
+    );
+    return Math.min(
+      minRadius,
+      getDistance(previous, next) / 2 / (directionChange + Number.EPSILON),
+    );
+  }, Infinity);
+}
+
 /** Returns the curve between the edges of two nodes with the least length plus `getCollisionCost`. */
 export function routeRelation(
   fromNode: SceneNode,
@@ -131,6 +153,12 @@ export function routeRelation(
   let minCost = Infinity;
   for (const candidate of candidates) {
     if (candidate.cost < minCost) {
+      candidate.cost +=
+        RADIUS_SHORTFALL_COST *
+        Math.max(
+          0,
+          MIN_PREFERRED_RADIUS - getMinCurvatureRadius(candidate.curve),
+        );
       candidate.cost += getCollisionCost(
         candidate.curve,
         minCost - candidate.cost,
