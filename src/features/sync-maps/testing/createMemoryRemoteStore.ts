@@ -13,6 +13,8 @@ export function createConnection() {
   const connection = {
     isConnected: true,
     isAuthorized: true,
+    /** Milliseconds subtracted from `syncedAt`, which imitates a slow commit. */
+    commitLag: 0,
     getLatency: () => 10,
     shouldDropResponse: () => false,
     subscribe: emitter.subscribe,
@@ -166,7 +168,7 @@ export function createMemoryRemoteStore(
       // As in Firestore, `syncedAt` is the time of the request, not of the commit.
       space.commitEntries(
         entries,
-        Date.now() - (performance.now() - requestTime),
+        Date.now() - (performance.now() - requestTime) - connection.commitLag,
       );
       await transmitMessage();
       if (connection.shouldDropResponse()) {

@@ -17,6 +17,7 @@ import { createTestDevice, waitForSync } from './createTestDevice';
 import { createTextOracle } from './createTextOracle';
 
 const STEP_COUNT = 80;
+const COMMIT_LAG_MS = 30_000;
 const CLOCK_OFFSETS_MS = [0, 0, 3000, -3000, 3_600_000, -DAY_MS, DAY_MS];
 
 /** Once the faults end, every engine and open map must catch up without a restart. */
@@ -166,6 +167,7 @@ export async function runSimulation(random) {
     device.joinSpace(spaces[0]);
     devices.push(device);
   }
+  devices[1].connection.commitLag = COMMIT_LAG_MS;
   steps.createMap(devices[0]);
   await waitForSync();
   for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex++) {
