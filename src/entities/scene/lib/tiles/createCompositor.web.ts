@@ -1,6 +1,7 @@
 import type {
   LiveOverlay,
   LiveStroke,
+  Rect,
   Scene,
   SceneOverlay,
   Viewport,
@@ -12,7 +13,8 @@ import {
   listDraggedDrawables,
   listSceneDrawables,
 } from '../drawables/sceneDrawables';
-import { rectsIntersect } from '../geometry/rects';
+import { getVisibleRect, rectsIntersect } from '../geometry/rects';
+import { listNodesInRect } from '../queries/findNodes';
 import { getPaper } from '../shapes/paper';
 import type { TileSource } from './createTileGrid.web';
 import { createTileLayer, type Frame } from './createTileLayer.web';
@@ -28,6 +30,12 @@ export type CompositorInput = {
 const ZOOM_SETTLE_DELAY_MS = 90;
 const REFINE_BUDGET_MS = 9;
 const PREFETCH_BUDGET_MS = 5;
+
+function prepareVisibleLabels(scene: Scene, area: Rect): void {
+  scene.textEngine.prepareTexts?.(
+    listNodesInRect(scene, area).map(({ treeNode }) => treeNode.record.text),
+  );
+}
 
 /** Composes the map, the overlay and the dragged element from cached tiles. */
 export function createCompositor(context: CanvasRenderingContext2D) {
@@ -96,7 +104,12 @@ export function createCompositor(context: CanvasRenderingContext2D) {
         y: Math.round(viewport.y * devicePixelRatio + offset.y * zoom),
         zoom,
       });
-      if (lastFrame && lastFrame.transform.zoom !== zoom) {
+      if (!lastFrame) {
+        prepareVisibleLabels(
+          input.scene,
+          getVisibleRect(getTransform(), context.canvas),
+        );
+      } else if (lastFrame.transform.zoom !== zoom) {
         zoomChangeTime = startTime;
       }
       lastFrame = {
