@@ -13,7 +13,7 @@ import {
 } from './createFakeStore';
 import { buyProduct, isTrialEligible } from './fakeStoreAccount';
 
-export const SLOW_RESPONSE_MS = 4000;
+const SLOW_RESPONSE_MS = 4000;
 const PRICE_CENTS = { monthly: 299, annual: 1999, lifetime: 4999 };
 
 export type FakeBilling = BillingService & { store: FakeStore };

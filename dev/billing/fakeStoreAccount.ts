@@ -106,14 +106,14 @@ export const renewSubscription: AccountEvent = (purchases, time) =>
   });
 
 export function backdatePurchases(dayCount: number): AccountEvent {
-  const backdate = (date: string | null) =>
+  const backdateTimestamp = (date: string | null) =>
     date && new Date(Date.parse(date) - dayCount * DAY_MS).toISOString();
   return purchases =>
     purchases.map(purchase => ({
       ...purchase,
-      trialEndsAt: backdate(purchase.trialEndsAt),
-      expiresAt: backdate(purchase.expiresAt),
-      revokedAt: backdate(purchase.revokedAt),
+      trialEndsAt: backdateTimestamp(purchase.trialEndsAt),
+      expiresAt: backdateTimestamp(purchase.expiresAt),
+      revokedAt: backdateTimestamp(purchase.revokedAt),
     }));
 }
 

@@ -136,16 +136,6 @@ export async function editNode(page, text, newText) {
   await submitText(page, newText);
 }
 
-export async function deleteNode(page, text) {
-  await selectNode(page, text);
-  await tapButton(page, 'Delete');
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: 'Delete' })
-    .click();
-  await expect(getNode(page, text)).not.toBeAttached();
-}
-
 export async function addSticker(page, name, point) {
   await tapButton(page, 'Sticker');
   await tapControl(page, 'radio', name);
@@ -164,15 +154,8 @@ export async function drawStroke(page, from, to) {
   await tapButton(page, 'Highlighter');
 }
 
-export async function addRelation(page, fromText, toText, label = '') {
-  await tapButton(page, 'Arrow');
-  await tapNode(page, fromText);
-  await tapNode(page, toText);
-  await submitText(page, label);
-}
-
 /** Returns the exposed nodes as lines indented by two spaces per level. */
-export function readOutline(page) {
+function readOutline(page) {
   return page
     .getByRole('treeitem')
     .evaluateAll(items =>

@@ -3,7 +3,7 @@ import { expect } from './test';
 const PURCHASE_BUTTON_NAME =
   /^(Start free trial|Subscribe|Switch to annual|Buy lifetime)$/;
 
-export function getDeveloperPanel(page) {
+function getDeveloperPanel(page) {
   return page.getByRole('dialog', { name: 'Developer panel' });
 }
 

@@ -51,20 +51,20 @@ async function createDevice() {
   connectFunctionsEmulator(functions, host, emulators.functions.port);
   await signInAnonymously(auth);
 
-  const call = async (name, data = {}) =>
+  const callFunction = async (name, data = {}) =>
     (
       await httpsCallable(
         functions,
         name,
       )({ deviceId, deviceName: 'Phone', ...data })
     ).data;
-  return { deviceId, firestore, call };
+  return { deviceId, firestore, callFunction };
 }
 
 it('gives and removes access under the rules, and deletes the records of an abandoned space', async () => {
   const first = await createDevice();
   const second = await createDevice();
-  const { code, spaceId } = await first.call('createPairCode');
+  const { code, spaceId } = await first.callFunction('createPairCode');
   const path = `spaces/${spaceId}/nodes/record`;
   const readNode = () => getDoc(doc(second.firestore, path));
   await setDoc(doc(first.firestore, path), {
@@ -73,20 +73,25 @@ it('gives and removes access under the rules, and deletes the records of an aban
   });
 
   await expect(readNode()).rejects.toMatchObject({ code: 'permission-denied' });
-  await expect(first.call('redeemPairCode', { code })).rejects.toMatchObject({
+  await expect(
+    first.callFunction('redeemPairCode', { code }),
+  ).rejects.toMatchObject({
     details: { reason: 'ownCode' },
   });
-  await second.call('redeemPairCode', { code });
-  await first.call(RUN_SCHEDULED_JOBS_CALLABLE);
+  await second.callFunction('redeemPairCode', { code });
+  await first.callFunction(RUN_SCHEDULED_JOBS_CALLABLE);
   expect((await readNode()).get('text')).toBe('Visa');
 
-  await first.call('unlinkDevice', {
+  await first.callFunction('unlinkDevice', {
     spaceId,
     targetDeviceId: second.deviceId,
   });
   await expect(readNode()).rejects.toMatchObject({ code: 'permission-denied' });
 
-  await first.call('unlinkDevice', { spaceId, targetDeviceId: first.deviceId });
+  await first.callFunction('unlinkDevice', {
+    spaceId,
+    targetDeviceId: first.deviceId,
+  });
   const node = adminFirestore.getFirestore(admin).doc(path);
   while ((await node.get()).exists) {
     await setTimeout(POLL_INTERVAL_MS);

@@ -4,7 +4,7 @@ import type { Entitlement } from '@abstract/entitlement/types';
 import type { StorePurchase } from '@shared/services/billing/types';
 import type { FailureReason } from '@shared/services/firebase/getFailureReason';
 
-export type ProofSubmission = {
+type ProofSubmission = {
   /** Identifies the user and the purchase states that were sent. */
   key: string;
   refusalReason: FailureReason | null;

@@ -7,8 +7,7 @@ import type { RootState } from '@shared/lib/store/types';
 import { getTree } from '../lib/buildTree';
 import { applyRecordEntries } from '../lib/mapDocument';
 
-export type OpenMapStatus =
-  'closed' | 'loading' | 'ready' | 'notFound' | 'unreadable';
+type OpenMapStatus = 'closed' | 'loading' | 'ready' | 'notFound' | 'unreadable';
 
 type OpenMapState = {
   mapId: string | null;

@@ -3,7 +3,7 @@ import type { Offer } from '@shared/services/billing/types';
 
 const MONTHS_PER_YEAR = 12;
 
-export type OfferKind =
+type OfferKind =
   'trial' | 'subscribe' | 'switch' | 'lifetime' | 'lifetimeUpgrade';
 
 export type PlanOption = Offer & {

@@ -18,7 +18,7 @@ export const listWords = document =>
 
 /**
  * Tracks which words must still exist. Every typed word is unique, and is
- * excused only when a user removes it from their own screen or deletes its map.
+ * marked as removed only when a user removes it from their own screen or deletes its map.
  */
 export function createTextOracle() {
   const typedWords = new Set<string>();
@@ -26,12 +26,13 @@ export function createTextOracle() {
   const deletedNodeIds = new Set<string>();
   const relationRecords = new Set();
   let wordCount = 0;
-  const excuseWords = words => words.forEach(word => removedWords.add(word));
+  const markWordsRemoved = words =>
+    words.forEach(word => removedWords.add(word));
 
   return {
     createWord: () => `<${wordCount++}>`,
-    excuseDocument: document =>
-      excuseWords(
+    markDocumentRemoved: document =>
+      markWordsRemoved(
         listWords(
           document && {
             ...document,
@@ -47,7 +48,7 @@ export function createTextOracle() {
       const { nodes, relations } = getDocument();
       const wordsAfter = listWords(getDocument());
       wordsAfter.forEach(word => typedWords.add(word));
-      excuseWords(
+      markWordsRemoved(
         wordsBefore.filter(
           word => countWord(wordsAfter, word) < countWord(wordsBefore, word),
         ),
@@ -56,7 +57,8 @@ export function createTextOracle() {
       relations.forEach(record => relationRecords.add(record));
     },
 
-    excuseCloudMap: (space, mapId) => excuseWords(listCloudWords(space, mapId)),
+    markCloudMapRemoved: (space, mapId) =>
+      markWordsRemoved(listCloudWords(space, mapId)),
 
     /**
      * A purge, or a deletion uploaded at once, also covers the text in the cloud.
@@ -77,10 +79,10 @@ export function createTextOracle() {
             map.purgeRequestedAt || uploadDelay < MAX_IMMEDIATE_UPLOAD_DELAY_MS
               ? ''
               : [...device.getStorage().values.values()].join();
-          excuseWords(
+          markWordsRemoved(
             listEntryWords([{ record: { ...map, deletedAt: null } }]),
           );
-          excuseWords(
+          markWordsRemoved(
             listCloudWords(space, map.id).filter(
               word => !storedText.includes(word),
             ),
@@ -97,7 +99,7 @@ export function createTextOracle() {
             deletedNodeIds.has(record.fromNodeId) ||
             deletedNodeIds.has(record.toNodeId),
         )
-        .forEach(record => excuseWords(listEntryWords([{ record }])));
+        .forEach(record => markWordsRemoved(listEntryWords([{ record }])));
       return [...typedWords].filter(word => !removedWords.has(word));
     },
   };

@@ -54,8 +54,10 @@ export async function runSimulation(random) {
     return spaces.at(-1);
   }
 
-  async function excuseMap(device, mapId) {
-    oracle.excuseDocument(await device.getRepository().readDocument(mapId));
+  async function markMapRemoved(device, mapId) {
+    oracle.markDocumentRemoved(
+      await device.getRepository().readDocument(mapId),
+    );
   }
 
   async function ensureOpenMap(device) {
@@ -69,9 +71,9 @@ export async function runSimulation(random) {
   const createMapStep = (selectSummaries, createThunk) => async device => {
     const summary = pickItem(selectSummaries(device.getState()));
     if (summary && createThunk !== restoreMap) {
-      await excuseMap(device, summary.id);
+      await markMapRemoved(device, summary.id);
       if (summary.isLoading && device.space) {
-        oracle.excuseCloudMap(device.space, summary.id);
+        oracle.markCloudMapRemoved(device.space, summary.id);
       }
     }
     await (summary && device.dispatch(createThunk(summary.id)));
@@ -124,7 +126,7 @@ export async function runSimulation(random) {
       if (space !== device.space && getFloat() < 0.15) {
         device.getStorage().getWriteFault = () => null;
         for (const { id } of device.getRepository().listSummaries()) {
-          await excuseMap(device, id);
+          await markMapRemoved(device, id);
         }
         await device.dispatch(replaceLocalMaps());
       }

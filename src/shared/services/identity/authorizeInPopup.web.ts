@@ -9,7 +9,7 @@ const CANCELLATION_ERRORS = ['access_denied', 'user_cancelled_authorize'];
 /** Resolves to the URL fragment that `auth-callback.html` posts from `popup`. */
 function waitForResponse(popup: Window, signal: AbortSignal) {
   return new Promise<URLSearchParams | null>(resolve => {
-    const finish = (response: URLSearchParams | null) => {
+    const finishAuthorization = (response: URLSearchParams | null) => {
       clearInterval(intervalId);
       window.removeEventListener('message', handleMessage);
       resolve(response);
@@ -20,12 +20,12 @@ function waitForResponse(popup: Window, signal: AbortSignal) {
         origin === window.location.origin &&
         typeof data === 'string'
       ) {
-        finish(new URLSearchParams(data));
+        finishAuthorization(new URLSearchParams(data));
       }
     };
     const intervalId = setInterval(() => {
       if (popup.closed || signal.aborted) {
-        finish(null);
+        finishAuthorization(null);
       }
     }, CLOSE_POLL_INTERVAL_MS);
     window.addEventListener('message', handleMessage);

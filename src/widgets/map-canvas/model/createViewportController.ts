@@ -83,13 +83,13 @@ export function createViewportController() {
       setViewport(translateViewport(viewport, offset)),
     /** Cancels out a movement of the content, also during a transition. */
     compensateMovement(mapOffset: Point) {
-      const compensate = (source: Viewport) =>
+      const shiftViewport = (source: Viewport) =>
         translateViewport(source, mapOffset, -source.zoom);
       if (transition) {
-        transition.start = compensate(transition.start);
-        transition.end = compensate(transition.end);
+        transition.start = shiftViewport(transition.start);
+        transition.end = shiftViewport(transition.end);
       }
-      publishViewport(compensate(viewport));
+      publishViewport(shiftViewport(viewport));
     },
     /** `velocity` is in pixels per second, and is the transition's initial one. */
     startInertia(velocity: Point) {

@@ -1,5 +1,5 @@
 /** UTF-16 code units. At three UTF-8 bytes each, a value stays below 1 MB. */
-export const MAX_VALUE_LENGTH = 300_000;
+const MAX_VALUE_LENGTH = 300_000;
 
 /** Serializes `items` as JSON arrays of at most `MAX_VALUE_LENGTH` code units. */
 export function serializeChunks(items: readonly unknown[]): string[] {

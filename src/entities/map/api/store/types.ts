@@ -76,7 +76,7 @@ export type StoredMap = MapHeader & {
 };
 
 /** What the running update has done to a `StoredMap`. */
-export type MapTransaction = {
+type MapTransaction = {
   rows: Row[];
   /** Removals have no row, so they are stored by a new snapshot. */
   hasRemovals?: boolean;

@@ -32,7 +32,7 @@ export type Shape = (PathShape | TextShape | GroupShape) & { opacity?: number };
 export const DRAWING_PASSES = ['marker', 'ink', 'foreground'] as const;
 
 export type DrawingPass = (typeof DRAWING_PASSES)[number];
-export type ShapesByPass = Partial<Record<DrawingPass, Shape[]>>;
+type ShapesByPass = Partial<Record<DrawingPass, Shape[]>>;
 
 /** The unit of culling and caching. */
 export type Drawable = {

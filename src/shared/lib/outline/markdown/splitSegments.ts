@@ -10,7 +10,7 @@ const LINK_DEFINITION_PATTERN =
 const COMMENT_END_PATTERN = /^.*?-->\s*/;
 
 /** One list item without its nested items, or the blocks between lists. */
-export type Segment = { isListItem: boolean; indent: number; lines: string[] };
+type Segment = { isListItem: boolean; indent: number; lines: string[] };
 
 /** Returns the end pattern of the code fence or comment that `content` opens. */
 function findVerbatimEnd(content: string): RegExp | null {

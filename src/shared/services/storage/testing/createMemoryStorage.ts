@@ -1,7 +1,7 @@
 import type { KeyValueStorage } from '../types';
 
 /** `before`: the write has no effect. `after`: it has, and still rejects. */
-export type WriteFault = 'before' | 'after' | null;
+type WriteFault = 'before' | 'after' | null;
 
 export type MemoryStorage = KeyValueStorage & {
   values: Map<string, string>;
