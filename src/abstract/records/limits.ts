@@ -1,5 +1,6 @@
 // Text lengths are in UTF-16 code units.
 export const MAX_NODE_TEXT_LENGTH = 500;
+/** @alias */
 export const MAX_TITLE_LENGTH = MAX_NODE_TEXT_LENGTH;
 export const MAX_NOTE_TEXT_LENGTH = 200;
 export const MAX_RELATION_LABEL_LENGTH = 40;
