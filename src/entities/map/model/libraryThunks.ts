@@ -2,6 +2,7 @@ import { MAX_TITLE_LENGTH } from '@abstract/records/limits';
 import type { MapDocument, MapRecord } from '@abstract/records/types';
 import type { AppThunk } from '@shared/lib/store/types';
 import { normalizeText } from '@shared/lib/text/normalizeText';
+import { truncateText } from '@shared/lib/text/truncateText';
 
 import { copyDocument } from '../lib/copyDocument';
 import { listInsertChanges } from '../lib/mapDocument';
@@ -11,13 +12,8 @@ import { applyRecordChanges, createWriteContext } from './executeCommand';
 import { libraryActions, selectMapSummary } from './librarySlice';
 import { mergeRecords } from './openMapThunks';
 
-async function normalizeTitle(title: string): Promise<string> {
-  const text = normalizeText(title);
-  if (text.length <= MAX_TITLE_LENGTH) {
-    return text;
-  }
-  const { truncateText } = await import('@shared/lib/text/truncateText');
-  return truncateText(text, MAX_TITLE_LENGTH);
+function normalizeTitle(title: string): string {
+  return truncateText(normalizeText(title), MAX_TITLE_LENGTH);
 }
 
 export function loadLibrary(): AppThunk<Promise<void>> {
@@ -74,7 +70,7 @@ export function duplicateMap(
     const copy = copyDocument(source, context);
     const map = {
       ...copy.map,
-      title: await normalizeTitle(title),
+      title: normalizeTitle(title),
       createdAt: formatTimestamp(context.time),
       updatedAt: formatTimestamp(context.time),
     };
@@ -115,7 +111,7 @@ export function renameMap(
   inputTitle: string,
 ): AppThunk<Promise<void>> {
   return async dispatch => {
-    const title = await normalizeTitle(inputTitle);
+    const title = normalizeTitle(inputTitle);
     await dispatch(updateMapRecord(mapId, () => ({ title })));
   };
 }

@@ -1,5 +1,6 @@
 import { MAX_NOTE_TEXT_LENGTH } from '@abstract/records/limits';
 import type { RecordEntry } from '@abstract/records/types';
+import { splitText } from '@shared/lib/text/truncateText';
 
 import { buildTree } from '../../lib/buildTree';
 import { estimateNoteOffset } from '../../lib/estimateNoteOffset';
@@ -31,24 +32,15 @@ function findFreeOffset(storedMap: StoredMap, nodeId: string) {
   return node ? estimateNoteOffset(node, map.layout) : { dx: 0, dy: 0 };
 }
 
-async function splitNoteText(text: string): Promise<string[]> {
-  if (text.length <= MAX_NOTE_TEXT_LENGTH) {
-    return [text];
-  }
-  // The grapheme tables are too large for the start-up bundle.
-  const { splitText } = await import('@shared/lib/text/truncateText');
-  return splitText(text, MAX_NOTE_TEXT_LENGTH);
-}
-
 /**
  * Keeps the text of `losingEntry` on sticky notes beside the nearest live node.
  * If the winning record is queued, the notes are committed together with it.
  */
-export async function addConflictNotes(
+export function addConflictNotes(
   storedMap: StoredMap,
   losingEntry: RecordEntry,
   context: WriteContext,
-): Promise<void> {
+): void {
   const text = getLiveText(losingEntry.record);
   const node = findNearestLiveNode(storedMap, getAnchorNodeId(losingEntry));
   const isCopyOfRoot = losingEntry.collection === 'maps' && node?.text === text;
@@ -57,26 +49,28 @@ export async function addConflictNotes(
   }
   const { mapId, decorations, queue } = storedMap;
   const nodeId = node?.id ?? mapId;
-  const noteIds = (await splitNoteText(text)).map((noteText, index) => {
-    const id = createConflictNoteId(losingEntry, index);
-    if (!decorations.has(id)) {
-      writeLocalRecord(storedMap, {
-        collection: 'decorations',
-        record: {
-          id,
-          mapId,
-          nodeId,
-          ...findFreeOffset(storedMap, nodeId),
-          kind: 'note',
-          text: noteText,
-          color: 'orange',
-          ...getVersion(losingEntry.record),
-          deletedAt: null,
-        },
-      });
-    }
-    return id;
-  });
+  const noteIds = splitText(text, MAX_NOTE_TEXT_LENGTH).map(
+    (noteText, index) => {
+      const id = createConflictNoteId(losingEntry, index);
+      if (!decorations.has(id)) {
+        writeLocalRecord(storedMap, {
+          collection: 'decorations',
+          record: {
+            id,
+            mapId,
+            nodeId,
+            ...findFreeOffset(storedMap, nodeId),
+            kind: 'note',
+            text: noteText,
+            color: 'orange',
+            ...getVersion(losingEntry.record),
+            deletedAt: null,
+          },
+        });
+      }
+      return id;
+    },
+  );
   deleteSupersededNotes(storedMap, context);
 
   const key = getRecordKey(losingEntry);

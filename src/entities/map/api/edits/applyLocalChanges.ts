@@ -44,11 +44,11 @@ function rebaseChange(
 }
 
 /** Writes `changes`, at most one per record. Returns whether none needed a rebase. */
-export async function applyLocalChanges(
+export function applyLocalChanges(
   storedMap: StoredMap,
   changes: RecordChange[],
   context: WriteContext,
-): Promise<boolean> {
+): boolean {
   let isVerbatim = true;
   const losingEntries: RecordEntry[] = [];
   for (const change of changes) {
@@ -71,7 +71,7 @@ export async function applyLocalChanges(
           collection === 'nodes' && record.text === entry.record.title,
       );
     if (!isCopyOfRootText) {
-      await addConflictNotes(storedMap, entry, context);
+      addConflictNotes(storedMap, entry, context);
     }
   }
   // Edits made without knowledge of the map's deletion restore it.

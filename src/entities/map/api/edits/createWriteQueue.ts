@@ -50,9 +50,9 @@ export function createWriteQueue(
 
   async function writeMap(mapId: string): Promise<void> {
     const pendingChanges = pendingByMapId.get(mapId) ?? [];
-    const writtenCount = await mapStore.updateMap(mapId, async storedMap => {
+    const writtenCount = await mapStore.updateMap(mapId, storedMap => {
       const batch = [...pendingChanges];
-      await applyPendingChanges(storedMap, batch, createContext());
+      applyPendingChanges(storedMap, batch, createContext());
       return batch.length;
     });
     pendingChanges.splice(0, writtenCount);

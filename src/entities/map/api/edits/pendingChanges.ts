@@ -69,11 +69,11 @@ export function buildLatestDocument(
 }
 
 /** Applies each change exactly once, however often it is retried or replayed. */
-export async function applyPendingChanges(
+export function applyPendingChanges(
   storedMap: StoredMap,
   pendingChanges: readonly PendingChange[],
   context: WriteContext,
-): Promise<void> {
+): void {
   const lastSequences = new Map(
     pendingChanges.map(({ writerId, sequence }) => [writerId, sequence]),
   );
@@ -90,8 +90,7 @@ export async function applyPendingChanges(
       storedMap.contentState !== 'dropped' &&
       getLatestMapRecord(storedMap, changes)
     ) {
-      isVerbatim =
-        (await applyLocalChanges(storedMap, changes, context)) && isVerbatim;
+      isVerbatim = applyLocalChanges(storedMap, changes, context) && isVerbatim;
       storedMap.writerSequences = [
         ...storedMap.writerSequences
           .filter(([id]) => id !== writerId)

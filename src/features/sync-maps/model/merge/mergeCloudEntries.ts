@@ -60,7 +60,7 @@ async function mergeMapRecord(
     return setQueueEntry(storedMap, getMapKey(record.id), null);
   }
   const shouldStayLive = hasUnsentEdits(storedMap, context);
-  await mergeCloudRecord(storedMap, entry, context);
+  mergeCloudRecord(storedMap, entry, context);
   if (shouldStayLive && storedMap.map) {
     updateLocalRecord(storedMap, context, 'maps', storedMap.map, {
       deletedAt: null,
@@ -101,7 +101,7 @@ export async function mergeCloudEntries(
     }
     cancelUnsentDeletion(storedMap, entry, context);
     if (storedMap.contentState !== 'dropped') {
-      await mergeCloudRecord(storedMap, entry, context);
+      mergeCloudRecord(storedMap, entry, context);
     }
   }
   reattachExpiredOrphans(storedMap, entries, context);

@@ -37,11 +37,11 @@ export function compareWithBase(
 }
 
 /** Merges one downloaded record. Idempotent. */
-export async function mergeCloudRecord(
+export function mergeCloudRecord(
   storedMap: StoredMap,
   cloudEntry: RecordEntry,
   context: WriteContext,
-): Promise<void> {
+): void {
   const key = getRecordKey(cloudEntry);
   const localEntry = findStoredEntry(storedMap, key);
   const queueEntry = storedMap.queue.get(key);
@@ -62,11 +62,7 @@ export async function mergeCloudRecord(
     // transaction reads the cloud copy and tells which.
     setQueueEntry(storedMap, key, { ...queueEntry, baseVersion: null });
   } else if (order > 0 && queueEntry) {
-    await resolveConflict(
-      storedMap,
-      { localEntry, cloudEntry, queueEntry },
-      context,
-    );
+    resolveConflict(storedMap, { localEntry, cloudEntry, queueEntry }, context);
   } else if (order > 0) {
     putRecord(storedMap, cloudEntry);
   }

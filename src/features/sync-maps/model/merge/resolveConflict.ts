@@ -20,11 +20,11 @@ type Conflict = {
   queueEntry: QueueEntry;
 };
 
-async function acceptCloudRecord(
+function acceptCloudRecord(
   storedMap: StoredMap,
   { localEntry, cloudEntry, queueEntry }: Conflict,
   context: WriteContext,
-): Promise<void> {
+): void {
   putRecord(storedMap, cloudEntry);
   setQueueEntry(storedMap, getRecordKey(cloudEntry), null);
   const { replacedText } = queueEntry;
@@ -40,15 +40,15 @@ async function acceptCloudRecord(
   if (localEntry.collection === 'maps' && cloudText === replacedText) {
     setTitle(storedMap, localText, context);
   } else {
-    await addConflictNotes(storedMap, localEntry, context);
+    addConflictNotes(storedMap, localEntry, context);
   }
 }
 
-async function keepLocalRecord(
+function keepLocalRecord(
   storedMap: StoredMap,
   { localEntry, cloudEntry, queueEntry }: Conflict,
   context: WriteContext,
-): Promise<void> {
+): void {
   const { isUnpublished, replacedText, ...otherFields } = queueEntry;
   const localText = getText(localEntry.record);
   const cloudText = getLiveText(cloudEntry.record);
@@ -70,7 +70,7 @@ async function keepLocalRecord(
   if (localEntry.collection === 'maps' && !isLocalTitleTyped) {
     setTitle(storedMap, cloudText, context);
   } else {
-    await addConflictNotes(storedMap, cloudEntry, context);
+    addConflictNotes(storedMap, cloudEntry, context);
   }
 }
 
@@ -79,14 +79,14 @@ async function keepLocalRecord(
  * wins, and text that it overwrote unseen goes on conflict notes. A title that
  * only one side typed is kept as the title instead.
  */
-export async function resolveConflict(
+export function resolveConflict(
   storedMap: StoredMap,
   conflict: Conflict,
   context: WriteContext,
-): Promise<void> {
+): void {
   const isCloudNewer =
     compareVersions(conflict.cloudEntry.record, conflict.localEntry.record) > 0;
-  await (isCloudNewer ? acceptCloudRecord : keepLocalRecord)(
+  (isCloudNewer ? acceptCloudRecord : keepLocalRecord)(
     storedMap,
     conflict,
     context,
