@@ -70,6 +70,15 @@ export async function renderSvg(
   return { width, height, svg: await serializeSvg(page, options) };
 }
 
+/** Loads the code and the typeface that `renderSvg` needs for `tree`. */
+export async function preloadSvgRenderer({ map }: MapTree): Promise<void> {
+  const [{ preloadGlyphOutlines }] = await Promise.all([
+    import('../lib/export/glyphOutlines'),
+    import('../lib/export/serializeSvg'),
+  ]);
+  await preloadGlyphOutlines(map.font);
+}
+
 /** Returns the exported image as a data URI, reduced to fit `maxSize` pixels. */
 export async function renderPreview(
   tree: MapTree,

@@ -18,6 +18,9 @@ export const measureImage = createLazyRenderer(
 );
 export const renderPng = createLazyRenderer(renderers => renderers.renderPng);
 export const renderSvg = createLazyRenderer(renderers => renderers.renderSvg);
+export const preloadSvgRenderer = createLazyRenderer(
+  renderers => renderers.preloadSvgRenderer,
+);
 export const renderPreview = createLazyRenderer(
   renderers => renderers.renderPreview,
 );

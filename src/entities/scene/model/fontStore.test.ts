@@ -18,11 +18,11 @@ const measureText = (text, font = 'patrickHand') =>
 async function listGlyphs(text) {
   return (await shapeText(text))
     .flatMap(line => line.runs)
-    .flatMap(({ fontId, glyphIds, positions }) =>
+    .flatMap(({ fontId, glyphIds, coordinates }) =>
       glyphIds.map((glyphId, index) => ({
         fontId,
         glyphId,
-        x: positions[index].x,
+        x: coordinates[2 * index],
       })),
     )
     .sort((first, second) => first.x - second.x);

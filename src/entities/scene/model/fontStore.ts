@@ -19,13 +19,13 @@ let revision = 0;
 
 async function importTextModules() {
   await loadSkia();
-  const [{ registerFont }, { shapeSegments }, { createTextEngine }] =
+  const [{ registerFont }, { textShaper }, { createTextEngine }] =
     await Promise.all([
       import('../lib/skia/skiaFonts'),
-      import('../lib/skia/shapeSegments'),
+      import('../lib/skia/textShaper'),
       import('../lib/text/createTextEngine'),
     ]);
-  return { registerFont, shapeSegments, createTextEngine };
+  return { registerFont, textShaper, createTextEngine };
 }
 
 function invalidateEngines(): void {
@@ -77,7 +77,7 @@ export function getTextEngine(font: MapFont): TextEngine {
       font,
       baselineRatio: loadedFont.baselineRatio,
       requestFont,
-      shapeSegments: textModules.shapeSegments,
+      textShaper: textModules.textShaper,
     });
   enginesByFont.set(font, engine);
   return engine;

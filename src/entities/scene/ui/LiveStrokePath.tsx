@@ -3,8 +3,7 @@ import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
 
 import { STROKE_COLOR_VALUES } from '@shared/config/mapColors';
 
-import { createSmoothPath } from '../lib/geometry/paths';
-import { unpackPoints } from '../lib/geometry/points';
+import { appendSpline, splitCommands } from '../lib/geometry/paths';
 import { STROKE_STYLES } from '../lib/shapes/strokeStyles';
 import type { LiveStroke } from '../model/types';
 
@@ -15,7 +14,7 @@ export function LiveStrokePath({ stroke }: Props) {
   const path = useDerivedValue(
     () =>
       Skia.Path.MakeFromCmds(
-        createSmoothPath(unpackPoints(stroke.get()?.points ?? [])),
+        splitCommands(appendSpline([], stroke.get()?.points ?? [])),
       ) ?? Skia.PathBuilder.Make().build(),
   );
   const color = useDerivedValue(

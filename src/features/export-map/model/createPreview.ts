@@ -1,5 +1,9 @@
 import type { MapTree } from '@abstract/records/tree';
-import { renderPreview, renderSvg } from '@entities/scene/api/renderMap';
+import {
+  preloadSvgRenderer,
+  renderPreview,
+  renderSvg,
+} from '@entities/scene/api/renderMap';
 
 import type { ExportOptions } from './types';
 
@@ -11,6 +15,9 @@ export async function createPreview(
   tree: MapTree,
   options: Omit<ExportOptions, 'scale'>,
 ): Promise<{ svg: string } | { uri: string }> {
+  if (options.format === 'svg') {
+    await preloadSvgRenderer(tree);
+  }
   const elementCount = tree.nodes.reduce(
     (count, node) => count + 1 + node.decorations.length,
     tree.relations.length,

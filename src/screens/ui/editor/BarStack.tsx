@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsWideLayout } from '@shared/lib/hooks/useIsWideLayout';
 import { useKeyboardInset } from '@shared/lib/hooks/useKeyboardInset';
+import { compositedLayerStyle } from '@shared/ui/compositedLayerStyle';
 
 const BAR_GAP = 8;
 
@@ -56,6 +57,7 @@ export function BarStack({
 
 const styles = StyleSheet.create({
   stack: {
+    ...compositedLayerStyle,
     position: 'absolute',
     zIndex: 1,
     gap: BAR_GAP,

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { selectIsOutlineOpen } from '@entities/editor/model/editorSlice';
+import { useValueAfterPaint } from '@shared/lib/hooks/useValueAfterPaint';
 import { useAppSelector } from '@shared/lib/store/hooks';
 import type { ViewportController } from '@widgets/map-canvas/model/createViewportController';
 
@@ -24,16 +25,20 @@ export const EditorWorkspace = memo(function EditorWorkspace({
 }: Props) {
   const isOutlineOpen = useAppSelector(selectIsOutlineOpen);
   const [headerHeight, setHeaderHeight] = useState(0);
+  // The bars take longer to mount than the map takes to draw.
+  const hasBars = useValueAfterPaint(true);
 
   return (
     <>
-      <EditorHeader
-        onHeightChange={top => {
-          setHeaderHeight(top);
-          onInsetsChange({ top });
-        }}
-      />
-      {!isOutlineOpen && (
+      {hasBars && (
+        <EditorHeader
+          onHeightChange={top => {
+            setHeaderHeight(top);
+            onInsetsChange({ top });
+          }}
+        />
+      )}
+      {hasBars && !isOutlineOpen && (
         <EditorFooter
           controller={controller}
           onHeightChange={bottom => onInsetsChange({ bottom })}
@@ -42,7 +47,11 @@ export const EditorWorkspace = memo(function EditorWorkspace({
       <GestureHandlerRootView style={StyleSheet.absoluteFill}>
         <EditorContent controller={controller} topInset={headerHeight} />
       </GestureHandlerRootView>
-      <EditorDialogs onSheetInsetChange={sheet => onInsetsChange({ sheet })} />
+      {hasBars && (
+        <EditorDialogs
+          onSheetInsetChange={sheet => onInsetsChange({ sheet })}
+        />
+      )}
     </>
   );
 });

@@ -15,23 +15,47 @@ import {
   editSelection,
   selectCanEditSelection,
 } from '@features/edit-node/model/textEditThunks';
-import { useAppDispatch, useAppSelector } from '@shared/lib/store/hooks';
+import { useSelectorAfterPaint } from '@shared/lib/hooks/useSelectorAfterPaint';
+import { useAppDispatch } from '@shared/lib/store/hooks';
+import type { AppThunk, RootState } from '@shared/lib/store/types';
 import type { IconName } from '@shared/ui/Icon';
 import type { MenuItem } from '@shared/ui/menuTypes';
 
 type SelectionAction = MenuItem & { icon: IconName };
 
+function selectSelectionTraits(state: RootState) {
+  const node = selectSelectedNode(state);
+  const hasChildren = !!node && node.descendantCount > 0;
+  return {
+    hasSelection: selectSelection(state) !== null,
+    canEdit: selectCanEditSelection(state),
+    isNode: !!node,
+    isRoot: node?.parent === null,
+    hasChildren,
+    isCollapsed: hasChildren && node.record.collapsed,
+  };
+}
+
+function applyToSelectedNode(
+  createThunk: (nodeId: string) => AppThunk<unknown>,
+): AppThunk {
+  return (dispatch, getState) => {
+    const node = selectSelectedNode(getState());
+    if (node) {
+      dispatch(createThunk(node.id));
+    }
+  };
+}
+
 export function useSelectionActions(): SelectionAction[] {
   const { t } = useTranslation(['canvas', 'common']);
   const dispatch = useAppDispatch();
-  const selection = useAppSelector(selectSelection);
-  const node = useAppSelector(selectSelectedNode);
-  const canEdit = useAppSelector(selectCanEditSelection);
+  const { hasSelection, canEdit, isNode, isRoot, hasChildren, isCollapsed } =
+    useSelectorAfterPaint(selectSelectionTraits);
 
-  if (!selection) {
+  if (!hasSelection) {
     return [];
   }
-  const isRoot = node?.parent === null;
   const editAction: SelectionAction = {
     icon: 'edit-2',
     label: t('selection.edit'),
@@ -44,35 +68,33 @@ export function useSelectionActions(): SelectionAction[] {
     isDisabled: isRoot,
     onSelect: () => dispatch(requestSelectionDeletion()),
   };
-  if (!node) {
+  if (!isNode) {
     return canEdit ? [editAction, deleteAction] : [deleteAction];
   }
-  const hasChildren = node.children.length > 0;
-  const isCollapsed = hasChildren && node.record.collapsed;
   return [
     editAction,
     {
       icon: isCollapsed ? 'plus-circle' : 'minus-circle',
       label: t(isCollapsed ? 'selection.expand' : 'selection.collapse'),
       isDisabled: !hasChildren,
-      onSelect: () => dispatch(toggleNodeCollapse(node.id)),
+      onSelect: () => dispatch(applyToSelectedNode(toggleNodeCollapse)),
     },
     {
       icon: 'copy',
       label: t('selection.copy'),
       hasSeparator: true,
-      onSelect: () => void dispatch(copyNode(node.id)),
+      onSelect: () => dispatch(applyToSelectedNode(copyNode)),
     },
     {
       icon: 'scissors',
       label: t('selection.cut'),
       isDisabled: isRoot,
-      onSelect: () => void dispatch(cutNode(node.id)),
+      onSelect: () => dispatch(applyToSelectedNode(cutNode)),
     },
     {
       icon: 'clipboard',
       label: t('selection.paste'),
-      onSelect: () => void dispatch(pasteIntoNode(node.id)),
+      onSelect: () => dispatch(applyToSelectedNode(pasteIntoNode)),
     },
     { ...deleteAction, hasSeparator: true },
   ];

@@ -7,7 +7,9 @@ import {
 import { StudyBar } from '@features/study-map/ui/StudyBar';
 import { useIsWideLayout } from '@shared/lib/hooks/useIsWideLayout';
 import { useKeyboardInset } from '@shared/lib/hooks/useKeyboardInset';
+import { useSelectorAfterPaint } from '@shared/lib/hooks/useSelectorAfterPaint';
 import { useAppSelector } from '@shared/lib/store/hooks';
+import type { RootState } from '@shared/lib/store/types';
 import { Panel } from '@shared/ui/Panel';
 import { Text } from '@shared/ui/Text';
 
@@ -15,13 +17,15 @@ import { ContextPanel } from './ContextPanel';
 import { MainToolbar } from './MainToolbar';
 import { TypingBar } from './TypingBar';
 
+const selectEditedKind = (state: RootState) => selectEditedElement(state)?.kind;
+
 /** Renders its bars from the bottom up, for a `column-reverse` parent. */
 export function CanvasToolbar() {
   const { t } = useTranslation('canvas');
   const isWide = useIsWideLayout();
   const hasSoftKeyboard = useKeyboardInset() > 0;
   const isStudying = useAppSelector(selectIsStudying);
-  const editedKind = useAppSelector(state => selectEditedElement(state)?.kind);
+  const editedKind = useSelectorAfterPaint(selectEditedKind);
 
   if (isStudying) {
     return <StudyBar />;

@@ -5,15 +5,16 @@ import {
   selectCanUndo,
 } from '@entities/map/model/history/historyThunks';
 import { revertEdit } from '@features/edit-node/model/revertEdit';
-import { useAppDispatch, useAppSelector } from '@shared/lib/store/hooks';
+import { useSelectorAfterPaint } from '@shared/lib/hooks/useSelectorAfterPaint';
+import { useAppDispatch } from '@shared/lib/store/hooks';
 
 import { ToolbarButton } from './ToolbarButton';
 
 export function HistoryButtons() {
   const { t } = useTranslation('canvas');
   const dispatch = useAppDispatch();
-  const canUndo = useAppSelector(selectCanUndo);
-  const canRedo = useAppSelector(selectCanRedo);
+  const canUndo = useSelectorAfterPaint(selectCanUndo);
+  const canRedo = useSelectorAfterPaint(selectCanRedo);
 
   return (
     <>

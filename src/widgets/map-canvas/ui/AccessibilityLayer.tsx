@@ -2,12 +2,12 @@ import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { selectSelection } from '@entities/map/model/selectionSlice';
+import { useValueAfterPaint } from '@shared/lib/hooks/useValueAfterPaint';
 import { useAppSelector } from '@shared/lib/store/hooks';
 
 import { ACCESSIBILITY_LAYER_ID } from '../lib/elementIds';
 import type { ViewportController } from '../model/createViewportController';
 import { SceneContext } from '../model/SceneContext';
-import { useValueAfterPaint } from '../model/useValueAfterPaint';
 import { AccessibleElementList } from './AccessibleElementList';
 
 type Props = { controller: ViewportController };

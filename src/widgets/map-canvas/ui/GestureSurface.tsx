@@ -5,6 +5,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { selectIsStudying } from '@entities/editor/model/editorSlice';
 import { gestureTargetProps } from '@shared/lib/gestures/gestureTargetProps';
 import { useAppSelector } from '@shared/lib/store/hooks';
+import { compositedLayerStyle } from '@shared/ui/compositedLayerStyle';
 import { Box } from '@shared/ui/Stacks';
 
 import { CANVAS_SURFACE_ID } from '../lib/elementIds';
@@ -30,7 +31,7 @@ export const GestureSurface = memo(function GestureSurface({
       <View
         id={CANVAS_SURFACE_ID}
         {...gestureTargetProps}
-        style={StyleSheet.absoluteFill}
+        style={[StyleSheet.absoluteFill, compositedLayerStyle]}
       >
         <Box flex={1} cursor={isToolActive ? 'crosshair' : 'default'}>
           <AccessibilityLayer controller={controller} />

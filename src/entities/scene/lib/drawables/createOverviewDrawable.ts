@@ -12,7 +12,7 @@ function createBranchPath(node: SceneNode): PathCommands {
     getOutputPort(node.parent ?? node, node.direction),
     getInputPort(node),
     getOutputPort(node),
-  ].map(({ x, y }, index) => [
+  ].flatMap(({ x, y }, index) => [
     index === 0 ? PATH_VERB.move : PATH_VERB.line,
     x,
     y,

@@ -3,10 +3,11 @@ import fc from 'fast-check';
 import { createTestTree, listFanNodes } from '../../testing/createTestTree';
 import { treeArbitrary } from '../../testing/treeArbitrary';
 import { buildScene } from '../buildScene';
+import { splitCommands } from '../geometry/paths';
 import { addVector, unpackPoints } from '../geometry/points';
 import { getDistanceToRect, rectsIntersect } from '../geometry/rects';
 import { estimatedTextEngine } from '../text/estimatedTextEngine';
-import { listLiveStrokeDrawables } from './liveStrokeDrawables';
+import { createLiveStrokeDrawable } from './createLiveStrokeDrawable';
 import { listDraggedDrawables, listSceneDrawables } from './sceneDrawables';
 
 function listAllDrawables(tree, overlay = {}) {
@@ -22,7 +23,7 @@ describe('listSceneDrawables', () => {
       fc.property(treeArbitrary, tree => {
         const outsidePoints = listAllDrawables(tree).flatMap(drawable =>
           listShapes(drawable)
-            .flatMap(shape => shape.path ?? [])
+            .flatMap(shape => splitCommands(shape.path ?? []))
             .flatMap(command => unpackPoints(command.slice(1)))
             .filter(
               point =>
@@ -123,15 +124,17 @@ describe('listSceneDrawables', () => {
   });
 });
 
-describe('listLiveStrokeDrawables', () => {
+describe('createLiveStrokeDrawable', () => {
   it('changes the key only in the region where the stroke grows', () => {
     const getKey = (points, x) =>
-      listLiveStrokeDrawables(
-        { points, strokeTool: 'pen', color: 'ink' },
-        { x, y: 0, width: 256, height: 256 },
-      )[0].key;
+      createLiveStrokeDrawable({
+        points,
+        strokeTool: 'pen',
+        color: 'ink',
+      }).getRegionKey({ x, y: 0, width: 256, height: 256 });
     const points = [10, 10, 400, 10, 600, 10];
     expect(getKey([...points, 700, 50], 0)).toBe(getKey(points, 0));
     expect(getKey([...points, 700, 50], 512)).not.toBe(getKey(points, 512));
+    expect(getKey(points, 1024)).toBeNull();
   });
 });

@@ -19,13 +19,18 @@ export function createPngEncoder({
       `Cannot allocate a canvas of width ${width} and height ${height}`,
     );
   }
-  const rasterizer = createRasterizer(
-    { width, height: stripHeight },
-    isTransparent,
-  );
+  const rasterizer = createRasterizer(width * stripHeight);
   return {
     drawStrip: (picture, top) =>
-      context.putImageData(rasterizer.rasterizePicture(picture), 0, top),
+      context.putImageData(
+        rasterizer.rasterizePicture(
+          picture,
+          { width, height: stripHeight },
+          isTransparent,
+        ),
+        0,
+        top,
+      ),
     async encodeImage() {
       const blob = await canvas.convertToBlob();
       return new Uint8Array(await blob.arrayBuffer());

@@ -1,52 +1,15 @@
 import { GLYPH_UNITS_PER_EM } from '@shared/lib/fonts/serializeGlyph';
 import { TYPEFACES, type FontId } from '@shared/lib/fonts/typefaces';
 
-import { PATH_VERB, type PathCommands } from '../geometry/paths';
 import { convertToDegrees } from '../geometry/points';
 import type { GroupShape, PathShape, Shape, TextShape } from '../shapes/types';
+import { serializePathCommands } from './serializePathCommands';
 
 /** The id of the `<path>` of each used glyph, by font and glyph id. */
 export type GlyphElementIds = Map<FontId, Map<number, string>>;
 
-const PATH_LETTERS: Record<number, string> = {
-  [PATH_VERB.move]: 'M',
-  [PATH_VERB.line]: 'L',
-  [PATH_VERB.quad]: 'Q',
-  [PATH_VERB.cubic]: 'C',
-  [PATH_VERB.close]: 'Z',
-};
-
 export function formatNumber(value: number, precision = 100): string {
   return String(Math.round(value * precision) / precision);
-}
-
-const CACHED_TENTHS_LIMIT = 8_000;
-const formattedTenths: (string | undefined)[] = Array.from({
-  length: 2 * CACHED_TENTHS_LIMIT,
-});
-
-/** Rounds to 0.1. Coordinates are relative to their node, so most values recur. */
-function formatCoordinate(value: number): string {
-  const tenths = Math.round(value * 10);
-  return Math.abs(tenths) < CACHED_TENTHS_LIMIT
-    ? (formattedTenths[tenths + CACHED_TENTHS_LIMIT] ??= String(tenths / 10))
-    : String(tenths / 10);
-}
-
-function serializeCommands(commands: PathCommands): string {
-  const tokens = [];
-  let previousVerb;
-  for (const command of commands) {
-    const verb = command[0] ?? PATH_VERB.close;
-    if (verb !== previousVerb) {
-      tokens.push(PATH_LETTERS[verb]);
-      previousVerb = verb;
-    }
-    for (let index = 1; index < command.length; index++) {
-      tokens.push(formatCoordinate(command[index] ?? 0));
-    }
-  }
-  return tokens.join(' ');
 }
 
 function serializePath(
@@ -54,7 +17,7 @@ function serializePath(
   opacity: number,
 ): string {
   return [
-    `<path d="${typeof path === 'string' ? path : serializeCommands(path)}" fill="${fill ?? 'none'}"`,
+    `<path d="${typeof path === 'string' ? path : serializePathCommands(path)}" fill="${fill ?? 'none'}"`,
     stroke ? ` stroke="${stroke}" stroke-width="${strokeWidth}"` : '',
     serializeOpacity(opacity, Boolean(stroke)),
     isMultiplied ? ' style="mix-blend-mode:multiply"' : '',
@@ -85,15 +48,16 @@ export function createShapeSerializer() {
 
   const serializeText = ({ x, y, runs, color }: TextShape, opacity: number) =>
     runs
-      .map(({ fontId, fontSize, glyphIds, positions }) => {
+      .map(({ fontId, fontSize, glyphIds, coordinates }) => {
         const scale = fontSize / GLYPH_UNITS_PER_EM;
         const { outlineWidth } = TYPEFACES[fontId];
         const outline = outlineWidth
           ? ` stroke="${color}" stroke-width="${outlineWidth * GLYPH_UNITS_PER_EM}"`
           : '';
-        const glyphs = positions.map((position, index) => {
-          const glyphY = Math.round(position.y / scale);
-          return `<use xlink:href="#${getGlyphElementId(fontId, glyphIds[index] ?? 0)}" x="${Math.round(position.x / scale)}"${glyphY ? ` y="${glyphY}"` : ''}/>`;
+        const glyphs = glyphIds.map((glyphId, index) => {
+          const glyphX = Math.round((coordinates[2 * index] ?? 0) / scale);
+          const glyphY = Math.round((coordinates[2 * index + 1] ?? 0) / scale);
+          return `<use xlink:href="#${getGlyphElementId(fontId, glyphId)}" x="${glyphX}"${glyphY ? ` y="${glyphY}"` : ''}/>`;
         });
         return `<g transform="translate(${formatNumber(x)} ${formatNumber(y)}) scale(${formatNumber(scale, 1e6)})" fill="${color}"${outline}${serializeOpacity(opacity, Boolean(outline))}>${glyphs.join('')}</g>`;
       })

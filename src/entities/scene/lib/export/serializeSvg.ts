@@ -1,17 +1,9 @@
-import { parse } from 'opentype.js';
-
-import { readFontFile } from '@shared/lib/fonts/readFontFile';
-import { serializeGlyph } from '@shared/lib/fonts/serializeGlyph';
-
 import type { Rect } from '../../model/types';
 import { getPaper, RULING_LINE_WIDTH, type Paper } from '../shapes/paper';
 import { DRAWING_PASSES, type Drawable } from '../shapes/types';
 import { listPageDrawables, prepareLabels } from './createPage';
-import {
-  createShapeSerializer,
-  formatNumber,
-  type GlyphElementIds,
-} from './createShapeSerializer';
+import { createShapeSerializer, formatNumber } from './createShapeSerializer';
+import { serializeGlyphOutlines } from './glyphOutlines';
 import { runSteps } from './runSteps';
 import type { Page, ProgressOptions } from './types';
 
@@ -48,21 +40,6 @@ function serializePaper(
     dot: `<circle cx="${radius}" cy="${radius}" r="${radius}"/>`,
   }[type];
   return `<defs><pattern id="ruling" width="${spacing}" height="${spacing}" patternUnits="userSpaceOnUse"><g fill="${rulingColor}" fill-opacity="${rulingOpacity}">${ruling}</g></pattern></defs>${serializeRect(color)}${serializeRect('url(#ruling)')}`;
-}
-
-async function serializeGlyphDefinitions(
-  glyphElementIds: GlyphElementIds,
-): Promise<string> {
-  const definitions = await Promise.all(
-    [...glyphElementIds].map(async ([fontId, elementIds]) => {
-      const font = parse(await readFontFile(fontId), { lowMemory: true });
-      return [...elementIds].map(
-        ([glyphId, id]) =>
-          `<path id="${id}" d="${serializeGlyph(font.glyphs.get(glyphId))}"/>`,
-      );
-    }),
-  );
-  return `<defs>${definitions.flat().join('')}</defs>`;
 }
 
 /** Invisible text, for search and for screen readers. */
@@ -109,7 +86,7 @@ export async function serializeSvg(
   return [
     `<svg xmlns="http://www.w3.org/2000/svg" xmlns:xlink="http://www.w3.org/1999/xlink" width="${region.width}" height="${region.height}" viewBox="${region.x} ${region.y} ${region.width} ${region.height}" stroke-linecap="round" stroke-linejoin="round">`,
     `<title>${escapeXml(scene.tree.map.title)}</title>`,
-    await serializeGlyphDefinitions(glyphElementIds),
+    await serializeGlyphOutlines(glyphElementIds),
     hasPaper ? serializePaper(getPaper(scene.tree.map, 1), region) : '',
     ...DRAWING_PASSES.map(pass => markupByPass[pass]),
     serializeLabels(drawables),

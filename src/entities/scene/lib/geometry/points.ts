@@ -33,12 +33,19 @@ export function rotateVector({ x, y }: Point, angle: number): Point {
 
 /** Converts `[x0, y0, x1, y1, ...]` to points. */
 export function unpackPoints(coordinates: ArrayLike<number>): Point[] {
-  'worklet';
   const points: Point[] = [];
   for (let index = 1; index < coordinates.length; index += 2) {
     points.push({ x: coordinates[index - 1] ?? 0, y: coordinates[index] ?? 0 });
   }
   return points;
+}
+
+export function packPoints(points: readonly Point[]): number[] {
+  const coordinates = [];
+  for (const { x, y } of points) {
+    coordinates.push(x, y);
+  }
+  return coordinates;
 }
 
 export function convertToDegrees(radians: number): number {

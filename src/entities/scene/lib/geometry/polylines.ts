@@ -61,7 +61,11 @@ export function listArcLengths(points: readonly Point[]): number[] {
 }
 
 export function getPolylineLength(points: readonly Point[]): number {
-  return listArcLengths(points).pop() ?? 0;
+  let length = 0;
+  for (let index = 1; index < points.length; index++) {
+    length += getDistance(points[index - 1] as Point, points[index] as Point);
+  }
+  return length;
 }
 
 export function sampleCurve(curve: CubicCurve): Point[] {
@@ -83,16 +87,13 @@ export function joinPolylines(polylines: readonly Point[][]): Point[] {
   return polylines.reduce((joined, points) => joined.concat(points.slice(1)));
 }
 
-/** Returns the unit normal of a polyline at each of its points. */
-export function listNormals(points: readonly Point[]): Point[] {
-  const lastIndex = points.length - 1;
-  return points.map((point, index) => {
-    const tangent = getDirection(
-      points[Math.max(0, index - 1)] ?? point,
-      points[Math.min(lastIndex, index + 1)] ?? point,
-    );
-    return { x: -tangent.y, y: tangent.x };
-  });
+/** Returns the unit normal of a polyline at its point `index`. */
+export function getNormal(points: readonly Point[], index: number): Point {
+  const tangent = getDirection(
+    points[Math.max(0, index - 1)] as Point,
+    points[Math.min(points.length - 1, index + 1)] as Point,
+  );
+  return { x: -tangent.y, y: tangent.x };
 }
 
 export function getDistanceToPolyline(

@@ -28,6 +28,29 @@ export function translateRect(
   return { x: x + offset.x, y: y + offset.y, width, height };
 }
 
+export function scaleRect({ x, y, width, height }: Rect, factor: number): Rect {
+  return {
+    x: x * factor,
+    y: y * factor,
+    width: width * factor,
+    height: height * factor,
+  };
+}
+
+/** The result has no area when the rectangles are disjoint. */
+export function intersectRects(first: Rect, second: Rect): Rect {
+  const x = Math.max(first.x, second.x);
+  const y = Math.max(first.y, second.y);
+  const right = Math.min(first.x + first.width, second.x + second.width);
+  const bottom = Math.min(first.y + first.height, second.y + second.height);
+  return {
+    x,
+    y,
+    width: Math.max(0, right - x),
+    height: Math.max(0, bottom - y),
+  };
+}
+
 /** Grows `target` in place until it contains `rect`. */
 export function extendRect(target: Rect, rect: Rect): Rect {
   const right = Math.max(target.x + target.width, rect.x + rect.width);

@@ -2,8 +2,8 @@ import { MAX_WOBBLE } from '@abstract/records/limits';
 
 import type { Point } from '../../model/types';
 import { applySmoothstep, sampleNoise } from './noise';
-import { addVector, ORIGIN } from './points';
-import { listArcLengths, listNormals } from './polylines';
+import { addVector, getDistance } from './points';
+import { getNormal, getPolylineLength } from './polylines';
 
 /** `strength` is in [0, 1]. */
 export type Wobble = { seed: number; strength: number };
@@ -33,12 +33,11 @@ export function applyWobble(
   if (strength === 0) {
     return points;
   }
-  const arcLengths = listArcLengths(points);
-  const normals = listNormals(points);
-  const length = arcLengths[points.length - 1] ?? 0;
+  const length = getPolylineLength(points);
   const jitterWeight = 0.4 * strength;
+  let distance = 0;
   return points.map((point, index) => {
-    const distance = arcLengths[index] ?? 0;
+    distance += getDistance(points[Math.max(0, index - 1)] as Point, point);
     const noise =
       sampleNoise(seed, distance / DRIFT_WAVELENGTH) +
       jitterWeight * sampleNoise(~seed, distance / JITTER_WAVELENGTH);
@@ -47,7 +46,7 @@ export function applyWobble(
     );
     return addVector(
       point,
-      normals[index] ?? ORIGIN,
+      getNormal(points, index),
       MAX_DISPLACEMENT * strength * envelope * Math.tanh(1.7 * noise),
     );
   });

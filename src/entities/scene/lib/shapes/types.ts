@@ -46,6 +46,8 @@ export type Drawable = {
   /** The text that the shapes show. */
   text?: string;
   createShapes: () => ShapesByPass;
+  /** Names what is painted in `region` of map space; `null` for nothing. */
+  getRegionKey?: (region: Rect) => string | null;
 };
 
 /** What one layer shows in a region. Without paper it is transparent. */

@@ -10,11 +10,13 @@ Object.assign(globalThis, {
 });
 
 it('returns unpremultiplied pixels, without those of the previous picture', () => {
-  const rasterizer = createRasterizer({ width: 2, height: 1 }, true);
+  const rasterizer = createRasterizer(4);
   const rasterizePixel = (x, paint) => {
     const rect = { x, y: 0, width: 1, height: 1 };
     return rasterizer.rasterizePicture(
       recordPicture(rect, canvas => canvas.drawRect(rect, paint)),
+      { width: 2, height: 1 },
+      true,
     ).data;
   };
   expect(rasterizePixel(0, getPaint('#102030'))).toEqual([

@@ -18,50 +18,53 @@ function unpremultiplyPixels(channels: Uint8ClampedArray): void {
 }
 
 /** Draws directly into WebAssembly memory, with no WebGL and no read-back. */
-export function createRasterizer(
-  { width, height }: Size,
-  isTransparent: boolean,
-) {
-  const pixels = canvasKit.Malloc(Uint8Array, width * height * BYTES_PER_PIXEL);
-  const surface = canvasKit.MakeRasterDirectSurface(
-    {
-      width,
-      height,
-      colorType: canvasKit.ColorType.RGBA_8888,
-      // Skia blends into unpremultiplied pixels several times more slowly.
-      alphaType: canvasKit.AlphaType.Premul,
-      colorSpace: canvasKit.ColorSpace.SRGB,
-    },
-    pixels,
-    width * BYTES_PER_PIXEL,
-  );
-  if (!surface) {
-    throw new Error(
-      `Cannot allocate a surface of width ${width} and height ${height}`,
-    );
-  }
-  const canvas = surface.getCanvas();
+export function createRasterizer(maxPixelCount: number) {
+  const memory = canvasKit.Malloc(Uint8Array, maxPixelCount * BYTES_PER_PIXEL);
   return {
     /** The pixels are valid until the next Skia call. An opaque `picture` must cover them all. */
-    rasterizePicture(picture: SkPicture): ImageData {
-      if (isTransparent) {
-        pixels.toTypedArray().fill(0);
+    rasterizePicture(
+      picture: SkPicture,
+      { width, height }: Size,
+      isTransparent: boolean,
+    ): ImageData {
+      const surface =
+        width * height <= maxPixelCount &&
+        canvasKit.MakeRasterDirectSurface(
+          {
+            width,
+            height,
+            colorType: canvasKit.ColorType.RGBA_8888,
+            // Skia blends into unpremultiplied pixels several times more slowly.
+            alphaType: canvasKit.AlphaType.Premul,
+            colorSpace: canvasKit.ColorSpace.SRGB,
+          },
+          memory,
+          width * BYTES_PER_PIXEL,
+        );
+      if (!surface) {
+        throw new Error(
+          `Cannot allocate width ${width} and height ${height} within maxPixelCount ${maxPixelCount}`,
+        );
       }
-      canvas.drawPicture(getCanvasKitObject<CanvasKitPicture>(picture));
-      const { buffer, byteOffset, length } = pixels.toTypedArray();
+      const byteCount = width * height * BYTES_PER_PIXEL;
+      if (isTransparent) {
+        memory.toTypedArray().fill(0, 0, byteCount);
+      }
+      surface
+        .getCanvas()
+        .drawPicture(getCanvasKitObject<CanvasKitPicture>(picture));
+      surface.delete();
+      const { buffer, byteOffset } = memory.toTypedArray();
       const channels = new Uint8ClampedArray(
         buffer as ArrayBuffer,
         byteOffset,
-        length,
+        byteCount,
       );
       if (isTransparent) {
         unpremultiplyPixels(channels);
       }
       return new ImageData(channels, width);
     },
-    dispose() {
-      surface.delete();
-      canvasKit.Free(pixels);
-    },
+    dispose: () => canvasKit.Free(memory),
   };
 }

@@ -13,7 +13,7 @@ import { TYPEFACES } from '@shared/lib/fonts/typefaces';
 import { createCache } from '../createCache';
 import { convertToDegrees } from '../geometry/points';
 import type { GroupShape, PathShape, Shape, TextShape } from '../shapes/types';
-import { getSkiaFont } from './skiaFonts';
+import { drawGlyphRun, drawPathData } from './drawPrimitives';
 
 type PaintOptions = Pick<
   PathShape,
@@ -55,48 +55,25 @@ export function getPaint(
 }
 
 function drawPath(canvas: SkCanvas, shape: PathShape, opacity: number): void {
-  const path =
-    typeof shape.path === 'string'
-      ? Skia.Path.MakeFromSVGString(shape.path)
-      : Skia.Path.MakeFromCmds(shape.path);
-  if (!path) {
-    throw new Error(`Skia cannot parse path ${String(shape.path)}`);
-  }
+  const paints = [];
   if (shape.fill) {
-    canvas.drawPath(path, getPaint(shape.fill, opacity));
+    paints.push(getPaint(shape.fill, opacity));
   }
   if (shape.stroke) {
-    canvas.drawPath(path, getPaint(shape.stroke, opacity, shape));
+    paints.push(getPaint(shape.stroke, opacity, shape));
   }
-  path.dispose();
+  drawPathData(canvas, shape.path, paints);
 }
 
-function drawText(
-  canvas: SkCanvas,
-  { runs, x, y, color }: TextShape,
-  opacity: number,
-): void {
-  for (const { fontId, fontSize, glyphIds, positions } of runs) {
-    const font = getSkiaFont(fontId, fontSize);
-    canvas.drawGlyphs(
-      glyphIds,
-      positions,
-      x,
-      y,
-      font,
-      getPaint(color, opacity),
-    );
-    const { outlineWidth } = TYPEFACES[fontId];
-    if (outlineWidth) {
-      canvas.drawGlyphs(
-        glyphIds,
-        positions,
-        x,
-        y,
-        font,
-        getPaint(color, opacity, { strokeWidth: outlineWidth * fontSize }),
-      );
+function drawText(canvas: SkCanvas, shape: TextShape, opacity: number): void {
+  for (const run of shape.runs) {
+    const paints = [getPaint(shape.color, opacity)];
+    const strokeWidth =
+      (TYPEFACES[run.fontId].outlineWidth ?? 0) * run.fontSize;
+    if (strokeWidth) {
+      paints.push(getPaint(shape.color, opacity, { strokeWidth }));
     }
+    drawGlyphRun(canvas, run, shape, paints);
   }
 }
 

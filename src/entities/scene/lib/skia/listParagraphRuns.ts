@@ -1,6 +1,6 @@
 import type { SkParagraph } from '@shopify/react-native-skia';
 
-import { addVector } from '../geometry/points';
+import { addVector, packPoints } from '../geometry/points';
 import type { ParagraphRun } from './types';
 
 export function listParagraphRuns(paragraph: SkParagraph): ParagraphRun[] {
@@ -8,10 +8,10 @@ export function listParagraphRuns(paragraph: SkParagraph): ParagraphRun[] {
   paragraph.extendedVisit((_lineIndex, run) => {
     if (run) {
       runs.push({
-        byteOffset: run.utf8Starts[0] ?? 0,
+        byteOffsets: run.utf8Starts,
         glyphIds: run.glyphs,
-        positions: run.positions.map(position =>
-          addVector(position, run.origin),
+        coordinates: packPoints(
+          run.positions.map(position => addVector(position, run.origin)),
         ),
       });
     }

@@ -1,7 +1,6 @@
 import type { SkParagraph } from '@shopify/react-native-skia';
 import type { Paragraph } from 'canvaskit-wasm';
 
-import { unpackPoints } from '../geometry/points';
 import { getCanvasKitObject } from './canvasKit.web';
 import type { ParagraphRun } from './types';
 
@@ -10,10 +9,10 @@ export function listParagraphRuns(paragraph: SkParagraph): ParagraphRun[] {
     .getShapedLines()
     .flatMap(line =>
       line.runs.map(({ offsets, glyphs, positions }) => ({
-        byteOffset: offsets[0] ?? 0,
-        glyphIds: Array.from(glyphs),
+        byteOffsets: offsets,
+        glyphIds: glyphs,
         // The last position is the end of the run.
-        positions: unpackPoints(positions).slice(0, -1),
+        coordinates: positions.subarray(0, -2),
       })),
     );
 }

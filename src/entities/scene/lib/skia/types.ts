@@ -1,9 +1,7 @@
-import type { Point } from '../../model/types';
-
 export type ParagraphRun = {
-  /** Offset of one of the run's characters in the UTF-8 text. */
-  byteOffset: number;
-  glyphIds: number[];
-  /** In paragraph coordinates. */
-  positions: Point[];
+  glyphIds: ArrayLike<number>;
+  /** The offset of each glyph's first character in the UTF-8 text. */
+  byteOffsets: ArrayLike<number>;
+  /** The x and y of each glyph in the paragraph. */
+  coordinates: ArrayLike<number>;
 };

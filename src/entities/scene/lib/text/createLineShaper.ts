@@ -1,5 +1,5 @@
 import { createCache } from '../createCache';
-import type { GlyphRun, ShapedLine } from './types';
+import type { ShapedLine } from './types';
 
 /** Glyphs are unhinted, so a word shaped at this size scales to any other. */
 export const WORD_FONT_SIZE = 100;
@@ -9,25 +9,21 @@ const WORD_BATCH_SIZE = 32;
 const WORD_PATTERN = /[^ \u3000\n]+|[ \u3000]/g;
 
 function appendWord(line: ShapedLine, word: ShapedLine, scale: number): void {
-  for (const {
-    fontId,
-    fontSize: wordFontSize,
-    glyphIds,
-    positions,
-  } of word.runs) {
-    const fontSize = wordFontSize * scale;
-    let run: GlyphRun | undefined = line.runs[line.runs.length - 1];
+  for (const wordRun of word.runs) {
+    const { fontId, glyphIds, coordinates } = wordRun;
+    const fontSize = wordRun.fontSize * scale;
+    let run = line.runs.at(-1);
     if (run?.fontId !== fontId || run.fontSize !== fontSize) {
-      run = { fontId, fontSize, glyphIds: [], positions: [] };
+      run = { fontId, fontSize, glyphIds: [], coordinates: [] };
       line.runs.push(run);
     }
-    run.glyphIds.push(...glyphIds);
-    run.positions.push(
-      ...positions.map(({ x, y }) => ({
-        x: line.width + x * scale,
-        y: y * scale,
-      })),
-    );
+    for (let index = 0; index < glyphIds.length; index++) {
+      run.glyphIds.push(glyphIds[index] as number);
+      run.coordinates.push(
+        line.width + (coordinates[2 * index] as number) * scale,
+        (coordinates[2 * index + 1] as number) * scale,
+      );
+    }
   }
   line.width += word.width * scale;
 }

@@ -1,3 +1,5 @@
+import Graphemer from 'graphemer';
+
 import { MAX_NODE_COUNT } from '@abstract/records/limits';
 import type { MapFont } from '@abstract/records/types';
 
@@ -10,12 +12,13 @@ import {
   segmentText,
   type ResolvedGrapheme,
 } from './segmentText';
-import type {
-  FontRequester,
-  ShapedLine,
-  TextEngine,
-  TextShaper,
-  TextStyle,
+import {
+  type FontRequester,
+  type ShapedLine,
+  type TextEngine,
+  type TextShaper,
+  type TextStyle,
+  WORD_TERMINATOR,
 } from './types';
 import { isRightToLeft, isSimpleText, normalizeDisplayText } from './unicode';
 import { wrapText } from './wrapText';
@@ -25,12 +28,11 @@ type Options = {
   font: MapFont;
   baselineRatio: number;
   requestFont: FontRequester;
-  shapeSegments: TextShaper;
+  textShaper: TextShaper;
 };
 
 const GRAPHEME_CACHE_CAPACITY = 8_000;
 const SHAPE_CACHE_CAPACITY = 1_000;
-const UNLIMITED_WIDTH = 100_000;
 
 /** Results depend on the loaded fonts, so each loaded font needs a new engine. */
 export function createTextEngine({
@@ -38,7 +40,7 @@ export function createTextEngine({
   font,
   baselineRatio,
   requestFont,
-  shapeSegments,
+  textShaper,
 }: Options): TextEngine {
   const graphemeCache = createCache<ResolvedGrapheme>(GRAPHEME_CACHE_CAPACITY);
   const advances = new Float32Array(0x10000);
@@ -70,13 +72,23 @@ export function createTextEngine({
     wrapText(text, maxWidth, charCode => getAdvance(charCode) * fontSize);
 
   const shapeParagraph = (text: string, fontSize: number, maxWidth: number) =>
-    shapeSegments(segmentText(text, getResolvedGrapheme), {
-      fontSize,
-      maxWidth,
-      isRightToLeft: isRightToLeft(text),
-    });
+    textShaper.shapeParagraph(
+      segmentText(new Graphemer().splitGraphemes(text), getResolvedGrapheme),
+      {
+        fontSize,
+        maxWidth,
+        isRightToLeft: isRightToLeft(text),
+      },
+    );
   const { cacheWords, shapeLine } = createLineShaper(
-    words => shapeParagraph(words.join('\n'), WORD_FONT_SIZE, UNLIMITED_WIDTH),
+    words =>
+      textShaper.shapeWords(
+        segmentText(
+          words.join(WORD_TERMINATOR) + WORD_TERMINATOR,
+          getResolvedGrapheme,
+        ),
+        WORD_FONT_SIZE,
+      ),
     getAdvance,
   );
 

@@ -1,5 +1,3 @@
-import Graphemer from 'graphemer';
-
 import type { MapFont } from '@abstract/records/types';
 import {
   FALLBACK_FONT_IDS,
@@ -8,8 +6,8 @@ import {
 import { TYPEFACES, type FontId } from '@shared/lib/fonts/typefaces';
 
 import { estimateAdvance } from './estimatedTextEngine';
-import type { FontRequester, TextSegment } from './types';
-import { isSimpleText, removeIgnorableCodePoints } from './unicode';
+import { type FontRequester, type TextSegment, WORD_TERMINATOR } from './types';
+import { removeIgnorableCodePoints } from './unicode';
 
 export type ResolvedGrapheme = TextSegment & {
   /** In em of the nominal font size. */
@@ -38,7 +36,9 @@ export function resolveGrapheme(
   requestFont: FontRequester,
 ): ResolvedGrapheme {
   const characters =
-    grapheme === '\n' ? [] : [...removeIgnorableCodePoints(grapheme)];
+    grapheme === '\n' || grapheme === WORD_TERMINATOR
+      ? []
+      : [...removeIgnorableCodePoints(grapheme)];
   for (const fontId of listCandidateFonts(grapheme, font)) {
     const loadedFont = requestFont(fontId);
     if (loadedFont === 'loading') {
@@ -66,16 +66,14 @@ export function resolveGrapheme(
     : { text: MISSING_SUBSTITUTE, fontId: font, isMissing: true, advance: 0.6 };
 }
 
-/** Splits `text` wherever its font changes. */
+/** Joins `graphemes` into one segment for each run of a font. */
 export function segmentText(
-  text: string,
+  graphemes: Iterable<string>,
   resolve: (grapheme: string) => TextSegment,
 ): TextSegment[] {
   const segments: TextSegment[] = [];
   let segment: TextSegment | undefined;
-  for (const grapheme of isSimpleText(text)
-    ? text
-    : new Graphemer().splitGraphemes(text)) {
+  for (const grapheme of graphemes) {
     const resolved = resolve(grapheme);
     if (
       segment?.fontId === resolved.fontId &&

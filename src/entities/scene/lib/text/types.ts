@@ -14,8 +14,8 @@ export type GlyphRun = {
   /** Includes the font's `sizeScale`. */
   fontSize: number;
   glyphIds: number[];
-  /** Relative to the left end of the line's baseline. */
-  positions: { x: number; y: number }[];
+  /** The x and y of each glyph, from the left end of the line's baseline. */
+  coordinates: number[];
 };
 
 export type ShapedLine = { width: number; runs: GlyphRun[] };
@@ -52,11 +52,25 @@ export type TextSegment = {
   isMissing: boolean;
 };
 
-/** Breaks, reorders and shapes text whose fonts are loaded. */
-export type TextShaper = (
-  segments: TextSegment[],
-  options: { fontSize: number; maxWidth: number; isRightToLeft: boolean },
-) => ShapedLine[];
+export type ParagraphOptions = {
+  fontSize: number;
+  maxWidth: number;
+  isRightToLeft: boolean;
+};
+
+/** A control character, which no kerning or substitution rule spans. */
+export const WORD_TERMINATOR = '\u0001';
+
+/** Shapes text whose fonts are loaded. */
+export type TextShaper = {
+  /** Also breaks and reorders the text. */
+  shapeParagraph: (
+    segments: TextSegment[],
+    options: ParagraphOptions,
+  ) => ShapedLine[];
+  /** Returns one line for each left-to-right word that ends in `WORD_TERMINATOR`. */
+  shapeWords: (segments: TextSegment[], fontSize: number) => ShapedLine[];
+};
 
 /** Returns the font, after starting to load it if necessary. */
 export type FontRequester = (

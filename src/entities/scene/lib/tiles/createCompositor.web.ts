@@ -1,31 +1,21 @@
-import type {
-  LiveOverlay,
-  LiveStroke,
-  Rect,
-  Scene,
-  SceneOverlay,
-  Viewport,
-} from '../../model/types';
-import { getDragOpacity } from '../drawables/getDragOpacity';
-import { listLiveStrokeDrawables } from '../drawables/liveStrokeDrawables';
-import { listOverlayDrawables } from '../drawables/overlayDrawables';
-import {
-  listDraggedDrawables,
-  listSceneDrawables,
-} from '../drawables/sceneDrawables';
-import { getVisibleRect, rectsIntersect } from '../geometry/rects';
-import { listNodesInRect } from '../queries/findNodes';
-import { getPaper } from '../shapes/paper';
-import type { TileSource } from './createTileGrid.web';
-import { createTileLayer, type Frame } from './createTileLayer.web';
+import { shallowEqual } from 'react-redux';
 
-export type CompositorInput = {
-  scene: Scene;
-  overlay: SceneOverlay;
-  liveOverlay: LiveOverlay;
-  liveStroke: LiveStroke | null;
-  viewport: Viewport;
-};
+import type { Rect, Scene, Size, Viewport } from '../../model/types';
+import { getDragOpacity } from '../drawables/getDragOpacity';
+import { ORIGIN } from '../geometry/points';
+import {
+  getVisibleRect,
+  intersectRects,
+  scaleRect,
+  translateRect,
+  unionRects,
+} from '../geometry/rects';
+import { listNodesInRect } from '../queries/findNodes';
+import { type CompositorInput, createSourceCache } from './createSourceCache';
+import { createTileLayer, type Frame } from './createTileLayer.web';
+import { getGridRect } from './gridRects';
+
+export type Compositor = ReturnType<typeof createCompositor>;
 
 const ZOOM_SETTLE_DELAY_MS = 90;
 const REFINE_BUDGET_MS = 9;
@@ -37,130 +27,142 @@ function prepareVisibleLabels(scene: Scene, area: Rect): void {
   );
 }
 
+/** Maps to device pixels, after a translation by `offset` in map space. */
+function getTransform(viewport: Viewport, offset = ORIGIN): Viewport {
+  const zoom = viewport.zoom * devicePixelRatio;
+  return {
+    x: Math.round(viewport.x * devicePixelRatio + offset.x * zoom),
+    y: Math.round(viewport.y * devicePixelRatio + offset.y * zoom),
+    zoom,
+  };
+}
+
 /** Composes the map, the overlay and the dragged element from cached tiles. */
-export function createCompositor(context: CanvasRenderingContext2D) {
-  const sceneLayer = createTileLayer();
+export function createCompositor() {
+  const mapLayer = createTileLayer();
   const dragLayer = createTileLayer();
   const overlayLayer = createTileLayer();
-  let sources:
-    | { dependencies: unknown[]; scene: TileSource; drag: TileSource }
-    | undefined;
-  let lastFrame: Frame | undefined;
-  /** The wobble of the last frame that was drawn completely. */
+  const getSources = createSourceCache();
+  let last: { frame: Frame; input: CompositorInput } | undefined;
+  /** The wobble of the last frame that was complete. */
   let settledWobble: number | undefined;
+  /** Set while the canvas shows exactly the tiles, so that only damage needs copying. */
+  let canvasTransform: Viewport | undefined;
   let zoomChangeTime = -Infinity;
 
-  const getSources = ({ scene, overlay, viewport }: CompositorInput) => {
-    const paper = getPaper(scene.tree.map, viewport.zoom);
-    const dependencies = [
-      scene,
-      paper.spacing,
-      overlay.editedElement?.id,
-      overlay.draggedElement?.id,
-      overlay.coveredNodeIds,
-    ];
-    if (
-      !sources?.dependencies.every(
-        (value, index) => value === dependencies[index],
-      )
-    ) {
-      sources = {
-        dependencies,
-        scene: region => ({
-          paper,
-          drawables: listSceneDrawables(scene, region, overlay),
-        }),
-        drag: region => ({
-          paper: null,
-          drawables: listDraggedDrawables(scene, region, overlay),
-        }),
-      };
+  /** Returns false when another call is needed to reach full resolution. */
+  const updateTiles = (
+    input: CompositorInput,
+    size: Size,
+    startTime: number,
+  ) => {
+    const { wobble } = input.scene.tree.map;
+    const transform = getTransform(input.viewport);
+    const keepsZoom = last?.frame.transform.zoom === transform.zoom;
+    if (!last) {
+      prepareVisibleLabels(input.scene, getVisibleRect(transform, size));
+    } else if (!keepsZoom) {
+      zoomChangeTime = startTime;
     }
-    return { ...sources, paper };
+    const frame = {
+      size,
+      transform,
+      isZooming: startTime - zoomChangeTime < ZOOM_SETTLE_DELAY_MS,
+      allowsStaleTiles: keepsZoom && wobble !== settledWobble,
+      deadline: startTime + REFINE_BUDGET_MS,
+    };
+    last = { frame, input };
+    const sources = getSources(input);
+    const isMapComplete = mapLayer.updateTiles(frame, sources.map);
+    if (isMapComplete) {
+      settledWobble = wobble;
+    }
+    overlayLayer.updateTiles({ ...frame, deadline: Infinity }, sources.overlay);
+    return { frame, isComplete: isMapComplete && !frame.isZooming };
   };
 
-  const drawOverlay = (
+  const drawDraggedElement = (
+    context: CanvasRenderingContext2D,
+    input: CompositorInput,
     frame: Frame,
-    { scene, overlay, liveOverlay, liveStroke }: CompositorInput,
   ) => {
-    const drawables = listOverlayDrawables(scene, overlay, liveOverlay);
-    overlayLayer.drawLayer(frame, region => ({
-      paper: null,
-      drawables: [
-        ...drawables.filter(({ bounds }) => rectsIntersect(bounds, region)),
-        ...(liveStroke ? listLiveStrokeDrawables(liveStroke, region) : []),
-      ],
-    }));
+    const { overlay, liveOverlay, viewport } = input;
+    if (!overlay.draggedElement) {
+      dragLayer.clear();
+      return;
+    }
+    const transform = getTransform(viewport, liveOverlay.dragOffset ?? ORIGIN);
+    dragLayer.updateTiles(
+      { ...frame, transform, deadline: Infinity },
+      getSources(input).drag,
+    );
+    context.globalAlpha = getDragOpacity(overlay.draggedElement, liveOverlay);
+    dragLayer.drawTiles(
+      context,
+      getVisibleRect(transform, frame.size),
+      transform,
+    );
   };
 
   return {
+    updateTiles,
     /** Returns false when another frame is needed to reach full resolution. */
-    drawFrame(input: CompositorInput, startTime: number): boolean {
-      const { viewport, overlay, liveOverlay } = input;
-      const { wobble } = input.scene.tree.map;
-      const zoom = viewport.zoom * devicePixelRatio;
-      const getTransform = (offset = { x: 0, y: 0 }) => ({
-        x: Math.round(viewport.x * devicePixelRatio + offset.x * zoom),
-        y: Math.round(viewport.y * devicePixelRatio + offset.y * zoom),
-        zoom,
-      });
-      if (!lastFrame) {
-        prepareVisibleLabels(
-          input.scene,
-          getVisibleRect(getTransform(), context.canvas),
-        );
-      } else if (lastFrame.transform.zoom !== zoom) {
-        zoomChangeTime = startTime;
+    drawFrame(
+      context: CanvasRenderingContext2D,
+      input: CompositorInput,
+      startTime: number,
+    ): boolean {
+      const { frame, isComplete } = updateTiles(
+        input,
+        context.canvas,
+        startTime,
+      );
+      const { transform } = frame;
+      const showsOnlyTiles = isComplete && !input.overlay.draggedElement;
+      const damage = [mapLayer, overlayLayer].flatMap(
+        layer => layer.takeDamage() ?? [],
+      );
+      let area = getVisibleRect(transform, frame.size);
+      if (showsOnlyTiles && shallowEqual(canvasTransform, transform)) {
+        if (damage.length === 0) {
+          return true;
+        }
+        area = intersectRects(area, damage.reduce(unionRects));
       }
-      lastFrame = {
-        context,
-        transform: getTransform(),
-        isZooming: startTime - zoomChangeTime < ZOOM_SETTLE_DELAY_MS,
-        allowsStaleTiles:
-          wobble !== settledWobble && lastFrame?.transform.zoom === zoom,
-        deadline: startTime + REFINE_BUDGET_MS,
-      };
-      const { scene, drag, paper } = getSources(input);
-      context.fillStyle = paper.color;
-      context.fillRect(0, 0, context.canvas.width, context.canvas.height);
-      const isComplete = sceneLayer.drawLayer(lastFrame, scene);
-      if (isComplete) {
-        settledWobble = wobble;
-      }
-      drawOverlay(lastFrame, input);
-      if (overlay.draggedElement) {
-        context.globalAlpha = getDragOpacity(
-          overlay.draggedElement,
-          liveOverlay,
-        );
-        dragLayer.drawLayer(
-          {
-            ...lastFrame,
-            transform: getTransform(liveOverlay.dragOffset ?? undefined),
-            deadline: Infinity,
-          },
-          drag,
-        );
-        context.globalAlpha = 1;
-      } else {
-        dragLayer.clear();
-      }
+      canvasTransform = showsOnlyTiles ? transform : undefined;
 
-      return isComplete && !lastFrame.isZooming;
+      const { x, y, width, height } = getGridRect(
+        translateRect(scaleRect(area, transform.zoom), transform),
+        1,
+      );
+      context.save();
+      context.beginPath();
+      context.rect(x, y, width, height);
+      context.clip();
+      context.fillStyle = getSources(input).paper.color;
+      context.fillRect(x, y, width, height);
+      mapLayer.drawTiles(context, area, transform);
+      overlayLayer.drawTiles(context, area, transform);
+      drawDraggedElement(context, input, frame);
+      context.restore();
+      return isComplete;
+    },
+    /** Makes the next frame draw all of the canvas. */
+    invalidateCanvas(): void {
+      canvasTransform = undefined;
     },
     /** Rasterizes tiles around the viewport. Returns false when some remain. */
     prefetchTiles(startTime: number): boolean {
       return (
-        !lastFrame ||
-        !sources ||
-        sceneLayer.prefetchTiles(
-          { ...lastFrame, deadline: startTime + PREFETCH_BUDGET_MS },
-          sources.scene,
+        !last ||
+        mapLayer.prefetchTiles(
+          { ...last.frame, deadline: startTime + PREFETCH_BUDGET_MS },
+          getSources(last.input).map,
         )
       );
     },
     dispose(): void {
-      [sceneLayer, dragLayer, overlayLayer].forEach(layer => layer.clear());
+      [mapLayer, dragLayer, overlayLayer].forEach(layer => layer.clear());
     },
   };
 }

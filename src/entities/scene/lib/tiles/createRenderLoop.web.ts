@@ -1,4 +1,6 @@
-import { createCompositor, type CompositorInput } from './createCompositor.web';
+import type { Scene } from '../../model/types';
+import { createCompositor } from './createCompositor.web';
+import type { CompositorInput } from './createSourceCache';
 
 /** Draws on `canvas` at most once per animation frame, and keeps its pixels the size of its parent. */
 export function createRenderLoop(
@@ -10,9 +12,10 @@ export function createRenderLoop(
   if (!context || !container) {
     throw new Error('canvas has no 2D context or no parent element');
   }
-  let compositor = createCompositor(context);
+  let compositor = createCompositor();
   let frameRequestId: number | undefined;
   let needsDraw = true;
+  let drawnScene: Scene | undefined;
 
   const renderFrame = () => {
     frameRequestId = undefined;
@@ -20,8 +23,12 @@ export function createRenderLoop(
       return;
     }
     const startTime = performance.now();
-    needsDraw &&= !compositor.drawFrame(getInput(), startTime);
-    if (needsDraw || !compositor.prefetchTiles(startTime)) {
+    const input = getInput();
+    // Prefetching would delay the frame that shows an edit.
+    const isEdit = input.scene !== drawnScene;
+    drawnScene = input.scene;
+    needsDraw &&= !compositor.drawFrame(context, input, startTime);
+    if (needsDraw || isEdit || !compositor.prefetchTiles(startTime)) {
       frameRequestId = requestAnimationFrame(renderFrame);
     }
   };
@@ -39,6 +46,7 @@ export function createRenderLoop(
     Object.assign(canvas, { width, height });
     // Resizing clears the canvas, so it is drawn again before the browser paints.
     cancelAnimationFrame(frameRequestId ?? 0);
+    compositor.invalidateCanvas();
     needsDraw = true;
     renderFrame();
   };
@@ -60,7 +68,7 @@ export function createRenderLoop(
     'contextrestored',
     () => {
       compositor.dispose();
-      compositor = createCompositor(context);
+      compositor = createCompositor();
       requestDraw();
     },
     { signal },

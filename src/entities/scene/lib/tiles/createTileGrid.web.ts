@@ -4,131 +4,110 @@ import {
   getRectCenter,
   inflateRect,
   rectsIntersect,
+  scaleRect,
+  unionRects,
 } from '../geometry/rects';
 import type { LayerContent } from '../shapes/types';
-import { type TileBitmap, tileRenderer } from './tileRenderer.web';
+import { createPainter } from '../skia/createPainter';
+import { createRasterizer } from '../skia/createRasterizer.web';
+import { recordRegion } from '../skia/recordPicture';
+import { createDamageTracker, type LayerSource } from './createDamageTracker';
+import { createTileStore, TILE_SIZE } from './createTileStore.web';
+import { getGridRect } from './gridRects';
+import { partitionCells } from './partitionCells';
 
-/** Returns the content of a region. Changed content needs a new function. */
-export type TileSource = (region: Rect) => LayerContent;
 export type TileGrid = ReturnType<typeof createTileGrid>;
 
-type Tile = {
-  region: Rect;
-  /** The last source against which `signature` was checked. */
-  source: TileSource;
-  signature: string;
-  bitmap: TileBitmap | null;
-};
+const CELLS_PER_TILE_SIDE = 4;
+const CELL_SIZE = TILE_SIZE / CELLS_PER_TILE_SIDE;
+/** A line costs nearly as much in each block that it crosses, so large blocks are fastest. */
+const MAX_BLOCK_CELL_COUNT = 320;
+/** Small blocks let the work stop close to a deadline. */
+const MAX_TIMED_BLOCK_CELL_COUNT = 24;
 
-function computeSignature({ paper, drawables }: LayerContent): string {
-  return (
-    JSON.stringify(paper) +
-    drawables
-      .map(({ key, position }) => `\0${position.x} ${position.y} ${key}`)
-      .join('')
-  );
-}
+const painter = createPainter();
+const rasterizer = createRasterizer(MAX_BLOCK_CELL_COUNT * CELL_SIZE ** 2);
 
 /**
- * Caches one layer as tiles at `scale` device pixels per map pixel. A tile is
- * rasterized again only when the drawables in it have changed or moved.
+ * Caches one layer at `scale` device pixels per map pixel. Only the cells
+ * whose drawables have changed or moved are rasterized again.
  */
 export function createTileGrid(scale: number) {
-  const extent = tileRenderer.tileSize / scale;
-  const tiles = new Map<string, Tile>();
+  const cellExtent = CELL_SIZE / scale;
+  const tracker = createDamageTracker(cellExtent);
+  const store = createTileStore();
+  let damage: Rect | null = null;
 
-  const listStaleCells = (area: Rect, source: TileSource) => {
-    const cells = [];
-    const firstRow = Math.floor(area.y / extent);
-    const firstColumn = Math.floor(area.x / extent);
-    const rowCount = (area.y + area.height) / extent - firstRow;
-    const columnCount = (area.x + area.width) / extent - firstColumn;
-    for (let rowIndex = 0; rowIndex < rowCount; rowIndex++) {
-      for (let columnIndex = 0; columnIndex < columnCount; columnIndex++) {
-        const row = firstRow + rowIndex;
-        const column = firstColumn + columnIndex;
-        const key = `${column} ${row}`;
-        if (tiles.get(key)?.source !== source) {
-          cells.push({
-            key,
-            region: {
-              x: column * extent,
-              y: row * extent,
-              width: extent,
-              height: extent,
-            },
-          });
-        }
-      }
-    }
-    const center = getRectCenter(area);
-    return cells.sort(
-      (first, second) =>
-        getDistanceToRect(center, first.region) -
-        getDistanceToRect(center, second.region),
+  const rasterizeBlock = (block: Rect, { paper, drawables }: LayerContent) => {
+    const region = scaleRect(block, cellExtent);
+    const pixelRect = scaleRect(block, CELL_SIZE);
+    const picture = recordRegion(region, scale, canvas =>
+      painter.drawContent(canvas, region, {
+        paper,
+        drawables: drawables.filter(({ bounds }) =>
+          rectsIntersect(bounds, region),
+        ),
+      }),
     );
-  };
-
-  const removeTiles = (shouldRemove: (tile: Tile) => boolean) => {
-    for (const [key, tile] of tiles) {
-      if (shouldRemove(tile)) {
-        tileRenderer.releaseBitmap(tile.bitmap);
-        tiles.delete(key);
-      }
-    }
+    store.writePixels(
+      rasterizer.rasterizePicture(picture, pixelRect, !paper),
+      pixelRect,
+    );
+    picture.dispose();
+    damage = unionRects(region, damage ?? region);
   };
 
   return {
     scale,
     /** The side of a tile in map space. */
-    extent,
-    /** Updates the tiles in `area` from its centre. Returns false if `deadline` passed first. */
-    updateTiles(area: Rect, source: TileSource, deadline = Infinity): boolean {
-      return listStaleCells(area, source).every(({ key, region }) => {
-        if (performance.now() > deadline) {
-          return false;
-        }
-        const content = source(region);
-        const signature = computeSignature(content);
-        const tile = tiles.get(key);
-        if (tile?.signature === signature) {
-          tile.source = source;
-        } else {
-          tileRenderer.releaseBitmap(tile?.bitmap);
-          tiles.set(key, {
-            region,
-            source,
-            signature,
-            bitmap: tileRenderer.renderTile(region, scale, content),
-          });
-        }
-        return true;
-      });
+    extent: TILE_SIZE / scale,
+    /** Updates `area` from its centre. Returns false if `deadline` passed first. */
+    updateTiles(area: Rect, source: LayerSource, deadline = Infinity): boolean {
+      const center = getRectCenter(scaleRect(area, 1 / cellExtent));
+      return partitionCells(
+        tracker.listUncheckedCells(getGridRect(area, cellExtent), source),
+        deadline === Infinity ? Infinity : MAX_TIMED_BLOCK_CELL_COUNT,
+      )
+        .sort(
+          (first, second) =>
+            getDistanceToRect(center, first) -
+            getDistanceToRect(center, second),
+        )
+        .every(block => {
+          if (performance.now() > deadline) {
+            return false;
+          }
+          const content = source(scaleRect(block, cellExtent));
+          partitionCells(
+            tracker.recordContent(block, source, content),
+            MAX_BLOCK_CELL_COUNT,
+          ).forEach(changedBlock => rasterizeBlock(changedBlock, content));
+          return true;
+        });
     },
-    /** `transform` maps to device pixels. Edges are rounded, which leaves no seams. */
+    /** Returns the part of map space that was rasterized since the last call. */
+    takeDamage(): Rect | null {
+      const takenDamage = damage;
+      damage = null;
+      return takenDamage;
+    },
+    /** `transform` maps to device pixels. */
     drawTiles(
       context: CanvasRenderingContext2D,
       area: Rect,
       transform: Viewport,
     ): void {
-      const getX = (x: number) => Math.round(x * transform.zoom) + transform.x;
-      const getY = (y: number) => Math.round(y * transform.zoom) + transform.y;
-      for (const { region, bitmap } of tiles.values()) {
-        if (bitmap && rectsIntersect(region, area)) {
-          const left = getX(region.x);
-          const top = getY(region.y);
-          context.drawImage(
-            bitmap.canvas,
-            left,
-            top,
-            getX(region.x + extent) - left,
-            getY(region.y + extent) - top,
-          );
-        }
-      }
-      const retainedArea = inflateRect(area, extent);
-      removeTiles(tile => !rectsIntersect(tile.region, retainedArea));
+      store.drawTiles(context, scaleRect(area, scale), {
+        ...transform,
+        zoom: transform.zoom / scale,
+      });
     },
-    dispose: () => removeTiles(() => true),
+    /** Frees what is more than one tile away from `area`. */
+    evictTiles(area: Rect): void {
+      const tileRect = inflateRect(getGridRect(area, TILE_SIZE / scale), 1);
+      store.retainTiles(scaleRect(tileRect, TILE_SIZE));
+      tracker.retainCells(scaleRect(tileRect, CELLS_PER_TILE_SIDE));
+    },
+    dispose: store.dispose,
   };
 }

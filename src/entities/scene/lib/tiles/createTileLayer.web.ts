@@ -1,13 +1,11 @@
-import type { Viewport } from '../../model/types';
+import type { Rect, Size, Viewport } from '../../model/types';
 import { getVisibleRect, inflateRect } from '../geometry/rects';
-import {
-  createTileGrid,
-  type TileGrid,
-  type TileSource,
-} from './createTileGrid.web';
+import type { LayerSource } from './createDamageTracker';
+import { createTileGrid, type TileGrid } from './createTileGrid.web';
 
 export type Frame = {
-  context: CanvasRenderingContext2D;
+  /** In device pixels. */
+  size: Size;
   /** From map space to device pixels, with a whole-pixel translation. */
   transform: Viewport;
   isZooming: boolean;
@@ -26,7 +24,7 @@ const PREFETCH_MARGIN_IN_TILES = 0.6;
 export function createTileLayer() {
   let grid: TileGrid | undefined;
   let previousGrid: TileGrid | undefined;
-  let previousSource: TileSource | undefined;
+  let previousSource: LayerSource | undefined;
 
   const disposePreviousGrid = () => {
     previousGrid?.dispose();
@@ -34,12 +32,12 @@ export function createTileLayer() {
   };
 
   return {
-    /** Returns true when the layer is drawn at full resolution. */
-    drawLayer(
-      { context, transform, isZooming, allowsStaleTiles, deadline }: Frame,
-      source: TileSource,
+    /** Returns true when the visible tiles are up to date at full resolution. */
+    updateTiles(
+      { size, transform, isZooming, allowsStaleTiles, deadline }: Frame,
+      source: LayerSource,
     ): boolean {
-      const area = getVisibleRect(transform, context.canvas);
+      const area = getVisibleRect(transform, size);
       const scaleRatio = transform.zoom / (grid?.scale ?? NaN);
       const keepsScale = isZooming
         ? scaleRatio > MIN_SCALE_RATIO && scaleRatio < MAX_SCALE_RATIO
@@ -64,23 +62,32 @@ export function createTileLayer() {
       if (isUpToDate) {
         disposePreviousGrid();
       }
-      previousGrid?.drawTiles(context, area, transform);
-      grid.drawTiles(context, area, transform);
+      grid.evictTiles(area);
       return isUpToDate && grid.scale === transform.zoom;
+    },
+    takeDamage: () => grid?.takeDamage(),
+    drawTiles(
+      context: CanvasRenderingContext2D,
+      area: Rect,
+      transform: Viewport,
+    ): void {
+      previousGrid?.drawTiles(context, area, transform);
+      grid?.drawTiles(context, area, transform);
     },
     /** Returns true when the tiles around the viewport are up to date. */
     prefetchTiles(
-      { context, transform, deadline }: Frame,
-      source: TileSource,
+      { size, transform, deadline }: Frame,
+      source: LayerSource,
     ): boolean {
-      const area = getVisibleRect(transform, context.canvas);
-      return (
-        grid?.updateTiles(
-          inflateRect(area, grid.extent * PREFETCH_MARGIN_IN_TILES),
-          source,
-          deadline,
-        ) ?? true
+      const area = getVisibleRect(transform, size);
+      const isUpToDate = grid?.updateTiles(
+        inflateRect(area, grid.extent * PREFETCH_MARGIN_IN_TILES),
+        source,
+        deadline,
       );
+      // This damage is off screen.
+      grid?.takeDamage();
+      return isUpToDate ?? true;
     },
     clear(): void {
       disposePreviousGrid();

@@ -7,7 +7,8 @@ import { createCenteredRect } from '../geometry/rects';
 import { getNodeStyle } from '../layout/nodeStyles';
 import { getPaper } from '../shapes/paper';
 import type { TextEngine } from '../text/types';
-import { createTileGrid, type TileSource } from './createTileGrid.web';
+import type { LayerSource } from './createDamageTracker';
+import { createTileGrid } from './createTileGrid.web';
 
 const ZOOM_LEVELS = [1, 0.8, 0.6, 0.5, 0.4, 0.3, 0.25, 0.25, 0.25, 1];
 const TIME_SLICE_MS = 6;
@@ -39,7 +40,7 @@ export async function warmUpRenderer(
     // Another wobble gives shapes that are not cached yet.
     const map = { ...tree.map, wobble: tree.map.wobble - index };
     const scene = buildScene({ ...tree, map }, textEngine);
-    const source: TileSource = region => ({
+    const source: LayerSource = region => ({
       paper: getPaper(map, zoom),
       drawables: listSceneDrawables(scene, region),
     });

@@ -1,0 +1,43 @@
+import type { LiveStroke } from '../../model/types';
+import { ORIGIN, unpackPoints } from '../geometry/points';
+import {
+  getBoundingRect,
+  inflateRect,
+  rectsIntersect,
+} from '../geometry/rects';
+import { createStrokeShape } from '../shapes/decorationShapes';
+import type { Drawable } from '../shapes/types';
+
+/** A new point changes a stroke's outline only within this distance of its end. */
+const INFLUENCE_RADIUS = 32;
+
+/** A region keeps its key while the stroke grows elsewhere. */
+export function createLiveStrokeDrawable(stroke: LiveStroke): Drawable {
+  const points = unpackPoints(stroke.points);
+  const segmentBounds = points.map((point, index) =>
+    inflateRect(
+      getBoundingRect([points[index - 1] ?? point, point]),
+      INFLUENCE_RADIUS,
+    ),
+  );
+  const getPrefixKey = (lastIndex: number) =>
+    JSON.stringify([
+      stroke.strokeTool,
+      stroke.color,
+      lastIndex,
+      points[0],
+      points[lastIndex],
+    ]);
+  return {
+    key: getPrefixKey(points.length - 1),
+    position: ORIGIN,
+    bounds: inflateRect(getBoundingRect(points), INFLUENCE_RADIUS),
+    createShapes: () => ({ foreground: [createStrokeShape(stroke)] }),
+    getRegionKey(region) {
+      const lastIndex = segmentBounds.findLastIndex(bounds =>
+        rectsIntersect(bounds, region),
+      );
+      return lastIndex < 0 ? null : getPrefixKey(lastIndex);
+    },
+  };
+}
