@@ -7,7 +7,6 @@ import { NewMapButton } from '@features/manage-map/ui/NewMapButton';
 import { useSearchIndex } from '@features/search-maps/model/useSearchIndex';
 import { SearchField } from '@features/search-maps/ui/SearchField';
 import { SearchResults } from '@features/search-maps/ui/SearchResults';
-import type { ScreenProps } from '@shared/config/routes';
 import { useFocusedSelector } from '@shared/lib/hooks/useFocusedSelector';
 import { useIsWideLayout } from '@shared/lib/hooks/useIsWideLayout';
 import { ScreenFrame } from '@shared/ui/ScreenFrame';
@@ -17,12 +16,13 @@ import { MapGrid } from '@widgets/map-grid/ui/MapGrid';
 
 import { EmptyLibrary } from './EmptyLibrary';
 import { MapListHeader } from './MapListHeader';
+import { useEditorNavigation } from './useEditorNavigation';
 import { useEditorPreload } from './useEditorPreload';
 
 /** Lets the last row scroll clear of the floating button. */
 const LIST_BOTTOM_PADDING = 88;
 
-export function MapListScreen({ navigation }: ScreenProps<'MapList'>) {
+export function MapListScreen() {
   const safeArea = useSafeAreaInsets();
   const isWide = useIsWideLayout();
   const summaries = useFocusedSelector(selectMapSummaries);
@@ -32,14 +32,15 @@ export function MapListScreen({ navigation }: ScreenProps<'MapList'>) {
   const isSearching = hasMaps && query.trim() !== '';
   const searchIndex = useSearchIndex(summaries, isSearchFocused || isSearching);
   const bottomInset = safeArea.bottom + LIST_BOTTOM_PADDING;
+  const openEditor = useEditorNavigation();
   const openMap = useCallback(
-    (mapId: string) => navigation.navigate('Editor', { mapId }),
-    [navigation],
+    (mapId: string) => openEditor({ mapId }),
+    [openEditor],
   );
   const openSearchResult = useCallback(
     (mapId: string, focus?: ElementReference) =>
-      navigation.navigate('Editor', { mapId, focus, query: focus && query }),
-    [navigation, query],
+      openEditor({ mapId, focus, query: focus && query }),
+    [openEditor, query],
   );
   useEditorPreload();
 

@@ -15,7 +15,10 @@ import { focusCanvas, getFocusScope } from '../lib/focusScope.web';
 import { listenForFocusChanges } from './listenForFocusChanges.web';
 
 /** Returns the keyboard focus to the canvas whenever no other control needs it. */
-export function useCanvasFocus(isScreenFocused: boolean): void {
+export function useCanvasFocus(
+  isScreenFocused: boolean,
+  hasIdleInput: boolean,
+): void {
   const store = useAppStore();
   const isActive = !useAppSelector(selectIsOutlineOpen) && isScreenFocused;
   const isFindOpen = useAppSelector(selectIsFindOpen);
@@ -36,7 +39,7 @@ export function useCanvasFocus(isScreenFocused: boolean): void {
     if (isActive && document.activeElement === document.body) {
       focusCanvas();
     }
-  }, [isActive, isFindOpen, dialog]);
+  }, [isActive, hasIdleInput, isFindOpen, dialog]);
 
   // A chosen tool is applied on the canvas; an open picker needs the focus itself.
   useEffect(() => {

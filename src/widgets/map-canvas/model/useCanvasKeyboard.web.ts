@@ -12,10 +12,10 @@ import {
 import { handleKeyPress } from './handleKeyPress';
 import { useCanvasFocus } from './useCanvasFocus.web';
 
-export function useCanvasKeyboard(): void {
+export function useCanvasKeyboard(hasIdleInput: boolean): void {
   const dispatch = useAppDispatch();
   const isScreenFocused = useIsScreenFocused();
-  useCanvasFocus(isScreenFocused);
+  useCanvasFocus(isScreenFocused, hasIdleInput);
 
   useLayoutEffect(() => {
     if (!isScreenFocused) {

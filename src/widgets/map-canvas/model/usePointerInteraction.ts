@@ -9,7 +9,6 @@ import { useAppSelector, useAppStore } from '@shared/lib/store/hooks';
 
 import type { ViewportController } from './createViewportController';
 import { createGestureTracker } from './pointer/createGestureTracker';
-import { useMouseInput } from './useMouseInput';
 
 /** Returns the gesture tracker and the preview state that it writes. */
 export function usePointerInteraction(controller: ViewportController) {
@@ -37,7 +36,6 @@ export function usePointerInteraction(controller: ViewportController) {
     });
   }, [store, controller, liveOverlay, liveStroke]);
 
-  useMouseInput(controller, tracker);
   useEffect(() => tracker.hoverPointer(null), [tracker, tool]);
 
   return { tracker, liveOverlay, liveStroke, draggedElement };

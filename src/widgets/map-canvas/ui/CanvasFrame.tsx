@@ -6,6 +6,8 @@ import type { Rect } from '@entities/scene/model/types';
 import { selectCanvasTree } from '@features/study-map/model/selectCanvasTree';
 import { PAPER_COLOR_VALUES } from '@shared/config/mapColors';
 import { useIsScreenFocused } from '@shared/lib/hooks/useIsScreenFocused';
+import { useValueAfterPaint } from '@shared/lib/hooks/useValueAfterPaint';
+import { hasHardwareKeyboard } from '@shared/lib/keyboard/hasHardwareKeyboard';
 import { useAppSelector } from '@shared/lib/store/hooks';
 
 import { CANVAS_FRAME_ID } from '../lib/elementIds';
@@ -36,7 +38,8 @@ export function CanvasFrame({ children, ...inputProps }: Props) {
     selectIsOutlineOpen(state) ? null : selectCanvasTree(state),
   );
   const isScreenFocused = useIsScreenFocused();
-  useCanvasKeyboard();
+  const hasIdleInput = !!useValueAfterPaint(hasHardwareKeyboard());
+  useCanvasKeyboard(hasIdleInput);
 
   return (
     <View
@@ -49,7 +52,9 @@ export function CanvasFrame({ children, ...inputProps }: Props) {
       {/* The paper is light in both themes. */}
       {tree && isScreenFocused && <StatusBar barStyle="dark-content" />}
       {children}
-      {tree && <CanvasInput tree={tree} {...inputProps} />}
+      {tree && (
+        <CanvasInput tree={tree} hasIdleInput={hasIdleInput} {...inputProps} />
+      )}
     </View>
   );
 }

@@ -13,9 +13,16 @@ type Props = {
   tree: MapTree;
   area: Rect;
   isPreviewing: boolean;
+  hasIdleInput: boolean;
 };
 
-export function CanvasInput({ controller, tree, area, isPreviewing }: Props) {
+export function CanvasInput({
+  controller,
+  tree,
+  area,
+  isPreviewing,
+  hasIdleInput,
+}: Props) {
   const scene = useScene(tree);
   useViewportTracking({ controller, scene, area, isPreviewing });
 
@@ -31,7 +38,11 @@ export function CanvasInput({ controller, tree, area, isPreviewing }: Props) {
           <Spinner />
         </Box>
       )}
-      <InPlaceEditor controller={controller} scene={scene} />
+      <InPlaceEditor
+        controller={controller}
+        scene={scene}
+        hasIdleInput={hasIdleInput}
+      />
     </>
   );
 }

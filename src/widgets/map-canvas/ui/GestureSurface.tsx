@@ -13,6 +13,7 @@ import type { ViewportController } from '../model/createViewportController';
 import type { GestureTracker } from '../model/pointer/createGestureTracker';
 import { selectIsPointerSelecting } from '../model/pointer/tapThunks';
 import { useCanvasGesture } from '../model/useCanvasGesture';
+import { useMouseInput } from '../model/useMouseInput';
 import { AccessibilityLayer } from './AccessibilityLayer';
 
 type Props = { controller: ViewportController; tracker: GestureTracker };
@@ -22,6 +23,7 @@ export const GestureSurface = memo(function GestureSurface({
   tracker,
 }: Props) {
   const gesture = useCanvasGesture(tracker);
+  useMouseInput(controller, tracker);
   const isToolActive = useAppSelector(
     state => !selectIsPointerSelecting(state) && !selectIsStudying(state),
   );

@@ -7,7 +7,6 @@ import { getLabelFrame } from '@entities/scene/lib/queries/getLabelFrame';
 import type { LabelFrame, Scene } from '@entities/scene/model/types';
 import { TEXT_FIELDS } from '@features/edit-node/lib/editableText';
 import { selectInputText } from '@features/edit-node/model/textEditThunks';
-import { hasHardwareKeyboard } from '@shared/lib/keyboard/hasHardwareKeyboard';
 import { useAppSelector } from '@shared/lib/store/hooks';
 import { LengthCounter } from '@shared/ui/LengthCounter';
 
@@ -18,15 +17,19 @@ import { MapSpaceView } from './MapSpaceView';
 
 const PLACEHOLDER_WIDTH = 150;
 
-type Props = { controller: ViewportController; scene: Scene };
+type Props = {
+  controller: ViewportController;
+  scene: Scene;
+  hasIdleInput: boolean;
+};
 
 /**
  * One input serves every edit, so no keystroke falls between two of them and
- * the soft keyboard stays open from one node to the next. With a hardware
- * keyboard it also has the focus between edits, so that an input method can
+ * the soft keyboard stays open from one node to the next. With
+ * `hasIdleInput` it also has the focus between edits, so that an input method can
  * compose on the selected node from its first key.
  */
-export function InPlaceEditor({ controller, scene }: Props) {
+export function InPlaceEditor({ controller, scene, hasIdleInput }: Props) {
   const element = useAppSelector(selectEditedElement);
   const selection = useAppSelector(selectSelection);
   const text = useAppSelector(selectInputText);
@@ -41,7 +44,7 @@ export function InPlaceEditor({ controller, scene }: Props) {
     getLabelFrame(scene, { kind: 'node', id: scene.root.id });
   frameRef.current = frame;
 
-  if (!frame || !(element || hasHardwareKeyboard())) {
+  if (!frame || !(element || hasIdleInput)) {
     return null;
   }
   const minWidth = text === '' ? PLACEHOLDER_WIDTH : 0;

@@ -11,6 +11,7 @@ import { useScene } from '@entities/scene/model/useScene';
 import { SceneView } from '@entities/scene/ui/SceneView';
 import { useNodeClipboardEvents } from '@features/copy-node/model/useNodeClipboardEvents';
 import { selectCoveredNodeIds } from '@features/study-map/model/studySelectors';
+import { useValueAfterPaint } from '@shared/lib/hooks/useValueAfterPaint';
 import { useAppSelector } from '@shared/lib/store/hooks';
 import type { RootState } from '@shared/lib/store/types';
 
@@ -32,6 +33,7 @@ type Props = { controller: ViewportController; tree: MapTree };
 
 export function MapCanvas({ controller, tree }: Props) {
   const scene = useScene(tree);
+  const isPainted = useValueAfterPaint(true);
   const viewport = useSharedViewport(controller);
   const { tracker, draggedElement, ...liveValues } =
     usePointerInteraction(controller);
@@ -53,7 +55,9 @@ export function MapCanvas({ controller, tree }: Props) {
         overlay={overlay}
         {...liveValues}
       />
-      <GestureSurface controller={controller} tracker={tracker} />
+      {isPainted && (
+        <GestureSurface controller={controller} tracker={tracker} />
+      )}
     </SceneContext>
   );
 }

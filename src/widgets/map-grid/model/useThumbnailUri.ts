@@ -1,30 +1,32 @@
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 
 import type { MapSummary } from '@entities/map/api/types';
 import { selectIsOnline } from '@entities/map/model/librarySlice';
-import { useIsScreenFocused } from '@shared/lib/hooks/useIsScreenFocused';
 import { useAppDispatch, useAppSelector } from '@shared/lib/store/hooks';
 
 import { refreshThumbnail } from './refreshThumbnail';
 
 export function useThumbnailUri(summary: MapSummary): string | null {
   const dispatch = useAppDispatch();
-  const isFocused = useIsScreenFocused();
   const isOnline = useAppSelector(selectIsOnline);
   const [uri, setUri] = useState<string | null>(null);
   const { id, revision } = summary;
   const isReadable = !summary.isLoading && !summary.isUnreadable;
 
   // `isOnline` retries a render that failed to download a font or the renderer.
-  useEffect(() => {
-    const controller = new AbortController();
-    if (isReadable && isFocused) {
-      void dispatch(
-        refreshThumbnail({ id, revision }, controller.signal, setUri),
-      );
-    }
-    return () => controller.abort();
-  }, [dispatch, id, isFocused, isOnline, isReadable, revision]);
+  useFocusEffect(
+    useCallback(() => {
+      const controller = new AbortController();
+      if (isReadable) {
+        void dispatch(
+          refreshThumbnail({ id, revision }, controller.signal, setUri),
+        );
+      }
+      return () => controller.abort();
+      // eslint-disable-next-line react-hooks/exhaustive-deps
+    }, [dispatch, id, isOnline, isReadable, revision]),
+  );
 
   return uri;
 }

@@ -43,6 +43,7 @@ export function createNodeDrawable(
     position: { x: node.x, y: node.y },
     bounds: getNodePaintBounds(node),
     text: record.text,
+    textEngine,
     createShapes() {
       const localNode = { ...node, ...ORIGIN };
       const wobble = createWobble(getRecordSeed(record), tree.map.wobble);

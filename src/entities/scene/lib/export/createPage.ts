@@ -40,7 +40,3 @@ export function listPageDrawables(
 ): Drawable[] {
   return listSceneDrawables(scene, region).concat(mark ?? []);
 }
-
-export function prepareLabels({ scene }: Page, drawables: Drawable[]): void {
-  scene.textEngine.prepareTexts?.(drawables.map(({ text = '' }) => text));
-}

@@ -1,7 +1,7 @@
 import { getPaper } from '../shapes/paper';
 import { createPainter } from '../skia/createPainter';
 import { recordRegion } from '../skia/recordPicture';
-import { listPageDrawables, prepareLabels } from './createPage';
+import { listPageDrawables } from './createPage';
 import { createPngEncoder } from './createPngEncoder';
 import { runSteps } from './runSteps';
 import type { ImageSize, Page, ProgressOptions } from './types';
@@ -33,7 +33,6 @@ export async function encodePage(
       height: stripHeight / scale,
     };
     const drawables = listPageDrawables(page, region);
-    prepareLabels(page, drawables);
     const picture = recordRegion(region, scale, canvas =>
       painter.drawContent(canvas, region, { paper, drawables }),
     );

@@ -1,7 +1,8 @@
 import type { Rect } from '../../model/types';
+import { prepareLabels } from '../drawables/prepareLabels';
 import { getPaper, RULING_LINE_WIDTH, type Paper } from '../shapes/paper';
 import { DRAWING_PASSES, type Drawable } from '../shapes/types';
-import { listPageDrawables, prepareLabels } from './createPage';
+import { listPageDrawables } from './createPage';
 import { createShapeSerializer, formatNumber } from './createShapeSerializer';
 import { serializeGlyphOutlines } from './glyphOutlines';
 import { runSteps } from './runSteps';
@@ -78,7 +79,7 @@ export async function serializeSvg(
         index * DRAWABLES_PER_STEP,
         (index + 1) * DRAWABLES_PER_STEP,
       );
-      prepareLabels(page, batch);
+      prepareLabels(batch);
       batch.forEach(appendDrawable);
     },
     options,

@@ -1,6 +1,6 @@
 import type { Point, Rect } from '../../model/types';
 import type { PathCommands } from '../geometry/paths';
-import type { GlyphRun } from '../text/types';
+import type { GlyphRun, TextEngine } from '../text/types';
 import type { Paper } from './paper';
 
 /** Strokes have round caps and joins. */
@@ -45,6 +45,8 @@ export type Drawable = {
   opacity?: number;
   /** The text that the shapes show. */
   text?: string;
+  /** Shapes `text`. */
+  textEngine?: TextEngine;
   createShapes: () => ShapesByPass;
   /** Names what is painted in `region` of map space; `null` for nothing. */
   getRegionKey?: (region: Rect) => string | null;

@@ -2,6 +2,7 @@ import type { SkCanvas, SkPicture } from '@shopify/react-native-skia';
 
 import type { Rect } from '../../model/types';
 import { createCache } from '../createCache';
+import { prepareLabels } from '../drawables/prepareLabels';
 import { translateRect } from '../geometry/rects';
 import {
   DRAWING_PASSES,
@@ -56,6 +57,7 @@ export function createPainter(): Painter {
       if (paper) {
         drawPaper(canvas, paper, region);
       }
+      prepareLabels(drawables.filter(({ key }) => !cache.get(key)));
       const entries = drawables.map(drawable => ({
         position: drawable.position,
         pictures: cache.getOrCreate(drawable.key, () =>

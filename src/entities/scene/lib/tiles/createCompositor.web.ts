@@ -1,6 +1,6 @@
 import { shallowEqual } from 'react-redux';
 
-import type { Rect, Scene, Size, Viewport } from '../../model/types';
+import type { Size, Viewport } from '../../model/types';
 import { getDragOpacity } from '../drawables/getDragOpacity';
 import { ORIGIN } from '../geometry/points';
 import {
@@ -10,22 +10,13 @@ import {
   translateRect,
   unionRects,
 } from '../geometry/rects';
-import { listNodesInRect } from '../queries/findNodes';
 import { type CompositorInput, createSourceCache } from './createSourceCache';
 import { createTileLayer, type Frame } from './createTileLayer.web';
 import { getGridRect } from './gridRects';
 
-export type Compositor = ReturnType<typeof createCompositor>;
-
 const ZOOM_SETTLE_DELAY_MS = 90;
 const REFINE_BUDGET_MS = 9;
 const PREFETCH_BUDGET_MS = 5;
-
-function prepareVisibleLabels(scene: Scene, area: Rect): void {
-  scene.textEngine.prepareTexts?.(
-    listNodesInRect(scene, area).map(({ treeNode }) => treeNode.record.text),
-  );
-}
 
 /** Maps to device pixels, after a translation by `offset` in map space. */
 function getTransform(viewport: Viewport, offset = ORIGIN): Viewport {
@@ -50,7 +41,6 @@ export function createCompositor() {
   let canvasTransform: Viewport | undefined;
   let zoomChangeTime = -Infinity;
 
-  /** Returns false when another call is needed to reach full resolution. */
   const updateTiles = (
     input: CompositorInput,
     size: Size,
@@ -59,9 +49,7 @@ export function createCompositor() {
     const { wobble } = input.scene.tree.map;
     const transform = getTransform(input.viewport);
     const keepsZoom = last?.frame.transform.zoom === transform.zoom;
-    if (!last) {
-      prepareVisibleLabels(input.scene, getVisibleRect(transform, size));
-    } else if (!keepsZoom) {
+    if (last && !keepsZoom) {
       zoomChangeTime = startTime;
     }
     const frame = {
@@ -105,7 +93,6 @@ export function createCompositor() {
   };
 
   return {
-    updateTiles,
     /** Returns false when another frame is needed to reach full resolution. */
     drawFrame(
       context: CanvasRenderingContext2D,
@@ -139,8 +126,10 @@ export function createCompositor() {
       context.beginPath();
       context.rect(x, y, width, height);
       context.clip();
-      context.fillStyle = getSources(input).paper.color;
-      context.fillRect(x, y, width, height);
+      if (!isComplete) {
+        context.fillStyle = getSources(input).paper.color;
+        context.fillRect(x, y, width, height);
+      }
       mapLayer.drawTiles(context, area, transform);
       overlayLayer.drawTiles(context, area, transform);
       drawDraggedElement(context, input, frame);
