@@ -1,3 +1,5 @@
+import type { NodeIndex } from './createNodeIndex';
+import type { Subtree } from './subtree';
 import type {
   DecorationRecord,
   MapRecord,
@@ -7,35 +9,107 @@ import type {
   RelationRecord,
 } from './types';
 
-export type TreeNode = {
-  id: string;
+/**
+ * A `Subtree` at its position in one tree. Nodes are created when they are
+ * first read, so an edit does not pay for the rest of the map.
+ */
+export class TreeNode {
+  readonly id: string;
   /** Keeps its identity between trees until the node is edited. */
-  record: NodeRecord;
+  readonly record: NodeRecord;
+  readonly subtree: Subtree;
   /** Differs from `record.parentId` for an orphan or a cut cycle. */
-  parent: TreeNode | null;
-  /** Sorted by `order`, then id. Includes the children of a collapsed node. */
-  children: TreeNode[];
-  decorations: DecorationRecord[];
-  depth: number;
-  descendantCount: number;
+  readonly parent: TreeNode | null;
+  readonly depth: number;
+  /** The pre-order index among visible nodes; -1 under a collapsed node. */
+  readonly visibleIndex: number;
   /** The node's own colour, else the nearest ancestor's. */
-  markerColor: MarkerColor | null;
+  readonly markerColor: MarkerColor | null;
   /** The side of the root child that contains the node; `R` for the root. */
-  side: NodeSide;
+  readonly side: NodeSide;
+  private childNodes: TreeNode[] | null;
+
+  constructor(
+    subtree: Subtree,
+    parent: TreeNode | null = null,
+    visibleIndex = 0,
+  ) {
+    const { record } = subtree;
+    this.id = record.id;
+    this.record = record;
+    this.subtree = subtree;
+    this.parent = parent;
+    this.depth = parent ? parent.depth + 1 : 0;
+    this.visibleIndex = visibleIndex;
+    this.markerColor = parent && (record.markerColor ?? parent.markerColor);
+    this.side = (this.depth === 1 ? record.side : parent?.side) ?? 'R';
+    this.childNodes = null;
+  }
+
+  /** Sorted by `order`, then id. Includes the children of a collapsed node. */
+  get children(): TreeNode[] {
+    return (this.childNodes ??= createChildNodes(this));
+  }
+
+  get decorations(): readonly DecorationRecord[] {
+    return this.subtree.decorations;
+  }
+
+  get descendantCount(): number {
+    return this.subtree.descendantCount;
+  }
+}
+
+function createChildNodes(parent: TreeNode): TreeNode[] {
+  const isExpanded = parent.visibleIndex >= 0 && !parent.record.collapsed;
+  let nextIndex = parent.visibleIndex + 1;
+  return parent.subtree.children.map(subtree => {
+    const node = new TreeNode(subtree, parent, isExpanded ? nextIndex : -1);
+    nextIndex += subtree.visibleNodeCount;
+    return node;
+  });
+}
+
+export type TreeDecoration = {
+  record: DecorationRecord;
+  /** Differs from `record.nodeId` for an orphan. */
+  nodeId: string;
 };
 
 /** The live records of a map, linked. Consumers must not mutate it. */
 export type MapTree = {
   map: MapRecord;
   root: TreeNode;
-  /** Every node in depth-first pre-order. */
+  /** In depth-first pre-order. The first read, also by a spread, creates every node. */
   nodes: TreeNode[];
-  nodesById: ReadonlyMap<string, TreeNode>;
-  /** Relations whose two ends are live. */
-  relations: RelationRecord[];
+  nodesById: NodeIndex<TreeNode>;
+  /** From the least to the most recently changed. */
+  decorations: readonly TreeDecoration[];
+  /** Relations whose two ends are live, sorted by id. */
+  relations: readonly RelationRecord[];
   /** Nodes attached to the root to cut a `parentId` cycle. */
-  cycleCutNodes: TreeNode[];
+  cycleCutRecords: readonly NodeRecord[];
 };
+
+/** Unlike a spread, copies a tree without reading its `nodes`. */
+export function createMapTree(
+  source: Omit<MapTree, 'nodes'>,
+  { map = source.map, root = source.root } = {},
+): MapTree {
+  const { nodesById, decorations, relations, cycleCutRecords } = source;
+  let nodes: TreeNode[] | undefined;
+  return {
+    map,
+    root,
+    get nodes() {
+      return (nodes ??= listSubtreeNodes(root));
+    },
+    nodesById,
+    decorations,
+    relations,
+    cycleCutRecords,
+  };
+}
 
 /** Identifies a selectable element of a map. */
 export type ElementReference = {
@@ -55,9 +129,10 @@ export function listSubtreeNodes(
   const stack = [subtreeRoot];
   for (let node = stack.pop(); node; node = stack.pop()) {
     nodes.push(node);
-    if (shouldDescend(node)) {
-      for (let index = node.children.length - 1; index >= 0; index--) {
-        stack.push(node.children[index] as TreeNode);
+    if (node.subtree.descendantCount > 0 && shouldDescend(node)) {
+      const { children } = node;
+      for (let index = children.length - 1; index >= 0; index--) {
+        stack.push(children[index] as TreeNode);
       }
     }
   }

@@ -1,81 +1,89 @@
+import { createNodeIndex } from '@abstract/records/createNodeIndex';
 import {
-  listSubtreeNodes,
+  createMapTree,
   type MapTree,
-  type TreeNode,
+  type TreeDecoration,
+  TreeNode,
 } from '@abstract/records/tree';
-import type { MapDocument, NodeRecord } from '@abstract/records/types';
-import { compareStrings, compareVersions } from '@abstract/records/versions';
+import type { MapDocument } from '@abstract/records/types';
+import { compareStrings } from '@abstract/records/versions';
 
-import { DEFAULT_NODE_FIELDS } from './defaultNodeFields';
+import { getLineageKey } from './documentVersions';
+import { findStaleLinks } from './tree/findStaleLinks';
+import { insertSorted } from './tree/insertSorted';
+import { linkRecords } from './tree/linkRecords';
+import { compareRecency } from './tree/recordOrder';
+import type { LinkedDocument, StaleLinks } from './tree/types';
 
-const UNREACHED_DEPTH = -1;
-
-function createTreeNode(record: NodeRecord): TreeNode {
-  return {
-    id: record.id,
-    record,
-    parent: null,
-    children: [],
-    decorations: [],
-    depth: UNREACHED_DEPTH,
-    descendantCount: 0,
-    markerColor: null,
-    side: 'R',
-  };
-}
-
-/** Represents the root of a document whose root record is not stored. */
-function createSubstituteRoot({ map }: MapDocument): TreeNode {
-  return createTreeNode({
-    ...DEFAULT_NODE_FIELDS,
-    id: map.id,
-    mapId: map.id,
-    text: map.title,
-    updatedAt: map.createdAt,
-    updatedBy: map.updatedBy,
-    deletedAt: null,
+/** A function of its own, so that the closure cannot retain the previous tree. */
+function indexNodes(
+  root: TreeNode,
+  records: MapDocument['nodes'],
+  reattachedNodes: LinkedDocument['reattachedNodes'],
+): MapTree['nodesById'] {
+  return createNodeIndex(root, nodeId => {
+    const record = records.get(nodeId);
+    return record?.deletedAt === null
+      ? (reattachedNodes.get(nodeId) ?? record.parentId)
+      : null;
   });
 }
 
-function compareSiblings(first: TreeNode, second: TreeNode): number {
-  return (
-    first.record.order - second.record.order ||
-    compareStrings(first.id, second.id)
+function listDecorations(
+  newDecorations: TreeDecoration[],
+  stale: StaleLinks | undefined,
+): MapTree['decorations'] {
+  if (stale?.decorationIds.size === 0) {
+    return stale.tree.decorations;
+  }
+  return insertSorted(
+    stale?.tree.decorations.filter(
+      ({ record }) => !stale.decorationIds.has(record.id),
+    ),
+    newDecorations,
+    (first, second) => compareRecency(first.record, second.record),
   );
 }
 
-/** Attaches the newest node of each parent cycle to `root`, and returns those nodes. */
-function cutCycles(nodes: Iterable<TreeNode>, root: TreeNode): TreeNode[] {
-  const cutNodes: TreeNode[] = [];
-  // `depth` temporarily holds the index of the traversal that first visited a node.
-  root.depth = 0;
-  let traversalIndex = 0;
-  for (const startNode of nodes) {
-    traversalIndex++;
-    let node = startNode;
-    while (node.depth === UNREACHED_DEPTH) {
-      node.depth = traversalIndex;
-      node = node.parent ?? root;
-    }
-    if (node.depth === traversalIndex) {
-      let newestNode = node;
-      for (
-        let member = node.parent;
-        member && member !== node;
-        member = member.parent
-      ) {
-        if (
-          (compareVersions(member.record, newestNode.record) ||
-            compareStrings(member.id, newestNode.id)) > 0
-        ) {
-          newestNode = member;
-        }
-      }
-      newestNode.parent = root;
-      cutNodes.push(newestNode);
-    }
+function listRelations(
+  { nodes, relations }: MapDocument,
+  rootId: string,
+  stale: StaleLinks | undefined,
+): MapTree['relations'] {
+  if (stale && !stale.hasStaleRelations) {
+    return stale.tree.relations;
   }
-  return cutNodes;
+  const isLive = (nodeId: string) =>
+    nodeId === rootId || nodes.get(nodeId)?.deletedAt === null;
+  return [...relations.values()]
+    .filter(
+      ({ deletedAt, fromNodeId, toNodeId }) =>
+        deletedAt === null && isLive(fromNodeId) && isLive(toNodeId),
+    )
+    .sort((first, second) => compareStrings(first.id, second.id));
+}
+
+function linkDocument(
+  document: MapDocument,
+  previous?: LinkedDocument,
+): LinkedDocument {
+  const stale = previous && findStaleLinks(previous, document);
+  const links = linkRecords(document, stale);
+  const { reattachedNodes, reattachedDecorations } = links;
+  const root = new TreeNode(links.rootSubtree);
+  if (previous && previous.tree.root.id !== root.id) {
+    // A substitute root adds or removes a node without a change to its record.
+    return linkDocument(document);
+  }
+  const tree = createMapTree({
+    map: document.map,
+    root,
+    nodesById: indexNodes(root, document.nodes, reattachedNodes),
+    decorations: listDecorations(links.newDecorations, stale),
+    relations: listRelations(document, root.id, stale),
+    cycleCutRecords: links.cycleCutRecords,
+  });
+  return { document, tree, reattachedNodes, reattachedDecorations };
 }
 
 /**
@@ -83,118 +91,46 @@ function cutCycles(nodes: Iterable<TreeNode>, root: TreeNode): TreeNode[] {
  * node and decoration is reachable from the root for any set of records.
  */
 export function buildTree(document: MapDocument): MapTree {
-  const nodesById = new Map<string, TreeNode>();
-  let storedRoot: TreeNode | undefined;
-  for (const record of document.nodes.values()) {
-    if (record.deletedAt === null) {
-      const node = createTreeNode(record);
-      nodesById.set(record.id, node);
-      if (
-        record.parentId === null &&
-        (!storedRoot || record.id < storedRoot.id)
-      ) {
-        storedRoot = node;
+  return linkDocument(document).tree;
+}
+
+/** Returns `previous` with another Map record, unless `document` differs in more. */
+function replaceMapRecord(
+  previous: LinkedDocument,
+  document: MapDocument,
+): LinkedDocument | undefined {
+  const { root } = previous.tree;
+  return previous.document.nodes === document.nodes &&
+    previous.document.decorations === document.decorations &&
+    previous.document.relations === document.relations &&
+    // A substitute root is derived from the Map record.
+    document.nodes.get(root.id) === root.record
+    ? {
+        ...previous,
+        document,
+        tree: createMapTree(previous.tree, { map: document.map }),
       }
-    }
-  }
-  const root = storedRoot ?? createSubstituteRoot(document);
-  nodesById.set(root.id, root);
-
-  const findNearestLiveNode = (nodeId: string | null): TreeNode => {
-    // The step count bounds a cycle of tombstones.
-    for (
-      let id = nodeId, stepCount = 0;
-      id !== null && stepCount <= document.nodes.size;
-      stepCount++
-    ) {
-      const node = nodesById.get(id);
-      if (node) {
-        return node;
-      }
-      id = document.nodes.get(id)?.parentId ?? null;
-    }
-    return root;
-  };
-
-  const unorderedNodes = [...nodesById.values()];
-  for (const node of unorderedNodes) {
-    node.parent =
-      node === root ? null : findNearestLiveNode(node.record.parentId);
-  }
-  const cycleCutNodes = cutCycles(unorderedNodes, root);
-  for (const node of unorderedNodes) {
-    node.parent?.children.push(node);
-  }
-  for (const { children } of unorderedNodes) {
-    if (children.length > 1) {
-      children.sort(compareSiblings);
-    }
-  }
-
-  const nodes = listSubtreeNodes(root);
-  for (const node of nodes) {
-    const { parent, record } = node;
-    if (parent) {
-      node.depth = parent.depth + 1;
-      node.markerColor = record.markerColor ?? parent.markerColor;
-      node.side = parent === root ? (record.side ?? 'R') : parent.side;
-    }
-  }
-  for (let index = nodes.length - 1; index > 0; index--) {
-    const node = nodes[index];
-    if (node?.parent) {
-      node.parent.descendantCount += node.descendantCount + 1;
-    }
-  }
-
-  const decorations = [...document.decorations.values()]
-    .filter(record => record.deletedAt === null)
-    .sort(
-      (first, second) =>
-        compareVersions(first, second) || compareStrings(first.id, second.id),
-    );
-  for (const record of decorations) {
-    findNearestLiveNode(record.nodeId).decorations.push(record);
-  }
-  const relations = [...document.relations.values()]
-    .filter(
-      record =>
-        record.deletedAt === null &&
-        nodesById.has(record.fromNodeId) &&
-        nodesById.has(record.toNodeId),
-    )
-    .sort((first, second) => compareStrings(first.id, second.id));
-
-  return {
-    map: document.map,
-    root,
-    nodes,
-    nodesById,
-    relations,
-    cycleCutNodes,
-  };
+    : undefined;
 }
 
 const treeCache = new WeakMap<MapDocument, MapTree>();
-const lastDocumentsByNodes = new WeakMap<MapDocument['nodes'], MapDocument>();
+const lastLinkedByLineage = new WeakMap<object, LinkedDocument>();
 
-/** Shares the nodes of the previous tree when only the Map record has changed. */
-function deriveTree(document: MapDocument): MapTree {
-  const { map, nodes, decorations, relations } = document;
-  const previous = lastDocumentsByNodes.get(nodes);
-  lastDocumentsByNodes.set(nodes, document);
-  // A substitute root shows the title.
-  const previousTree =
-    previous?.decorations === decorations &&
-    previous.relations === relations &&
-    previous.map.title === map.title &&
-    treeCache.get(previous);
-  return previousTree ? { ...previousTree, map } : buildTree(document);
-}
-
-/** `buildTree`, memoized per document. */
+/**
+ * Returns the result of `buildTree`, memoized per document. It is derived from
+ * the last tree of the same lineage, in time proportional to the difference.
+ */
 export function getTree(document: MapDocument): MapTree {
-  const tree = treeCache.get(document) ?? deriveTree(document);
-  treeCache.set(document, tree);
-  return tree;
+  const cachedTree = treeCache.get(document);
+  if (cachedTree) {
+    return cachedTree;
+  }
+  const lineageKey = getLineageKey(document);
+  const previous = lastLinkedByLineage.get(lineageKey);
+  const linked =
+    (previous && replaceMapRecord(previous, document)) ??
+    linkDocument(document, previous);
+  lastLinkedByLineage.set(lineageKey, linked);
+  treeCache.set(document, linked.tree);
+  return linked.tree;
 }

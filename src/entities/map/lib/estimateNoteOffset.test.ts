@@ -24,9 +24,12 @@ it('places a note beyond descendants and earlier notes', () => {
   const offset = estimateNoteOffset(node, 'right');
 
   expect(
-    estimateNoteOffset({ ...node, children: [] }, 'right').dx,
+    estimateNoteOffset({ ...node, children: [], decorations: [] }, 'right').dx,
   ).toBeLessThan(offset.dx);
   expect(
-    estimateNoteOffset({ ...node, decorations: [offset] }, 'right').dx,
+    estimateNoteOffset(
+      { ...node, children: node.children, decorations: [offset] },
+      'right',
+    ).dx,
   ).toBe(offset.dx + 200);
 });

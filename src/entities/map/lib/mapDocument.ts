@@ -7,32 +7,34 @@ import type {
   RecordEntry,
 } from '@abstract/records/types';
 
+import { createNextVersion } from './documentVersions';
+import { setEntries } from './overlayMap';
+
 /** Returns `document` with `entries` written. Untouched collections are shared. */
 export function applyRecordEntries(
   document: MapDocument,
   entries: Iterable<RecordEntry>,
 ): MapDocument {
   let map = document.map;
-  let nodes: Map<string, RecordByCollection['nodes']> | undefined;
-  let decorations: Map<string, RecordByCollection['decorations']> | undefined;
-  let relations: Map<string, RecordByCollection['relations']> | undefined;
+  const nodes = new Map<string, RecordByCollection['nodes']>();
+  const decorations = new Map<string, RecordByCollection['decorations']>();
+  const relations = new Map<string, RecordByCollection['relations']>();
   for (const { collection, record } of entries) {
     if (collection === 'maps') {
       map = record;
     } else if (collection === 'nodes') {
-      (nodes ??= new Map(document.nodes)).set(record.id, record);
+      nodes.set(record.id, record);
     } else if (collection === 'decorations') {
-      (decorations ??= new Map(document.decorations)).set(record.id, record);
+      decorations.set(record.id, record);
     } else {
-      (relations ??= new Map(document.relations)).set(record.id, record);
+      relations.set(record.id, record);
     }
   }
-  // Immer does not traverse a frozen object, so a reducer stores it in O(1).
-  return Object.freeze({
+  return createNextVersion(document, {
     map,
-    nodes: nodes ?? document.nodes,
-    decorations: decorations ?? document.decorations,
-    relations: relations ?? document.relations,
+    nodes: setEntries(document.nodes, nodes),
+    decorations: setEntries(document.decorations, decorations),
+    relations: setEntries(document.relations, relations),
   });
 }
 

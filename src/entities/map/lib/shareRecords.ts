@@ -1,5 +1,6 @@
 import type { MapDocument, RecordEntry } from '@abstract/records/types';
 
+import { createNextVersion } from './documentVersions';
 import { areRecordsEqual } from './recordContent';
 
 function shareCollection<Type extends RecordEntry['record']>(
@@ -33,5 +34,7 @@ export function shareRecords(
     decorations: shareCollection(previous.decorations, next.decorations),
     relations: shareCollection(previous.relations, next.relations),
   };
-  return areRecordsEqual(previous, shared) ? previous : Object.freeze(shared);
+  return areRecordsEqual(previous, shared)
+    ? previous
+    : createNextVersion(previous, shared);
 }

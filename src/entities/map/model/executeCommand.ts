@@ -66,8 +66,8 @@ export function applyRecordChanges(
  * node of the cycle would move the cut and rearrange the map.
  */
 const storeCycleCuts: MapCommand = context => {
-  const { cycleCutNodes, root } = getTree(context.document);
-  return cycleCutNodes.flatMap(({ record }) =>
+  const { cycleCutRecords, root } = getTree(context.document);
+  return cycleCutRecords.flatMap(record =>
     createIncidentalUpdate(context, 'nodes', record, { parentId: root.id }),
   );
 };

@@ -1,9 +1,9 @@
+import { createNodeIndex } from '@abstract/records/createNodeIndex';
 import type { MapTree } from '@abstract/records/tree';
 
 import type { Rect, Scene, SceneNode } from '../model/types';
 import { extendRect, inflateRect } from './geometry/rects';
 import { computeLayout } from './layout/computeLayout';
-import { createNodeIndex } from './layout/createNodeIndex';
 import { layoutDecorations } from './layout/layoutDecorations';
 import { layoutRelations } from './layout/layoutRelations';
 import { listSceneNodes } from './queries/findNodes';
@@ -20,7 +20,10 @@ export function buildScene(
 ): Scene {
   const { measureText } = textEngine;
   const root = computeLayout(tree, measureText);
-  const nodesById = createNodeIndex(tree, root);
+  const nodesById = createNodeIndex(root, nodeId => {
+    const treeNode = tree.nodesById.get(nodeId);
+    return treeNode && treeNode.visibleIndex >= 0 ? treeNode.parent?.id : null;
+  });
   const decorations = layoutDecorations({ tree, nodesById }, measureText);
   const relations = layoutRelations(
     tree,

@@ -1,5 +1,6 @@
-import { buildTree } from '../../map/lib/buildTree';
+import { getTree } from '../../map/lib/buildTree';
 import { DEFAULT_NODE_FIELDS } from '../../map/lib/defaultNodeFields';
+import { applyRecordEntries } from '../../map/lib/mapDocument';
 
 const metadata = {
   mapId: 'map',
@@ -22,6 +23,14 @@ function indexRecords(records, idPrefix, defaults = {}) {
   );
 }
 
+const documentsByTree = new WeakMap();
+
+function linkDocument(document) {
+  const tree = getTree(document);
+  documentsByTree.set(tree, document);
+  return tree;
+}
+
 /** Builds a tree from partial records. The default ids are `n0`, `d0`, `r0` and so on. */
 export function createTestTree({
   nodes,
@@ -29,7 +38,7 @@ export function createTestTree({
   relations = [],
   ...style
 }) {
-  return buildTree({
+  return linkDocument({
     map: {
       ...metadata,
       id: 'map',
@@ -49,6 +58,20 @@ export function createTestTree({
     decorations: indexRecords(decorations, 'd'),
     relations: indexRecords(relations, 'r'),
   });
+}
+
+/** Derives a tree from a test tree. A new `id` in `fields` adds a sibling. */
+export function editTestTree(tree, nodeIndex, fields, layout = null) {
+  const { map, nodes } = tree;
+  return linkDocument(
+    applyRecordEntries(documentsByTree.get(tree), [
+      { collection: 'maps', record: { ...map, layout: layout ?? map.layout } },
+      {
+        collection: 'nodes',
+        record: { ...nodes[nodeIndex].record, ...fields },
+      },
+    ]),
+  );
 }
 
 /** Returns a root, its child `n1`, and `leafCount` children of `n1` from `n2` on. */

@@ -16,7 +16,7 @@ export function extractOutline(tree: MapTree, subtreeRoot: TreeNode): Outline {
       text: record.text,
       markerColor: record.markerColor,
       collapsed: record.collapsed,
-      decorations,
+      decorations: [...decorations],
       children: children.map(convertNode),
     };
   };

@@ -1,10 +1,7 @@
-import {
-  isInSubtree,
-  listAncestorNodes,
-  type TreeNode,
-} from '@abstract/records/tree';
+import { listAncestorNodes, type TreeNode } from '@abstract/records/tree';
 
 import type { NodePosition } from './findMovePosition';
+import { findRow } from './findRow';
 
 export type DropPosition = NodePosition & {
   /** Index of the row that the insertion line is drawn above. */
@@ -13,33 +10,30 @@ export type DropPosition = NodePosition & {
 };
 
 /**
- * Resolves a drop of `node` above `rows[requestedIndex]`. The depth is the
+ * Resolves a drop of `node` above row `requestedIndex`. The depth is the
  * valid one nearest to `requestedDepth`.
  */
 export function findDropPosition(
-  rows: TreeNode[],
+  root: TreeNode,
   node: TreeNode,
   requestedIndex: number,
   requestedDepth: number,
 ): DropPosition | undefined {
-  const isDraggedRow = (index: number) => {
-    const row = rows[index];
-    return row !== undefined && isInSubtree(row, node);
-  };
-  let rowIndex = Math.max(1, Math.min(requestedIndex, rows.length));
-  let nextIndex = rowIndex;
-  while (isDraggedRow(rowIndex - 1)) {
-    rowIndex--;
-  }
-  while (isDraggedRow(nextIndex)) {
-    nextIndex++;
-  }
-  const previousRow = rows[rowIndex - 1];
+  const clampedIndex = Math.max(
+    1,
+    Math.min(requestedIndex, root.subtree.visibleNodeCount),
+  );
+  const endIndex = node.visibleIndex + node.subtree.visibleNodeCount;
+  const isAtDraggedRows =
+    clampedIndex >= node.visibleIndex && clampedIndex <= endIndex;
+  const rowIndex = isAtDraggedRows ? node.visibleIndex : clampedIndex;
+  const nextIndex = isAtDraggedRows ? endIndex : clampedIndex;
+  const previousRow = findRow(root, rowIndex - 1);
   if (!previousRow) {
     return undefined;
   }
   const depth = Math.max(
-    rows[nextIndex]?.depth ?? 1,
+    findRow(root, nextIndex)?.depth ?? 1,
     Math.min(requestedDepth, previousRow.depth + 1),
   );
   const nodesByDepth = [

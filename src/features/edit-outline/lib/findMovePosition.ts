@@ -9,7 +9,10 @@ function getSiblingIndex(node: TreeNode): number {
   return node.parent?.children.indexOf(node) ?? 0;
 }
 
-function findSibling(node: TreeNode, step: number): TreeNode | undefined {
+export function findSibling(
+  node: TreeNode,
+  step: number,
+): TreeNode | undefined {
   return node.parent?.children[getSiblingIndex(node) + step];
 }
 

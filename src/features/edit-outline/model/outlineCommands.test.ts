@@ -105,7 +105,7 @@ it.each([
     execute(
       moveNode({
         nodeId: node.id,
-        ...findDropPosition(getTree().nodes, node, rowIndex, depth),
+        ...findDropPosition(getTree().root, node, rowIndex, depth),
       }),
     );
     expect(getNotation()).toBe(expectedNotation);

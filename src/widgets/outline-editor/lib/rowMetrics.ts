@@ -17,18 +17,3 @@ export function computeIndent(depth: number, listWidth: number): number {
 export function getFontSize(depth: number): number {
   return [26, 22][depth] ?? 19;
 }
-
-/** Returns the last index whose value in ascending `rowOffsets` is at most `offset`. */
-export function findRowIndex(rowOffsets: number[], offset: number): number {
-  let lowIndex = 0;
-  let highIndex = rowOffsets.length - 1;
-  while (lowIndex < highIndex) {
-    const middleIndex = Math.ceil((lowIndex + highIndex) / 2);
-    if ((rowOffsets[middleIndex] ?? 0) <= offset) {
-      lowIndex = middleIndex;
-    } else {
-      highIndex = middleIndex - 1;
-    }
-  }
-  return lowIndex;
-}

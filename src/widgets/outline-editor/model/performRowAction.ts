@@ -4,13 +4,13 @@ import { selectTree } from '@entities/map/model/documentSlice';
 import { executeCommand } from '@entities/map/model/executeCommand';
 import { redoEdit, undoEdit } from '@entities/map/model/history/historyThunks';
 import { findJoinTarget } from '@features/edit-outline/lib/findJoinTarget';
+import { findRow } from '@features/edit-outline/lib/findRow';
 import {
   joinNodes,
   moveOutlineNode,
   splitNode,
   unwrapNode,
 } from '@features/edit-outline/model/outlineCommands';
-import { selectOutlineRows } from '@features/edit-outline/model/selectOutlineRows';
 import { createId } from '@shared/lib/createId';
 import type { AppThunk } from '@shared/lib/store/types';
 
@@ -31,17 +31,23 @@ export function performRowAction(
     if (!tree || !node) {
       return undefined;
     }
-    const rows = selectOutlineRows(getState());
-    const rowIndex = rows.indexOf(node);
-    const previousId = rows[rowIndex - 1]?.id ?? nodeId;
+    const rowIndex = node.visibleIndex;
+    const previousId = findRow(tree.root, rowIndex - 1)?.id ?? nodeId;
 
     /** Prefers a row that `changes` wrote, then the nearest row that remains. */
     const findCaretAfter = (changes: RecordChange[]) => {
-      const rowIds = new Set(selectOutlineRows(getState()).map(row => row.id));
-      const row = [
-        ...changes.map(change => change.after).reverse(),
-        ...rows.slice(0, rowIndex + 1).reverse(),
-      ].find(({ id }) => rowIds.has(id));
+      const nodesById = selectTree(getState())?.nodesById;
+      const isVisible = ({ id }: { id: string }) =>
+        (nodesById?.get(id)?.visibleIndex ?? -1) >= 0;
+      let nearestRow = findRow(tree.root, rowIndex);
+      while (nearestRow && !isVisible(nearestRow)) {
+        nearestRow = findRow(tree.root, nearestRow.visibleIndex - 1);
+      }
+      const row =
+        changes
+          .map(change => change.after)
+          .reverse()
+          .find(isVisible) ?? nearestRow;
       return row && { nodeId: row.id };
     };
 
@@ -83,7 +89,7 @@ export function performRowAction(
       case 'focusPrevious':
         return { nodeId: previousId };
       case 'focusNext':
-        return { nodeId: rows[rowIndex + 1]?.id ?? nodeId };
+        return { nodeId: findRow(tree.root, rowIndex + 1)?.id ?? nodeId };
       case 'toggleCollapsed':
         if (node.children.length > 0) {
           dispatch(

@@ -1,19 +1,27 @@
 import { useEffect, useEffectEvent } from 'react';
 
+import type { TreeNode } from '@abstract/records/tree';
+
 import { MIN_ROW_HEIGHT } from '../lib/rowMetrics';
 import type { VirtualRows } from './useVirtualRows';
 
 /**
- * Scrolls row `rowIndex` into view when `rowKey`, the row's height or the
+ * Scrolls the row of `node` into view when its record, its height or the
  * viewport height changes. An edit to other rows does not scroll.
  */
 export function useRevealRow(
-  { rowOffsets, size, scrollOffsetRef, scrollToOffset }: VirtualRows,
-  rowIndex: number,
-  rowKey: unknown,
+  {
+    getRowOffset,
+    getRowHeight,
+    size,
+    scrollOffsetRef,
+    scrollToOffset,
+  }: VirtualRows,
+  node: TreeNode | null,
 ): void {
-  const top = rowOffsets[rowIndex] ?? 0;
-  const height = (rowOffsets[rowIndex + 1] ?? 0) - top;
+  const rowIndex = node?.visibleIndex ?? -1;
+  const top = getRowOffset(rowIndex);
+  const height = node && rowIndex >= 0 ? getRowHeight(node.id) : 0;
 
   const revealRow = useEffectEvent(() => {
     if (rowIndex >= 0 && size.height > 0) {
@@ -25,5 +33,5 @@ export function useRevealRow(
     }
   });
 
-  useEffect(() => revealRow(), [rowKey, height, size.height]);
+  useEffect(() => revealRow(), [node?.record, height, size.height]);
 }

@@ -1,12 +1,13 @@
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 
-import type { TreeNode } from '@abstract/records/tree';
+import type { MapTree } from '@abstract/records/tree';
 import { moveNode } from '@entities/map/model/commands/moveCommands';
 import { executeCommand } from '@entities/map/model/executeCommand';
 import { findDropPosition } from '@features/edit-outline/lib/findDropPosition';
+import { findRow } from '@features/edit-outline/lib/findRow';
 import { useAppDispatch } from '@shared/lib/store/hooks';
 
-import { findRowIndex, INDENT_WIDTH, MIN_ROW_HEIGHT } from '../lib/rowMetrics';
+import { INDENT_WIDTH, MIN_ROW_HEIGHT } from '../lib/rowMetrics';
 import type { VirtualRows } from './useVirtualRows';
 
 const AUTO_SCROLL_MARGIN = 56;
@@ -22,8 +23,14 @@ export type RowDragEvent = {
 };
 
 export function useRowDrag(
-  rows: TreeNode[],
-  { rowOffsets, size, scrollOffsetRef, scrollToOffset }: VirtualRows,
+  tree: MapTree | null,
+  {
+    getRowOffset,
+    findRowIndex,
+    size,
+    scrollOffsetRef,
+    scrollToOffset,
+  }: VirtualRows,
 ) {
   const dispatch = useAppDispatch();
   const [drag, setDrag] = useState<
@@ -42,23 +49,22 @@ export function useRowDrag(
     [scrollOffsetRef],
   );
 
-  const draggedIndex = drag
-    ? rows.findIndex(row => row.id === drag.nodeId)
-    : -1;
-  const draggedNode = rows[draggedIndex];
+  const draggedIndex =
+    (drag && tree?.nodesById.get(drag.nodeId))?.visibleIndex ?? -1;
+  const draggedNode = tree ? findRow(tree.root, draggedIndex) : undefined;
   const pointerOffset = drag
-    ? (rowOffsets[draggedIndex] ?? 0) +
+    ? getRowOffset(draggedIndex) +
       MIN_ROW_HEIGHT / 2 +
       drag.translationY +
       drag.scrollOffset -
       drag.startScrollOffset
     : 0;
   const dropPosition =
-    drag && draggedNode
+    tree && drag && draggedNode
       ? findDropPosition(
-          rows,
+          tree.root,
           draggedNode,
-          findRowIndex(rowOffsets, pointerOffset + MIN_ROW_HEIGHT / 2),
+          findRowIndex(pointerOffset + MIN_ROW_HEIGHT / 2),
           draggedNode.depth + Math.trunc(drag.translationX / INDENT_WIDTH),
         )
       : undefined;

@@ -1,9 +1,10 @@
 import { useCallback, useMemo, useRef, useState } from 'react';
 import type { ScrollView, ScrollViewProps } from 'react-native';
 
-import type { TreeNode } from '@abstract/records/tree';
+import type { MapTree } from '@abstract/records/tree';
 
-import { findRowIndex, MIN_ROW_HEIGHT } from '../lib/rowMetrics';
+import { createRowLayout } from '../lib/createRowLayout';
+import { MIN_ROW_HEIGHT } from '../lib/rowMetrics';
 
 /** The rendered range changes once per this many scrolled pixels. */
 const SCROLL_STEP = 4 * MIN_ROW_HEIGHT;
@@ -16,7 +17,7 @@ export type VirtualRows = ReturnType<typeof useVirtualRows>;
  * FlatList, it knows the offset of every row and lets the caller keep the
  * focused and the dragged row mounted outside that range.
  */
-export function useVirtualRows(rows: TreeNode[]) {
+export function useVirtualRows(tree: MapTree | null) {
   const scrollViewRef = useRef<ScrollView>(null);
   const scrollOffsetRef = useRef(0);
   const [size, setSize] = useState({ width: 0, height: 0 });
@@ -25,17 +26,10 @@ export function useVirtualRows(rows: TreeNode[]) {
     ReadonlyMap<string, number>
   >(new Map());
 
-  /** One entry per row, then the total height. */
-  const rowOffsets = useMemo(() => {
-    let offset = 0;
-    return [
-      0,
-      ...rows.map(
-        row => (offset += heightsByNodeId.get(row.id) ?? MIN_ROW_HEIGHT),
-      ),
-    ];
-  }, [rows, heightsByNodeId]);
-  const contentHeight = rowOffsets.at(-1) ?? 0;
+  const rowLayout = useMemo(
+    () => createRowLayout(tree, heightsByNodeId),
+    [tree, heightsByNodeId],
+  );
 
   const setRowHeight = useCallback((nodeId: string, height: number) => {
     setHeightsByNodeId(heights =>
@@ -53,7 +47,7 @@ export function useVirtualRows(rows: TreeNode[]) {
   const scrollToOffset = (requestedOffset: number) => {
     const offset = Math.max(
       0,
-      Math.min(requestedOffset, contentHeight - size.height),
+      Math.min(requestedOffset, rowLayout.contentHeight - size.height),
     );
     if (offset !== scrollOffsetRef.current) {
       scrollViewRef.current?.scrollTo({ y: offset, animated: false });
@@ -68,12 +62,10 @@ export function useVirtualRows(rows: TreeNode[]) {
   };
 
   return {
+    ...rowLayout,
     size,
-    rowOffsets,
-    contentHeight,
-    firstIndex: findRowIndex(rowOffsets, steppedOffset - OVERSCAN_HEIGHT),
-    lastIndex: findRowIndex(
-      rowOffsets,
+    firstIndex: rowLayout.findRowIndex(steppedOffset - OVERSCAN_HEIGHT),
+    lastIndex: rowLayout.findRowIndex(
       steppedOffset + size.height + OVERSCAN_HEIGHT,
     ),
     scrollViewRef,

@@ -3,7 +3,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { isInSubtree } from '@abstract/records/tree';
 import type { MapFont } from '@abstract/records/types';
-import { selectOutlineRows } from '@features/edit-outline/model/selectOutlineRows';
+import { selectTree } from '@entities/map/model/documentSlice';
+import { findRow } from '@features/edit-outline/lib/findRow';
 import { useAppSelector } from '@shared/lib/store/hooks';
 
 import { computeIndent, MIN_ROW_HEIGHT } from '../lib/rowMetrics';
@@ -23,14 +24,15 @@ type Props = Pick<
 
 export function OutlineList({ focusRequest, ...rowProps }: Props) {
   const { t } = useTranslation('outline');
-  const rows = useAppSelector(selectOutlineRows);
+  const tree = useAppSelector(selectTree);
   const selectedNode = useVisibleSelection();
-  const selectedIndex = selectedNode ? rows.indexOf(selectedNode) : -1;
-  const virtualRows = useVirtualRows(rows);
-  const { rowOffsets, firstIndex, lastIndex, size } = virtualRows;
+  const selectedIndex = selectedNode?.visibleIndex ?? -1;
+  const virtualRows = useVirtualRows(tree);
+  const { getRowOffset, getRowHeight, firstIndex, lastIndex, size } =
+    virtualRows;
   const { draggedNode, draggedIndex, pointerOffset, dropPosition, handleDrag } =
-    useRowDrag(rows, virtualRows);
-  useRevealRow(virtualRows, selectedIndex, selectedNode?.record);
+    useRowDrag(tree, virtualRows);
+  useRevealRow(virtualRows, selectedNode);
 
   const visibleIndexes = Array.from(
     { length: lastIndex - firstIndex + 1 },
@@ -41,8 +43,8 @@ export function OutlineList({ focusRequest, ...rowProps }: Props) {
   ].sort((first, second) => first - second);
 
   const renderRow = (index: number) => {
-    const node = rows[index];
-    const top = rowOffsets[index] ?? 0;
+    const node = tree && findRow(tree.root, index);
+    const top = getRowOffset(index);
     return (
       node && (
         <View key={node.id} role="listitem" style={[styles.row, { top }]}>
@@ -53,7 +55,7 @@ export function OutlineList({ focusRequest, ...rowProps }: Props) {
             indent={computeIndent(node.depth, size.width)}
             markerColor={node.markerColor}
             descendantCount={node.descendantCount}
-            isMultiline={(rowOffsets[index + 1] ?? 0) - top > MIN_ROW_HEIGHT}
+            isMultiline={getRowHeight(node.id) > MIN_ROW_HEIGHT}
             isSelected={node === selectedNode}
             isDragged={
               draggedNode !== undefined && isInSubtree(node, draggedNode)
@@ -88,7 +90,7 @@ export function OutlineList({ focusRequest, ...rowProps }: Props) {
           text={draggedNode.record.text}
           font={rowProps.font}
           pointerOffset={pointerOffset}
-          dropOffset={rowOffsets[dropPosition.rowIndex] ?? 0}
+          dropOffset={getRowOffset(dropPosition.rowIndex)}
           dropIndent={computeIndent(dropPosition.depth, size.width)}
         />
       )}

@@ -46,7 +46,9 @@ export function insertOutline({
       index,
       outline.nodes.length,
     );
-    const allocateStyle = createRootChildStyleAllocator(tree.root.children);
+    const allocateStyle = createRootChildStyleAllocator(
+      parent.parent ? [] : parent.children,
+    );
     const changes: RecordChange[] = [
       ...renumberChanges,
       ...createIncidentalUpdate(context, 'nodes', parent.record, {
@@ -57,7 +59,7 @@ export function insertOutline({
       string | undefined,
       { id: string; parentId: string | null }
     >([[parentKey, parent.record]]);
-    let nodeCount = tree.nodes.length;
+    let nodeCount = tree.root.descendantCount + 1;
 
     const insertSubtree = (
       node: OutlineNode,

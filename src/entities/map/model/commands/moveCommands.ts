@@ -1,8 +1,4 @@
-import {
-  isInSubtree,
-  listSubtreeNodes,
-  type TreeNode,
-} from '@abstract/records/tree';
+import { isInSubtree, type TreeNode } from '@abstract/records/tree';
 import type { NodeRecord, NodeSide } from '@abstract/records/types';
 
 import { getTree } from '../../lib/buildTree';
@@ -63,11 +59,8 @@ export function moveNode({
         `parentId ${parentId} is in the subtree of nodeId ${nodeId}`,
       );
     }
-    const depthIncrease = parent.depth - previousParent.depth;
-    if (depthIncrease > 0) {
-      listSubtreeNodes(node).forEach(({ depth }) =>
-        assertNodeDepth(depth + depthIncrease),
-      );
+    if (parent.depth > previousParent.depth) {
+      assertNodeDepth(parent.depth + node.subtree.levelCount);
     }
     const siblings = parent.children.filter(child => child !== node);
     const { firstOrder, renumberChanges } = allocateOrders(

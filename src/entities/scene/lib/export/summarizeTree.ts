@@ -1,4 +1,5 @@
-import type { MapTree, TreeNode } from '@abstract/records/tree';
+import { createSubtree, type Subtree } from '@abstract/records/subtree';
+import { createMapTree, type MapTree, TreeNode } from '@abstract/records/tree';
 
 /** A tree of up to this many nodes is not collapsed. */
 const MAX_COMPLETE_NODE_COUNT = 250;
@@ -24,7 +25,7 @@ function listVisibleChildren({
  * recognizable and its cost does not grow with the map. Only `root` is replaced.
  */
 export function summarizeTree(tree: MapTree): MapTree {
-  if (tree.nodes.length <= MAX_COMPLETE_NODE_COUNT) {
+  if (tree.root.descendantCount < MAX_COMPLETE_NODE_COUNT) {
     return tree;
   }
   let maxDepth = 0;
@@ -37,9 +38,15 @@ export function summarizeTree(tree: MapTree): MapTree {
     maxDepth++;
     level = level.flatMap(listVisibleChildren);
   }
-  const summarizeNode = (node: TreeNode): TreeNode =>
-    node.depth === maxDepth || node.record.collapsed
-      ? { ...node, record: { ...node.record, collapsed: true } }
-      : { ...node, children: listVisibleChildren(node).map(summarizeNode) };
-  return { ...tree, root: summarizeNode(tree.root) };
+  const summarizeNode = (node: TreeNode): Subtree => {
+    const { record, children, decorations } = node.subtree;
+    return node.depth === maxDepth || record.collapsed
+      ? createSubtree({ ...record, collapsed: true }, children, decorations)
+      : createSubtree(
+          record,
+          listVisibleChildren(node).map(summarizeNode),
+          decorations,
+        );
+  };
+  return createMapTree(tree, { root: new TreeNode(summarizeNode(tree.root)) });
 }

@@ -4,12 +4,16 @@ import { MAP_LAYOUTS } from '@abstract/records/constants';
 import { MAX_NODE_DEPTH } from '@abstract/records/limits';
 import { listSubtreeNodes } from '@abstract/records/tree';
 
-import { buildTree } from '../../../map/lib/buildTree';
-import { createTestTree, listFanNodes } from '../../testing/createTestTree';
+import {
+  createTestTree,
+  editTestTree,
+  listFanNodes,
+} from '../../testing/createTestTree';
 import { treeArbitrary } from '../../testing/treeArbitrary';
 import { subtractPoints } from '../geometry/points';
 import { getDistanceToPolyline } from '../geometry/polylines';
 import {
+  containsRect,
   getBoundingRect,
   getDistanceToRect,
   inflateRect,
@@ -19,7 +23,7 @@ import { listSceneNodes } from '../queries/findNodes';
 import { estimatedTextEngine } from '../text/estimatedTextEngine';
 import { computeLayout } from './computeLayout';
 import { getConnector, routeConnector } from './connectorRoutes';
-import { getInputPort } from './nodeGeometry';
+import { getCollapseBadgeRect, getInputPort } from './nodeGeometry';
 
 const layOutTree = (tree, measureText = estimatedTextEngine.measureText) =>
   listSceneNodes(computeLayout(tree, measureText));
@@ -29,18 +33,6 @@ const assertForTrees = predicate =>
     numRuns: 150,
     endOnFailure: true,
   });
-
-/** The other records keep their identity. A new `id` in `fields` adds a sibling. */
-function editTree({ map, nodes }, nodeIndex, fields, layout = null) {
-  const records = nodes.map(({ record }) => record);
-  records.push({ ...records[nodeIndex], ...fields });
-  return buildTree({
-    map: { ...map, layout: layout ?? map.layout },
-    nodes: new Map(records.map(record => [record.id, record])),
-    decorations: new Map(),
-    relations: new Map(),
-  });
-}
 
 describe('computeLayout', () => {
   it('positions exactly the visible nodes, with no overlap', () => {
@@ -80,6 +72,23 @@ describe('computeLayout', () => {
           ),
         ).toEqual([]);
       }
+    });
+  });
+
+  it('encloses the box, badge and child bounds of a node in its subtreeBounds', () => {
+    assertForTrees(tree => {
+      const offset = { offsetX: -300, offsetY: -300 };
+      const nodes = layOutTree(
+        editTestTree(tree, tree.nodes.length - 1, offset),
+      );
+      const overflowingRects = nodes.flatMap(node =>
+        [
+          node,
+          getCollapseBadgeRect(node) ?? node,
+          ...node.children.map(child => child.subtreeBounds),
+        ].filter(rect => !containsRect(node.subtreeBounds, rect)),
+      );
+      expect(overflowingRects).toEqual([]);
     });
   });
 
@@ -165,7 +174,12 @@ describe('computeLayout', () => {
       fc.property(treeArbitrary, fc.array(editArbitrary), (tree, edits) => {
         layOutTree(tree);
         for (const { nodeIndex, layout, fields } of edits) {
-          tree = editTree(tree, nodeIndex % tree.nodes.length, fields, layout);
+          tree = editTestTree(
+            tree,
+            nodeIndex % tree.nodes.length,
+            fields,
+            layout,
+          );
           const measureText = (text, style) =>
             estimatedTextEngine.measureText(text, style);
           expect(listGeometry(layOutTree(tree))).toEqual(
@@ -182,7 +196,7 @@ describe('computeLayout', () => {
     const measureText = jest.fn(estimatedTextEngine.measureText);
     layOutTree(tree, measureText);
     measureText.mockClear();
-    layOutTree(editTree(tree, 20, { id: 'new', text: 'New' }), measureText);
+    layOutTree(editTestTree(tree, 20, { id: 'new', text: 'New' }), measureText);
     expect(measureText.mock.calls.map(([text]) => text)).toEqual([
       'Root',
       'Major',

@@ -1,80 +1,75 @@
 import type { MapTree, TreeNode } from '@abstract/records/tree';
-import type { MapLayout } from '@abstract/records/types';
 
-import type { GrowthDirection, SceneNode, Size } from '../../model/types';
+import type { SceneNode } from '../../model/types';
 import { extendRect } from '../geometry/rects';
-import type { TextEngine } from '../text/types';
-import {
-  getBoxHeight,
-  getBoxWidth,
-  getCollapseBadgeRect,
-  getUnderlineOffset,
-} from './nodeGeometry';
-import { getNodeStyle } from './nodeStyles';
-import {
-  type LayoutNode,
-  positionNode,
-  positionSiblings,
-  stackSiblings,
-} from './positionSiblings';
-import {
-  type SubtreeEntry,
-  type SubtreeMetrics,
-  updateSubtreeEntry,
-} from './subtreeCache';
+import { assignTrunkOffsets, getConnectorBounds } from './connectorRoutes';
+import { type MeasureContext, measureSubtree } from './measureSubtree';
+import type { ChildPosition } from './subtreeMetrics';
 
-type MeasureText = TextEngine['measureText'];
-type LayoutOptions = { layout: MapLayout; measureText: MeasureText };
-type LazyNode = LayoutNode & {
-  options: LayoutOptions;
-  entry: SubtreeEntry;
-  positionedChildren: LazyNode[] | null;
+type MeasureText = MeasureContext['measureText'];
+type LayoutNode = SceneNode & {
+  crossOffset: number;
+  childPositions: readonly ChildPosition[];
+  childNodes: LayoutNode[] | null;
 };
 
-const EMPTY_LABEL_WIDTH_IN_EM = 2;
-const DIRECTIONS: GrowthDirection[] = ['right', 'left', 'down'];
+const NO_NODES: SceneNode[] = [];
+const DIRECTIONS: SceneNode['direction'][] = ['right', 'left', 'down'];
 
 /** An own, enumerable property, so that a spread copy of a node has children too. */
 const CHILDREN_PROPERTY = {
   enumerable: true,
-  get(this: LazyNode) {
-    return (this.positionedChildren ??= layOutChildren(this));
+  get(this: LayoutNode) {
+    return (this.childNodes ??= createChildNodes(this));
   },
 };
 
-const lastRootEntries = new WeakMap<MeasureText, SubtreeEntry>();
+const metricsCaches = new WeakMap<
+  MeasureText,
+  MeasureContext['metricsCache']
+>();
 
-function getRootChildDirection(
-  layout: MapLayout,
-  { side }: TreeNode,
-): GrowthDirection {
-  if (layout !== 'balanced') {
-    return layout;
+function createNode(
+  treeNode: TreeNode,
+  position: ChildPosition,
+  parent: LayoutNode | null,
+): LayoutNode {
+  const { metrics } = position;
+  const x = position.x + (parent?.x ?? 0);
+  const y = position.y + (parent?.y ?? 0);
+  const node: Omit<LayoutNode, 'children'> & { children?: SceneNode[] } = {
+    id: treeNode.id,
+    x,
+    y,
+    width: metrics.width,
+    height: metrics.height,
+    treeNode,
+    parent,
+    direction: metrics.direction,
+    labelSize: metrics.labelSize,
+    subtreeBounds: {
+      x: x + metrics.left,
+      y: y + metrics.top,
+      width: metrics.right - metrics.left,
+      height: metrics.bottom - metrics.top,
+    },
+    trunkOffset: null,
+    crossOffset: position.crossOffset,
+    childPositions: metrics.children,
+    childNodes: null,
+  };
+  if (metrics.children.length > 0) {
+    Object.defineProperty(node, 'children', CHILDREN_PROPERTY);
+  } else {
+    node.children = NO_NODES;
   }
-  return side === 'L' ? 'left' : 'right';
+  return node as LayoutNode;
 }
 
-function measureLabel(
-  { record, depth }: TreeNode,
-  measureText: MeasureText,
-): Size {
-  const style = getNodeStyle(depth);
-  return record.text
-    ? measureText(record.text, style)
-    : {
-        width: style.fontSize * EMPTY_LABEL_WIDTH_IN_EM,
-        height: style.lineHeight,
-      };
-}
-
-function layOutChildren(parent: LazyNode): LazyNode[] {
-  const children = parent.entry.children.map((entry, index) =>
-    createNode(
-      parent.treeNode.children[index] as TreeNode,
-      entry,
-      parent,
-      parent.options,
-    ),
+function createChildNodes(parent: LayoutNode): LayoutNode[] {
+  const treeNodes = parent.treeNode.children;
+  const children = parent.childPositions.map((position, index) =>
+    createNode(treeNodes[index] as TreeNode, position, parent),
   );
   const groups = parent.parent
     ? [children]
@@ -82,99 +77,31 @@ function layOutChildren(parent: LazyNode): LazyNode[] {
         children.filter(node => node.direction === direction),
       );
   for (const siblings of groups) {
-    stackSiblings(parent, siblings);
-    positionSiblings(parent, siblings);
+    assignTrunkOffsets(siblings, -(siblings[0]?.crossOffset ?? 0));
   }
+  children.forEach(node =>
+    extendRect(node.subtreeBounds, getConnectorBounds(parent, node)),
+  );
   return children;
-}
-
-/** `node` is at the origin, and its extents and bounds are those of its own box. */
-function measureSubtree(node: LazyNode): SubtreeMetrics {
-  const badgeRect = getCollapseBadgeRect(node);
-  if (badgeRect) {
-    extendRect(node.subtreeBounds, badgeRect);
-  } else if (node.entry.children.length > 0) {
-    layOutChildren(node);
-  }
-  const { direction, labelSize, extentBefore, extentAfter } = node;
-  return {
-    layout: node.options.layout,
-    direction,
-    labelSize,
-    extentBefore,
-    extentAfter,
-    bounds: node.subtreeBounds,
-  };
-}
-
-/** Returns a node at the origin, with the extents and bounds of its subtree. */
-function createNode(
-  treeNode: TreeNode,
-  entry: SubtreeEntry,
-  parent: LazyNode | null,
-  options: LayoutOptions,
-): LazyNode {
-  const labelSize =
-    entry.metrics?.labelSize ?? measureLabel(treeNode, options.measureText);
-  const width = getBoxWidth(labelSize, treeNode.depth);
-  const height = getBoxHeight(labelSize, treeNode.depth);
-  const box = { x: 0, y: 0, width, height };
-  const direction = parent?.parent
-    ? parent.direction
-    : getRootChildDirection(options.layout, treeNode);
-  const extentBefore =
-    direction === 'down' ? width / 2 : getUnderlineOffset(box);
-  const fields: Omit<LazyNode, 'children'> = {
-    id: treeNode.id,
-    x: 0,
-    y: 0,
-    width,
-    height,
-    treeNode,
-    parent,
-    direction,
-    labelSize,
-    subtreeBounds: box,
-    trunkOffset: null,
-    extentBefore,
-    extentAfter: (direction === 'down' ? width : height) - extentBefore,
-    crossOffset: 0,
-    options,
-    entry,
-    positionedChildren: null,
-  };
-  const node = Object.defineProperty(
-    fields,
-    'children',
-    CHILDREN_PROPERTY,
-  ) as LazyNode;
-  if (
-    entry.metrics?.layout !== options.layout ||
-    entry.metrics.direction !== direction
-  ) {
-    entry.metrics = measureSubtree(node);
-  }
-  node.extentBefore = entry.metrics.extentBefore;
-  node.extentAfter = entry.metrics.extentAfter;
-  node.subtreeBounds = { ...entry.metrics.bounds };
-  return node;
 }
 
 /**
  * Returns the root of the visible nodes of `tree`, centred on the origin. Only
- * subtrees that differ from the previous call are measured, and the children of
- * a node are positioned when they are first read.
+ * subtrees that no earlier tree had are measured, and the children of a node
+ * are created when they are first read.
  */
 export function computeLayout(
   tree: MapTree,
   measureText: MeasureText,
 ): SceneNode {
-  const entry = updateSubtreeEntry(tree.root, lastRootEntries.get(measureText));
-  lastRootEntries.set(measureText, entry);
-  const root = createNode(tree.root, entry, null, {
-    layout: tree.map.layout,
+  const metricsCache = metricsCaches.get(measureText) ?? new WeakMap();
+  metricsCaches.set(measureText, metricsCache);
+  const metrics = measureSubtree(tree.root.subtree, 0, tree.map.layout, {
     measureText,
+    metricsCache,
   });
-  positionNode(root, -root.width / 2, -root.height / 2);
-  return root;
+  const { offsetX, offsetY } = tree.root.record;
+  const x = offsetX - metrics.width / 2;
+  const y = offsetY - metrics.height / 2;
+  return createNode(tree.root, { metrics, x, y, crossOffset: 0 }, null);
 }

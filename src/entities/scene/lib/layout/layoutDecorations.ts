@@ -1,5 +1,4 @@
 import type { DecorationContent } from '@abstract/records/types';
-import { compareVersions } from '@abstract/records/versions';
 
 import type {
   Point,
@@ -9,14 +8,8 @@ import type {
   Size,
 } from '../../model/types';
 import { getRandomValue } from '../geometry/noise';
-import { addVector, unpackPoints } from '../geometry/points';
-import {
-  createCenteredRect,
-  getBoundingRect,
-  getRectCenter,
-  inflateRect,
-  translateRect,
-} from '../geometry/rects';
+import { unpackPoints } from '../geometry/points';
+import { createCenteredRect, getBoundingRect } from '../geometry/rects';
 import { STROKE_STYLES } from '../shapes/strokeStyles';
 import type { TextEngine, TextStyle } from '../text/types';
 
@@ -62,14 +55,18 @@ export function getDecorationBounds(
       height: STICKER_SIZE,
     });
   }
-  const bounds =
-    strokeBoundsCache.get(content.points) ??
-    getBoundingRect(unpackPoints(content.points));
-  strokeBoundsCache.set(content.points, bounds);
-  return inflateRect(
-    translateRect(bounds, position),
-    STROKE_STYLES[content.strokeTool].width / 2,
-  );
+  let bounds = strokeBoundsCache.get(content.points);
+  if (!bounds) {
+    bounds = getBoundingRect(unpackPoints(content.points));
+    strokeBoundsCache.set(content.points, bounds);
+  }
+  const strokeWidth = STROKE_STYLES[content.strokeTool].width;
+  return {
+    x: bounds.x + position.x - strokeWidth / 2,
+    y: bounds.y + position.y - strokeWidth / 2,
+    width: bounds.width + strokeWidth,
+    height: bounds.height + strokeWidth,
+  };
 }
 
 /** Returns the decorations of visible nodes, with the most recently changed one on top. */
@@ -77,18 +74,17 @@ export function layoutDecorations(
   { tree, nodesById }: Pick<Scene, 'tree' | 'nodesById'>,
   measureText: MeasureText,
 ): SceneDecoration[] {
-  return tree.nodes
-    .filter(({ decorations }) => decorations.length > 0)
-    .flatMap(({ id }) => nodesById.get(id) ?? [])
-    .flatMap(node =>
-      node.treeNode.decorations.map(record => {
-        const position = addVector(getRectCenter(node), {
-          x: record.dx,
-          y: record.dy,
-        });
-        const bounds = getDecorationBounds(record, position, measureText);
-        return { id: record.id, record, node, position, bounds };
-      }),
-    )
-    .sort((first, second) => compareVersions(first.record, second.record));
+  const decorations: SceneDecoration[] = [];
+  tree.decorations.forEach(({ record, nodeId }) => {
+    const node = nodesById.get(nodeId);
+    if (node) {
+      const position = {
+        x: node.x + node.width / 2 + record.dx,
+        y: node.y + node.height / 2 + record.dy,
+      };
+      const bounds = getDecorationBounds(record, position, measureText);
+      decorations.push({ id: record.id, record, node, position, bounds });
+    }
+  });
+  return decorations;
 }

@@ -1,4 +1,4 @@
-import { listAncestorNodes, type MapTree } from '@abstract/records/tree';
+import type { MapTree } from '@abstract/records/tree';
 
 import type {
   RelationRoute,
@@ -37,11 +37,11 @@ export function layoutRelations(
     decorations: decorations.filter(({ record }) => record.kind !== 'stroke'),
   };
   const findVisibleNode = (nodeId: string) => {
-    const treeNode = tree.nodesById.get(nodeId) ?? tree.root;
-    const visibleNode = [treeNode, ...listAncestorNodes(treeNode)].find(
-      ({ id }) => nodesById.has(id),
-    );
-    return nodesById.get(visibleNode?.id ?? root.id) ?? root;
+    let treeNode = tree.nodesById.get(nodeId) ?? tree.root;
+    while (treeNode.parent && !nodesById.has(treeNode.id)) {
+      treeNode = treeNode.parent;
+    }
+    return nodesById.get(treeNode.id) ?? root;
   };
 
   return tree.relations.flatMap(record => {

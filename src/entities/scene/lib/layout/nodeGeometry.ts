@@ -1,4 +1,10 @@
-import type { Point, Rect, SceneNode, Size } from '../../model/types';
+import type {
+  GrowthDirection,
+  Point,
+  Rect,
+  SceneNode,
+  Size,
+} from '../../model/types';
 import { createCenteredRect, getRectCenter } from '../geometry/rects';
 import type { TextAlign } from '../text/types';
 import { isRightToLeft } from '../text/unicode';
@@ -10,6 +16,8 @@ const ROOT_PADDING_Y = 20;
 const LOOP_EXPONENT = 2 / 2.2;
 const LABEL_PADDING_BOTTOM = 6;
 const UNDERLINE_INSET = 3;
+/** The distance from the top of a box up to its input port, in direction `down`. */
+export const TOP_PORT_GAP = 2;
 const BADGE_HEIGHT = 22;
 const BADGE_DIGIT_WIDTH = 8;
 
@@ -55,11 +63,26 @@ export function getUnderlineOffset(box: Size): number {
 /** Returns the point at which the connector from the parent ends. */
 export function getInputPort(node: SceneNode): Point {
   if (node.direction === 'down') {
-    return { x: node.x + node.width / 2, y: node.y - 2 };
+    return { x: node.x + node.width / 2, y: node.y - TOP_PORT_GAP };
   }
   return {
     x: node.direction === 'right' ? node.x : node.x + node.width,
     y: node.y + getUnderlineOffset(node),
+  };
+}
+
+/** Returns the output port relative to the corner of `box`. */
+export function getOutputPortOffset(
+  box: Size,
+  direction: GrowthDirection,
+  isRootBox: boolean,
+): Point {
+  if (direction === 'down') {
+    return { x: box.width / 2, y: getUnderlineOffset(box) };
+  }
+  return {
+    x: direction === 'right' ? box.width : 0,
+    y: isRootBox ? box.height / 2 : getUnderlineOffset(box),
   };
 }
 
@@ -68,13 +91,10 @@ export function getOutputPort(
   node: SceneNode,
   direction = node.direction,
 ): Point {
-  if (direction === 'down') {
-    return { x: node.x + node.width / 2, y: node.y + getUnderlineOffset(node) };
-  }
-  return {
-    x: direction === 'right' ? node.x + node.width : node.x,
-    y: node.y + (isRoot(node) ? node.height / 2 : getUnderlineOffset(node)),
-  };
+  const port = getOutputPortOffset(node, direction, isRoot(node));
+  port.x += node.x;
+  port.y += node.y;
+  return port;
 }
 
 /** Returns the point at `angle` on the superellipse inscribed in `box`. */
@@ -91,24 +111,31 @@ export function getHiddenNodeCount({ treeNode }: SceneNode): number {
   return treeNode.record.collapsed ? treeNode.descendantCount : 0;
 }
 
-/** Returns the box of the hidden node count, or `null` when no node is hidden. */
-export function getCollapseBadgeRect(node: SceneNode): Rect | null {
-  const hiddenNodeCount = getHiddenNodeCount(node);
-  if (hiddenNodeCount === 0) {
-    return null;
-  }
+/** Returns the box of a badge that shows `hiddenNodeCount` at an output port. */
+export function getBadgeRect(
+  { x, y }: Point,
+  direction: GrowthDirection,
+  hiddenNodeCount: number,
+): Rect {
   const width = Math.max(
     BADGE_HEIGHT,
     String(hiddenNodeCount).length * BADGE_DIGIT_WIDTH + 10,
   );
-  const { x, y } = getOutputPort(node);
   const centers = {
     right: { x: x + width / 2, y },
     left: { x: x - width / 2, y },
     down: { x, y: y + BADGE_HEIGHT / 2 + 2 },
   };
-  return createCenteredRect(centers[node.direction], {
+  return createCenteredRect(centers[direction], {
     width,
     height: BADGE_HEIGHT,
   });
+}
+
+/** Returns the box of the hidden node count, or `null` when no node is hidden. */
+export function getCollapseBadgeRect(node: SceneNode): Rect | null {
+  const hiddenNodeCount = getHiddenNodeCount(node);
+  return hiddenNodeCount > 0
+    ? getBadgeRect(getOutputPort(node), node.direction, hiddenNodeCount)
+    : null;
 }
