@@ -35,7 +35,15 @@ class OverlayMap<Value> implements ReadonlyMap<string, Value> {
   }
 
   forEach(callback: (value: Value, key: string, map: this) => void) {
-    this.mergeLayers().forEach((value, key) => callback(value, key, this));
+    const { base, overlay } = this;
+    base.forEach((value, key) =>
+      callback(overlay.get(key) ?? value, key, this),
+    );
+    overlay.forEach((value, key) => {
+      if (!base.has(key)) {
+        callback(value, key, this);
+      }
+    });
   }
 
   keys() {

@@ -14,11 +14,9 @@ const MAX_OPTION_COUNT = 9;
 export function CollapseDepthDialog() {
   const { t } = useTranslation(['canvas', 'common']);
   const dispatch = useAppDispatch();
-  const nodes = useAppSelector(selectTree)?.nodes ?? [];
-  const optionCount = Math.min(
-    MAX_OPTION_COUNT,
-    nodes.reduce((count, { depth }) => Math.max(count, depth - 1), 1),
-  );
+  const maxDepth =
+    (useAppSelector(selectTree)?.root.subtree.levelCount ?? 1) - 1;
+  const optionCount = Math.min(MAX_OPTION_COUNT, Math.max(maxDepth - 1, 1));
 
   const closeDialog = () => dispatch(editorActions.closeDialog());
   const applyDepth = (depth: number) => {
