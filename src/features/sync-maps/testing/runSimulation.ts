@@ -20,6 +20,18 @@ const STEP_COUNT = 80;
 const COMMIT_LAG_MS = 30_000;
 const CLOCK_OFFSETS_MS = [0, 0, 3000, -3000, 3_600_000, -DAY_MS, DAY_MS];
 
+/** `toEqual` distinguishes an overlay map from a `Map` with the same entries. */
+function normalizeDocument(document) {
+  return (
+    document && {
+      map: document.map,
+      nodes: new Map(document.nodes),
+      decorations: new Map(document.decorations),
+      relations: new Map(document.relations),
+    }
+  );
+}
+
 /** Once the faults end, every engine and open map must catch up without a restart. */
 async function expectRecovery(devices) {
   for (const device of devices) {
@@ -35,8 +47,10 @@ async function expectRecovery(devices) {
       0,
     ]);
     const document = device.getDocument();
-    expect(document).toEqual(
-      document && (await device.getRepository().readDocument(document.map.id)),
+    const storedDocument =
+      document && (await device.getRepository().readDocument(document.map.id));
+    expect(normalizeDocument(document)).toEqual(
+      normalizeDocument(storedDocument),
     );
   }
 }
