@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { wrapText } from './wrapText';
+import { measureSingleLine, wrapText } from './wrapText';
 
 const wrapAtFive = text => wrapText(text, 5, () => 1);
 
@@ -45,4 +45,23 @@ describe('wrapText', () => {
       { seed: 4, numRuns: 500 },
     );
   });
+});
+
+describe('measureSingleLine', () => {
+  const style = { fontSize: 17, maxWidth: 100 };
+  const advances = new Float32Array(128).fill(0.37, ' '.charCodeAt(0));
+
+  it('equals the width of the only line of wrapText', () => {
+    const text = 'one short line';
+    expect(
+      wrapText(text, style.maxWidth, charCode => advances[charCode] * 17),
+    ).toEqual([{ text, width: measureSingleLine(text, style, advances) }]);
+  });
+
+  it.each(['two\nlines', 'café', 'wider than maxWidth'])(
+    'returns null for %j',
+    text => {
+      expect(measureSingleLine(text, style, advances)).toBeNull();
+    },
+  );
 });

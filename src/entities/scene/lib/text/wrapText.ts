@@ -1,3 +1,5 @@
+import type { TextStyle } from './types';
+
 export type WrappedLine = { text: string; width: number };
 
 const FIRST_CJK_CODE = 0x3000;
@@ -45,7 +47,7 @@ export function wrapText(
   for (const paragraph of text.split('\n')) {
     let startIndex = 0;
     let width = 0;
-    for (let index = 0; index < paragraph.length; index++) {
+    for (let index = 0, { length } = paragraph; index < length; index++) {
       const advance = getAdvance(paragraph.charCodeAt(index));
       if (
         width + advance <= maxWidth ||
@@ -68,4 +70,24 @@ export function wrapText(
     lines.push({ text: paragraph.slice(startIndex), width });
   }
   return lines;
+}
+
+/**
+ * Returns the width of the only line of `wrapText`, without a call per character.
+ * `advances` is in em by char code. Returns `null` when `text` is wider than
+ * `maxWidth` or has a character whose entry is 0.
+ */
+export function measureSingleLine(
+  text: string,
+  { fontSize, maxWidth }: TextStyle,
+  advances: Float32Array,
+): number | null {
+  let width = 0;
+  for (let index = 0, { length } = text; index < length; index++) {
+    width += (advances[text.charCodeAt(index)] || Infinity) * fontSize;
+    if (width > maxWidth) {
+      return null;
+    }
+  }
+  return width;
 }
