@@ -6,9 +6,9 @@ export function listOwnerNodeIds(
   { kind, id }: ElementReference,
 ): string[] {
   if (kind === 'decoration') {
-    return tree.nodes
-      .filter(({ decorations }) => decorations.some(record => record.id === id))
-      .map(node => node.id);
+    return tree.decorations
+      .filter(({ record }) => record.id === id)
+      .map(({ nodeId }) => nodeId);
   }
   if (kind === 'relation') {
     const relation = tree.relations.find(record => record.id === id);

@@ -21,7 +21,7 @@ import {
   WORD_TERMINATOR,
 } from './types';
 import { isRightToLeft, isSimpleText, normalizeDisplayText } from './unicode';
-import { wrapText } from './wrapText';
+import { measureSingleLine, wrapText } from './wrapText';
 
 type Options = {
   key: string;
@@ -106,7 +106,7 @@ export function createTextEngine({
   const prepareTexts = (texts: string[]) =>
     cacheWords(texts.filter(isSimpleText).join('\n'));
 
-  const measureText = (text: string, style: TextStyle) =>
+  const measureWrappedText = (text: string, style: TextStyle) =>
     getCaches(style).sizes.getOrCreate(text, () =>
       getTextSize(
         isSimpleText(text)
@@ -115,6 +115,14 @@ export function createTextEngine({
         style,
       ),
     );
+
+  const measureText = (text: string, style: TextStyle): Size => {
+    // `advances` holds only characters of simple text, and no line feed.
+    const width = measureSingleLine(text, style, advances);
+    return width !== null
+      ? { width: Math.ceil(width), height: style.lineHeight }
+      : measureWrappedText(text, style);
+  };
 
   return { key, font, baselineRatio, measureText, shapeText, prepareTexts };
 }
