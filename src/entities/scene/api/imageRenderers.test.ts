@@ -40,7 +40,7 @@ describe('renderPng', () => {
     'with isTransparent %s draws ink on %s',
     async (isTransparent, expectedBackground) => {
       const { colors } = decodeImage(
-        (await renderPng(tree, { ...options, isTransparent })).bytes,
+        (await renderPng(tree, { ...options, isTransparent })).content,
       );
       expect([colors[0], colors.at(-1)]).toEqual([
         expectedBackground,

@@ -52,10 +52,10 @@ export async function measureImage(
 export async function renderPng(
   tree: MapTree,
   options: ImageOptions & ProgressOptions & { scale: number },
-): Promise<ImageSize & { bytes: Uint8Array }> {
+): Promise<ImageSize & { content: Uint8Array | Blob }> {
   const page = await preparePage(tree, options);
   const size = getImageSize(page.region, options.scale);
-  return { ...size, bytes: await encodePage(page, size, options) };
+  return { ...size, content: await encodePage(page, size, options) };
 }
 
 export async function renderSvg(

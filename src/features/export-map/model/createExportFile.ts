@@ -23,7 +23,7 @@ type ExportRequest = ExportOptions & {
 async function createContent(tree: MapTree, request: ExportRequest) {
   switch (request.format) {
     case 'png':
-      return (await renderPng(tree, request)).bytes;
+      return (await renderPng(tree, request)).content;
     case 'svg':
       return (await renderSvg(tree, request)).svg;
     case 'md':

@@ -3,7 +3,7 @@ export type OutputFile = {
   name: string;
   mimeType: string;
   /** A string is written as UTF-8. */
-  content: string | Uint8Array;
+  content: string | Uint8Array | Blob;
 };
 
 export type InputFile = {

@@ -1,9 +1,16 @@
+import { transfer, wrap } from 'comlink';
+
 import { createRasterizer } from '../skia/createRasterizer.web';
+import type { PngWorker } from './pngWorker.web';
 import type { PngEncoder, PngEncoderOptions } from './types';
 
+/** Bounds the memory of the strips that wait for the worker. */
+const MAX_PENDING_STRIP_COUNT = 24;
+
 /**
- * The browser's encoder is faster than CanvasKit's and does not block input.
- * Only one strip is in WebAssembly memory, which never shrinks.
+ * A worker allocates the image while strips are drawn, and then runs the
+ * browser's encoder, which is faster than CanvasKit's. Only one strip is in
+ * WebAssembly memory, which never shrinks.
  */
 export function createPngEncoder({
   width,
@@ -11,33 +18,53 @@ export function createPngEncoder({
   stripHeight,
   isTransparent,
 }: PngEncoderOptions): PngEncoder {
-  const canvas = new OffscreenCanvas(width, height);
-  // `willReadFrequently` keeps the pixels off the GPU, whose textures are smaller.
-  const context = canvas.getContext('2d', { willReadFrequently: true });
-  if (!context) {
-    throw new Error(
-      `Cannot allocate a canvas of width ${width} and height ${height}`,
-    );
-  }
+  const worker = new Worker(new URL('./pngWorker.web.ts', import.meta.url), {
+    type: 'module',
+  });
+  const pngWorker = wrap<PngWorker>(worker);
+  const loadFailure = new Promise<never>((_resolve, reject) => {
+    worker.onerror = () => reject(new Error('pngWorker failed to load'));
+  });
+  /** A failure is reported by the next `drawStrip` or `encodeImage`. */
+  const trackCall = <Result>(call: Promise<Result>) => {
+    const result = Promise.race([call, loadFailure]);
+    result.catch(() => undefined);
+    return result;
+  };
+  const calls: Promise<unknown>[] = [
+    trackCall(pngWorker.allocateImage({ width, height })),
+  ];
+  const freeBuffers: ArrayBuffer[] = [];
   const rasterizer = createRasterizer(width * stripHeight);
+
   return {
-    drawStrip: (picture, top) =>
-      context.putImageData(
-        rasterizer.rasterizePicture(
-          picture,
-          { width, height: stripHeight },
-          isTransparent,
+    async drawStrip(picture, top) {
+      await calls.at(-MAX_PENDING_STRIP_COUNT);
+      const { data } = rasterizer.rasterizePicture(
+        picture,
+        { width, height: stripHeight },
+        isTransparent,
+      );
+      const buffer = freeBuffers.pop() ?? new ArrayBuffer(data.length);
+      new Uint8ClampedArray(buffer).set(data);
+      calls.push(
+        trackCall(
+          pngWorker
+            .writeRows(transfer(buffer, [buffer]), top)
+            .then(freeBuffer => freeBuffers.push(freeBuffer)),
         ),
-        0,
-        top,
-      ),
+      );
+    },
     async encodeImage() {
-      const blob = await canvas.convertToBlob();
-      return new Uint8Array(await blob.arrayBuffer());
+      const [image] = await Promise.all([
+        trackCall(pngWorker.encodeImage()),
+        ...calls,
+      ]);
+      return image;
     },
     dispose() {
       rasterizer.dispose();
-      canvas.width = 0;
+      worker.terminate();
     },
   };
 }

@@ -13,7 +13,7 @@ export async function encodePage(
   page: Page,
   { width, height, scale }: ImageSize,
   options: ProgressOptions,
-): Promise<Uint8Array> {
+): Promise<Uint8Array | Blob> {
   const stripHeight = Math.min(height, Math.ceil(STRIP_PIXEL_COUNT / width));
   const paper = page.hasPaper ? getPaper(page.scene.tree.map, scale) : null;
   const encoder = createPngEncoder({
@@ -24,7 +24,7 @@ export async function encodePage(
   });
   const painter = createPainter();
 
-  const drawStrip = (index: number) => {
+  const drawStrip = async (index: number) => {
     const top = index * stripHeight;
     const region = {
       x: page.region.x,
@@ -36,13 +36,19 @@ export async function encodePage(
     const picture = recordRegion(region, scale, canvas =>
       painter.drawContent(canvas, region, { paper, drawables }),
     );
-    encoder.drawStrip(picture, top);
-    picture.dispose();
+    try {
+      await encoder.drawStrip(picture, top);
+    } finally {
+      picture.dispose();
+    }
   };
 
   try {
     await runSteps(Math.ceil(height / stripHeight), drawStrip, options);
-    return await encoder.encodeImage();
+    const encoding = encoder.encodeImage();
+    // Runs while the image is encoded.
+    painter.dispose();
+    return await encoding;
   } finally {
     painter.dispose();
     encoder.dispose();

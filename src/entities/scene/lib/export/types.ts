@@ -30,7 +30,7 @@ export type PngEncoderOptions = Size & {
 
 export type PngEncoder = {
   /** Fills `stripHeight` rows from row `top` with the top of `picture`. */
-  drawStrip: (picture: SkPicture, top: number) => void;
-  encodeImage: () => Promise<Uint8Array>;
+  drawStrip: (picture: SkPicture, top: number) => void | Promise<void>;
+  encodeImage: () => Promise<Uint8Array | Blob>;
   dispose: () => void;
 };
