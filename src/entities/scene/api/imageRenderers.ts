@@ -1,6 +1,8 @@
 import type { MapTree } from '@abstract/records/tree';
+import { cacheImport } from '@shared/lib/cacheImport';
 
 import { createPage } from '../lib/export/createPage';
+import { preloadPngEncoder } from '../lib/export/createPngEncoder';
 import { encodePage } from '../lib/export/encodePage';
 import { getImageSize } from '../lib/export/getImageSize';
 import { renderSmallImage } from '../lib/export/renderSmallImage';
@@ -24,6 +26,10 @@ import type { Size } from '../model/types';
 const THUMBNAIL_FILL_RATIO = 0.92;
 /** A thumbnail shows at least this width of map space, so a lone root stays small. */
 const THUMBNAIL_MIN_WIDTH = 480;
+
+const importSvgSerializer = cacheImport(
+  () => import('../lib/export/serializeSvg'),
+);
 
 /** Rejects when a font that the map needs cannot be loaded. */
 async function preparePage(
@@ -64,17 +70,24 @@ export async function renderSvg(
 ): Promise<Size & { svg: string }> {
   const [page, { serializeSvg }] = await Promise.all([
     preparePage(tree, options),
-    import('../lib/export/serializeSvg'),
+    importSvgSerializer(),
   ]);
   const { width, height } = page.region;
   return { width, height, svg: await serializeSvg(page, options) };
 }
 
-/** Loads the code and the typeface that `renderSvg` needs for `tree`. */
-export async function preloadSvgRenderer({ map }: MapTree): Promise<void> {
+/** Loads the code and the typeface that an export of `tree` needs. */
+export async function preloadExporter(
+  { map }: MapTree,
+  isVector: boolean,
+): Promise<void> {
+  if (!isVector) {
+    preloadPngEncoder?.();
+    return;
+  }
   const [{ preloadGlyphOutlines }] = await Promise.all([
     import('../lib/export/glyphOutlines'),
-    import('../lib/export/serializeSvg'),
+    importSvgSerializer(),
   ]);
   await preloadGlyphOutlines(map.font);
 }

@@ -1,5 +1,12 @@
+import { cacheImport } from '@shared/lib/cacheImport';
+
 import { loadSkia } from '../lib/skia/loadSkia';
 import type * as imageRenderers from './imageRenderers';
+
+const importRenderers = cacheImport(async () => {
+  await loadSkia();
+  return import('./imageRenderers');
+});
 
 /** Defers loading Skia and the renderers until the first call. */
 function createLazyRenderer<Parameters extends unknown[], Result>(
@@ -8,8 +15,7 @@ function createLazyRenderer<Parameters extends unknown[], Result>(
   ) => (...parameters: Parameters) => Promise<Result>,
 ) {
   return async (...parameters: Parameters): Promise<Result> => {
-    await loadSkia();
-    return selectRenderer(await import('./imageRenderers'))(...parameters);
+    return selectRenderer(await importRenderers())(...parameters);
   };
 }
 
@@ -18,8 +24,8 @@ export const measureImage = createLazyRenderer(
 );
 export const renderPng = createLazyRenderer(renderers => renderers.renderPng);
 export const renderSvg = createLazyRenderer(renderers => renderers.renderSvg);
-export const preloadSvgRenderer = createLazyRenderer(
-  renderers => renderers.preloadSvgRenderer,
+export const preloadExporter = createLazyRenderer(
+  renderers => renderers.preloadExporter,
 );
 export const renderPreview = createLazyRenderer(
   renderers => renderers.renderPreview,

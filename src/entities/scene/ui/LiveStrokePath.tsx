@@ -3,7 +3,7 @@ import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
 
 import { STROKE_COLOR_VALUES } from '@shared/config/mapColors';
 
-import { appendSpline, splitCommands } from '../lib/geometry/paths';
+import { tracePath } from '../lib/geometry/tracePath';
 import { STROKE_STYLES } from '../lib/shapes/strokeStyles';
 import type { LiveStroke } from '../model/types';
 
@@ -11,11 +11,11 @@ type Props = { stroke: SharedValue<LiveStroke | null> };
 
 /** Builds the path on the UI thread, without a React render. */
 export function LiveStrokePath({ stroke }: Props) {
-  const path = useDerivedValue(
-    () =>
-      Skia.Path.MakeFromCmds(
-        splitCommands(appendSpline([], stroke.get()?.points ?? [])),
-      ) ?? Skia.PathBuilder.Make().build(),
+  const path = useDerivedValue(() =>
+    tracePath(
+      [{ splines: [stroke.get()?.points ?? []], isClosed: false }],
+      Skia.PathBuilder.Make(),
+    ).build(),
   );
   const color = useDerivedValue(
     () => STROKE_COLOR_VALUES[stroke.get()?.color ?? 'ink'],

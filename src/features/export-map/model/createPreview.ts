@@ -1,6 +1,6 @@
 import type { MapTree } from '@abstract/records/tree';
 import {
-  preloadSvgRenderer,
+  preloadExporter,
   renderPreview,
   renderSvg,
 } from '@entities/scene/api/renderMap';
@@ -15,14 +15,13 @@ export async function createPreview(
   tree: MapTree,
   options: Omit<ExportOptions, 'scale'>,
 ): Promise<{ svg: string } | { uri: string }> {
-  if (options.format === 'svg') {
-    await preloadSvgRenderer(tree);
-  }
+  const isVector = options.format === 'svg';
+  await preloadExporter(tree, isVector);
   const elementCount = tree.nodes.reduce(
     (count, node) => count + 1 + node.decorations.length,
     tree.relations.length,
   );
-  return options.format === 'svg' && elementCount <= MAX_VECTOR_ELEMENT_COUNT
+  return isVector && elementCount <= MAX_VECTOR_ELEMENT_COUNT
     ? renderSvg(tree, options)
     : renderPreview(tree, { ...options, maxSize: MAX_RASTER_SIZE });
 }

@@ -8,7 +8,7 @@ import { showToast } from '@shared/ui/showToast';
 import { createExportFile } from './createExportFile';
 import type { ExportOptions } from './types';
 
-/** `progress` is `null` while idle. Unmounting cancels a running export. */
+/** `progress` stays `null` during a short export. Unmounting cancels a running one. */
 export function useExport() {
   const { t } = useTranslation('transfer');
   const { files } = useServices();
@@ -18,10 +18,11 @@ export function useExport() {
   useEffect(() => () => controllerRef.current?.abort(), []);
 
   const exportMap = async (tree: MapTree, options: ExportOptions) => {
-    controllerRef.current?.abort();
+    if (controllerRef.current) {
+      return;
+    }
     controllerRef.current = new AbortController();
     const { signal } = controllerRef.current;
-    setProgress(0);
     try {
       const file = await createExportFile(tree, {
         ...options,
@@ -36,6 +37,7 @@ export function useExport() {
         showToast({ message: t('export.failed'), tone: 'error' });
       }
     } finally {
+      controllerRef.current = null;
       setProgress(null);
     }
   };

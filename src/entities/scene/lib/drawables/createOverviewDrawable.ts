@@ -2,21 +2,20 @@ import { MARKER_COLORS } from '@abstract/records/constants';
 import { STROKE_COLOR_VALUES } from '@shared/config/mapColors';
 
 import type { Scene, SceneNode } from '../../model/types';
-import { PATH_VERB, type PathCommands } from '../geometry/paths';
+import { createPolygonPath, type Path } from '../geometry/paths';
 import { ORIGIN } from '../geometry/points';
 import { getInputPort, getOutputPort } from '../layout/nodeGeometry';
 import type { Drawable } from '../shapes/types';
 
-function createBranchPath(node: SceneNode): PathCommands {
-  return [
-    getOutputPort(node.parent ?? node, node.direction),
-    getInputPort(node),
-    getOutputPort(node),
-  ].flatMap(({ x, y }, index) => [
-    index === 0 ? PATH_VERB.move : PATH_VERB.line,
-    x,
-    y,
-  ]);
+function createBranchPath(node: SceneNode): Path {
+  return createPolygonPath(
+    [
+      getOutputPort(node.parent ?? node, node.direction),
+      getInputPort(node),
+      getOutputPort(node),
+    ],
+    false,
+  );
 }
 
 /** Reduces the map to straight coloured lines, for scales at which text is invisible. */

@@ -3,7 +3,6 @@ import fc from 'fast-check';
 import { createTestTree, listFanNodes } from '../../testing/createTestTree';
 import { treeArbitrary } from '../../testing/treeArbitrary';
 import { buildScene } from '../buildScene';
-import { splitCommands } from '../geometry/paths';
 import { addVector, unpackPoints } from '../geometry/points';
 import { getDistanceToRect, rectsIntersect } from '../geometry/rects';
 import { estimatedTextEngine } from '../text/estimatedTextEngine';
@@ -23,8 +22,8 @@ describe('listSceneDrawables', () => {
       fc.property(treeArbitrary, tree => {
         const outsidePoints = listAllDrawables(tree).flatMap(drawable =>
           listShapes(drawable)
-            .flatMap(shape => splitCommands(shape.path ?? []))
-            .flatMap(command => unpackPoints(command.slice(1)))
+            .flatMap(shape => shape.path ?? [])
+            .flatMap(({ splines }) => unpackPoints(splines.flat()))
             .filter(
               point =>
                 getDistanceToRect(

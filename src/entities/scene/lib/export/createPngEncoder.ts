@@ -3,6 +3,9 @@ import { ClipOp } from '@shopify/react-native-skia';
 import { createSurface } from '../skia/createSurface';
 import type { PngEncoder, PngEncoderOptions } from './types';
 
+/** Skia's encoder is part of the app. */
+export const preloadPngEncoder: (() => void) | null = null;
+
 export function createPngEncoder({
   width,
   height,

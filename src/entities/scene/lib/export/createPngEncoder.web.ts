@@ -7,6 +7,24 @@ import type { PngEncoder, PngEncoderOptions } from './types';
 /** Bounds the memory of the strips that wait for the worker. */
 const MAX_PENDING_STRIP_COUNT = 24;
 
+let spareWorker: ReturnType<typeof startWorker> | undefined;
+
+function startWorker() {
+  const worker = new Worker(new URL('./pngWorker.web.ts', import.meta.url), {
+    type: 'module',
+  });
+  const loadFailure = new Promise<never>((_resolve, reject) => {
+    worker.onerror = () => reject(new Error('pngWorker failed to load'));
+  });
+  return { worker, loadFailure };
+}
+
+/** Starts the worker of the next encoder. */
+export function preloadPngEncoder(): void {
+  spareWorker ??= startWorker();
+  spareWorker.loadFailure.catch(() => (spareWorker = undefined));
+}
+
 /**
  * A worker allocates the image while strips are drawn, and then runs the
  * browser's encoder, which is faster than CanvasKit's. Only one strip is in
@@ -18,13 +36,9 @@ export function createPngEncoder({
   stripHeight,
   isTransparent,
 }: PngEncoderOptions): PngEncoder {
-  const worker = new Worker(new URL('./pngWorker.web.ts', import.meta.url), {
-    type: 'module',
-  });
+  const { worker, loadFailure } = spareWorker ?? startWorker();
+  spareWorker = undefined;
   const pngWorker = wrap<PngWorker>(worker);
-  const loadFailure = new Promise<never>((_resolve, reject) => {
-    worker.onerror = () => reject(new Error('pngWorker failed to load'));
-  });
   /** A failure is reported by the next `drawStrip` or `encodeImage`. */
   const trackCall = <Result>(call: Promise<Result>) => {
     const result = Promise.race([call, loadFailure]);

@@ -3,7 +3,7 @@ import { TYPEFACES, type FontId } from '@shared/lib/fonts/typefaces';
 
 import { convertToDegrees } from '../geometry/points';
 import type { GroupShape, PathShape, Shape, TextShape } from '../shapes/types';
-import { serializePathCommands } from './serializePathCommands';
+import { serializePath } from './serializePath';
 
 /** The id of the `<path>` of each used glyph, by font and glyph id. */
 export type GlyphElementIds = Map<FontId, Map<number, string>>;
@@ -12,17 +12,16 @@ export function formatNumber(value: number, precision = 100): string {
   return String(Math.round(value * precision) / precision);
 }
 
-function serializePath(
-  { path, fill, stroke, strokeWidth, isMultiplied }: PathShape,
+function serializePathShape(
+  { path, fill = 'none', stroke, strokeWidth, isMultiplied }: PathShape,
   opacity: number,
 ): string {
-  return [
-    `<path d="${typeof path === 'string' ? path : serializePathCommands(path)}" fill="${fill ?? 'none'}"`,
-    stroke ? ` stroke="${stroke}" stroke-width="${strokeWidth}"` : '',
-    serializeOpacity(opacity, Boolean(stroke)),
-    isMultiplied ? ' style="mix-blend-mode:multiply"' : '',
-    '/>',
-  ].join('');
+  const pathData = typeof path === 'string' ? path : serializePath(path);
+  const line = stroke
+    ? ` stroke="${stroke}" stroke-width="${strokeWidth}"`
+    : '';
+  const blending = isMultiplied ? ' style="mix-blend-mode:multiply"' : '';
+  return `<path d="${pathData}" fill="${fill}"${line}${serializeOpacity(opacity, Boolean(stroke))}${blending}/>`;
 }
 
 function serializeOpacity(opacity: number, hasStroke: boolean): string {
@@ -78,7 +77,7 @@ export function createShapeSerializer() {
   const serializeShape = (shape: Shape, parentOpacity = 1): string => {
     const opacity = parentOpacity * (shape.opacity ?? 1);
     if ('path' in shape) {
-      return serializePath(shape, opacity);
+      return serializePathShape(shape, opacity);
     }
     return 'runs' in shape
       ? serializeText(shape, opacity)

@@ -1,7 +1,4 @@
-import { getPaper } from '../shapes/paper';
-import { createPainter } from '../skia/createPainter';
-import { recordRegion } from '../skia/recordPicture';
-import { listPageDrawables } from './createPage';
+import { createPageRecorder } from './createPageRecorder';
 import { createPngEncoder } from './createPngEncoder';
 import { runSteps } from './runSteps';
 import type { ImageSize, Page, ProgressOptions } from './types';
@@ -14,28 +11,25 @@ export async function encodePage(
   { width, height, scale }: ImageSize,
   options: ProgressOptions,
 ): Promise<Uint8Array | Blob> {
-  const stripHeight = Math.min(height, Math.ceil(STRIP_PIXEL_COUNT / width));
-  const paper = page.hasPaper ? getPaper(page.scene.tree.map, scale) : null;
+  const stripHeight = Math.ceil(
+    height / Math.ceil((width * height) / STRIP_PIXEL_COUNT),
+  );
   const encoder = createPngEncoder({
     width,
     height,
     stripHeight,
-    isTransparent: !paper,
+    isTransparent: !page.hasPaper,
   });
-  const painter = createPainter();
+  const recordPageRegion = createPageRecorder(page, scale);
 
   const drawStrip = async (index: number) => {
     const top = index * stripHeight;
-    const region = {
+    const picture = recordPageRegion({
       x: page.region.x,
       y: page.region.y + top / scale,
       width: width / scale,
       height: stripHeight / scale,
-    };
-    const drawables = listPageDrawables(page, region);
-    const picture = recordRegion(region, scale, canvas =>
-      painter.drawContent(canvas, region, { paper, drawables }),
-    );
+    });
     try {
       await encoder.drawStrip(picture, top);
     } finally {
@@ -45,12 +39,8 @@ export async function encodePage(
 
   try {
     await runSteps(Math.ceil(height / stripHeight), drawStrip, options);
-    const encoding = encoder.encodeImage();
-    // Runs while the image is encoded.
-    painter.dispose();
-    return await encoding;
+    return await encoder.encodeImage();
   } finally {
-    painter.dispose();
     encoder.dispose();
   }
 }

@@ -1,11 +1,8 @@
 import { ImageFormat } from '@shopify/react-native-skia';
 
 import { createOverviewDrawable } from '../drawables/createOverviewDrawable';
-import { getPaper } from '../shapes/paper';
-import { createPainter } from '../skia/createPainter';
 import { createSurface } from '../skia/createSurface';
-import { recordRegion } from '../skia/recordPicture';
-import { listPageDrawables } from './createPage';
+import { createPageRecorder } from './createPageRecorder';
 import type { ImageSize, Page } from './types';
 
 /** Below this scale text is about one pixel tall. */
@@ -19,15 +16,11 @@ export function renderSmallImage(
 ): string {
   const { scene, region, hasPaper } = page;
   const surface = createSurface({ width, height });
-  const painter = createPainter();
-  const picture = recordRegion(region, scale, canvas =>
-    painter.drawContent(canvas, region, {
-      paper: hasPaper ? getPaper(scene.tree.map, scale) : null,
-      drawables:
-        scale < MIN_DETAIL_SCALE
-          ? [createOverviewDrawable(scene, 1 / scale)]
-          : listPageDrawables(page, region),
-    }),
+  const picture = createPageRecorder(page, scale)(
+    region,
+    scale < MIN_DETAIL_SCALE
+      ? [createOverviewDrawable(scene, 1 / scale)]
+      : undefined,
   );
   surface.getCanvas().drawPicture(picture);
   const image = surface.makeImageSnapshot();
@@ -35,6 +28,6 @@ export function renderSmallImage(
     hasPaper ? ImageFormat.JPEG : ImageFormat.PNG,
     JPEG_QUALITY,
   );
-  [image, picture, painter, surface].forEach(resource => resource.dispose());
+  [image, picture, surface].forEach(resource => resource.dispose());
   return `data:image/${hasPaper ? 'jpeg' : 'png'};base64,${base64}`;
 }

@@ -8,7 +8,7 @@ import { serializeGlyphOutlines } from './glyphOutlines';
 import { runSteps } from './runSteps';
 import type { Page, ProgressOptions } from './types';
 
-const DRAWABLES_PER_STEP = 32;
+const DRAWABLES_PER_STEP = 64;
 
 const XML_ENTITIES: Record<string, string> = {
   '&': '&amp;',
@@ -61,27 +61,40 @@ export async function serializeSvg(
   const { scene, region, hasPaper } = page;
   const drawables = listPageDrawables(page, region);
   const { serializeShape, glyphElementIds } = createShapeSerializer();
-  const markupByPass = { marker: '', ink: '', foreground: '' };
-  const appendDrawable = ({ position, opacity, createShapes }: Drawable) => {
-    const shapesByPass = createShapes();
-    for (const pass of DRAWING_PASSES) {
-      const children = shapesByPass[pass];
-      if (children?.length) {
-        markupByPass[pass] +=
-          `${serializeShape({ ...position, opacity, children })}\n`;
-      }
+  const markupByPass = DRAWING_PASSES.map((): string[] => []);
+  const appendDrawables = (batch: Drawable[]) => {
+    prepareLabels(batch);
+    const linesByPass = DRAWING_PASSES.map((): string[] => []);
+    for (const {
+      position: { x, y },
+      opacity,
+      createShapes,
+    } of batch) {
+      const shapesByPass = createShapes();
+      DRAWING_PASSES.forEach((pass, passIndex) => {
+        const children = shapesByPass[pass];
+        if (children?.length) {
+          linesByPass[passIndex]?.push(
+            serializeShape({ x, y, opacity, children }),
+            '\n',
+          );
+        }
+      });
     }
+    // Joining frees the many short strings before a garbage collection has to copy them.
+    linesByPass.forEach((lines, passIndex) =>
+      markupByPass[passIndex]?.push(lines.join('')),
+    );
   };
   await runSteps(
     Math.ceil(drawables.length / DRAWABLES_PER_STEP),
-    index => {
-      const batch = drawables.slice(
-        index * DRAWABLES_PER_STEP,
-        (index + 1) * DRAWABLES_PER_STEP,
-      );
-      prepareLabels(batch);
-      batch.forEach(appendDrawable);
-    },
+    index =>
+      appendDrawables(
+        drawables.slice(
+          index * DRAWABLES_PER_STEP,
+          (index + 1) * DRAWABLES_PER_STEP,
+        ),
+      ),
     options,
   );
   return [
@@ -89,8 +102,8 @@ export async function serializeSvg(
     `<title>${escapeXml(scene.tree.map.title)}</title>`,
     await serializeGlyphOutlines(glyphElementIds),
     hasPaper ? serializePaper(getPaper(scene.tree.map, 1), region) : '',
-    ...DRAWING_PASSES.map(pass => markupByPass[pass]),
+    ...markupByPass.flat(),
     serializeLabels(drawables),
     '</svg>\n',
-  ].join('\n');
+  ].join('');
 }

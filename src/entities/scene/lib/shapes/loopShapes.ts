@@ -2,7 +2,7 @@ import { INK_COLOR, MARKER_COLOR_VALUES } from '@shared/config/mapColors';
 
 import type { Point, Rect, SceneNode } from '../../model/types';
 import { applySmoothstep, getRandomValue } from '../geometry/noise';
-import { createOutlinePath, type PathCommands } from '../geometry/paths';
+import { createOutlinePath, type Path } from '../geometry/paths';
 import { inflateRect } from '../geometry/rects';
 import { applyWobble, deriveWobble, type Wobble } from '../geometry/wobble';
 import {
@@ -43,7 +43,7 @@ function sampleLoop(
   );
 }
 
-export function createLoopPath(box: Rect): PathCommands {
+export function createLoopPath(box: Rect): Path {
   return createOutlinePath([sampleLoop(box, Math.PI / 2, 1, () => 0)]);
 }
 

@@ -1,12 +1,12 @@
 import type { Point, Rect } from '../../model/types';
-import type { PathCommands } from '../geometry/paths';
+import type { Path } from '../geometry/paths';
 import type { GlyphRun, TextEngine } from '../text/types';
 import type { Paper } from './paper';
 
 /** Strokes have round caps and joins. */
 export type PathShape = {
   /** A string is SVG path data. */
-  path: PathCommands | string;
+  path: Path | string;
   fill?: string;
   stroke?: string;
   strokeWidth?: number;

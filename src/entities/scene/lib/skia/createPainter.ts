@@ -2,15 +2,13 @@ import type { SkCanvas, SkPicture } from '@shopify/react-native-skia';
 
 import type { Rect } from '../../model/types';
 import { createCache } from '../createCache';
-import { prepareLabels } from '../drawables/prepareLabels';
 import { translateRect } from '../geometry/rects';
 import {
   DRAWING_PASSES,
   type Drawable,
-  type DrawingPass,
   type LayerContent,
 } from '../shapes/types';
-import { drawPaper } from './drawPaper';
+import { drawContent, type PassParts } from './drawContent';
 import { drawShapes } from './drawShapes';
 import { recordPicture } from './recordPicture';
 
@@ -19,7 +17,7 @@ export type Painter = {
   dispose: () => void;
 };
 
-type Pictures = Partial<Record<DrawingPass, SkPicture>>;
+type Pictures = PassParts<SkPicture>;
 
 const PICTURE_CACHE_CAPACITY = 1_200;
 
@@ -53,28 +51,12 @@ export function createPainter(): Painter {
     evictedPictures.push(...Object.values(pictures)),
   );
   return {
-    drawContent(canvas, region, { paper, drawables }) {
-      if (paper) {
-        drawPaper(canvas, paper, region);
-      }
-      prepareLabels(drawables.filter(({ key }) => !cache.get(key)));
-      const entries = drawables.map(drawable => ({
-        position: drawable.position,
-        pictures: cache.getOrCreate(drawable.key, () =>
-          recordDrawable(drawable),
-        ),
-      }));
-      for (const pass of DRAWING_PASSES) {
-        for (const { position, pictures } of entries) {
-          const picture = pictures[pass];
-          if (picture) {
-            canvas.save();
-            canvas.translate(position.x, position.y);
-            canvas.drawPicture(picture);
-            canvas.restore();
-          }
-        }
-      }
+    drawContent(canvas, region, content) {
+      drawContent(canvas, region, content, {
+        cache,
+        createParts: recordDrawable,
+        drawPart: (target, picture) => target.drawPicture(picture),
+      });
       disposeEvictedPictures();
     },
     dispose() {

@@ -4,20 +4,49 @@ import type { SkCanvas, SkPaint } from '@shopify/react-native-skia';
 import type { Canvas } from 'canvaskit-wasm';
 
 import type { Point } from '../../model/types';
-import type { PathCommands } from '../geometry/paths';
+import type { Path } from '../geometry/paths';
+import { type PathSink, tracePath } from '../geometry/tracePath';
 import type { GlyphRun } from '../text/types';
 import { canvasKit, getCanvasKitObject } from './canvasKit.web';
 import { getSkiaFont } from './skiaFonts';
 
+const { MOVE_VERB, LINE_VERB, QUAD_VERB, CLOSE_VERB } = canvasKit;
+
+class CommandList implements PathSink {
+  readonly commands: number[] = [];
+
+  moveTo(x: number, y: number) {
+    this.commands.push(MOVE_VERB, x, y);
+  }
+
+  lineTo(x: number, y: number) {
+    this.commands.push(LINE_VERB, x, y);
+  }
+
+  quadTo(controlX: number, controlY: number, x: number, y: number) {
+    this.commands.push(QUAD_VERB, controlX, controlY, x, y);
+  }
+
+  close() {
+    this.commands.push(CLOSE_VERB);
+  }
+}
+
+function createCanvasKitPath(path: Path) {
+  return canvasKit.Path.MakeFromCmds(
+    tracePath(path, new CommandList()).commands,
+  );
+}
+
 export function drawPathData(
   canvas: SkCanvas,
-  pathData: PathCommands | string,
+  pathData: Path | string,
   paints: SkPaint[],
 ): void {
   const path =
     typeof pathData === 'string'
       ? canvasKit.Path.MakeFromSVGString(pathData)
-      : canvasKit.Path.MakeFromCmds(pathData);
+      : createCanvasKitPath(pathData);
   if (!path) {
     throw new Error(`CanvasKit cannot parse pathData ${String(pathData)}`);
   }

@@ -5,8 +5,9 @@ import type { ShapedLine } from './types';
 export const WORD_FONT_SIZE = 100;
 
 const WORD_CACHE_CAPACITY = 3_000;
-const WORD_BATCH_SIZE = 32;
-const WORD_PATTERN = /[^ \u3000\n]+|[ \u3000]/g;
+const WORD_BATCH_SIZE = 128;
+const WORD_PATTERN = /[^ \u3000\n]+/g;
+const TOKEN_PATTERN = /[^ \u3000\n]+|[ \u3000]/g;
 
 function appendWord(line: ShapedLine, word: ShapedLine, scale: number): void {
   for (const wordRun of word.runs) {
@@ -34,40 +35,40 @@ export function createLineShaper(
   getAdvance: (charCode: number) => number,
 ) {
   const wordCache = createCache<ShapedLine>(WORD_CACHE_CAPACITY);
-  const createSpace = (token: string) => ({
-    width: getAdvance(token.charCodeAt(0)) * WORD_FONT_SIZE,
-    runs: [],
-  });
-  const createWord = (token: string) =>
-    (token.trim() && shapeWords([token])[0]) || createSpace(token);
 
-  return {
-    /** Shapes the new words of `text` in batches, since each call of `shapeWords` is costly. */
-    cacheWords: (text: string): void => {
-      const newWords = [...new Set(text.match(WORD_PATTERN))].filter(
-        token => !wordCache.get(token) && token.trim(),
+  /** Shapes the new words of `text` in batches, since each call of `shapeWords` is costly. */
+  const cacheWords = (text: string): void => {
+    const newWords = [...new Set(text.match(WORD_PATTERN))].filter(
+      word => !wordCache.get(word),
+    );
+    while (newWords.length > 0) {
+      const words = newWords.splice(0, WORD_BATCH_SIZE);
+      const shapedWords = shapeWords(words);
+      words.forEach((word, index) =>
+        wordCache.getOrCreate(
+          word,
+          () => shapedWords[index] ?? { width: 0, runs: [] },
+        ),
       );
-      while (newWords.length > 0) {
-        const words = newWords.splice(0, WORD_BATCH_SIZE);
-        const shapedWords = shapeWords(words);
-        words.forEach((word, index) =>
-          wordCache.getOrCreate(
-            word,
-            () => shapedWords[index] ?? createSpace(word),
-          ),
-        );
-      }
-    },
-    shapeLine: (text: string, fontSize: number): ShapedLine => {
-      const line: ShapedLine = { width: 0, runs: [] };
-      for (const token of text.match(WORD_PATTERN) ?? []) {
-        appendWord(
-          line,
-          wordCache.getOrCreate(token, createWord),
-          fontSize / WORD_FONT_SIZE,
-        );
-      }
-      return line;
-    },
+    }
   };
+
+  const shapeLine = (text: string, fontSize: number): ShapedLine => {
+    const line: ShapedLine = { width: 0, runs: [] };
+    for (const token of text.match(TOKEN_PATTERN) ?? []) {
+      if (token === ' ' || token === '\u3000') {
+        line.width += getAdvance(token.charCodeAt(0)) * fontSize;
+        continue;
+      }
+      let word = wordCache.get(token);
+      if (!word) {
+        cacheWords(text);
+        word = wordCache.get(token) as ShapedLine;
+      }
+      appendWord(line, word, fontSize / WORD_FONT_SIZE);
+    }
+    return line;
+  };
+
+  return { cacheWords, shapeLine };
 }

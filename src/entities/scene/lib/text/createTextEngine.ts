@@ -99,9 +99,9 @@ export function createTextEngine({
         shapeParagraph(normalizeDisplayText(text), fontSize, maxWidth),
       );
     }
-    const lines = wrapSimpleText(text, style).map(line => line.text);
-    cacheWords(lines.join('\n'));
-    return lines.map(line => shapeLine(line, fontSize));
+    return wrapSimpleText(text, style).map(line =>
+      shapeLine(line.text, fontSize),
+    );
   };
   const prepareTexts = (texts: string[]) =>
     cacheWords(texts.filter(isSimpleText).join('\n'));
