@@ -3,6 +3,7 @@ import path from 'node:path';
 import react from '@vitejs/plugin-react';
 import type { ConfigEnv, UserConfig } from 'vite';
 
+import { createCompileHintPlugin } from './compileHintPlugin.mjs';
 import { createWorkletsPlugin } from './workletsPlugin.mjs';
 
 const rootDirectory = path.dirname(import.meta.dirname);
@@ -27,7 +28,7 @@ export function createViteConfig({ mode }: ConfigEnv): UserConfig {
     envDir: rootDirectory,
     envPrefix: 'INKSPRIG_',
     publicDir: path.join(rootDirectory, 'public'),
-    plugins: [createWorkletsPlugin(), react()],
+    plugins: [createWorkletsPlugin(), react(), createCompileHintPlugin()],
     define: {
       global: 'globalThis',
       'process.env': JSON.stringify({ NODE_ENV: mode }),

@@ -13,7 +13,7 @@ export function SceneSurface({
   liveOverlay,
   liveStroke,
 }: SceneViewProps) {
-  const canvasRef = useRef<HTMLCanvasElement>(null);
+  const containerRef = useRef<HTMLDivElement>(null);
   const contentRef = useRef({ scene, overlay });
   const requestDrawRef = useRef<() => void>(undefined);
 
@@ -23,10 +23,10 @@ export function SceneSurface({
   }, [scene, overlay]);
 
   useLayoutEffect(() => {
-    if (!canvasRef.current) {
+    if (!containerRef.current) {
       return undefined;
     }
-    const renderLoop = createRenderLoop(canvasRef.current, () => ({
+    const renderLoop = createRenderLoop(containerRef.current, () => ({
       ...contentRef.current,
       viewport: viewport.get(),
       liveOverlay: liveOverlay.get(),
@@ -46,12 +46,11 @@ export function SceneSurface({
   }, [viewport, liveOverlay, liveStroke]);
 
   return (
-    <canvas
-      ref={canvasRef}
-      width={0}
+    <div
+      ref={containerRef}
       data-testid="scene-view"
       aria-hidden
-      style={{ position: 'absolute' }}
+      style={{ position: 'absolute', inset: 0 }}
     />
   );
 }

@@ -1,17 +1,17 @@
 import type { Scene } from '../../model/types';
+import { acquireContext, releaseContext, resizeCanvas } from './canvasPool.web';
 import { createCompositor } from './createCompositor.web';
 import type { CompositorInput } from './createSourceCache';
 
-/** Draws on `canvas` at most once per animation frame, and keeps its pixels the size of its parent. */
+/** Fills `container` with a canvas, and draws at most once per animation frame. */
 export function createRenderLoop(
-  canvas: HTMLCanvasElement,
+  container: HTMLElement,
   getInput: () => CompositorInput,
 ) {
-  const context = canvas.getContext('2d', { alpha: false });
-  const container = canvas.parentElement;
-  if (!context || !container) {
-    throw new Error('canvas has no 2D context or no parent element');
-  }
+  const context = acquireContext();
+  const { canvas } = context;
+  container.append(canvas);
+  let hasSize = false;
   let compositor = createCompositor();
   let frameRequestId: number | undefined;
   let needsDraw = true;
@@ -19,7 +19,7 @@ export function createRenderLoop(
 
   const renderFrame = () => {
     frameRequestId = undefined;
-    if (canvas.width === 0) {
+    if (!hasSize) {
       return;
     }
     const startTime = performance.now();
@@ -36,14 +36,10 @@ export function createRenderLoop(
     needsDraw = true;
     frameRequestId ??= requestAnimationFrame(renderFrame);
   };
-  const resizeCanvas = () => {
-    const width = Math.ceil(container.clientWidth * devicePixelRatio);
-    const height = Math.ceil(container.clientHeight * devicePixelRatio);
-    Object.assign(canvas.style, {
-      width: `${width / devicePixelRatio}px`,
-      height: `${height / devicePixelRatio}px`,
-    });
-    Object.assign(canvas, { width, height });
+  const handleResize = () => {
+    const { clientWidth: width, clientHeight: height } = container;
+    hasSize = width > 0 && height > 0;
+    resizeCanvas(canvas, { width, height });
     // Resizing clears the canvas, so it is drawn again before the browser paints.
     cancelAnimationFrame(frameRequestId ?? 0);
     compositor.invalidateCanvas();
@@ -57,7 +53,7 @@ export function createRenderLoop(
     matchMedia(`(resolution: ${devicePixelRatio}dppx)`).addEventListener(
       'change',
       () => {
-        resizeCanvas();
+        handleResize();
         observePixelRatio();
       },
       { once: true, signal },
@@ -73,7 +69,7 @@ export function createRenderLoop(
     },
     { signal },
   );
-  const resizeObserver = new ResizeObserver(resizeCanvas);
+  const resizeObserver = new ResizeObserver(handleResize);
   resizeObserver.observe(container);
 
   return {
@@ -83,7 +79,7 @@ export function createRenderLoop(
       resizeObserver.disconnect();
       cancelAnimationFrame(frameRequestId ?? 0);
       compositor.dispose();
-      canvas.width = 0;
+      releaseContext(context);
     },
   };
 }

@@ -67,6 +67,7 @@ export function createTileStore() {
     ): void {
       const getX = (x: number) => Math.round(x * transform.zoom) + transform.x;
       const getY = (y: number) => Math.round(y * transform.zoom) + transform.y;
+      context.imageSmoothingEnabled = transform.zoom !== 1;
       for (const { rect, bitmap } of tiles.values()) {
         if (rectsIntersect(rect, area)) {
           const left = getX(rect.x);

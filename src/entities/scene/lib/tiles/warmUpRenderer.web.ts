@@ -1,29 +1,38 @@
-import type { MapTree } from '@abstract/records/tree';
+import { createMapTree, type MapTree } from '@abstract/records/tree';
+import { yieldToEventLoop } from '@shared/lib/yieldToEventLoop';
 
 import { buildScene } from '../buildScene';
 import { listSceneDrawables } from '../drawables/sceneDrawables';
 import { ORIGIN } from '../geometry/points';
 import { createCenteredRect } from '../geometry/rects';
-import { getNodeStyle } from '../layout/nodeStyles';
 import { getPaper } from '../shapes/paper';
 import type { TextEngine } from '../text/types';
+import { preallocateCanvas } from './canvasPool.web';
 import type { LayerSource } from './createDamageTracker';
 import { createTileGrid } from './createTileGrid.web';
 
 const ZOOM_LEVELS = [1, 0.8, 0.6, 0.5, 0.4, 0.3, 0.25, 0.25, 0.25, 1];
+/** Layout and shapes cost little per call, and need more calls to be optimized. */
+const SCENES_PER_ZOOM_LEVEL = 5;
 const TIME_SLICE_MS = 6;
 
-/** Shapes words that are not cached yet, by rotating each label by `offset`. */
-function shapeNewWords(
+/** Each `index` gives labels, a layout and shapes that are not cached yet. */
+function buildSceneVariant(
   tree: MapTree,
   textEngine: TextEngine,
-  offset: number,
-): void {
-  for (const { record, depth } of tree.nodes) {
-    const characters = [...record.text.replace(/\s/g, '')];
-    characters.push(' ', ...characters.splice(0, offset));
-    textEngine.shapeText(characters.join(''), getNodeStyle(depth));
-  }
+  index: number,
+) {
+  const varyText = (text: string) => text.replace(/\s|$/g, `${index}$&`);
+  return buildScene(
+    createMapTree(tree, { map: { ...tree.map, wobble: 20 + index } }),
+    {
+      ...textEngine,
+      key: `warmUp${index}`,
+      measureText: (text, style) =>
+        textEngine.measureText(varyText(text), style),
+      shapeText: (text, style) => textEngine.shapeText(varyText(text), style),
+    },
+  );
 }
 
 /**
@@ -36,29 +45,36 @@ export async function warmUpRenderer(
   textEngine: TextEngine,
   signal: AbortSignal,
 ): Promise<void> {
-  for (const [index, zoom] of ZOOM_LEVELS.entries()) {
-    // Another wobble gives shapes that are not cached yet.
-    const map = { ...tree.map, wobble: tree.map.wobble - index };
-    const scene = buildScene({ ...tree, map }, textEngine);
-    const source: LayerSource = region => ({
-      paper: getPaper(map, zoom),
-      drawables: listSceneDrawables(scene, region),
-    });
-    const area =
-      zoom === 1
-        ? createCenteredRect(ORIGIN, { width: innerWidth, height: innerHeight })
-        : scene.bounds;
-    const grid = createTileGrid(zoom * devicePixelRatio);
-    do {
-      await new Promise(resolve => setTimeout(resolve));
-    } while (
-      !signal.aborted &&
-      !grid.updateTiles(area, source, performance.now() + TIME_SLICE_MS)
-    );
-    grid.dispose();
-    if (signal.aborted) {
-      return;
+  const windowSize = { width: innerWidth, height: innerHeight };
+  if (!signal.aborted) {
+    preallocateCanvas(windowSize);
+  }
+  const sceneCount = ZOOM_LEVELS.length * SCENES_PER_ZOOM_LEVEL;
+  for (let index = 0; index < sceneCount && !signal.aborted; index++) {
+    const scene = buildSceneVariant(tree, textEngine, index);
+    const zoom = ZOOM_LEVELS[index / SCENES_PER_ZOOM_LEVEL];
+    if (zoom === undefined) {
+      listSceneDrawables(scene, scene.bounds).forEach(drawable =>
+        drawable.createShapes(),
+      );
+    } else {
+      const source: LayerSource = region => ({
+        paper: getPaper(tree.map, zoom),
+        drawables: listSceneDrawables(scene, region),
+      });
+      const area =
+        zoom === 1 ? createCenteredRect(ORIGIN, windowSize) : scene.bounds;
+      const grid = createTileGrid(zoom * devicePixelRatio);
+      // The last pass uses the large blocks of a first frame.
+      const timeSliceMs = index > 0 && zoom === 1 ? Infinity : TIME_SLICE_MS;
+      while (
+        !signal.aborted &&
+        !grid.updateTiles(area, source, performance.now() + timeSliceMs)
+      ) {
+        await yieldToEventLoop();
+      }
+      grid.dispose();
     }
-    shapeNewWords(tree, textEngine, index + 1);
+    await yieldToEventLoop();
   }
 }
