@@ -1,6 +1,8 @@
 import { createOutline, getButton, getHeading } from './support/library';
+import { openSeededMap } from './support/openSeededMap';
 import { seedMaps } from './support/seed';
 import { expect, test } from './support/test';
+import { exportMap, openExportSheet } from './support/transfer';
 
 test('the map list reports a failed storage read, and Retry loads it', async ({
   page,
@@ -46,4 +48,19 @@ test('a screen whose module fails to download offers Back and Retry', async ({
   for (const message of pageErrors.splice(0)) {
     expect(message).toContain('dynamically imported module');
   }
+});
+
+test('a PNG export whose worker fails to download says so, and can be repeated', async ({
+  page,
+  context,
+}) => {
+  await context.route('**/pngWorker*', route => route.abort());
+  await openSeededMap(page, 'Trip(Food)');
+  const sheet = await openExportSheet(page);
+
+  await sheet.getByRole('button', { name: 'Export PNG' }).click();
+
+  await expect(page.getByText('The file could not be exported.')).toBeVisible();
+  await context.unrouteAll();
+  expect((await exportMap(page, 'PNG')).name).toBe('Trip.png');
 });

@@ -22,6 +22,8 @@ test('each screen has a URL that survives reload and Back on a sub-path', async 
 
   await page.reload();
   await expect(page.getByText(/^Version \d+\.\d+\.\d+$/)).toBeVisible();
+  // React Navigation sets the title when it starts to listen to the history.
+  await expect(page).toHaveTitle('About – Inksprig');
   await page.goBack();
   await expect(getHeading(page, 'Settings')).toBeVisible();
 

@@ -28,12 +28,14 @@ test('acceptance check 4: a sticker, a note and a stroke follow a 200 px drag @r
     return centers.flatMap(({ x, y }) => [x - origin.x, y - origin.y]);
   };
   await openSeededMap(page, 'Trip(Food)');
-  const start = await panNodeTo(page, 'Food', {
+  let start = await panNodeTo(page, 'Food', {
     x: page.viewportSize().width / 2 + 20,
     y: 260,
   });
   await addSticker(page, 'Star', offsetPoint(start, 20, 55));
   await addNote(page, 'Book', offsetPoint(start, 40, -90));
+  // The view pans if a banner would cover the note.
+  start = await getNodeCenter(page, 'Food');
   await drawStroke(page, offsetPoint(start, 50, 0), offsetPoint(start, 130, 0));
   const offsets = await readOffsets();
   const stickerBox = await getElementBox(page, decorations[0]);

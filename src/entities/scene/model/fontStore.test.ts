@@ -15,8 +15,8 @@ const shapeText = (text, font = 'patrickHand') =>
 const measureText = (text, font = 'patrickHand') =>
   computeWithFonts(() => getTextEngine(font).measureText(text, style));
 
-async function listGlyphs(text) {
-  return (await shapeText(text))
+async function listGlyphs(text, font = 'patrickHand') {
+  return (await shapeText(text, font))
     .flatMap(line => line.runs)
     .flatMap(({ fontId, glyphIds, coordinates }) =>
       glyphIds.map((glyphId, index) => ({
@@ -133,4 +133,30 @@ describe('text engine', () => {
       }
     },
   );
+});
+
+describe.each(MAP_FONTS)('words shaped together in %s', font => {
+  const words = [
+    'office',
+    'AVATAR',
+    'Wörter,',
+    'Привет',
+    '東京Tower',
+    'a\u2BFFb',
+    '1.',
+  ];
+
+  it('equal the words shaped as paragraphs', async () => {
+    await shapeText(words.join(' '), font);
+    for (const word of words) {
+      // A carriage return selects the paragraph shaper.
+      const expectedGlyphs = await listGlyphs(`\r${word}`, font);
+      expect(await listGlyphs(word, font)).toEqual(
+        expectedGlyphs.map(glyph => ({
+          ...glyph,
+          x: expect.closeTo(glyph.x, 0),
+        })),
+      );
+    }
+  });
 });

@@ -34,8 +34,10 @@ export function createLiveStrokeDrawable(stroke: LiveStroke): Drawable {
     bounds: inflateRect(getBoundingRect(points), INFLUENCE_RADIUS),
     createShapes: () => ({ foreground: [createStrokeShape(stroke)] }),
     getRegionKey(region) {
-      const lastIndex = segmentBounds.findLastIndex(bounds =>
-        rectsIntersect(bounds, region),
+      const lastIndex = segmentBounds.reduce(
+        (foundIndex, bounds, index) =>
+          rectsIntersect(bounds, region) ? index : foundIndex,
+        -1,
       );
       return lastIndex < 0 ? null : getPrefixKey(lastIndex);
     },

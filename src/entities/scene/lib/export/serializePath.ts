@@ -27,24 +27,29 @@ function appendSpline(tokens: string[], spline: Spline): void {
   let currentX = getUnits(spline, 0);
   let currentY = getUnits(spline, 1);
   tokens.push(formatLength(currentX), formatLength(currentY));
-  if (lastIndex > 0) {
+  if (lastIndex > 2) {
     tokens.push(
-      lastIndex === 2 ? 'l' : 'q',
+      'q',
       formatLength(getUnits(spline, 2) - currentX),
       formatLength(getUnits(spline, 3) - currentY),
     );
   }
-  for (let index = 4; index <= lastIndex; index += 2) {
-    const previousIndex = index === lastIndex ? index : index - 2;
-    const x = (getUnits(spline, previousIndex) + getUnits(spline, index)) >> 1;
-    const y =
-      (getUnits(spline, previousIndex + 1) + getUnits(spline, index + 1)) >> 1;
-    if (index === 6) {
+  for (let index = 2; index < lastIndex; index += 2) {
+    const x = (getUnits(spline, index) + getUnits(spline, index + 2)) >> 1;
+    const y = (getUnits(spline, index + 1) + getUnits(spline, index + 3)) >> 1;
+    if (index === 4) {
       tokens.push('t');
     }
     tokens.push(formatLength(x - currentX), formatLength(y - currentY));
     currentX = x;
     currentY = y;
+  }
+  if (lastIndex > 0) {
+    tokens.push(
+      'l',
+      formatLength(getUnits(spline, lastIndex) - currentX),
+      formatLength(getUnits(spline, lastIndex + 1) - currentY),
+    );
   }
 }
 

@@ -27,7 +27,10 @@ export function tracePath<Sink extends PathSink>(path: Path, sink: Sink): Sink {
             (x + (spline[index + 2] as number)) / 2,
             (y + (spline[index + 3] as number)) / 2,
           );
-        } else if (!startsContour || lastIndex === 0) {
+        } else if (
+          !startsContour ||
+          (lastIndex === 0 && splines.length === 1)
+        ) {
           // A line of zero length gives a single point its round cap.
           sink.lineTo(x, y);
         }

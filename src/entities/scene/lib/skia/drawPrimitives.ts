@@ -36,7 +36,7 @@ export function drawPathData(
       ? Skia.Path.MakeFromSVGString(pathData)
       : createSkiaPath(pathData);
   if (!path) {
-    throw new Error(`Skia cannot parse pathData ${String(pathData)}`);
+    throw new Error(`Skia cannot parse pathData ${JSON.stringify(pathData)}`);
   }
   paints.forEach(paint => canvas.drawPath(path, paint));
   path.dispose();

@@ -48,7 +48,9 @@ export function drawPathData(
       ? canvasKit.Path.MakeFromSVGString(pathData)
       : createCanvasKitPath(pathData);
   if (!path) {
-    throw new Error(`CanvasKit cannot parse pathData ${String(pathData)}`);
+    throw new Error(
+      `CanvasKit cannot parse pathData ${JSON.stringify(pathData)}`,
+    );
   }
   for (const paint of paints) {
     getCanvasKitObject<Canvas>(canvas).drawPath(

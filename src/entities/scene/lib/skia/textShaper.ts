@@ -116,14 +116,15 @@ const shapeWords: TextShaper['shapeWords'] = (segments, fontSize) => {
     maxWidth: UNLIMITED_WIDTH,
     isRightToLeft: false,
   });
-  const baseline = Math.round(paragraph.getLineMetrics()[0]?.baseline ?? 0);
+  const paragraphRuns = listParagraphRuns(paragraph);
+  // The last glyph is a terminator.
+  const lastCoordinates = paragraphRuns.at(-1)?.coordinates ?? [];
+  const baseline = lastCoordinates[lastCoordinates.length - 1] ?? 0;
   const byteSegments = listByteSegments(segments);
   const words: ShapedLine[] = [];
   let runs: GlyphRun[] = [];
   let wordX: number | undefined;
-  for (const { byteOffsets, glyphIds, coordinates } of listParagraphRuns(
-    paragraph,
-  )) {
+  for (const { byteOffsets, glyphIds, coordinates } of paragraphRuns) {
     let run: GlyphRun | undefined;
     for (let index = 0; index < glyphIds.length; index++) {
       const segment = byteSegments[byteOffsets[index] as number];

@@ -8,6 +8,7 @@ const WORD_CACHE_CAPACITY = 3_000;
 const WORD_BATCH_SIZE = 128;
 const WORD_PATTERN = /[^ \u3000\n]+/g;
 const TOKEN_PATTERN = /[^ \u3000\n]+|[ \u3000]/g;
+const EMPTY_WORD: ShapedLine = { width: 0, runs: [] };
 
 function appendWord(line: ShapedLine, word: ShapedLine, scale: number): void {
   for (const wordRun of word.runs) {
@@ -45,10 +46,7 @@ export function createLineShaper(
       const words = newWords.splice(0, WORD_BATCH_SIZE);
       const shapedWords = shapeWords(words);
       words.forEach((word, index) =>
-        wordCache.getOrCreate(
-          word,
-          () => shapedWords[index] ?? { width: 0, runs: [] },
-        ),
+        wordCache.getOrCreate(word, () => shapedWords[index] ?? EMPTY_WORD),
       );
     }
   };
@@ -63,7 +61,7 @@ export function createLineShaper(
       let word = wordCache.get(token);
       if (!word) {
         cacheWords(text);
-        word = wordCache.get(token) as ShapedLine;
+        word = wordCache.get(token) ?? EMPTY_WORD;
       }
       appendWord(line, word, fontSize / WORD_FONT_SIZE);
     }

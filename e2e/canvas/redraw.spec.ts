@@ -1,0 +1,103 @@
+import {
+  addNode,
+  addNote,
+  drawStroke,
+  editNode,
+  getNodeCenter,
+  panNodeTo,
+  pressKeys,
+  selectNode,
+  tapButton,
+  waitForCanvas,
+} from '../support/canvas';
+import { listDifferentPixels, rasterizeImage } from '../support/images';
+import { createOutline, getButton } from '../support/library';
+import { openSeededMap } from '../support/openSeededMap';
+import { dragPointer, offsetPoint } from '../support/pointer';
+import { seedMaps } from '../support/seed';
+import { expect, test } from '../support/test';
+
+/** Skia antialiases a curve slightly differently where a block clips it. */
+const INK_TOLERANCE = 70;
+
+test.use({ deviceScaleFactor: 1.25, viewport: { width: 900, height: 640 } });
+
+const getCanvas = page => page.getByTestId('scene-view').locator('canvas');
+
+async function readCanvas(page) {
+  await waitForCanvas(page);
+  const dataUrl = await getCanvas(page).evaluate(canvas => canvas.toDataURL());
+  const content = Buffer.from(dataUrl.split(',')[1], 'base64');
+  return rasterizeImage(page, { name: 'canvas.png', content });
+}
+
+/** Returns the pixels once two reads agree, which is after any zoom has settled. */
+async function readSettledCanvas(page) {
+  let image = await readCanvas(page);
+  await expect(async () => {
+    const previousImage = image;
+    image = await readCanvas(page);
+    expect(image.ink.equals(previousImage.ink)).toBe(true);
+  }).toPass();
+  return image;
+}
+
+async function expectRedrawToMatch(page, stepName) {
+  const image = await readSettledCanvas(page);
+  // The renderer discards every cached pixel on this event.
+  await getCanvas(page).dispatchEvent('contextrestored');
+  const expectedImage = await readSettledCanvas(page);
+  expect(
+    listDifferentPixels(image, expectedImage, INK_TOLERANCE).slice(0, 5),
+    stepName,
+  ).toEqual([]);
+}
+
+test('partial redraws leave the picture of a complete one', async ({
+  page,
+}) => {
+  await openSeededMap(
+    page,
+    'Trip(Food(Ramen Sushi Tea) Stay(Hotel Inn) Sights)',
+  );
+  const steps = {
+    add: () => addNode(page, 'Food', 'Street stalls'),
+    edit: () => editNode(page, 'Food', 'Food and drink'),
+    undo: () => pressKeys(page, 'Control+z'),
+    select: () => selectNode(page, 'Hotel'),
+    stroke: () => drawStroke(page, { x: 150, y: 150 }, { x: 700, y: 420 }),
+    note: () => addNote(page, 'Book early', { x: 450, y: 180 }),
+    async drag() {
+      const start = await getNodeCenter(page, 'Sights');
+      await dragPointer(page, start, offsetPoint(start, 10, 90));
+    },
+    async offscreenEdit() {
+      const center = await getNodeCenter(page, 'Trip');
+      await selectNode(page, 'Trip');
+      await panNodeTo(page, 'Trip', { x: 20, y: 620 });
+      await pressKeys(page, 'Control+z');
+      await panNodeTo(page, 'Trip', center);
+    },
+    zoom: () => pressKeys(page, 'Control+- Control+-'),
+  };
+
+  for (const [stepName, runStep] of Object.entries(steps)) {
+    await runStep();
+    await expectRedrawToMatch(page, stepName);
+  }
+});
+
+test('a map shows nothing of the one opened before it', async ({ page }) => {
+  await seedMaps(page, [
+    { root: createOutline('Trip', ['Food', 'Stay', 'Sights']) },
+    { root: createOutline('Plan') },
+  ]);
+  await page.goto('/?screen=maps');
+  await getButton(page, 'Trip').click();
+  await waitForCanvas(page);
+  await tapButton(page, 'Back');
+
+  await getButton(page, 'Plan').click();
+
+  await expectRedrawToMatch(page, 'open');
+});
