@@ -15,12 +15,9 @@ import { focusCanvas, getFocusScope } from '../lib/focusScope.web';
 import { listenForFocusChanges } from './listenForFocusChanges.web';
 
 /** Returns the keyboard focus to the canvas whenever no other control needs it. */
-export function useCanvasFocus(
-  isScreenFocused: boolean,
-  hasIdleInput: boolean,
-): void {
+export function useCanvasFocus(isEnabled: boolean): void {
   const store = useAppStore();
-  const isActive = !useAppSelector(selectIsOutlineOpen) && isScreenFocused;
+  const isActive = !useAppSelector(selectIsOutlineOpen) && isEnabled;
   const isFindOpen = useAppSelector(selectIsFindOpen);
   const dialog = useAppSelector(selectDialog);
   const isStudying = useAppSelector(selectIsStudying);
@@ -39,7 +36,7 @@ export function useCanvasFocus(
     if (isActive && document.activeElement === document.body) {
       focusCanvas();
     }
-  }, [isActive, hasIdleInput, isFindOpen, dialog]);
+  }, [isActive, isFindOpen, dialog]);
 
   // A chosen tool is applied on the canvas; an open picker needs the focus itself.
   useEffect(() => {

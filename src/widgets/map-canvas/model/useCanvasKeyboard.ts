@@ -9,7 +9,7 @@ import { useAppDispatch } from '@shared/lib/store/hooks';
 import { isWindowFocused } from '../lib/isWindowFocused';
 
 /** Android's Back key leaves the active mode before it leaves the screen. */
-export function useCanvasKeyboard(_hasIdleInput: boolean): void {
+export function useCanvasKeyboard(_isPainted: boolean): void {
   const dispatch = useAppDispatch();
   const isScreenFocused = useIsScreenFocused();
 

@@ -12,10 +12,10 @@ import {
 import { handleKeyPress } from './handleKeyPress';
 import { useCanvasFocus } from './useCanvasFocus.web';
 
-export function useCanvasKeyboard(hasIdleInput: boolean): void {
+export function useCanvasKeyboard(isPainted: boolean): void {
   const dispatch = useAppDispatch();
   const isScreenFocused = useIsScreenFocused();
-  useCanvasFocus(isScreenFocused, hasIdleInput);
+  useCanvasFocus(isScreenFocused && isPainted);
 
   useLayoutEffect(() => {
     if (!isScreenFocused) {

@@ -38,8 +38,9 @@ export function CanvasFrame({ children, ...inputProps }: Props) {
     selectIsOutlineOpen(state) ? null : selectCanvasTree(state),
   );
   const isScreenFocused = useIsScreenFocused();
-  const hasIdleInput = !!useValueAfterPaint(hasHardwareKeyboard());
-  useCanvasKeyboard(hasIdleInput);
+  // Moving the focus forces a layout, which would delay the first frame.
+  const isPainted = useValueAfterPaint(true) ?? false;
+  useCanvasKeyboard(isPainted);
 
   return (
     <View
@@ -53,7 +54,11 @@ export function CanvasFrame({ children, ...inputProps }: Props) {
       {tree && isScreenFocused && <StatusBar barStyle="dark-content" />}
       {children}
       {tree && (
-        <CanvasInput tree={tree} hasIdleInput={hasIdleInput} {...inputProps} />
+        <CanvasInput
+          tree={tree}
+          hasIdleInput={isPainted && hasHardwareKeyboard()}
+          {...inputProps}
+        />
       )}
     </View>
   );
