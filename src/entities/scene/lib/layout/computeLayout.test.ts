@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { MAP_LAYOUTS } from '@abstract/records/constants';
-import { MAX_NODE_DEPTH } from '@abstract/records/limits';
+import { MAX_NODE_COUNT } from '@abstract/records/limits';
 import { listSubtreeNodes } from '@abstract/records/tree';
 
 import {
@@ -10,6 +10,7 @@ import {
   listFanNodes,
 } from '../../testing/createTestTree';
 import { treeArbitrary } from '../../testing/treeArbitrary';
+import { buildScene } from '../buildScene';
 import { subtractPoints } from '../geometry/points';
 import { getDistanceToPolyline } from '../geometry/polylines';
 import {
@@ -204,15 +205,15 @@ describe('computeLayout', () => {
     ]);
   });
 
-  it('lays out a chain of MAX_NODE_DEPTH nodes', () => {
-    const nodes = [
-      {},
-      ...Array.from({ length: MAX_NODE_DEPTH }, (_, index) => ({
-        parentId: `n${index}`,
-      })),
-    ];
-    expect(layOutTree(createTestTree({ nodes }))).toHaveLength(
-      MAX_NODE_DEPTH + 1,
+  it('lays out a chain of MAX_NODE_COUNT nodes without a stack overflow', () => {
+    const nodes = Array.from({ length: MAX_NODE_COUNT }, (_, index) => ({
+      parentId: index === 0 ? null : `n${index - 1}`,
+    }));
+    const { root, nodesById } = buildScene(
+      createTestTree({ nodes }),
+      estimatedTextEngine,
     );
+    const leaf = nodesById.get(`n${MAX_NODE_COUNT - 1}`);
+    expect(leaf.x + leaf.width).toBe(root.x + root.subtreeBounds.width);
   });
 });

@@ -2,11 +2,11 @@ import type { MapTree, TreeNode } from '@abstract/records/tree';
 
 import type { SceneNode } from '../../model/types';
 import { extendRect } from '../geometry/rects';
+import type { TextEngine } from '../text/types';
 import { assignTrunkOffsets, getConnectorBounds } from './connectorRoutes';
-import { type MeasureContext, measureSubtree } from './measureSubtree';
+import { measureTree } from './measureTree';
 import type { ChildPosition } from './subtreeMetrics';
 
-type MeasureText = MeasureContext['measureText'];
 type LayoutNode = SceneNode & {
   crossOffset: number;
   childPositions: readonly ChildPosition[];
@@ -23,11 +23,6 @@ const CHILDREN_PROPERTY = {
     return (this.childNodes ??= createChildNodes(this));
   },
 };
-
-const metricsCaches = new WeakMap<
-  MeasureText,
-  MeasureContext['metricsCache']
->();
 
 function createNode(
   treeNode: TreeNode,
@@ -92,14 +87,9 @@ function createChildNodes(parent: LayoutNode): LayoutNode[] {
  */
 export function computeLayout(
   tree: MapTree,
-  measureText: MeasureText,
+  measureText: TextEngine['measureText'],
 ): SceneNode {
-  const metricsCache = metricsCaches.get(measureText) ?? new WeakMap();
-  metricsCaches.set(measureText, metricsCache);
-  const metrics = measureSubtree(tree.root.subtree, 0, tree.map.layout, {
-    measureText,
-    metricsCache,
-  });
+  const metrics = measureTree(tree.root.subtree, tree.map.layout, measureText);
   const { offsetX, offsetY } = tree.root.record;
   const x = offsetX - metrics.width / 2;
   const y = offsetY - metrics.height / 2;

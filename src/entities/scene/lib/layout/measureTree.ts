@@ -19,15 +19,14 @@ import {
   type SubtreeMetrics,
 } from './subtreeMetrics';
 
-export type MeasureContext = {
-  measureText: TextEngine['measureText'];
-  /** Valid only for `measureText`. */
-  metricsCache: WeakMap<Subtree, SubtreeMetrics>;
-};
+type MeasureText = TextEngine['measureText'];
+type MetricsCache = WeakMap<Subtree, SubtreeMetrics>;
 
 const EMPTY_LABEL_WIDTH_IN_EM = 2;
 const BALANCED_DIRECTIONS: GrowthDirection[] = ['right', 'left'];
 const NO_CHILDREN: readonly ChildPosition[] = [];
+
+const metricsCaches = new WeakMap<MeasureText, MetricsCache>();
 
 function getDirection(
   layout: MapLayout,
@@ -53,52 +52,30 @@ function addCollapseBadge(metrics: SubtreeMetrics, depth: number): void {
   extendEdges(metrics, x, y, x + width, y + height);
 }
 
-function addChildren(
-  parent: SubtreeMetrics,
-  depth: number,
-  context: MeasureContext,
-): void {
-  const children = parent.subtree.children.map(child => ({
-    metrics: measureSubtree(
-      child,
-      depth + 1,
-      getDirection(parent.layout, child.record.side),
-      context,
-    ),
-    x: 0,
-    y: 0,
-    crossOffset: 0,
-  }));
-  parent.children = children;
+function positionChildren(parent: SubtreeMetrics, isRoot: boolean): void {
   if (parent.layout !== 'balanced') {
-    positionSiblings(parent, children, depth === 0);
+    positionSiblings(parent, parent.children, isRoot);
     return;
   }
   for (const direction of BALANCED_DIRECTIONS) {
     positionSiblings(
       parent,
-      children.filter(({ metrics }) => metrics.direction === direction),
-      true,
+      parent.children.filter(({ metrics }) => metrics.direction === direction),
+      isRoot,
     );
   }
 }
 
-/** Measures the parts of `subtree` that are not cached for this `depth` and `layout`. */
-export function measureSubtree(
+/** Returns the metrics of `subtree` without its children. */
+function measureNode(
   subtree: Subtree,
   depth: number,
   layout: MapLayout,
-  context: MeasureContext,
+  measureText: MeasureText,
 ): SubtreeMetrics {
   const style = getNodeStyle(depth);
-  const cached = context.metricsCache.get(subtree);
-  if (cached?.style === style && cached.layout === layout) {
-    return cached;
-  }
   const { text, collapsed } = subtree.record;
-  const labelSize = text
-    ? context.measureText(text, style)
-    : getEmptyLabelSize(style);
+  const labelSize = text ? measureText(text, style) : getEmptyLabelSize(style);
   const width = getBoxWidth(labelSize, depth);
   const height = getBoxHeight(labelSize, depth);
   const direction = getDirection(layout, 'R');
@@ -122,9 +99,56 @@ export function measureSubtree(
     metrics.extentBefore = getUnderlineOffset(metrics);
     metrics.extentAfter = height - metrics.extentBefore;
   }
-  if (subtree.descendantCount > 0) {
-    (collapsed ? addCollapseBadge : addChildren)(metrics, depth, context);
+  if (collapsed && subtree.descendantCount > 0) {
+    addCollapseBadge(metrics, depth);
   }
-  context.metricsCache.set(subtree, metrics);
   return metrics;
+}
+
+/**
+ * Measures the subtrees of `root` that are not cached. It does not recurse,
+ * because a sync merge can make a tree deeper than `MAX_NODE_DEPTH`.
+ */
+export function measureTree(
+  root: Subtree,
+  rootLayout: MapLayout,
+  measureText: MeasureText,
+): SubtreeMetrics {
+  const cache: MetricsCache = metricsCaches.get(measureText) ?? new WeakMap();
+  metricsCaches.set(measureText, cache);
+  const pendingParents: { metrics: SubtreeMetrics; depth: number }[] = [];
+
+  const visitSubtree = (subtree: Subtree, depth: number, layout: MapLayout) => {
+    const cached = cache.get(subtree);
+    if (cached?.layout === layout && cached.style === getNodeStyle(depth)) {
+      return cached;
+    }
+    const metrics = measureNode(subtree, depth, layout, measureText);
+    if (subtree.visibleNodeCount > 1) {
+      pendingParents.push({ metrics, depth });
+    } else {
+      cache.set(subtree, metrics);
+    }
+    return metrics;
+  };
+
+  const rootMetrics = visitSubtree(root, 0, rootLayout);
+  // The iteration also visits the parents that it adds.
+  for (const { metrics, depth } of pendingParents) {
+    metrics.children = metrics.subtree.children.map(child => ({
+      metrics: visitSubtree(
+        child,
+        depth + 1,
+        getDirection(metrics.layout, child.record.side),
+      ),
+      x: 0,
+      y: 0,
+      crossOffset: 0,
+    }));
+  }
+  for (const { metrics, depth } of pendingParents.reverse()) {
+    positionChildren(metrics, depth === 0);
+    cache.set(metrics.subtree, metrics);
+  }
+  return rootMetrics;
 }
