@@ -1,35 +1,34 @@
 import { findPartitionIndex } from '@shared/lib/findPartitionIndex';
 
-type Comparator<Item> = (first: Item, second: Item) => number;
-
 const NO_ITEMS: readonly never[] = [];
 
-function insertItem<Item>(
-  items: Item[],
-  newItem: Item,
-  compare: Comparator<Item>,
-): void {
-  const index = findPartitionIndex(
-    items.length,
-    itemIndex => compare(items[itemIndex] as Item, newItem) < 0,
-  );
-  items.splice(index, 0, newItem);
-}
-
-/** Returns `sortedItems` and `newItems` in the order of `compare`. Mutates both. */
+/**
+ * Merges `newItems` into a copy of `sortedItems` in the order of `compare`.
+ * Sorts `newItems` in place.
+ */
 export function insertSorted<Item>(
-  sortedItems: Item[] | undefined,
+  sortedItems: readonly Item[] | undefined,
   newItems: Item[] | null,
-  compare: Comparator<Item>,
+  compare: (first: Item, second: Item) => number,
 ): readonly Item[] {
   if (!newItems) {
     return sortedItems ?? NO_ITEMS;
   }
+  newItems.sort(compare);
   if (!sortedItems?.length) {
-    return newItems.sort(compare);
+    return newItems;
   }
+  const items: Item[] = [];
+  let copiedCount = 0;
   for (const newItem of newItems) {
-    insertItem(sortedItems, newItem, compare);
+    const precedingCount = findPartitionIndex(
+      sortedItems.length,
+      index => compare(sortedItems[index] as Item, newItem) < 0,
+    );
+    while (copiedCount < precedingCount) {
+      items.push(sortedItems[copiedCount++] as Item);
+    }
+    items.push(newItem);
   }
-  return sortedItems;
+  return items.concat(sortedItems.slice(copiedCount));
 }
