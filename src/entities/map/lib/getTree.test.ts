@@ -21,6 +21,7 @@ import { shareRecords } from './shareRecords';
 
 const map = { ...createTestDocument().map, id: 'map' };
 const NODE_IDS = [...'abcdefgh', map.id];
+const MAX_COLLECTION_COUNT = 500;
 
 const nodeIdArbitrary = fc.constantFrom(...NODE_IDS);
 const createEntryArbitrary = (collection, fields) =>
@@ -63,6 +64,27 @@ function purgeRecords(document, purgedId) {
     ({ record }) => record.id !== purgedId,
   );
   return shareRecords(document, assembleDocument(document.map, entries));
+}
+
+/**
+ * Collects repeatedly, because a concurrent V8 compilation retains the closure
+ * that it optimizes, and so a tree, until it finishes.
+ */
+async function countRetainedTargets(references) {
+  setFlagsFromString('--expose-gc');
+  const collectGarbage = runInNewContext('gc');
+  let retainedCount = references.length;
+  for (
+    let count = 0;
+    retainedCount > 0 && count < MAX_COLLECTION_COUNT;
+    count++
+  ) {
+    // A WeakRef keeps its target until the current task ends.
+    await new Promise(resolve => setTimeout(resolve));
+    collectGarbage();
+    retainedCount = references.filter(reference => reference.deref()).length;
+  }
+  return retainedCount;
 }
 
 it('derives the result of buildTree through orphans, cycles, root changes and purges', () => {
@@ -120,8 +142,6 @@ it('edits the end of a chain of MAX_NODE_COUNT nodes without a stack overflow', 
 });
 
 it('retains no earlier document or tree', async () => {
-  setFlagsFromString('--expose-gc');
-  const collectGarbage = runInNewContext('gc');
   let document = generateDocument({ nodeCount: 50 });
   const references = Array.from({ length: 20 }, (_, index) => {
     const tree = getTree(document);
@@ -131,10 +151,6 @@ it('retains no earlier document or tree', async () => {
   }).flat();
   const lastTree = getTree(document);
 
-  // A WeakRef keeps its target until the current task ends.
-  await new Promise(resolve => setTimeout(resolve));
-  collectGarbage();
-
-  expect(references.filter(reference => reference.deref()).length).toBe(0);
+  expect(await countRetainedTargets(references)).toBe(0);
   expect(getTree(document)).toBe(lastTree);
 });
