@@ -187,3 +187,41 @@ test('renders a window of a long outline and scrolls it during a drag', async ({
   await expect(getRow(page, 'Row 0')).toBeInViewport();
   await expect(getRow(page, 'Row 1')).toHaveCount(0);
 });
+
+test('keeps a found row in view while the rows above it are measured @responsive', async ({
+  page,
+}) => {
+  const createRows = (length, text) =>
+    Array.from({ length }, () => createNode(text));
+  await openTextView(
+    page,
+    createNode(
+      'Root',
+      ...createRows(60, 'Short'),
+      ...createRows(30, 'One\nTwo\nThree\nFour'),
+      createNode('Target'),
+    ),
+  );
+  await page.keyboard.press('Control+f');
+  await page.getByRole('searchbox', { name: 'Find in map' }).fill('Target');
+
+  await expect(getRow(page, 'Root')).toHaveCount(0);
+  // An unmeasured row overlaps the next one, and unrendered rows leave a gap.
+  const areRowsAdjacent = () =>
+    getList(page)
+      .getByRole('listitem')
+      .evaluateAll(rows => {
+        const rects = rows.map(row => row.getBoundingClientRect());
+        return rects
+          .slice(1)
+          .every(({ top }, index) => Math.abs(top - rects[index].bottom) < 1);
+      });
+  await expect.poll(areRowsAdjacent).toBe(true);
+  await expect(getRow(page, 'Target')).toBeInViewport();
+
+  await getRow(page, 'Target').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, -1500);
+    await expect(getRow(page, 'Root')).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+});

@@ -63,6 +63,7 @@ export function useVirtualRows(tree: MapTree | null) {
 
   return {
     ...rowLayout,
+    heightsByNodeId,
     size,
     firstIndex: rowLayout.findRowIndex(steppedOffset - OVERSCAN_HEIGHT),
     lastIndex: rowLayout.findRowIndex(
