@@ -1,6 +1,7 @@
+import { MAX_NODE_DEPTH } from '@abstract/records/limits';
 import { entitlementReducer } from '@entities/entitlement/model/entitlementSlice';
 import { setLapsedEntitlement } from '@entities/entitlement/testing/setLapsedEntitlement';
-import { selectTree } from '@entities/map/model/documentSlice';
+import { documentActions, selectTree } from '@entities/map/model/documentSlice';
 import { undoEdit } from '@entities/map/model/history/historyThunks';
 import { createMap } from '@entities/map/model/openMapThunks';
 import { createTestStore } from '@entities/map/testing/createTestStore';
@@ -179,6 +180,30 @@ it('leaves the clipboard and the map unchanged when the root is cut', async () =
   expect(await clipboard.readText()).toBe('');
   expect(listRows()).toHaveLength(6);
 });
+
+it.each([MAX_NODE_DEPTH, MAX_NODE_DEPTH + 1, 10_000])(
+  'keeps every node of a merged subtree of %d levels after a cut and a paste',
+  async levelCount => {
+    const { store, runThunk, getTree, findNodes } = await createHarness();
+    const [{ record }] = findNodes('Gear');
+    const entries = Array.from({ length: levelCount - 1 }, (_, index) => ({
+      collection: 'nodes',
+      record: {
+        ...record,
+        id: `n${index}`,
+        parentId: index === 0 ? record.id : `n${index - 1}`,
+      },
+    }));
+    store.dispatch(
+      documentActions.writeEntries({ mapId: record.mapId, entries }),
+    );
+    const expectedCount = getTree().root.descendantCount;
+
+    await runThunk(cutNode, 'Gear');
+    await runThunk(pasteIntoNode, 'Trip');
+    expect(getTree().root.descendantCount).toBe(expectedCount);
+  },
+);
 
 it('cuts and pastes when the system clipboard rejects access', async () => {
   const { clipboard, runThunk, findNodes } = await createHarness();

@@ -1,6 +1,11 @@
+import { MAX_NODE_DEPTH } from '@abstract/records/limits';
+import type { TreeNode } from '@abstract/records/tree';
 import { deleteNode } from '@entities/map/model/commands/nodeCommands';
 import { selectTree } from '@entities/map/model/documentSlice';
-import { executeCommand } from '@entities/map/model/executeCommand';
+import {
+  executeCommand,
+  reportRejection,
+} from '@entities/map/model/executeCommand';
 import { selectionActions } from '@entities/map/model/selectionSlice';
 import { i18n } from '@shared/lib/i18n/i18n';
 import { serializeIndentedText } from '@shared/lib/outline/text/serializeIndentedText';
@@ -14,7 +19,12 @@ import { pasteContent } from './pasteContent';
 
 export type ClipboardOperation = 'copy' | 'cut';
 
-/** Returns the subtree's clipboard content, or `null` when a cut is rejected. */
+/** Only a sync merge creates such a subtree, and every paste would reject it. */
+function exceedsDepthLimit({ parent, subtree }: TreeNode): boolean {
+  return subtree.levelCount - (parent ? 0 : 1) > MAX_NODE_DEPTH;
+}
+
+/** Returns the subtree's clipboard content, or `null` when `operation` is rejected. */
 export function captureNode(
   nodeId: string,
   operation: ClipboardOperation,
@@ -23,6 +33,10 @@ export function captureNode(
     const tree = selectTree(getState());
     const node = tree?.nodesById.get(nodeId);
     if (!tree || !node) {
+      return null;
+    }
+    if (exceedsDepthLimit(node)) {
+      dispatch(reportRejection('nodeDepthLimit'));
       return null;
     }
     const content = {
