@@ -7,11 +7,12 @@ function getAnchorPoint(node: SceneNode): Point {
   return node.parent ? getInputPort(node) : getRectCenter(node);
 }
 
-function findVisibleNode(scene: Scene, { id, parent }: SceneNode): SceneNode {
-  return (
-    scene.nodesById.get(id) ??
-    (parent ? findVisibleNode(scene, parent) : scene.root)
-  );
+function findVisibleNode(scene: Scene, previousNode: SceneNode): SceneNode {
+  let node = previousNode;
+  while (node.parent && !scene.nodesById.has(node.id)) {
+    node = node.parent;
+  }
+  return scene.nodesById.get(node.id) ?? scene.root;
 }
 
 /**

@@ -20,7 +20,7 @@ import {
   inflateRect,
   rectsIntersect,
 } from '../geometry/rects';
-import { listSceneNodes } from '../queries/findNodes';
+import { findNearestNode, listSceneNodes } from '../queries/findNodes';
 import { estimatedTextEngine } from '../text/estimatedTextEngine';
 import { computeLayout } from './computeLayout';
 import { getConnector, routeConnector } from './connectorRoutes';
@@ -215,5 +215,7 @@ describe('computeLayout', () => {
     );
     const leaf = nodesById.get(`n${MAX_NODE_COUNT - 1}`);
     expect(leaf.x + leaf.width).toBe(root.x + root.subtreeBounds.width);
+    expect(listSceneNodes(root)).toHaveLength(MAX_NODE_COUNT);
+    expect(findNearestNode({ root }, leaf).id).toBe(leaf.id);
   });
 });

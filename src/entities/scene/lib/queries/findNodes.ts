@@ -9,13 +9,17 @@ export function listSceneNodes(
   isIncluded: NodePredicate = () => true,
 ): SceneNode[] {
   const nodes: SceneNode[] = [];
-  const visitNode = (node: SceneNode) => {
+  // A sync merge can make a tree too deep for recursion.
+  const stack = [root];
+  for (let node = stack.pop(); node; node = stack.pop()) {
     if (isIncluded(node)) {
       nodes.push(node);
-      node.children.forEach(visitNode);
+      const { children } = node;
+      for (let index = children.length - 1; index >= 0; index--) {
+        stack.push(children[index] as SceneNode);
+      }
     }
-  };
-  visitNode(root);
+  }
   return nodes;
 }
 
@@ -42,27 +46,25 @@ export function findNearestNode(
 ): SceneNode {
   let nearestNode = root;
   let minDistance = Infinity;
-  const visitNode = (node: SceneNode) => {
-    if (isExcluded?.(node)) {
-      return;
+  const stack = [{ node: root, lowerBound: 0 }];
+  for (let entry = stack.pop(); entry; entry = stack.pop()) {
+    const { node, lowerBound } = entry;
+    if (lowerBound > minDistance || isExcluded?.(node)) {
+      continue;
     }
     const distance = getDistanceToRect(point, node);
     if (distance <= minDistance) {
       minDistance = distance;
       nearestNode = node;
     }
-    const candidates = node.children
+    node.children
       .map(child => ({
-        child,
+        node: child,
         lowerBound: getDistanceToRect(point, child.subtreeBounds),
       }))
-      .sort((first, second) => first.lowerBound - second.lowerBound);
-    for (const { child, lowerBound } of candidates) {
-      if (lowerBound <= minDistance) {
-        visitNode(child);
-      }
-    }
-  };
-  visitNode(root);
+      .sort((first, second) => first.lowerBound - second.lowerBound)
+      .reverse()
+      .forEach(candidate => stack.push(candidate));
+  }
   return nearestNode;
 }
