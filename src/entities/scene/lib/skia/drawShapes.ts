@@ -20,6 +20,12 @@ type PaintOptions = Pick<
   'strokeWidth' | 'dashPattern' | 'isMultiplied'
 >;
 
+/**
+ * Skia rounds a baseline to a pixel row. This offset keeps it off a tie, which
+ * floating-point error would round differently in two adjacent blocks.
+ */
+const GLYPH_OFFSET = 0.0037;
+
 const paintCache = createCache<SkPaint>(400, paint => paint.dispose());
 
 /** Returns a shared paint, which strokes when `strokeWidth` is set and otherwise fills. */
@@ -66,6 +72,7 @@ function drawPath(canvas: SkCanvas, shape: PathShape, opacity: number): void {
 }
 
 function drawText(canvas: SkCanvas, shape: TextShape, opacity: number): void {
+  const origin = { x: shape.x + GLYPH_OFFSET, y: shape.y + GLYPH_OFFSET };
   for (const run of shape.runs) {
     const paints = [getPaint(shape.color, opacity)];
     const strokeWidth =
@@ -73,7 +80,7 @@ function drawText(canvas: SkCanvas, shape: TextShape, opacity: number): void {
     if (strokeWidth) {
       paints.push(getPaint(shape.color, opacity, { strokeWidth }));
     }
-    drawGlyphRun(canvas, run, shape, paints);
+    drawGlyphRun(canvas, run, origin, paints);
   }
 }
 
