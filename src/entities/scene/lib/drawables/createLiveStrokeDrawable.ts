@@ -8,15 +8,15 @@ import {
 import { createStrokeShape } from '../shapes/decorationShapes';
 import type { Drawable } from '../shapes/types';
 
-/** A new point changes a stroke's outline only within this distance of its end. */
+/** A new point changes an outline only within this distance of the last two segments. */
 const INFLUENCE_RADIUS = 32;
 
 /** A region keeps its key while the stroke grows elsewhere. */
 export function createLiveStrokeDrawable(stroke: LiveStroke): Drawable {
   const points = unpackPoints(stroke.points);
-  const segmentBounds = points.map((point, index) =>
+  const influenceBounds = points.map((_point, index) =>
     inflateRect(
-      getBoundingRect([points[index - 1] ?? point, point]),
+      getBoundingRect(points.slice(Math.max(0, index - 2), index + 1)),
       INFLUENCE_RADIUS,
     ),
   );
@@ -34,7 +34,7 @@ export function createLiveStrokeDrawable(stroke: LiveStroke): Drawable {
     bounds: inflateRect(getBoundingRect(points), INFLUENCE_RADIUS),
     createShapes: () => ({ foreground: [createStrokeShape(stroke)] }),
     getRegionKey(region) {
-      const lastIndex = segmentBounds.reduce(
+      const lastIndex = influenceBounds.reduce(
         (foundIndex, bounds, index) =>
           rectsIntersect(bounds, region) ? index : foundIndex,
         -1,

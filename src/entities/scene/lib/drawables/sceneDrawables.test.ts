@@ -124,16 +124,22 @@ describe('listSceneDrawables', () => {
 });
 
 describe('createLiveStrokeDrawable', () => {
+  const getKey = (points, x) =>
+    createLiveStrokeDrawable({
+      points,
+      strokeTool: 'pen',
+      color: 'ink',
+    }).getRegionKey({ x, y: 0, width: 256, height: 256 });
+
   it('changes the key only in the region where the stroke grows', () => {
-    const getKey = (points, x) =>
-      createLiveStrokeDrawable({
-        points,
-        strokeTool: 'pen',
-        color: 'ink',
-      }).getRegionKey({ x, y: 0, width: 256, height: 256 });
     const points = [10, 10, 400, 10, 600, 10];
     expect(getKey([...points, 700, 50], 0)).toBe(getKey(points, 0));
     expect(getKey([...points, 700, 50], 512)).not.toBe(getKey(points, 512));
     expect(getKey(points, 1024)).toBeNull();
+  });
+
+  it('changes the key along a segment that stops being the tapered end', () => {
+    const points = [10, 10, 400, 10];
+    expect(getKey([...points, 600, 10], 0)).not.toBe(getKey(points, 0));
   });
 });
