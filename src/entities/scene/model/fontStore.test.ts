@@ -2,6 +2,7 @@
 import '../testing/setUpSkia';
 
 import { MAP_FONTS } from '@abstract/records/constants';
+import { MAX_NODE_TEXT_LENGTH } from '@abstract/records/limits';
 import { readFontFile } from '@shared/lib/fonts/readFontFile';
 
 import { createTestTree, listFanNodes } from '../testing/createTestTree';
@@ -159,4 +160,25 @@ describe.each(MAP_FONTS)('words shaped together in %s', font => {
       );
     }
   });
+});
+
+it('shapes many long labels in lines whose glyph count fits in 16 bits', async () => {
+  await shapeText('東京', 'yomogi');
+  const { textShaper } = await import('../lib/skia/textShaper');
+  const shapeWords = jest.spyOn(textShaper, 'shapeWords');
+  const texts = Array.from({ length: 70 }, (_, index) =>
+    String(index).padEnd(MAX_NODE_TEXT_LENGTH, '東京'),
+  );
+
+  getTextEngine('yomogi').prepareTexts(texts);
+
+  const glyphCounts = shapeWords.mock.results.map(
+    ({ value: words }) =>
+      words.flatMap(word => word.runs).flatMap(run => run.glyphIds).length,
+  );
+  shapeWords.mockRestore();
+  expect(Math.max(...glyphCounts)).toBeLessThan(2 ** 15);
+  expect(glyphCounts.reduce((sum, count) => sum + count)).toBe(
+    texts.join('').length,
+  );
 });

@@ -5,10 +5,20 @@ import type { ShapedLine } from './types';
 export const WORD_FONT_SIZE = 100;
 
 const WORD_CACHE_CAPACITY = 3_000;
-const WORD_BATCH_SIZE = 128;
+/** Native Skia reports the glyph count of a run as a signed 16-bit integer. */
+const MAX_BATCH_CHARACTER_COUNT = 1_000;
 const WORD_PATTERN = /[^ \u3000\n]+/g;
 const TOKEN_PATTERN = /[^ \u3000\n]+|[ \u3000]/g;
 const EMPTY_WORD: ShapedLine = { width: 0, runs: [] };
+
+/** A batch ends with the word that reaches `MAX_BATCH_CHARACTER_COUNT`. */
+function getBatchSize(words: string[]): number {
+  let characterCount = 0;
+  const lastIndex = words.findIndex(
+    ({ length }) => (characterCount += length) >= MAX_BATCH_CHARACTER_COUNT,
+  );
+  return lastIndex < 0 ? words.length : lastIndex + 1;
+}
 
 function appendWord(line: ShapedLine, word: ShapedLine, scale: number): void {
   for (const wordRun of word.runs) {
@@ -43,7 +53,7 @@ export function createLineShaper(
       word => !wordCache.get(word),
     );
     while (newWords.length > 0) {
-      const words = newWords.splice(0, WORD_BATCH_SIZE);
+      const words = newWords.splice(0, getBatchSize(newWords));
       const shapedWords = shapeWords(words);
       words.forEach((word, index) =>
         wordCache.getOrCreate(word, () => shapedWords[index] ?? EMPTY_WORD),
