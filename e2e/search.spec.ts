@@ -73,3 +73,22 @@ test('the find bar works by keyboard, and search sees a later edit', async ({
   await searchField.fill('ryokan');
   await expect(getButton(page, 'Ryokan')).toBeVisible();
 });
+
+test('the find bar takes keys before the first frame of a map', async ({
+  page,
+}) => {
+  await seedMaps(page, [trip]);
+  await page.goto('/');
+  await getButton(page, 'Trip').evaluate(card => {
+    window.requestAnimationFrame = () => 0;
+    card.click();
+  });
+  await page.getByTestId('scene-view').waitFor({ state: 'attached' });
+
+  await page.keyboard.press('ControlOrMeta+f');
+  await page.keyboard.type('hotel');
+
+  await expect(
+    page.getByRole('searchbox', { name: 'Find in map' }),
+  ).toHaveValue('hotel');
+});

@@ -2,7 +2,11 @@ import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { selectIsOutlineOpen } from '@entities/editor/model/editorSlice';
+import {
+  selectDialog,
+  selectIsFindOpen,
+  selectIsOutlineOpen,
+} from '@entities/editor/model/editorSlice';
 import { useValueAfterPaint } from '@shared/lib/hooks/useValueAfterPaint';
 import { useAppSelector } from '@shared/lib/store/hooks';
 import type { ViewportController } from '@widgets/map-canvas/model/createViewportController';
@@ -25,8 +29,12 @@ export const EditorWorkspace = memo(function EditorWorkspace({
 }: Props) {
   const isOutlineOpen = useAppSelector(selectIsOutlineOpen);
   const [headerHeight, setHeaderHeight] = useState(0);
-  // The bars take longer to mount than the map takes to draw.
-  const hasBars = useValueAfterPaint(true);
+  // The bars take longer to mount than the map takes to draw. An open find bar
+  // or dialog cannot wait, because its keys would go to the map.
+  const isPainted = useValueAfterPaint(true);
+  const hasBars = useAppSelector(
+    state => isPainted ?? (selectIsFindOpen(state) || !!selectDialog(state)),
+  );
 
   return (
     <>
