@@ -1,4 +1,4 @@
-import { getNode } from './support/canvas';
+import { expectOutline, getNode, submitText } from './support/canvas';
 import { createOutline, getButton, getHeading } from './support/library';
 import { accessStorage, readStoredMaps, seedMaps } from './support/seed';
 import { expect, test } from './support/test';
@@ -97,4 +97,22 @@ test.describe('on a Japanese device', () => {
     await expect(getHeading(page, 'Settings')).toBeVisible();
     await expect(page.locator('html')).toHaveAttribute('lang', 'en');
   });
+});
+
+test('a map that is being read does not replace the screen opened meanwhile', async ({
+  page,
+}) => {
+  await seedMaps(page, [{ root: createOutline('Trip') }]);
+  await page.goto('/');
+  const card = await getButton(page, 'Trip').elementHandle();
+
+  await getButton(page, 'New map').evaluate(async (button, mapCard) => {
+    mapCard.click();
+    button.click();
+    // Timers fire in order, so the timeout of the read precedes this one.
+    await new Promise(resolve => setTimeout(resolve, 100));
+  }, card);
+
+  await submitText(page, 'Plan');
+  await expectOutline(page, ['Plan']);
 });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useRef } from 'react';
 
-import { openMap } from '@entities/map/model/openMapThunks';
+import { closeMap, openMap } from '@entities/map/model/openMapThunks';
 import type { RootStackParamList } from '@shared/config/routes';
 import { useAppDispatch } from '@shared/lib/store/hooks';
 
@@ -12,13 +12,27 @@ const READ_TIMEOUT_MS = 50;
 export function useEditorNavigation() {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
+  const isReadingRef = useRef(false);
 
   return useCallback(
-    (parameters: RootStackParamList['Editor']) =>
+    (parameters: RootStackParamList['Editor']) => {
+      if (isReadingRef.current || !navigation.isFocused()) {
+        return;
+      }
+      isReadingRef.current = true;
       void Promise.race([
         dispatch(openMap(parameters.mapId)),
         new Promise<void>(resolve => setTimeout(resolve, READ_TIMEOUT_MS)),
-      ]).then(() => navigation.navigate('Editor', parameters)),
+      ]).finally(() => {
+        isReadingRef.current = false;
+        // A press during the read can open another screen.
+        if (navigation.isFocused()) {
+          navigation.navigate('Editor', parameters);
+        } else {
+          dispatch(closeMap(parameters.mapId));
+        }
+      });
+    },
     [dispatch, navigation],
   );
 }
