@@ -10,7 +10,7 @@ import {
 import { openSeededMap } from './support/openSeededMap';
 import { buyOnPaywall, getPaywall, grantPlus } from './support/plus';
 import { expect, test } from './support/test';
-import { exportMap, openExportSheet } from './support/transfer';
+import { downloadFile, exportMap, openExportSheet } from './support/transfer';
 
 const BLOCK_SIZE = 16;
 
@@ -161,4 +161,24 @@ test('600 siblings at 4× give a complete, smaller image and a notice of the sca
     }),
   ).toBeGreaterThan(100);
   expect(countInkPixels(image, { top: image.height - 2 })).toBe(0);
+});
+
+test('an export shows its progress while it waits for a download', async ({
+  page,
+  context,
+}) => {
+  const moduleRoute = new Promise(resolve => {
+    void context.route('**/serializeSvg*', resolve);
+  });
+  await openSeededMap(page, 'Trip');
+  const sheet = await openExportSheet(page);
+  await sheet.getByRole('radio', { name: 'SVG' }).click();
+  const button = sheet.getByRole('button', { name: 'Export SVG' });
+
+  const pendingFile = downloadFile(button);
+
+  await expect(button).toHaveAttribute('aria-busy', 'true');
+  await (await moduleRoute).continue();
+  expect((await pendingFile).name).toBe('Trip.svg');
+  await expect(button).not.toHaveAttribute('aria-busy', 'true');
 });

@@ -8,6 +8,8 @@ import { showToast } from '@shared/ui/showToast';
 import { createExportFile } from './createExportFile';
 import type { ExportOptions } from './types';
 
+const PROGRESS_DELAY_MS = 100;
+
 /** `progress` stays `null` during a short export. Unmounting cancels a running one. */
 export function useExport() {
   const { t } = useTranslation('transfer');
@@ -23,6 +25,11 @@ export function useExport() {
     }
     controllerRef.current = new AbortController();
     const { signal } = controllerRef.current;
+    // Downloads, encoding and sharing report no progress.
+    const timeoutId = setTimeout(
+      () => setProgress(reportedProgress => reportedProgress ?? 0),
+      PROGRESS_DELAY_MS,
+    );
     try {
       const file = await createExportFile(tree, {
         ...options,
@@ -37,6 +44,7 @@ export function useExport() {
         showToast({ message: t('export.failed'), tone: 'error' });
       }
     } finally {
+      clearTimeout(timeoutId);
       controllerRef.current = null;
       setProgress(null);
     }
