@@ -23,8 +23,8 @@ export function useCanvasArea() {
   const isWide = useIsWideLayout();
   // The first viewport is computed from estimates, before the bars are measured.
   const [insets, setInsets] = useState<CanvasInsets>({
-    top: safeArea.top + 66,
-    bottom: safeArea.bottom + (isWide ? 80 : 124),
+    top: safeArea.top + (isWide ? 66 : 58),
+    bottom: safeArea.bottom + (isWide ? 79 : 120),
     sheet: { right: 0, bottom: 0 },
   });
   const updateInsets = useCallback(
