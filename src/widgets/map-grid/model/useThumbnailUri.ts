@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 
 import type { MapSummary } from '@entities/map/api/types';
 import { selectIsOnline } from '@entities/map/model/librarySlice';
@@ -11,6 +11,7 @@ export function useThumbnailUri(summary: MapSummary): string | null {
   const dispatch = useAppDispatch();
   const isOnline = useAppSelector(selectIsOnline);
   const [uri, setUri] = useState<string | null>(null);
+  const lastUriRef = useRef(uri);
   const { id, revision } = summary;
   const isReadable = !summary.isLoading && !summary.isUnreadable;
 
@@ -18,9 +19,16 @@ export function useThumbnailUri(summary: MapSummary): string | null {
   useFocusEffect(
     useCallback(() => {
       const controller = new AbortController();
+      // React retains each redundant update until the component renders again.
+      const updateUri = (nextUri: string) => {
+        if (nextUri !== lastUriRef.current) {
+          lastUriRef.current = nextUri;
+          setUri(nextUri);
+        }
+      };
       if (isReadable) {
         void dispatch(
-          refreshThumbnail({ id, revision }, controller.signal, setUri),
+          refreshThumbnail({ id, revision }, controller.signal, updateUri),
         );
       }
       return () => controller.abort();
