@@ -25,9 +25,9 @@ type Props = {
 
 /**
  * One input serves every edit, so no keystroke falls between two of them and
- * the soft keyboard stays open from one node to the next. With
- * `hasIdleInput` it also has the focus between edits, so that an input method can
- * compose on the selected node from its first key.
+ * the soft keyboard stays open from one node to the next. With `hasIdleInput`
+ * it also has the focus between edits, so that an input method can compose on
+ * the selected node from its first key.
  */
 export function InPlaceEditor({ controller, scene, hasIdleInput }: Props) {
   const element = useAppSelector(selectEditedElement);
