@@ -39,13 +39,12 @@ async function writeFile(
   if (typeof content === 'string') {
     return fs.writeFile(path, content, 'utf8');
   }
-  const bytes =
-    content instanceof Blob
-      ? new Uint8Array(await new Response(content).arrayBuffer())
-      : content;
+  if (!ArrayBuffer.isView(content)) {
+    throw new TypeError(`content for path ${path} is a Blob`);
+  }
   await fs.writeFile(path, '', 'utf8');
-  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTE_COUNT) {
-    const chunk = bytes.subarray(offset, offset + CHUNK_BYTE_COUNT);
+  for (let offset = 0; offset < content.length; offset += CHUNK_BYTE_COUNT) {
+    const chunk = content.subarray(offset, offset + CHUNK_BYTE_COUNT);
     await fs.appendFile(path, fromByteArray(chunk), 'base64');
   }
 }

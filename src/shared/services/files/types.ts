@@ -2,7 +2,7 @@ export type OutputFile = {
   /** Includes the extension and contains no path separator. */
   name: string;
   mimeType: string;
-  /** A string is written as UTF-8. */
+  /** A string is written as UTF-8. Only a browser accepts a `Blob`. */
   content: string | Uint8Array | Blob;
 };
 
