@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { ElementReference, TreeNode } from '@abstract/records/tree';
-import type { RootState } from '@shared/lib/store/types';
+import type { AppThunk, RootState } from '@shared/lib/store/types';
 
 import { findRecord } from '../lib/mapDocument';
 import { documentActions, selectDocument, selectTree } from './documentSlice';
@@ -50,4 +50,15 @@ export function selectSelectedNode(state: RootState): TreeNode | null {
       selectTree(state)?.nodesById.get(element.id)) ||
     null
   );
+}
+
+export function applyToSelectedNode(
+  createThunk: (nodeId: string) => AppThunk<unknown>,
+): AppThunk {
+  return (dispatch, getState) => {
+    const node = selectSelectedNode(getState());
+    if (node) {
+      dispatch(createThunk(node.id));
+    }
+  };
 }

@@ -17,10 +17,11 @@ export async function createPreview(
 ): Promise<{ svg: string } | { uri: string }> {
   const isVector = options.format === 'svg';
   await preloadExporter(tree, isVector);
-  const elementCount = tree.nodes.reduce(
-    (count, node) => count + 1 + node.decorations.length,
-    tree.relations.length,
-  );
+  const elementCount =
+    tree.root.descendantCount +
+    1 +
+    tree.decorations.length +
+    tree.relations.length;
   return isVector && elementCount <= MAX_VECTOR_ELEMENT_COUNT
     ? renderSvg(tree, options)
     : renderPreview(tree, { ...options, maxSize: MAX_RASTER_SIZE });

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import {
+  applyToSelectedNode,
   selectSelectedNode,
   selectSelection,
 } from '@entities/map/model/selectionSlice';
@@ -17,7 +18,7 @@ import {
 } from '@features/edit-node/model/textEditThunks';
 import { useSelectorAfterPaint } from '@shared/lib/hooks/useSelectorAfterPaint';
 import { useAppDispatch } from '@shared/lib/store/hooks';
-import type { AppThunk, RootState } from '@shared/lib/store/types';
+import type { RootState } from '@shared/lib/store/types';
 import type { IconName } from '@shared/ui/Icon';
 import type { MenuItem } from '@shared/ui/menuTypes';
 
@@ -33,17 +34,6 @@ function selectSelectionTraits(state: RootState) {
     isRoot: node?.parent === null,
     hasChildren,
     isCollapsed: hasChildren && node.record.collapsed,
-  };
-}
-
-function applyToSelectedNode(
-  createThunk: (nodeId: string) => AppThunk<unknown>,
-): AppThunk {
-  return (dispatch, getState) => {
-    const node = selectSelectedNode(getState());
-    if (node) {
-      dispatch(createThunk(node.id));
-    }
   };
 }
 

@@ -1,18 +1,11 @@
 import { subtractPoints } from '@entities/scene/lib/geometry/points';
 import { getRectCenter } from '@entities/scene/lib/geometry/rects';
 import { getInputPort } from '@entities/scene/lib/layout/nodeGeometry';
+import { findVisibleNode } from '@entities/scene/lib/queries/findNodes';
 import type { Point, Scene, SceneNode } from '@entities/scene/model/types';
 
 function getAnchorPoint(node: SceneNode): Point {
   return node.parent ? getInputPort(node) : getRectCenter(node);
-}
-
-function findVisibleNode(scene: Scene, previousNode: SceneNode): SceneNode {
-  let node = previousNode;
-  while (node.parent && !scene.nodesById.has(node.id)) {
-    node = node.parent;
-  }
-  return scene.nodesById.get(node.id) ?? scene.root;
 }
 
 /**

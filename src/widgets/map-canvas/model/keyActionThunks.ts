@@ -1,6 +1,7 @@
 import { dismissEditorMode } from '@entities/editor/model/dismissEditorMode';
 import { editorActions, selectTool } from '@entities/editor/model/editorSlice';
 import {
+  applyToSelectedNode,
   selectionActions,
   selectSelectedNode,
   selectSelection,
@@ -70,12 +71,7 @@ export const KEY_ACTION_THUNKS: Record<SimpleKeyAction, AppThunk> = {
   openShortcuts: dispatch =>
     dispatch(editorActions.openDialog({ kind: 'shortcuts' })),
   fitMap: dispatch => dispatch(editorActions.requestViewport({ kind: 'fit' })),
-  toggleCollapse(dispatch, getState) {
-    const node = selectSelectedNode(getState());
-    if (node) {
-      dispatch(toggleNodeCollapse(node.id));
-    }
-  },
+  toggleCollapse: applyToSelectedNode(toggleNodeCollapse),
   dismiss(dispatch) {
     if (!dispatch(dismissEditorMode())) {
       dispatch(selectionActions.setSelection(null));

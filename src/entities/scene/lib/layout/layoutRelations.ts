@@ -8,6 +8,7 @@ import type {
 } from '../../model/types';
 import { sampleCurve } from '../geometry/polylines';
 import { getBoundingRect, inflateRect, unionRects } from '../geometry/rects';
+import { findVisibleNode } from '../queries/findNodes';
 import type { TextEngine, TextStyle } from '../text/types';
 import { getCollisionCost, positionRelationLabel } from './relationCollisions';
 import { MAX_RELATION_REACH, routeRelation } from './routeRelation';
@@ -36,17 +37,15 @@ export function layoutRelations(
     root,
     decorations: decorations.filter(({ record }) => record.kind !== 'stroke'),
   };
-  const findVisibleNode = (nodeId: string) => {
-    let treeNode = tree.nodesById.get(nodeId) ?? tree.root;
-    while (treeNode.parent && !nodesById.has(treeNode.id)) {
-      treeNode = treeNode.parent;
-    }
-    return nodesById.get(treeNode.id) ?? root;
-  };
+  const findEndNode = (nodeId: string) =>
+    findVisibleNode(
+      { root, nodesById },
+      tree.nodesById.get(nodeId) ?? tree.root,
+    );
 
   return tree.relations.flatMap(record => {
-    const fromNode = findVisibleNode(record.fromNodeId);
-    const toNode = findVisibleNode(record.toNodeId);
+    const fromNode = findEndNode(record.fromNodeId);
+    const toNode = findEndNode(record.toNodeId);
     if (fromNode === toNode) {
       return [];
     }

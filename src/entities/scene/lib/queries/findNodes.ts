@@ -38,6 +38,20 @@ export function listNodesInRect(
   );
 }
 
+type LinkedNode = { id: string; parent: LinkedNode | null };
+
+/** Returns the scene's node for `startNode`, or for its nearest visible ancestor. */
+export function findVisibleNode(
+  { root, nodesById }: Pick<Scene, 'root' | 'nodesById'>,
+  startNode: LinkedNode,
+): SceneNode {
+  let node = startNode;
+  while (node.parent && !nodesById.has(node.id)) {
+    node = node.parent;
+  }
+  return nodesById.get(node.id) ?? root;
+}
+
 /** Skips the subtrees of excluded nodes. Returns the root when it is excluded. */
 export function findNearestNode(
   { root }: Pick<Scene, 'root'>,
