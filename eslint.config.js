@@ -25,10 +25,19 @@ const sliceZones = ['widgets', 'features', 'entities'].flatMap(layer =>
   fs.readdirSync(path.join(rootDirectory, 'src', layer)).map(slice => ({
     target: `./src/${layer}/${slice}`,
     from: `./src/${layer}`,
-    except: [`./${slice}`],
+    except: [`./${slice}`, `./map/@x/${slice}.ts`],
     message: `Slice "${slice}" must not import a sibling slice.`,
   })),
 );
+
+const sceneParts = ['geometry', 'text', 'layout', 'shapes', 'renderers'];
+
+const sceneZones = sceneParts.map((part, index) => ({
+  target: `./src/entities/scene/lib/${part}`,
+  from: './src/entities/scene',
+  except: sceneParts.slice(0, index + 1).map(lowerPart => `./lib/${lowerPart}`),
+  message: `Scene part "${part}" must not import a higher part.`,
+}));
 
 const productionZones = [
   {
@@ -96,7 +105,14 @@ module.exports = defineConfig(
     rules: {
       'import-x/no-restricted-paths': [
         'error',
-        { zones: [...layerZones, ...sliceZones, ...productionZones] },
+        {
+          zones: [
+            ...layerZones,
+            ...sliceZones,
+            ...sceneZones,
+            ...productionZones,
+          ],
+        },
       ],
       'react-hooks/exhaustive-deps': 'error',
       'react-hooks/rules-of-hooks': 'error',

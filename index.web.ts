@@ -13,4 +13,6 @@ const app = createApp({
 });
 
 registerApp(app);
-void app.runtimePromise.then(({ store }) => enableOfflineUse(store));
+void app.runtimePromise.then(({ store, dependencies }) =>
+  enableOfflineUse(store, dependencies),
+);

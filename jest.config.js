@@ -1,12 +1,16 @@
 const untranspiledPackages = [
   '(jest-)?react-native[^/]*',
   '@react-native[^/]*',
+  '@exodus/bytes',
   '@miblanchard',
   '@react-navigation',
   '@reduxjs/toolkit',
   '@shopify/react-native-skia',
   '@tamagui',
+  'dom(elementtype|handler|utils|-serializer)',
   'entities',
+  'htmlparser2',
+  'image-dimensions',
   'immer',
   'react-redux',
   'uuid',
@@ -20,5 +24,9 @@ module.exports = {
   transformIgnorePatterns: [
     `node_modules/(?!(${untranspiledPackages.join('|')})/)`,
   ],
+  moduleNameMapper: {
+    '^react-native-keyboard-controller$':
+      'react-native-keyboard-controller/jest',
+  },
   testTimeout: 120_000,
 };

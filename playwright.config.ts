@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { createLaunchOptions } from './config/createLaunchOptions';
@@ -14,6 +16,8 @@ const phone = {
   isMobile: true,
 };
 const productionTests = '**/production/*.spec.ts';
+/** `native` and `browsers` have configurations of their own. */
+const otherTests = [productionTests, /e2e.(native|browsers)./];
 
 const getServerUrl = (port: number) =>
   externalUrl ?? `http://127.0.0.1:${port}`;
@@ -27,7 +31,7 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: true,
   retries: 0,
-  workers: '75%',
+  workers: Math.max(2, Math.floor(availableParallelism() * 0.75)),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
@@ -44,13 +48,13 @@ export default defineConfig({
     {
       name: 'desktop',
       use: desktop,
-      testIgnore: productionTests,
+      testIgnore: otherTests,
       grepInvert: /@phone/,
     },
     {
       name: 'phone',
       use: phone,
-      testIgnore: productionTests,
+      testIgnore: otherTests,
       grep: /@phone|@responsive/,
     },
     {
@@ -58,6 +62,7 @@ export default defineConfig({
       use: { ...desktop, baseURL: getServerUrl(PRODUCTION_BUILD_PORT) },
       testMatch: productionTests,
     },
+    { name: 'native', testMatch: '**/e2e/native/*.emulator.spec.ts' },
   ],
   webServer: externalUrl
     ? []

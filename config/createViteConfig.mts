@@ -1,3 +1,5 @@
+import fs from 'node:fs';
+import { createRequire } from 'node:module';
 import path from 'node:path';
 
 import react from '@vitejs/plugin-react';
@@ -7,6 +9,9 @@ import { createCompileHintPlugin } from './compileHintPlugin.mjs';
 import { createWorkletsPlugin } from './workletsPlugin.mjs';
 
 const rootDirectory = path.dirname(import.meta.dirname);
+const canvasKitPath = createRequire(import.meta.url).resolve(
+  'canvaskit-wasm/bin/canvaskit.wasm',
+);
 const extensions = [
   '.web.tsx',
   '.web.ts',
@@ -30,6 +35,7 @@ export function createViteConfig({ mode }: ConfigEnv): UserConfig {
     publicDir: path.join(rootDirectory, 'public'),
     plugins: [createWorkletsPlugin(), react(), createCompileHintPlugin()],
     define: {
+      CANVASKIT_BYTE_COUNT: fs.statSync(canvasKitPath).size,
       global: 'globalThis',
       'process.env': JSON.stringify({ NODE_ENV: mode }),
       __DEV__: JSON.stringify(mode !== 'production'),

@@ -3,13 +3,24 @@ import { VitePWA } from 'vite-plugin-pwa';
 import { FONT_CACHE_NAME } from '../src/shared/config/fontCacheName';
 import { lightTheme } from '../src/shared/config/theme/themes';
 
-/** A larger font is cached when a map first uses it. */
-const MAX_PRECACHED_FONT_BYTES = 1_000_000;
+/** Any other font is cached when a map first uses it. */
+const PRECACHED_FONTS = [
+  'Feather',
+  'PatrickHand',
+  'Caveat',
+  'Kalam',
+  'PlaypenSans',
+  'Twemoji',
+  'NotoSansArabic',
+  'NotoSansDevanagari',
+  'NotoSansHebrew',
+  'NotoSansThai',
+];
 
 export function createPwaPlugin() {
   return VitePWA({
-    // src/jobs/enableOfflineUse.web.ts registers the worker. Without
-    // `skipWaiting`, an update activates only after the last tab has closed.
+    // src/jobs/enableOfflineUse.web.ts registers the worker. An update waits
+    // until the user applies it or the last tab closes.
     injectRegister: false,
     includeManifestIcons: false,
     manifest: {
@@ -33,19 +44,14 @@ export function createPwaPlugin() {
     workbox: {
       clientsClaim: true,
       inlineWorkboxRuntime: true,
-      globPatterns: ['**/*.{html,js,css,wasm,svg,png,ttf}'],
+      globPatterns: [
+        '**/*.{html,js,css,wasm,svg,png}',
+        `**/{${PRECACHED_FONTS.join()}}*.ttf`,
+      ],
       // Routes are query strings of index.html, so no fallback route is needed.
       ignoreURLParametersMatching: [/./],
       navigateFallback: null,
       maximumFileSizeToCacheInBytes: Number.MAX_SAFE_INTEGER,
-      manifestTransforms: [
-        entries => ({
-          manifest: entries.filter(
-            ({ url, size }) =>
-              !url.endsWith('.ttf') || size <= MAX_PRECACHED_FONT_BYTES,
-          ),
-        }),
-      ],
       runtimeCaching: [
         {
           urlPattern: /\.ttf$/,

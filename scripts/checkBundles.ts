@@ -13,7 +13,9 @@ import {
 import {
   checkBillingModules,
   checkPackagedFonts,
+  checkPurposeStrings,
 } from './bundles/checkNativeProjects';
+import { checkStartupSize } from './bundles/checkStartupSize';
 
 async function checkBundles(): Promise<void> {
   await fs.rm(NATIVE_OUTPUT_DIRECTORY, { recursive: true, force: true });
@@ -35,6 +37,8 @@ async function checkBundles(): Promise<void> {
     ...bundles.flatMap(checkProductionModules),
     ...nativeBundles.flatMap(checkNativeModules),
     ...checkPackagedFonts(webBundle),
+    ...checkPurposeStrings(),
+    ...checkStartupSize(webBundle.chunks),
   ];
 
   for (const { name, modulePaths } of bundles) {

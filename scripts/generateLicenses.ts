@@ -6,6 +6,10 @@ import path from 'node:path';
 import type { License } from '../src/screens/ui/about/types';
 
 const FONT_PACKAGE_PREFIX = '@expo-google-fonts/';
+const EMOJI_FONT_PACKAGE = 'twemoji-colr-font';
+/** CC BY requires a credit, which the package's licence file lacks. */
+const EMOJI_CREDIT =
+  'Graphics © Twitter, Inc. and other contributors (https://github.com/jdecked/twemoji), converted to a font with Mozilla’s twemoji-colr.';
 /** Build tools, type declarations and the Firebase products that no bundle contains. */
 const UNBUNDLED_PACKAGE_PATTERNS = [
   /^@babel\/(?!runtime$)/,
@@ -19,6 +23,7 @@ const APACHE_LICENSE_PACKAGE = 'typescript';
 /** vite-plugin-pwa, a development dependency, bundles it into sw.js. */
 const SERVICE_WORKER_PACKAGE = 'workbox-precaching';
 const LICENSE_FILE_PATTERN = /^(licen[cs]e|copying|notice)/i;
+const MARKDOWN_SYNTAX_PATTERN = /#+ |\*\*/g;
 const rootDirectory = path.resolve(__dirname, '..');
 const outputDirectory = path.join(rootDirectory, 'assets/licenses');
 
@@ -99,6 +104,12 @@ for (const directory of listProductionDirectories()) {
       name: readJsonFile<{ family: string }>(directory, 'metadata.json').family,
       summary: 'SIL Open Font License 1.1',
       text: readLicenseText(directory, /^LICENSE_FONT/),
+    });
+  } else if (name === EMOJI_FONT_PACKAGE) {
+    licensesByList.fonts.set(name, {
+      name: 'Twemoji',
+      summary: 'CC BY 4.0 · SIL Open Font License 1.1',
+      text: `${EMOJI_CREDIT}\n\n${readLicenseText(directory, LICENSE_FILE_PATTERN).replace(MARKDOWN_SYNTAX_PATTERN, '')}`,
     });
   } else if (!licensesByList.libraries.has(name)) {
     licensesByList.libraries.set(name, {

@@ -18,6 +18,16 @@ declare module 'opentype.js' {
   export type Font = {
     unitsPerEm: number;
     glyphs: { get(glyphId: number): Glyph };
+    /** The COLR table. A glyph without colours has no layers. */
+    layers: { get(glyphId: number): { glyph: Glyph; paletteIndex: number }[] };
+    /** The CPAL table. */
+    palettes: {
+      getColor(
+        colorIndex: number,
+        paletteIndex: number,
+        format: 'hexa',
+      ): string;
+    };
     charToGlyph(character: string): Glyph;
   };
 

@@ -2,6 +2,7 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 
 import { bundleFunctions } from '../../config/bundleFunctions';
+import type { Chunk } from './checkStartupSize';
 import { runCommand, runReactNativeCli } from './runCommand';
 
 export const NATIVE_OUTPUT_DIRECTORY = 'dist/native';
@@ -54,13 +55,14 @@ export async function buildNativeBundle(
 }
 
 /** Writes dist/web, as `npm run build:web` does. */
-export async function buildWebBundle(): Promise<Bundle> {
+export async function buildWebBundle(): Promise<Bundle & { chunks: Chunk[] }> {
   const { build } = await import('vite');
-  const moduleIds = [await build({ logLevel: 'error' })]
+  const chunks = [await build({ logLevel: 'error' })]
     .flat()
     .flatMap(result => ('output' in result ? result.output : []))
-    .flatMap(file => (file.type === 'chunk' ? file.moduleIds : []));
-  return describeBundle('web', 'index.web.ts', moduleIds);
+    .filter(file => file.type === 'chunk');
+  const moduleIds = chunks.flatMap(chunk => chunk.moduleIds);
+  return { ...describeBundle('web', 'index.web.ts', moduleIds), chunks };
 }
 
 export async function buildFunctionsBundle(): Promise<Bundle> {

@@ -6,6 +6,7 @@ import { runReactNativeCli } from './runCommand';
 
 const CODEGEN_DIRECTORY = `${NATIVE_OUTPUT_DIRECTORY}/codegen`;
 const FONT_DIRECTORY = 'node_modules/@expo-google-fonts';
+const EMOJI_FONT_PATH = 'assets/fonts/Twemoji.ttf';
 const FONT_LIST_PATHS = [
   'android/app/fonts.gradle',
   'ios/Inksprig.xcodeproj/project.pbxproj',
@@ -13,6 +14,16 @@ const FONT_LIST_PATHS = [
 const KOTLIN_MODULE_PATH =
   'android/app/src/main/java/app/inksprig/billing/StoreBillingModule.kt';
 const OBJECTIVE_C_MODULE_PATH = 'ios/Inksprig/Billing/StoreBillingModule.mm';
+const PURPOSE_STRING_PATHS = [
+  'ios/Inksprig/Info.plist',
+  'ios/Inksprig/en.lproj/InfoPlist.strings',
+  'ios/Inksprig/ja.lproj/InfoPlist.strings',
+];
+/** react-native-share links Photos, so App Store Connect requires these. */
+const REQUIRED_PURPOSE_KEYS = [
+  'NSPhotoLibraryAddUsageDescription',
+  'NSPhotoLibraryUsageDescription',
+];
 
 const readText = (filePath: string) => fs.readFileSync(filePath, 'utf8');
 
@@ -78,8 +89,23 @@ export function checkPackagedFonts(webBundle: Bundle): string[] {
     return [`web: contains no font from ${FONT_DIRECTORY}`];
   }
   return FONT_LIST_PATHS.flatMap(listPath =>
-    fontPaths
+    [...fontPaths, EMOJI_FONT_PATH]
       .filter(fontPath => !readText(listPath).includes(fontPath))
       .map(fontPath => `${listPath}: does not package ${fontPath}`),
+  );
+}
+
+/** Checks that each iOS purpose string is declared, and in both languages. */
+export function checkPurposeStrings(): string[] {
+  const keys = new Set([
+    ...REQUIRED_PURPOSE_KEYS,
+    ...PURPOSE_STRING_PATHS.flatMap(
+      filePath => readText(filePath).match(/NS\w+UsageDescription/g) ?? [],
+    ),
+  ]);
+  return PURPOSE_STRING_PATHS.flatMap(filePath =>
+    [...keys]
+      .filter(key => !readText(filePath).includes(key))
+      .map(key => `${filePath}: does not define ${key}`),
   );
 }

@@ -1,35 +1,6 @@
 import { parseSync, traverse } from '@babel/core';
-import globals from 'globals';
 
-/** Defined by Hermes or React Native, in addition to the ECMAScript globals. */
-const NATIVE_GLOBALS = new Set([
-  ...Object.keys(globals.es2020),
-  '__DEV__',
-  'AbortController',
-  'atob',
-  'btoa',
-  'cancelAnimationFrame',
-  'cancelIdleCallback',
-  'clearImmediate',
-  'clearInterval',
-  'clearTimeout',
-  'console',
-  'fetch',
-  'Intl.Collator',
-  'Intl.DateTimeFormat',
-  'Intl.NumberFormat',
-  'performance',
-  'queueMicrotask',
-  'requestAnimationFrame',
-  'requestIdleCallback',
-  'setImmediate',
-  'setInterval',
-  'setTimeout',
-  'TextEncoder',
-  'URL',
-  'URLSearchParams',
-  'WeakRef',
-]);
+import { NATIVE_GLOBALS } from './nativeGlobals';
 
 /** Lists the globals that `source` reads and a phone does not define. */
 export function findUnsupportedGlobals(

@@ -41,6 +41,27 @@
                 <action android:name="android.intent.action.MAIN" />
                 <category android:name="android.intent.category.LAUNCHER" />
             </intent-filter>
+            <!-- Android reports most mind map files as application/octet-stream. -->
+            <intent-filter>
+                <action android:name="android.intent.action.VIEW" />
+                <category android:name="android.intent.category.DEFAULT" />
+                <data android:scheme="content" />
+                <data android:mimeType="application/json" />
+                <data android:mimeType="application/octet-stream" />
+                <data android:mimeType="application/vnd.mindjet.mindmanager" />
+                <data android:mimeType="application/vnd.mindmup" />
+                <data android:mimeType="application/vnd.xmind.workbook" />
+                <data android:mimeType="application/x-freemind" />
+                <data android:mimeType="application/xml" />
+                <data android:mimeType="application/zip" />
+                <data android:mimeType="text/comma-separated-values" />
+                <data android:mimeType="text/csv" />
+                <data android:mimeType="text/markdown" />
+                <data android:mimeType="text/plain" />
+                <data android:mimeType="text/tab-separated-values" />
+                <data android:mimeType="text/x-opml" />
+                <data android:mimeType="text/xml" />
+            </intent-filter>
         </activity>
         <service android:name="app.notifee.core.ForegroundService" tools:node="remove" />
     </application>
