@@ -3,12 +3,11 @@ import { type CallableOptions, onRequest } from 'firebase-functions/https';
 import { onMessagePublished } from 'firebase-functions/pubsub';
 import { onSchedule } from 'firebase-functions/scheduler';
 
-import { FUNCTIONS_REGION } from '@abstract/callables/constants';
-
 import { deleteAccount } from './accounts/deleteAccount';
 import { defineCallable } from './callables/defineCallable';
 import { applyStoreNotification } from './purchases/applyStoreNotification';
 import { setEntitlement } from './purchases/setEntitlement';
+import { RUNTIME_OPTIONS } from './runtimeOptions';
 import { processLapses } from './scheduled/processLapses';
 import { purgeExpiredData } from './scheduled/purgeExpiredData';
 import { createPairCode } from './spaces/createPairCode';
@@ -18,9 +17,9 @@ import { unlinkDevice } from './spaces/unlinkDevice';
 import { upgradeToAccountSpace } from './spaces/upgradeToAccountSpace';
 import type { ServerDependencies } from './types';
 
-const region = FUNCTIONS_REGION;
 const scheduleOptions = {
-  region,
+  ...RUNTIME_OPTIONS,
+  maxInstances: 1,
   timeZone: 'Asia/Tokyo',
   timeoutSeconds: 540,
   retryCount: 3,
@@ -66,7 +65,7 @@ export function createFunctions(
     ),
 
     handleAppStoreNotification: onRequest(
-      { region },
+      RUNTIME_OPTIONS,
       async (request, response) => {
         const isValid = await applyStoreNotification(
           dependencies,
@@ -77,7 +76,7 @@ export function createFunctions(
       },
     ),
     handleGooglePlayNotification: onMessagePublished<unknown>(
-      { region, topic: 'play-billing', retry: true },
+      { ...RUNTIME_OPTIONS, topic: 'play-billing', retry: true },
       async event =>
         applyStoreNotification(
           dependencies,
@@ -88,7 +87,7 @@ export function createFunctions(
 
     deleteSpaceRecords: onDocumentDeleted(
       {
-        region,
+        ...RUNTIME_OPTIONS,
         document: 'spaces/{spaceId}',
         retry: true,
         timeoutSeconds: 540,

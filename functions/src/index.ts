@@ -2,7 +2,6 @@ import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import {
-  defineBoolean,
   defineInt,
   defineSecret,
   defineString,
@@ -15,9 +14,6 @@ const PLAY_API_TIMEOUT_MS = 15_000;
 
 const appleRootCertificates = defineString('APPLE_ROOT_CERTIFICATES');
 const appleAppId = defineInt('APPLE_APP_ID');
-const appleAcceptsSandbox = defineBoolean('APPLE_ACCEPTS_SANDBOX', {
-  default: false,
-});
 const appleTeamId = defineString('APPLE_TEAM_ID');
 const appleServicesId = defineString('APPLE_SERVICES_ID');
 const appleKeyId = defineString('APPLE_SIGN_IN_KEY_ID');
@@ -32,7 +28,6 @@ async function loadAppleVerifier() {
       .filter(Boolean)
       .map(certificate => Buffer.from(certificate, 'base64')),
     appAppleId: appleAppId.value(),
-    acceptsSandbox: appleAcceptsSandbox.value(),
     enablesOnlineChecks: true,
   });
 }

@@ -1,3 +1,5 @@
+import { FREE_ENTITLEMENT } from '@abstract/entitlement/deriveEntitlement';
+
 import { CallableError } from '../callables/CallableError';
 import type { CallableHandler } from '../callables/types';
 import { runUnitOfWork, type UnitOfWork } from '../database/unitOfWork';
@@ -29,7 +31,7 @@ async function deleteUserData(work: UnitOfWork, uid: string): Promise<void> {
   for (const record of await listPurchaseRecords(work, uid)) {
     await savePurchaseRecord(work, { ...record, uid: null });
   }
-  work.delete('entitlements', uid);
+  work.set('entitlements', uid, FREE_ENTITLEMENT);
   work.delete('users', uid);
 }
 
@@ -56,8 +58,10 @@ export const deleteAccount: CallableHandler<'deleteAccount'> = async (
     await revokeAppleTokens(appleAuthorization, caller.appleUserId);
   }
 
-  // The user goes last, so that the caller can retry after any failure.
+  // The data goes first, so that the caller can retry after any failure.
   await runUnitOfWork(dependencies, work => deleteUserData(work, caller.uid));
   await dependencies.auth.deleteUser(caller.uid);
+  // Every signed-in device listens to this document, and then checks its user.
+  await dependencies.firestore.doc(`entitlements/${caller.uid}`).delete();
   return null;
 };

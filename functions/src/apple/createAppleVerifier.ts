@@ -16,7 +16,6 @@ type AppleVerifierSettings = {
   /** DER encoded. */
   rootCertificates: Buffer[];
   appAppleId: number;
-  acceptsSandbox: boolean;
   /** Asks Apple's OCSP responder whether a certificate is revoked. */
   enablesOnlineChecks: boolean;
 };
@@ -63,7 +62,6 @@ async function verifyTransaction(
 export function createAppleVerifier({
   rootCertificates,
   appAppleId,
-  acceptsSandbox,
   enablesOnlineChecks,
 }: AppleVerifierSettings): AppleVerifier {
   if (rootCertificates.length === 0 || !appAppleId) {
@@ -72,11 +70,9 @@ export function createAppleVerifier({
       'rootCertificates or appAppleId is not configured',
     );
   }
-  // The library skips signature checks in every other environment.
-  const environments = acceptsSandbox
-    ? [Environment.PRODUCTION, Environment.SANDBOX]
-    : [Environment.PRODUCTION];
-  const verifiers = environments.map(
+  // App Review buys in the sandbox. The library skips signature checks in every
+  // other environment.
+  const verifiers = [Environment.PRODUCTION, Environment.SANDBOX].map(
     environment =>
       new SignedDataVerifier(
         rootCertificates,

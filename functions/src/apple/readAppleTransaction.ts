@@ -1,5 +1,6 @@
 import {
   AutoRenewStatus,
+  Environment,
   InAppOwnershipType,
   type JWSRenewalInfoDecodedPayload,
   type JWSTransactionDecodedPayload,
@@ -68,6 +69,10 @@ export function readAppleTransaction(
       trialEndsAt: isTrial ? expiresAt : null,
       expiresAt,
       revokedAt: formatTime(transaction.revocationDate),
+      environment:
+        transaction.environment === Environment.PRODUCTION
+          ? 'production'
+          : 'sandbox',
       sequenceNumber: transaction.purchaseDate ?? 0,
       verifiedAt: transaction.signedDate ?? 0,
     },

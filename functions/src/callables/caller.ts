@@ -6,7 +6,11 @@ import {
 
 import { CallableError } from './CallableError';
 
-type User = { isAnonymous: boolean; appleUserId: string | null };
+type User = {
+  isAnonymous: boolean;
+  email: string | null;
+  appleUserId: string | null;
+};
 
 export type SignIn = { uid: string; ownerKey: string };
 export type Caller = User & SignIn;
@@ -27,6 +31,7 @@ export async function findUser(auth: Auth, uid: string): Promise<User | null> {
   );
   return {
     isAnonymous: user.providerData.length === 0,
+    email: user.email ?? null,
     appleUserId: appleIdentity?.uid ?? null,
   };
 }

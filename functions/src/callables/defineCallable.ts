@@ -1,9 +1,9 @@
 import { type CallableOptions, onCall } from 'firebase-functions/https';
 import * as z from 'zod';
 
-import { FUNCTIONS_REGION } from '@abstract/callables/constants';
 import type { CallableName } from '@abstract/callables/types';
 
+import { RUNTIME_OPTIONS } from '../runtimeOptions';
 import type { ServerDependencies } from '../types';
 import { CallableError } from './CallableError';
 import { authenticateCaller } from './caller';
@@ -18,7 +18,7 @@ export function defineCallable<Name extends CallableName>(
   handler: CallableHandler<Name>,
   options: CallableOptions = {},
 ) {
-  return onCall({ region: FUNCTIONS_REGION, ...options }, async call => {
+  return onCall({ ...RUNTIME_OPTIONS, ...options }, async call => {
     const caller = await authenticateCaller(
       dependencies.auth,
       call.auth?.token,

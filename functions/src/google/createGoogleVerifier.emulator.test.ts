@@ -299,3 +299,14 @@ it.each([
     expect((await submitProof('token')).lapsedAt).toBe(formatDay(dayCount));
   },
 );
+
+it('lets the purchases of a license tester expire', async () => {
+  mockSubscription('subscription', { testPurchase: {} });
+  play.setResponse(LIFETIME_PATH, { purchaseState: 0, purchaseType: 0 });
+
+  expect((await submitProof('subscription')).expiresAt).toBe(formatDay(7));
+  expect(await submitProof('token', 'plus_lifetime')).toMatchObject({
+    plus: true,
+    expiresAt: formatDay(7),
+  });
+});

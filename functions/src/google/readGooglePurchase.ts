@@ -12,6 +12,7 @@ import type { PurchaseUpdate } from '../purchases/types';
 
 const PRODUCT_STATE_PURCHASED = 0;
 const PRODUCT_STATE_CANCELED = 1;
+const PURCHASE_TYPE_TEST = 0;
 const PENDING_STATES = [
   'SUBSCRIPTION_STATE_PENDING',
   'SUBSCRIPTION_STATE_PENDING_PURCHASE_CANCELED',
@@ -43,7 +44,7 @@ export function createVoidedUpdate(
 
 export function readGoogleProduct(
   purchaseToken: string,
-  { purchaseState }: androidpublisher_v3.Schema$ProductPurchase,
+  { purchaseState, purchaseType }: androidpublisher_v3.Schema$ProductPurchase,
   verifiedAt: number,
 ): PurchaseUpdate {
   if (purchaseState === PRODUCT_STATE_CANCELED) {
@@ -62,6 +63,8 @@ export function readGoogleProduct(
       trialEndsAt: null,
       expiresAt: null,
       revokedAt: null,
+      environment:
+        purchaseType === PURCHASE_TYPE_TEST ? 'sandbox' : 'production',
       sequenceNumber: 0,
       verifiedAt,
     },
@@ -109,6 +112,7 @@ export function readGoogleSubscription(
       trialEndsAt: isTrial ? expiresAt : null,
       expiresAt,
       revokedAt: null,
+      environment: subscription.testPurchase ? 'sandbox' : 'production',
       // The API returns the current state, so `verifiedAt` alone orders updates.
       sequenceNumber: 0,
       verifiedAt,

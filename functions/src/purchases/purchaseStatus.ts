@@ -1,3 +1,4 @@
+import { DAY_MS } from '@abstract/entitlement/constants';
 import type { Purchase } from '@abstract/entitlement/types';
 
 import type {
@@ -6,6 +7,9 @@ import type {
   PurchaseStatus,
   RenewalStatus,
 } from './types';
+
+/** Longer than a store review. */
+const SANDBOX_VALIDITY_MS = 7 * DAY_MS;
 
 function selectGreater<Value>(
   first: Value | null,
@@ -72,23 +76,34 @@ function getGracePeriodEndTime({
     : Math.min(Date.parse(maxGracePeriodEndsAt), renewal.verifiedAt);
 }
 
+/** A sandbox purchase expires even if its product is lifetime. */
+function getExpiry(
+  record: PurchaseRecord,
+  period: PurchasePeriod,
+): string | null {
+  const { expiresAt, environment, verifiedAt } = period;
+  const expiryTime = Math.min(
+    expiresAt
+      ? Math.max(Date.parse(expiresAt), getGracePeriodEndTime(record))
+      : Infinity,
+    environment === 'sandbox' ? verifiedAt + SANDBOX_VALIDITY_MS : Infinity,
+  );
+  return expiryTime === Infinity ? null : new Date(expiryTime).toISOString();
+}
+
 /** Returns `null` while no store has reported a paid or trial period. */
 export function convertToPurchase(record: PurchaseRecord): Purchase | null {
   const { period, renewal, voidedAt } = record;
   if (!period) {
     return null;
   }
-  const { product, trialEndsAt, expiresAt } = period;
+  const { product, trialEndsAt } = period;
   // A subscription renews unless the store has reported otherwise.
   const defaultRenewingProduct = product === 'lifetime' ? null : product;
   return {
     product,
     trialEndsAt,
-    expiresAt:
-      expiresAt &&
-      new Date(
-        Math.max(Date.parse(expiresAt), getGracePeriodEndTime(record)),
-      ).toISOString(),
+    expiresAt: getExpiry(record, period),
     revokedAt: period.revokedAt ?? voidedAt,
     renewingProduct: renewal ? renewal.renewingProduct : defaultRenewingProduct,
   };

@@ -7,6 +7,8 @@ import type {
 
 /** One billing period, or the whole of a lifetime purchase. */
 export type PurchasePeriod = Omit<Purchase, 'renewingProduct'> & {
+  /** A `sandbox` purchase is unpaid. Absent means `production`. */
+  environment?: 'production' | 'sandbox';
   /** Increases with each renewal. */
   sequenceNumber: number;
   /** When the store signed or returned these values, in epoch milliseconds. */

@@ -3,6 +3,7 @@ import { Query } from 'firebase-admin/firestore';
 import { COLLECTION_NAMES } from '@abstract/records/constants';
 import { PAIR_CODE_LIFETIME_MS } from '@abstract/spaces/pairCode';
 
+import indexConfiguration from '../../../firestore.indexes.json';
 import { PAGE_SIZE, processInPages } from '../database/processInPages';
 import {
   createTestServer,
@@ -32,7 +33,9 @@ async function writeRecords(fieldsByPath) {
 
 async function listRecordPaths() {
   const snapshots = await Promise.all(
-    COLLECTION_NAMES.map(name => server.firestore.collectionGroup(name).get()),
+    [...COLLECTION_NAMES, 'images'].map(name =>
+      server.firestore.collectionGroup(name).get(),
+    ),
   );
   return snapshots.flatMap(({ docs }) =>
     docs.map(({ ref }) => ref.path.replace('spaces/', '')),
@@ -68,6 +71,31 @@ it('deletes tombstones 30 days after syncedAt, across pages', async () => {
   ]);
 });
 
+it('delays the purge by no more than the clock of the device was ahead', async () => {
+  await writeRecords({ 'a/nodes/deleted': { deletedAt: formatDay(2) } });
+
+  expect(await runJobAt(getDayTime(1))).toHaveLength(1);
+  expect(await runJobAt(getDayTime(32))).toEqual([]);
+});
+
+it.each(COLLECTION_NAMES)(
+  'indexes no field of %s across spaces that an edit changes',
+  collection => {
+    const fieldPaths = indexConfiguration.fieldOverrides
+      .filter(
+        ({ collectionGroup, indexes }) =>
+          collectionGroup === collection &&
+          indexes.some(({ queryScope }) => queryScope === 'COLLECTION_GROUP'),
+      )
+      .map(({ fieldPath }) => fieldPath);
+
+    expect(indexConfiguration.indexes).toEqual([]);
+    expect(fieldPaths).toEqual(
+      collection === 'maps' ? ['deletedAt', 'purgeRequestedAt'] : ['deletedAt'],
+    );
+  },
+);
+
 describe('the records of a deleted map', () => {
   const unrelatedPaths = ['a/nodes/other-map', 'b/nodes/other-space'];
   beforeEach(() =>
@@ -75,6 +103,7 @@ describe('the records of a deleted map', () => {
       'a/nodes/node': { mapId: 'map' },
       'a/decorations/note': { mapId: 'map' },
       'a/relations/relation': { mapId: 'map' },
+      'a/images/map.image': { id: 'image', mapId: 'map' },
       'a/nodes/other-map': { mapId: 'other' },
       'b/nodes/other-space': { mapId: 'map' },
     }),
@@ -85,7 +114,7 @@ describe('the records of a deleted map', () => {
       'a/maps/map': { ...tombstone, purgeRequestedAt: null },
     });
 
-    expect(await runJobAt(getDayTime(30) - 1)).toHaveLength(6);
+    expect(await runJobAt(getDayTime(30) - 1)).toHaveLength(7);
     expect(await runJobAt(getDayTime(30))).toEqual(unrelatedPaths);
   });
 
@@ -121,6 +150,40 @@ describe('the records of a deleted map', () => {
       expect(await runJobAt(getDayTime(30))).toEqual(expectedPaths);
     },
   );
+});
+
+it('deletes, within 16 days, the old images that no node of their map names', async () => {
+  await writeRecords({
+    'a/nodes/node': { mapId: 'map', imageId: 'used' },
+    'a/images/map.used': { id: 'used', mapId: 'map' },
+    'a/images/copy.used': { id: 'used', mapId: 'copy' },
+    'b/images/map.used': { id: 'used', mapId: 'map' },
+    'a/images/map.0': { id: '0', mapId: 'map' },
+    'a/images/map.Z': { id: 'Z', mapId: 'map' },
+    'a/images/map.new': {
+      id: 'new',
+      mapId: 'map',
+      syncedAt: new Date(getDayTime(20)),
+    },
+  });
+
+  for (let day = 30; day < 46; day++) {
+    await runJobAt(getDayTime(day));
+  }
+
+  expect(await listRecordPaths()).toEqual([
+    'a/nodes/node',
+    'a/images/map.new',
+    'a/images/map.used',
+  ]);
+});
+
+it('deletes the images of a deleted space', async () => {
+  await writeRecords({ 'a/images/map.image': {}, 'b/images/map.image': {} });
+
+  await server.functions.deleteSpaceRecords.run({ params: { spaceId: 'a' } });
+
+  expect(await listRecordPaths()).toEqual(['b/images/map.image']);
 });
 
 it('deletes expired pair codes and rate limit windows', async () => {

@@ -1,6 +1,7 @@
 import {
   GrpcStatus,
   type QueryDocumentSnapshot,
+  type Timestamp,
 } from 'firebase-admin/firestore';
 
 import { DAY_MS } from '@abstract/entitlement/constants';
@@ -10,6 +11,7 @@ import type { CollectionName } from '@abstract/records/types';
 
 import { processInPages } from '../database/processInPages';
 import type { ServerDependencies } from '../types';
+import { purgeOrphanImages } from './purgeOrphanImages';
 
 const CONTENT_COLLECTIONS = COLLECTION_NAMES.filter(name => name !== 'maps');
 
@@ -27,7 +29,7 @@ function deleteIfUnchanged({ ref, updateTime }: QueryDocumentSnapshot) {
 }
 
 async function deleteMapContent({ ref }: QueryDocumentSnapshot): Promise<void> {
-  for (const collection of CONTENT_COLLECTIONS) {
+  for (const collection of [...CONTENT_COLLECTIONS, 'images']) {
     const records = ref.parent.parent?.collection(collection);
     if (records) {
       await processInPages(
@@ -44,15 +46,30 @@ export async function purgeExpiredData({
 }: ServerDependencies): Promise<void> {
   const now = new Date(getTime());
   const cutoff = new Date(now.getTime() - TOMBSTONE_RETENTION_DAYS * DAY_MS);
-  // Every ISO timestamp, and no null, is greater than the empty string.
-  const queryExpiredTombstones = (collection: CollectionName) =>
-    firestore
+
+  // An index with `syncedAt` would put the edits of all users in one sequence,
+  // which Firestore limits to 500 writes a second. `deletedAt` changes only on
+  // deletion, but a device's clock sets it, so it only selects the candidates.
+  async function processExpiredTombstones(
+    collection: CollectionName,
+    processTombstone: (tombstone: QueryDocumentSnapshot) => Promise<unknown>,
+  ): Promise<void> {
+    const records = firestore
       .collectionGroup(collection)
-      .where('deletedAt', '>', '')
-      .where('syncedAt', '<=', cutoff)
       .orderBy('deletedAt')
-      .orderBy('syncedAt')
       .select('deletedAt', 'syncedAt');
+    for (const query of [
+      // A range of strings excludes null.
+      records.where('deletedAt', '<=', cutoff.toISOString()),
+      records.where('deletedAt', '>', now.toISOString()),
+    ]) {
+      await processInPages(query, async tombstone => {
+        if ((tombstone.get('syncedAt') as Timestamp).toDate() <= cutoff) {
+          await processTombstone(tombstone);
+        }
+      });
+    }
+  }
 
   // Rules make a purge request final, so that no device can restore a map
   // whose content is partly deleted.
@@ -65,15 +82,17 @@ export async function purgeExpiredData({
     await map.ref.delete();
   };
 
-  await processInPages(queryExpiredTombstones('maps'), map =>
+  await processExpiredTombstones('maps', map =>
     purgeMap(map).catch(ignoreFailedPrecondition),
   );
   await processInPages(
     firestore.collectionGroup('maps').where('purgeRequestedAt', '>', ''),
     deleteMapContent,
   );
+  for (const collection of CONTENT_COLLECTIONS) {
+    await processExpiredTombstones(collection, deleteIfUnchanged);
+  }
   for (const query of [
-    ...CONTENT_COLLECTIONS.map(queryExpiredTombstones),
     firestore
       .collection('pairCodes')
       .where('expiresAt', '<=', now.toISOString()),
@@ -81,4 +100,5 @@ export async function purgeExpiredData({
   ]) {
     await processInPages(query, deleteIfUnchanged);
   }
+  await purgeOrphanImages(firestore, cutoff);
 }

@@ -54,6 +54,7 @@ it('keeps the pairing of a free account and admits no third device', async () =>
     spaceId,
     ownerKind: 'pair',
     canUpgrade: false,
+    hasMaps: false,
   });
   expect(await server.signInDevice(first.uid).call('registerDevice')).toEqual({
     spaceId: null,
@@ -119,4 +120,17 @@ it('lets a lapsed account pair by code, and return after resubscribing', async (
 
   await server.submitPurchase(owner);
   expect(await owner.call('registerDevice')).toMatchObject({ spaceId });
+});
+
+it('reports hasMaps only for a live map that the device can read', async () => {
+  const { owner, spaceId } = await server.createAccountSpace();
+  const map = server.firestore.doc(`spaces/${spaceId}/maps/map`);
+  const readHasMaps = async () => (await owner.call('registerDevice')).hasMaps;
+
+  await map.set({ deletedAt: '2030-01-01T00:00:00.000Z' });
+  expect(await readHasMaps()).toBe(false);
+  await map.set({ deletedAt: null });
+  expect(await readHasMaps()).toBe(true);
+  server.clock.time = getDayTime(60);
+  expect(await readHasMaps()).toBe(false);
 });

@@ -26,6 +26,7 @@ it('requires an account, Plus and ownership, then keeps the space id', async () 
     spaceId,
     ownerKind: 'pair',
     canUpgrade: true,
+    hasMaps: false,
   });
 
   expect(await upgradeSpace(owner)).toEqual({ spaceId });

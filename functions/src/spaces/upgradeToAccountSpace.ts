@@ -77,6 +77,7 @@ export const upgradeToAccountSpace: CallableHandler<'upgradeToAccountSpace'> = (
       ...space,
       ownerKind: 'account',
       accountUid: caller.uid,
+      accountEmail: caller.email,
     };
     await saveSpace(work, upgradedSpace);
     const pairedDevice = listDevices(space).find(({ id }) => id !== deviceId);

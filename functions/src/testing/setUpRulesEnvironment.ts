@@ -6,6 +6,8 @@ import { doc, serverTimestamp, setDoc, setLogLevel } from 'firebase/firestore';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 
+import { RECORD_SCHEMA_VERSION } from '@abstract/records/versions';
+
 import { createEmptySpace } from '../spaces/spaceDevices';
 import { testRecords } from './testRecords';
 
@@ -54,15 +56,22 @@ export function setUpRulesEnvironment() {
     },
 
     /** A field that `fields` sets to `undefined` is omitted. */
-    writeRecord(spacePath, kind, fields = {}, client = clients.owner) {
+    writeRecord(
+      spacePath,
+      kind,
+      { documentId = 'record', ...fields } = {},
+      client = clients.owner,
+    ) {
       const { collection, record } = testRecords[kind];
       const entries = Object.entries({
         ...record,
+        id: documentId,
+        schemaVersion: RECORD_SCHEMA_VERSION,
         syncedAt: serverTimestamp(),
         ...fields,
       });
       return setDoc(
-        doc(client, spacePath, collection, record.id),
+        doc(client, spacePath, collection, documentId),
         Object.fromEntries(entries.filter(([, value]) => value !== undefined)),
       );
     },

@@ -21,6 +21,8 @@ export type DeviceRegistration =
       ownerKind: SpaceOwnerKind;
       /** The account has Plus, and this pair space can become its space. */
       canUpgrade: boolean;
+      /** The device can download a map that is not deleted. */
+      hasMaps: boolean;
     };
 
 type Callables = {

@@ -1,4 +1,5 @@
 export const MAP_LAYOUTS = ['balanced', 'right', 'left', 'down'] as const;
+export const BRANCH_STYLES = ['marker', 'pen'] as const;
 export const MAP_FONTS = [
   'patrickHand',
   'caveat',
@@ -46,6 +47,8 @@ export const NOTE_COLORS = [
 export const STROKE_COLORS = ['ink', ...MARKER_COLORS] as const;
 export const STROKE_TOOLS = ['highlighter', 'pen'] as const;
 export const NODE_SIDES = ['L', 'R'] as const;
+export const TASK_STATES = ['open', 'done'] as const;
+export const TEXT_STYLES = ['bold', 'box', 'strikethrough'] as const;
 export const FREE_STICKER_IDS = [
   'star',
   'heart',

@@ -1,4 +1,7 @@
-export type NodeIndex<Node> = Pick<ReadonlyMap<string, Node>, 'get' | 'has'>;
+export type NodeIndex<Node> = Pick<ReadonlyMap<string, Node>, 'get' | 'has'> & {
+  /** Creates no node. */
+  getParentId: (nodeId: string) => string | null | undefined;
+};
 
 /**
  * Indexes a tree of lazily created nodes. A look-up reads `children` only along
@@ -6,10 +9,7 @@ export type NodeIndex<Node> = Pick<ReadonlyMap<string, Node>, 'get' | 'has'>;
  */
 export function createNodeIndex<
   Node extends { id: string; children: readonly Node[] },
->(
-  root: Node,
-  getParentId: (nodeId: string) => string | null | undefined,
-): NodeIndex<Node> {
+>(root: Node, getParentId: NodeIndex<Node>['getParentId']): NodeIndex<Node> {
   const nodesById = new Map([[root.id, root]]);
   const indexedParentIds = new Set<string>();
   const addNode = (node: Node) => nodesById.set(node.id, node);
@@ -32,5 +32,9 @@ export function createNodeIndex<
   const findNode = (nodeId: string) =>
     nodesById.get(nodeId) ?? indexPath(nodeId);
 
-  return { get: findNode, has: nodeId => findNode(nodeId) !== undefined };
+  return {
+    get: findNode,
+    has: nodeId => findNode(nodeId) !== undefined,
+    getParentId,
+  };
 }

@@ -42,8 +42,9 @@ export function addsPlusContent({
   }
   return (
     collection === 'decorations' &&
-    isPlusDecoration(after) &&
-    !(before && isPlusDecoration(before))
+    after.kind === 'sticker' &&
+    isPlusSticker(after.stickerId) &&
+    !(before?.kind === 'sticker' && before.stickerId === after.stickerId)
   );
 }
 

@@ -1,100 +1,60 @@
 import * as z from 'zod';
 
-import {
-  MAP_FONTS,
-  MAP_LAYOUTS,
-  MARKER_COLORS,
-  NODE_SIDES,
-  NOTE_COLORS,
-  PAPER_COLORS,
-  PAPER_TYPES,
-  STICKER_IDS,
-  STROKE_COLORS,
-  STROKE_TOOLS,
-} from './constants';
-import {
-  MAX_NODE_TEXT_LENGTH,
-  MAX_NOTE_TEXT_LENGTH,
-  MAX_RELATION_LABEL_LENGTH,
-  MAX_STROKE_COORDINATE_COUNT,
-  MAX_TITLE_LENGTH,
-  MAX_WOBBLE,
-} from './limits';
+import { createIdSchema } from './fields/commonFields';
+import { FIELDS_BY_KIND } from './fields/fieldTables';
+import type { FieldName, FieldTable, SchemaBuilder } from './fields/types';
 import type { CollectionName, RecordByCollection } from './types';
 
-export const idSchema = z.string().regex(/^[\w-]{1,64}$/);
-const timestampSchema = z.iso.datetime({ precision: 3 });
-
-const metadataShape = {
-  id: idSchema,
-  updatedAt: timestampSchema,
-  updatedBy: idSchema,
-  deletedAt: timestampSchema.nullable(),
+type Shape<Table extends FieldTable> = {
+  [Name in keyof Table]: Table[Name] extends { isOptional: true }
+    ? z.ZodOptional<ReturnType<Table[Name]['createSchema']>>
+    : ReturnType<Table[Name]['createSchema']>;
 };
 
-export const mapSchema = z.object({
-  ...metadataShape,
-  title: z.string().max(MAX_TITLE_LENGTH),
-  layout: z.enum(MAP_LAYOUTS),
-  wobble: z.int().min(0).max(MAX_WOBBLE),
-  font: z.enum(MAP_FONTS),
-  paperType: z.enum(PAPER_TYPES),
-  paperColor: z.enum(PAPER_COLORS),
-  createdAt: timestampSchema,
-  rev: z.int().min(0),
-  purgeRequestedAt: timestampSchema.nullable(),
-});
-
-export const nodeSchema = z.object({
-  ...metadataShape,
-  mapId: idSchema,
-  parentId: idSchema.nullable(),
-  order: z.number(),
-  text: z.string().max(MAX_NODE_TEXT_LENGTH),
-  markerColor: z.enum(MARKER_COLORS).nullable(),
-  side: z.enum(NODE_SIDES).nullable(),
-  collapsed: z.boolean(),
-  offsetX: z.number(),
-  offsetY: z.number(),
-});
-
-const decorationShape = {
-  ...metadataShape,
-  mapId: idSchema,
-  nodeId: idSchema,
-  dx: z.number(),
-  dy: z.number(),
+// Passing the namespace itself would keep all of zod in the bundle.
+const builder: SchemaBuilder = {
+  array: z.array,
+  boolean: z.boolean,
+  enum: z.enum,
+  int: z.int,
+  iso: z.iso,
+  literal: z.literal,
+  number: z.number,
+  object: z.object,
+  string: z.string,
 };
 
+export function createShape<Table extends FieldTable>(table: Table) {
+  return Object.fromEntries(
+    Object.entries(table).map(([name, { createSchema, isOptional }]) => [
+      name,
+      isOptional ? createSchema(builder).optional() : createSchema(builder),
+    ]),
+  ) as Shape<Table>;
+}
+
+/** Returns the schemas of the fields that a copy carries. */
+export function createCopiedShape<Table extends FieldTable>(table: Table) {
+  const copiedFields = Object.entries(table).filter(
+    ([, field]) => field.isCopied !== false,
+  );
+  return createShape(
+    Object.fromEntries(copiedFields) as Omit<
+      Table,
+      FieldName<Table, { isCopied: false }>
+    >,
+  );
+}
+
+export const idSchema = createIdSchema(builder);
+export const mapSchema = z.object(createShape(FIELDS_BY_KIND.map));
+export const nodeSchema = z.object(createShape(FIELDS_BY_KIND.node));
 export const decorationSchema = z.discriminatedUnion('kind', [
-  z.object({
-    ...decorationShape,
-    kind: z.literal('note'),
-    text: z.string().max(MAX_NOTE_TEXT_LENGTH),
-    color: z.enum(NOTE_COLORS),
-  }),
-  z.object({
-    ...decorationShape,
-    kind: z.literal('sticker'),
-    stickerId: z.enum(STICKER_IDS),
-    color: z.enum(STROKE_COLORS),
-  }),
-  z.object({
-    ...decorationShape,
-    kind: z.literal('stroke'),
-    points: z.array(z.number()).min(2).max(MAX_STROKE_COORDINATE_COUNT),
-    strokeTool: z.enum(STROKE_TOOLS),
-    color: z.enum(STROKE_COLORS),
-  }),
+  z.object(createShape(FIELDS_BY_KIND.note)),
+  z.object(createShape(FIELDS_BY_KIND.sticker)),
+  z.object(createShape(FIELDS_BY_KIND.stroke)),
 ]);
-
-export const relationSchema = z.object({
-  ...metadataShape,
-  mapId: idSchema,
-  fromNodeId: idSchema,
-  toNodeId: idSchema,
-  label: z.string().max(MAX_RELATION_LABEL_LENGTH).optional(),
-});
+export const relationSchema = z.object(createShape(FIELDS_BY_KIND.relation));
 
 export const schemaByCollection: {
   [Name in CollectionName]: z.ZodType<RecordByCollection[Name]>;

@@ -27,22 +27,29 @@ export class TreeNode {
   readonly markerColor: MarkerColor | null;
   /** The side of the root child that contains the node; `R` for the root. */
   readonly side: NodeSide;
+  /** For a focus root, the same node in the whole map. It gives the depth, colour and side. */
+  readonly source: TreeNode | null;
   private childNodes: TreeNode[] | null;
 
   constructor(
     subtree: Subtree,
     parent: TreeNode | null = null,
     visibleIndex = 0,
+    source: TreeNode | null = null,
   ) {
     const { record } = subtree;
     this.id = record.id;
     this.record = record;
     this.subtree = subtree;
     this.parent = parent;
-    this.depth = parent ? parent.depth + 1 : 0;
+    this.depth = parent ? parent.depth + 1 : (source?.depth ?? 0);
     this.visibleIndex = visibleIndex;
-    this.markerColor = parent && (record.markerColor ?? parent.markerColor);
-    this.side = (this.depth === 1 ? record.side : parent?.side) ?? 'R';
+    this.markerColor = parent
+      ? (record.markerColor ?? parent.markerColor)
+      : (source?.markerColor ?? null);
+    this.side =
+      (this.depth === 1 ? record.side : (parent ?? source)?.side) ?? 'R';
+    this.source = source;
     this.childNodes = null;
   }
 

@@ -1,4 +1,5 @@
 import type {
+  BRANCH_STYLES,
   COLLECTION_NAMES,
   MAP_FONTS,
   MAP_LAYOUTS,
@@ -11,8 +12,27 @@ import type {
   STROKE_COLORS,
   STROKE_TOOLS,
 } from './constants';
+import type {
+  CONTENT_METADATA_FIELDS,
+  METADATA_FIELDS,
+} from './fields/commonFields';
+import type {
+  ANCHOR_FIELDS,
+  NOTE_FIELDS,
+  STICKER_FIELDS,
+  STROKE_FIELDS,
+} from './fields/decorationFields';
+import type { MAP_FIELDS, MAP_STYLE_FIELDS } from './fields/mapFields';
+import type { NODE_FIELDS } from './fields/nodeFields';
+import type { RELATION_FIELDS } from './fields/relationFields';
+import type { FieldValues } from './fields/types';
+
+export type OmitFromUnion<Type, Key extends PropertyKey> = Type extends unknown
+  ? Omit<Type, Key>
+  : never;
 
 export type MapLayout = (typeof MAP_LAYOUTS)[number];
+export type BranchStyle = (typeof BRANCH_STYLES)[number];
 export type MapFont = (typeof MAP_FONTS)[number];
 export type PaperType = (typeof PAPER_TYPES)[number];
 export type PaperColor = (typeof PAPER_COLORS)[number];
@@ -21,71 +41,24 @@ export type NoteColor = (typeof NOTE_COLORS)[number];
 export type StrokeColor = (typeof STROKE_COLORS)[number];
 export type StrokeTool = (typeof STROKE_TOOLS)[number];
 export type NodeSide = (typeof NODE_SIDES)[number];
+export type RelationEnd = 'from' | 'to';
 export type StickerId = (typeof STICKER_IDS)[number];
 export type CollectionName = (typeof COLLECTION_NAMES)[number];
 
-/** Timestamps are `Date.toISOString()` values, so they sort as strings. */
-export type RecordMetadata = {
-  id: string;
-  updatedAt: string;
-  /** Device id. Breaks `updatedAt` ties. */
-  updatedBy: string;
-  deletedAt: string | null;
-};
-
-export type MapStyle = {
-  layout: MapLayout;
-  wobble: number;
-  font: MapFont;
-  paperType: PaperType;
-  paperColor: PaperColor;
-};
-
-export type MapRecord = RecordMetadata &
-  MapStyle & {
-    title: string;
-    createdAt: string;
-    rev: number;
-    purgeRequestedAt: string | null;
-  };
-
-export type NodeRecord = RecordMetadata & {
-  mapId: string;
-  parentId: string | null;
-  order: number;
-  text: string;
-  markerColor: MarkerColor | null;
-  side: NodeSide | null;
-  collapsed: boolean;
-  offsetX: number;
-  offsetY: number;
-};
-
-export type DecorationContent =
-  | { kind: 'note'; text: string; color: NoteColor }
-  | { kind: 'sticker'; stickerId: StickerId; color: StrokeColor }
-  | {
-      kind: 'stroke';
-      /** `[x0, y0, x1, y1, ...]`, relative to the decoration's position. */
-      points: number[];
-      strokeTool: StrokeTool;
-      color: StrokeColor;
-    };
-
-/** `dx` and `dy` are the offset from the centre of node `nodeId`. */
-export type DecorationAnchor = { nodeId: string; dx: number; dy: number };
-
-export type DecorationRecord = RecordMetadata & {
-  mapId: string;
-} & DecorationAnchor &
-  DecorationContent;
-
-export type RelationRecord = RecordMetadata & {
-  mapId: string;
-  fromNodeId: string;
-  toNodeId: string;
-  label?: string;
-};
+export type RecordMetadata = FieldValues<typeof METADATA_FIELDS>;
+export type MapStyle = FieldValues<typeof MAP_STYLE_FIELDS>;
+export type MapRecord = FieldValues<typeof MAP_FIELDS>;
+export type NodeRecord = FieldValues<typeof NODE_FIELDS>;
+export type RelationRecord = FieldValues<typeof RELATION_FIELDS>;
+export type NoteRecord = FieldValues<typeof NOTE_FIELDS>;
+export type StickerRecord = FieldValues<typeof STICKER_FIELDS>;
+export type StrokeRecord = FieldValues<typeof STROKE_FIELDS>;
+export type DecorationRecord = NoteRecord | StickerRecord | StrokeRecord;
+export type DecorationAnchor = FieldValues<typeof ANCHOR_FIELDS>;
+export type DecorationContent = OmitFromUnion<
+  DecorationRecord,
+  keyof typeof CONTENT_METADATA_FIELDS | keyof DecorationAnchor
+>;
 
 export type RecordByCollection = {
   maps: MapRecord;
@@ -94,9 +67,17 @@ export type RecordByCollection = {
   relations: RelationRecord;
 };
 
+export type AnyRecord = RecordByCollection[CollectionName];
+
 export type RecordEntry<Name extends CollectionName = CollectionName> = {
   [Key in Name]: { collection: Key; record: RecordByCollection[Key] };
 }[Name];
+
+/**
+ * A low-priority write, such as a fold, never outranks an edit, restores a
+ * deleted record or counts as an edit of the map. `undefined` is normal priority.
+ */
+export type WritePriority = 'low' | undefined;
 
 /** `before` is `null` for an insert. A deletion has a tombstone as `after`. */
 export type RecordChange<Name extends CollectionName = CollectionName> = {
@@ -104,6 +85,7 @@ export type RecordChange<Name extends CollectionName = CollectionName> = {
     collection: Key;
     before: RecordByCollection[Key] | null;
     after: RecordByCollection[Key];
+    priority?: WritePriority;
   };
 }[Name];
 

@@ -25,6 +25,8 @@ export type SyncSpace = SpaceDeadlines & {
   id: string;
   ownerKind: SpaceOwnerKind;
   accountUid: string | null;
+  /** Names the account on devices that are linked without its sign-in. */
+  accountEmail?: string | null;
   createdAt: string;
   devicesById: Record<string, LinkedDevice>;
   deviceIds: string[];
