@@ -6,8 +6,17 @@ import type {
 } from '@abstract/records/types';
 
 export const INK_COLOR = '#26303F';
+export const ON_INK_COLOR = '#FFFDF7';
+export const SHADOW_COLOR = '#4A3B1E';
+export const STRUCK_TEXT_COLOR = '#4F596A';
+export const LINK_COLOR = '#2350B8';
+export const LINK_FILL_COLOR = '#E6EEFC';
 export const RELATION_COLOR = '#D2372F';
 export const SELECTION_COLOR = '#2F62D6';
+export const CHANGE_COLORS = { removed: '#D8342B', edited: '#D97B06' } as const;
+export const SELECTION_ON_INK_COLOR = '#8FB2FF';
+/** Diluted ink, for a Felt tip branch that has no marker colour. */
+export const UNCOLORED_MARKER_COLOR = '#727D90';
 
 export const MARKER_COLOR_VALUES: Record<MarkerColor, string> = {
   red: '#F2685F',

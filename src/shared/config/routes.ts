@@ -15,6 +15,7 @@ export type RootStackParamList = {
     /** Opens the find bar with this query. */
     query?: string;
   };
+  Review: undefined;
   DeletedMaps: undefined;
   Settings: undefined;
   Sync: undefined;

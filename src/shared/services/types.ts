@@ -4,11 +4,13 @@ import type { Clock } from './clock/clock';
 import type { DeviceInfoService } from './device-info/types';
 import type { FileService } from './files/types';
 import type { FirebaseSettings } from './firebase/types';
+import type { FontService } from './fonts/types';
 import type { IdentityService } from './identity/types';
 import type { NetworkService } from './network/types';
 import type { NotificationService } from './notifications/types';
 import type { KeyValueStorage } from './storage/types';
 import type { TabCoordinator } from './tabs/types';
+import type { UpdateService } from './updates/types';
 
 /** Everything that differs by platform or environment. */
 export type Services = {
@@ -20,6 +22,7 @@ export type Services = {
   files: FileService;
   /** `null` when the build has no Firebase configuration. */
   firebase: FirebaseSettings | null;
+  fonts: FontService;
   identity: IdentityService;
   /** A small store whose writes complete even while a page unloads. */
   journalStorage: KeyValueStorage;
@@ -27,4 +30,5 @@ export type Services = {
   notifications: NotificationService;
   storage: KeyValueStorage;
   tabs: TabCoordinator;
+  updates: UpdateService;
 };

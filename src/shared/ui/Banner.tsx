@@ -26,7 +26,7 @@ type Props = {
   tone?: keyof typeof TONES;
   icon?: IconName;
   title?: string;
-  action?: { label: string; onPress: () => void };
+  action?: { label: string; isLoading?: boolean; onPress: () => void };
   onDismiss?: () => void;
 };
 

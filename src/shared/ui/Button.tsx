@@ -28,6 +28,7 @@ type Props = Omit<TouchableProps, 'onPress' | 'children'> & {
   variant?: keyof typeof VARIANTS;
   icon?: IconName;
   isDisabled?: boolean;
+  /** Defined for a button that starts a job, which a double tap starts once. */
   isLoading?: boolean;
 };
 
@@ -37,7 +38,7 @@ export function Button({
   variant = 'primary',
   icon,
   isDisabled = false,
-  isLoading = false,
+  isLoading,
   ...touchableProps
 }: Props) {
   const { color, ...variantStyle } = VARIANTS[variant];
@@ -49,6 +50,7 @@ export function Button({
       disabled={isDisabled}
       // A loading button stays enabled so that it keeps the keyboard focus.
       onPress={() => !isLoading && onPress()}
+      {...(isLoading !== undefined && { isRepeatable: false })}
       flexDirection="row"
       alignItems="center"
       justifyContent="center"

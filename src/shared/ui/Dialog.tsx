@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { usePreventScreenRemoval } from '@shared/lib/hooks/usePreventScreenRemoval';
+
 import { EnterTransition } from './EnterTransition';
 import { Heading } from './Heading';
 import { Overlay } from './Overlay';
@@ -12,12 +14,15 @@ import { Text } from './Text';
 type Props = {
   isOpen: boolean;
   title: string;
-  onClose: () => void;
+  /** `null` during work that cannot be cancelled: Esc, Back and the backdrop do nothing. */
+  onClose: (() => void) | null;
   message?: string;
   children?: ReactNode;
   actions?: ReactNode;
   /** `false` protects typed text from a stray press outside the dialog. */
   closesOnBackdrop?: boolean;
+  /** The user did not ask for it, so it waits until no other overlay is open. */
+  isNotice?: boolean;
 };
 
 export function Dialog({
@@ -28,16 +33,19 @@ export function Dialog({
   children,
   actions,
   closesOnBackdrop,
+  isNotice,
 }: Props) {
   const safeArea = useSafeAreaInsets();
+  usePreventScreenRemoval(isOpen && !onClose);
 
   return (
     <Overlay
       isOpen={isOpen}
       label={title}
       isDimmed
+      isNotice={isNotice}
       closesOnBackdrop={closesOnBackdrop}
-      onClose={onClose}
+      onClose={() => onClose?.()}
       alignItems="center"
       justifyContent="center"
       paddingHorizontal={16}

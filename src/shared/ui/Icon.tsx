@@ -1,10 +1,9 @@
-import {
-  Feather,
-  type FeatherIconName,
-} from '@react-native-vector-icons/feather/static';
+import type { FeatherIconName } from '@react-native-vector-icons/feather/static';
 
 import type { ThemeColor } from '@shared/config/theme/themes';
 import { useThemeColor } from '@shared/config/theme/useThemeColors';
+
+import { IconGlyph } from './IconGlyph';
 
 export type IconName = FeatherIconName;
 
@@ -12,7 +11,7 @@ type Props = { name: IconName; size?: number; color?: ThemeColor };
 
 export function Icon({ name, size = 20, color = '$text' }: Props) {
   return (
-    <Feather
+    <IconGlyph
       aria-hidden
       name={name}
       size={size}

@@ -1,9 +1,8 @@
-import Svg, { G, Path } from 'react-native-svg';
-
 import { MARKER_COLOR_VALUES } from '@shared/config/mapColors';
 import { useThemeColors } from '@shared/config/theme/useThemeColors';
 
 import { Box } from './Stacks';
+import { G, Path, Svg } from './svgElements';
 
 const ROOT_PATH = 'M128 56c22-6 56 2 57 22s-28 26-48 25-42-9-41-25 22-25 50-23';
 const ROOT_LABEL_PATH =

@@ -1,22 +1,23 @@
-import { useState } from 'react';
-import { Platform, ScrollView, useWindowDimensions } from 'react-native';
+import { Fragment, useState } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TOUCH_TARGET_SIZE } from '@shared/config/theme/metrics';
 import { createArrowFocusProps } from '@shared/lib/keyboard/createArrowFocusProps';
 
 import { computeMenuPosition } from './computeMenuPosition';
-import { MenuRow } from './MenuRow';
+import { Divider } from './Divider';
+import { MenuSection } from './MenuSection';
 import type { MenuAnchor, MenuItem } from './menuTypes';
 import { Overlay } from './Overlay';
 import { Panel } from './Panel';
 import { YStack } from './Stacks';
 
-const MENU_WIDTH = 248;
+const LIST_MENU_WIDTH = 248;
+const TILE_MENU_WIDTH = 304;
+const MAX_MENU_HEIGHT = 640;
 const MENU_PADDING = 6;
 const WINDOW_MARGIN = 8;
-/** iOS cannot present a view controller while it dismisses another. */
-const SELECT_DELAY_MS = Platform.OS === 'ios' ? 100 : 0;
 
 type Props = {
   /** `null` closes the menu. */
@@ -25,6 +26,24 @@ type Props = {
   items: MenuItem[];
   onClose: () => void;
 };
+
+function splitSections(items: MenuItem[]): MenuItem[][] {
+  const startIndexes = items.flatMap(({ hasSeparator }, index) =>
+    hasSeparator || index === 0 ? index : [],
+  );
+  return startIndexes.map((startIndex, index) =>
+    items.slice(startIndex, startIndexes[index + 1]),
+  );
+}
+
+/** Three tiles are about as high as one row. */
+function estimateHeight(items: MenuItem[]): number {
+  const rowCount = items.reduce(
+    (sum, { isTile }) => sum + (isTile ? 1 / 3 : 1),
+    0,
+  );
+  return rowCount * TOUCH_TARGET_SIZE + 2 * MENU_PADDING;
+}
 
 export function Menu({ anchor, label, items, onClose }: Props) {
   const windowSize = useWindowDimensions();
@@ -41,21 +60,25 @@ export function Menu({ anchor, label, items, onClose }: Props) {
     right: windowSize.width - safeArea.right - WINDOW_MARGIN,
     bottom: windowSize.height - safeArea.bottom - WINDOW_MARGIN,
   };
-  const height =
-    measuredHeight || items.length * TOUCH_TARGET_SIZE + 2 * MENU_PADDING;
+  const width = items.some(({ isTile }) => isTile)
+    ? TILE_MENU_WIDTH
+    : LIST_MENU_WIDTH;
+  const maxHeight = Math.min(MAX_MENU_HEIGHT, bounds.bottom - bounds.top);
+  const height = Math.min(maxHeight, measuredHeight || estimateHeight(items));
 
   const selectItem = (item: MenuItem) => {
     onClose();
-    setTimeout(() => item.onSelect(), SELECT_DELAY_MS);
+    // Deferred until the closed menu has restored the focus.
+    setTimeout(() => item.onSelect(), 0);
   };
 
   return (
     <Overlay isOpen label={label} isDimmed={false} onClose={onClose}>
       <Panel
         position="absolute"
-        {...computeMenuPosition(anchor, { width: MENU_WIDTH, height }, bounds)}
-        width={MENU_WIDTH}
-        maxHeight={bounds.bottom - bounds.top}
+        {...computeMenuPosition(anchor, { width, height }, bounds)}
+        width={width}
+        maxHeight={maxHeight}
       >
         <ScrollView
           keyboardShouldPersistTaps="handled"
@@ -69,12 +92,11 @@ export function Menu({ anchor, label, items, onClose }: Props) {
             padding={MENU_PADDING}
             {...createArrowFocusProps('menuitem')}
           >
-            {items.map(item => (
-              <MenuRow
-                key={item.label}
-                item={item}
-                onPress={() => selectItem(item)}
-              />
+            {splitSections(items).map((section, index) => (
+              <Fragment key={index}>
+                {index > 0 && <Divider role="separator" margin={4} />}
+                <MenuSection items={section} onSelect={selectItem} />
+              </Fragment>
             ))}
           </YStack>
         </ScrollView>

@@ -1,12 +1,15 @@
 import { useIsScreenFocused } from '@shared/lib/hooks/useIsScreenFocused';
 
-import { OverlayModal, type OverlayModalProps } from './OverlayModal';
+import {
+  QueuedOverlay,
+  type QueuedOverlayProps,
+} from './overlay/QueuedOverlay';
 
-type Props = OverlayModalProps & { isOpen: boolean };
+type Props = QueuedOverlayProps & { isOpen: boolean };
 
 /** A modal layer that is hidden while another screen covers its own. */
-export function Overlay({ isOpen, ...modalProps }: Props) {
+export function Overlay({ isOpen, ...overlayProps }: Props) {
   const isScreenFocused = useIsScreenFocused();
 
-  return isOpen && isScreenFocused && <OverlayModal {...modalProps} />;
+  return isOpen && isScreenFocused && <QueuedOverlay {...overlayProps} />;
 }

@@ -22,8 +22,8 @@ const config: ToastConfig = {
 const hostStack: ((isActive: boolean) => void)[] = [];
 
 /**
- * A modal covers the root host, so each overlay mounts its own. Only the most
- * recently mounted host renders, and it takes over the visible toast.
+ * In a browser an overlay traps the focus, so it mounts a host of its own. Only
+ * the most recently mounted host renders, and it takes over the visible toast.
  */
 export function ToastHost() {
   const { top } = useSafeAreaInsets();

@@ -2,6 +2,9 @@ import { usePropsAndStyle } from '@tamagui/core';
 import { useState } from 'react';
 import { Pressable, type PressableProps, type ViewStyle } from 'react-native';
 
+import { runAfterTextCommit } from '@shared/lib/text/pendingText';
+
+import { useGuardedPress } from './double-tap/useGuardedPress';
 import { DEFAULT_TOUCHABLE_PROPS, type TouchableProps } from './touchableProps';
 
 /**
@@ -16,11 +19,18 @@ export function Touchable(props: TouchableProps) {
     disabledStyle,
     hoverStyle,
     keepsFocus,
+    isRepeatable,
     ...boxProps
   } = {
     ...DEFAULT_TOUCHABLE_PROPS,
     ...props,
   };
+  const handlePress = useGuardedPress({
+    onPress: onPress && (() => runAfterTextCommit(onPress)),
+    label: props['aria-label'],
+    isDisabled: disabled,
+    isRepeatable,
+  });
   const [isPressed, setIsPressed] = useState(false);
   const [viewProps, style] = usePropsAndStyle(
     {
@@ -36,7 +46,7 @@ export function Touchable(props: TouchableProps) {
       {...(viewProps as PressableProps)}
       style={style as ViewStyle}
       disabled={disabled}
-      onPress={onPress}
+      onPress={handlePress}
       onPressIn={() => setIsPressed(true)}
       onPressOut={() => setIsPressed(false)}
     />

@@ -1,5 +1,6 @@
 import { styled } from '@tamagui/core';
 
+import { useGuardedPress } from './double-tap/useGuardedPress';
 import { Box } from './Stacks';
 import { DEFAULT_TOUCHABLE_PROPS, type TouchableProps } from './touchableProps';
 
@@ -17,6 +18,24 @@ const preventFocusProps = {
     event.preventDefault(),
 };
 
-export function Touchable({ keepsFocus, ...props }: TouchableProps) {
-  return <ButtonElement {...(keepsFocus && preventFocusProps)} {...props} />;
+export function Touchable({
+  onPress,
+  keepsFocus,
+  isRepeatable,
+  ...props
+}: TouchableProps) {
+  const handlePress = useGuardedPress({
+    onPress,
+    label: props['aria-label'],
+    isDisabled: props.disabled,
+    isRepeatable,
+  });
+
+  return (
+    <ButtonElement
+      {...(keepsFocus && preventFocusProps)}
+      {...props}
+      onPress={handlePress}
+    />
+  );
 }

@@ -16,6 +16,10 @@ export type MenuItem = {
   hint?: string;
   isDestructive?: boolean;
   isDisabled?: boolean;
-  /** Draws a line above the item. */
+  /** Makes the item a toggle. */
+  isChecked?: boolean;
+  /** Shares a row with the other tiles of its section. */
+  isTile?: boolean;
+  /** Starts a section. */
   hasSeparator?: boolean;
 };

@@ -81,3 +81,25 @@ span {
 .font_heading:lang(ja) {
   -webkit-text-stroke-width: 0.4px;
 }
+
+#print-content {
+  display: none;
+}
+
+@media print {
+  html:has(#print-content) {
+    background: none !important;
+    color-scheme: light !important;
+  }
+
+  body:has(#print-content) > :not(#print-content) {
+    display: none !important;
+  }
+
+  #print-content {
+    display: block;
+    width: 100%;
+    height: 100%;
+    object-fit: contain;
+  }
+}

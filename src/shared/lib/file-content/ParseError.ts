@@ -2,6 +2,7 @@ export type ParseFailureReason =
   | 'corrupt'
   | 'empty'
   | 'encoding'
+  | 'encodingDeclaration'
   | 'encrypted'
   | 'newerVersion'
   | 'nodeCountLimit'

@@ -1,27 +1,27 @@
 import { useEffect, useState } from 'react';
-import { Keyboard, Platform } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  KeyboardController,
+  KeyboardEvents,
+} from 'react-native-keyboard-controller';
 
-const isIos = Platform.OS === 'ios';
+/** `keyboardDidShow` is the only event of a keyboard that resizes unanimated. */
+const EVENT_NAMES = [
+  'keyboardWillShow',
+  'keyboardDidShow',
+  'keyboardWillHide',
+  'keyboardDidHide',
+] as const;
 
 /** Returns the height of the window area that the soft keyboard covers. */
 export function useKeyboardInset(): number {
-  const { bottom } = useSafeAreaInsets();
-  const [height, setHeight] = useState(() => Keyboard.metrics()?.height ?? 0);
+  const [height, setHeight] = useState(() => KeyboardController.state().height);
 
   useEffect(() => {
-    const subscriptions = [
-      Keyboard.addListener(
-        isIos ? 'keyboardWillShow' : 'keyboardDidShow',
-        event => setHeight(event.endCoordinates.height),
-      ),
-      Keyboard.addListener(isIos ? 'keyboardWillHide' : 'keyboardDidHide', () =>
-        setHeight(0),
-      ),
-    ];
+    const subscriptions = EVENT_NAMES.map(eventName =>
+      KeyboardEvents.addListener(eventName, event => setHeight(event.height)),
+    );
     return () => subscriptions.forEach(subscription => subscription.remove());
   }, []);
 
-  // Android reports the height without the navigation bar.
-  return height > 0 && !isIos ? height + bottom : height;
+  return height;
 }

@@ -1,8 +1,12 @@
 import { formatRelativeTime } from './formatDate';
+import { loadLanguage } from './i18n';
+
+beforeAll(() => loadLanguage('ja'));
 
 const now = new Date(2027, 2, 11, 15, 0).getTime();
 
 it.each([
+  [new Date(2028, 2, 11), 'Mar 11, 2028', '2028年3月11日'],
   [new Date(2027, 2, 11, 15, 5), 'Just now', 'たった今'],
   [new Date(2027, 2, 11, 14, 59), '1 minute ago', '1分前'],
   [new Date(2027, 2, 11, 14, 1), '59 minutes ago', '59分前'],

@@ -8,7 +8,9 @@ import type { Language } from './languages';
 /** An ISO 8601 string, milliseconds since the Unix epoch, or a `Date`. */
 export type DateInput = string | number | Date;
 
+const MAX_CLOCK_SKEW_MINUTES = 5;
 const FORMAT_OPTIONS = {
+  time: { hour: 'numeric', minute: '2-digit' },
   weekday: { weekday: 'long' },
   monthDay: { month: 'short', day: 'numeric' },
   date: { year: 'numeric', month: 'short', day: 'numeric' },
@@ -29,7 +31,10 @@ export function formatDate(
   return new Date(date).toLocaleString(language, FORMAT_OPTIONS[format]);
 }
 
-/** Formats a past time. Hermes has no `Intl.RelativeTimeFormat`. */
+/**
+ * A future `date`, which a wrong clock wrote, is formatted in full. Hermes has
+ * no `Intl.RelativeTimeFormat`.
+ */
 export function formatRelativeTime(
   date: DateInput,
   language: Language,
@@ -39,6 +44,9 @@ export function formatRelativeTime(
   const minuteCount = differenceInMinutes(now, date);
   const dayCount = differenceInCalendarDays(now, date);
 
+  if (minuteCount < -MAX_CLOCK_SKEW_MINUTES) {
+    return formatDate(date, language);
+  }
   if (minuteCount < 1) {
     return t('time.justNow');
   }

@@ -1,12 +1,12 @@
 import type { KeyboardEvent } from 'react';
 
-/** Returns props that move focus among descendants that have `itemRole`. */
+/** Returns props that move focus among descendants whose role starts with `itemRole`. */
 export function createArrowFocusProps(itemRole: 'menuitem' | 'radio'): object {
   return {
     onKeyDown: (event: KeyboardEvent<HTMLElement>) => {
       const items = [
         ...event.currentTarget.querySelectorAll<HTMLElement>(
-          `[role="${itemRole}"]:not(:disabled)`,
+          `[role^="${itemRole}"]:not(:disabled)`,
         ),
       ];
       const index = items.findIndex(item => item === document.activeElement);

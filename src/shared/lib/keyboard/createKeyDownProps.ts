@@ -1,11 +1,8 @@
 import { Platform } from 'react-native';
 
-export type KeyDownEvent = {
-  key: string;
-  altKey: boolean;
-  ctrlKey: boolean;
-  metaKey: boolean;
-  shiftKey: boolean;
+import type { KeyPress } from './formatKeyPress';
+
+export type KeyDownEvent = KeyPress & {
   preventDefault: () => void;
   stopPropagation: () => void;
 };

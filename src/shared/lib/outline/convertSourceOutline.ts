@@ -1,130 +1,57 @@
-import {
-  MAX_NODE_TEXT_LENGTH,
-  MAX_NOTE_TEXT_LENGTH,
-  MAX_RELATION_LABEL_LENGTH,
-} from '@abstract/records/limits';
-import type { OutlineNode, OutlineRelation } from '@abstract/records/outline';
+import { convertNode, type ConversionContext } from './convert/convertNode';
+import { convertRelations } from './convert/convertRelations';
+import { createSourceNode, moveAttachments } from './sourceNodes';
+import type { ParsedOutline, SourceNode, SourceOutline } from './types';
 
-import { normalizeText } from '../text/normalizeText';
-import { splitText, truncateText } from '../text/truncateText';
-import { assertSourceSize } from './sourceNodes';
-import type {
-  OmissionKind,
-  ParsedOutline,
-  SourceNode,
-  SourceOutline,
-} from './types';
-
-const WEB_ADDRESS_PATTERN = /^(?:https?:|ftp:|mailto:|tel:|www\.)/i;
-/** Below the node. An import replaces it with a position that is unoccupied. */
-const DEFAULT_NOTE_OFFSET = { dx: 0, dy: 64 };
-
-/** Returns nodes whose texts, concatenated, equal `text`. */
-function createTextNodes(text: string): OutlineNode[] {
-  assertSourceSize({
-    nodeCount: Math.ceil(text.length / MAX_NODE_TEXT_LENGTH),
-  });
-  return splitText(normalizeText(text), MAX_NODE_TEXT_LENGTH).map(chunk => ({
-    text: chunk,
-    children: [],
-  }));
-}
-
-/** A short note becomes a note decoration, and a long one child nodes. */
-function attachNote(node: OutlineNode, note: string): void {
-  const text = normalizeText(note).trim();
-  if (text.length > MAX_NOTE_TEXT_LENGTH) {
-    node.children = node.children.concat(
-      text.split(/\n\s*\n/).flatMap(createTextNodes),
-    );
-  } else if (text) {
-    (node.decorations ??= []).push({
-      kind: 'note',
-      text,
-      color: 'yellow',
-      ...DEFAULT_NOTE_OFFSET,
-    });
+/** The document is the root when it has a title and no single top-level node. */
+function resolveTopLevelNodes(
+  document: SourceNode,
+  fileTitle: string | undefined,
+): SourceNode[] {
+  const { text, children, notes, images } = document;
+  const title = text || fileTitle;
+  const noteText = notes.join('\n').trim();
+  if (!text && !noteText && children.length + images.length === 0) {
+    return [];
   }
-}
-
-function convertRelations(
-  sourceRelations: OutlineRelation[],
-  nodesByKey: Map<string, OutlineNode>,
-  fallbackNode: OutlineNode,
-): OutlineRelation[] {
-  const relationsByEnds = new Map<string, OutlineRelation>();
-  for (const { fromKey, toKey, label: sourceLabel = '' } of sourceRelations) {
-    const from = nodesByKey.get(fromKey);
-    const to = nodesByKey.get(toKey);
-    const ends = JSON.stringify([fromKey, toKey]);
-    let label = normalizeText(sourceLabel).trim();
-    if (
-      !from ||
-      !to ||
-      from === to ||
-      from.children.includes(to) ||
-      to.children.includes(from) ||
-      relationsByEnds.has(ends)
-    ) {
-      attachNote(from ?? to ?? fallbackNode, label);
-      continue;
-    }
-    if (label.length > MAX_RELATION_LABEL_LENGTH) {
-      from.children = from.children.concat(createTextNodes(label));
-      label = `${truncateText(label, MAX_RELATION_LABEL_LENGTH - 1)}…`;
-    }
-    relationsByEnds.set(ends, { fromKey, toKey, label });
+  if (title !== undefined && children.length !== 1) {
+    return [{ ...document, text: title }];
   }
-  return [...relationsByEnds.values()];
+  const [firstNode] = children;
+  if (!firstNode) {
+    return [createSourceNode(noteText, { images })];
+  }
+  moveAttachments(document, firstNode);
+  if (text !== firstNode.text && text !== fileTitle) {
+    firstNode.notes.push(text);
+  }
+  if (document.hasNumberedChildren) {
+    firstNode.omissions.push('numbering');
+  }
+  return children;
 }
 
-/** Fits a source to the rules of a map. No text is dropped. */
-export function convertSourceOutline({
-  title,
-  nodes: sourceNodes,
-  relations: sourceRelations = [],
-}: SourceOutline): ParsedOutline {
-  const omissions: OmissionKind[] = [];
-  const nodesByKey = new Map<string, OutlineNode>();
-
-  const convertNode = (source: SourceNode): OutlineNode => {
-    const { key, side, collapsed } = source;
-    const [firstChunk, ...children] = createTextNodes(source.text);
-    const node = {
-      text: firstChunk?.text ?? '',
-      children,
-      key,
-      side,
-      collapsed,
-    };
-    source.notes.forEach(note => attachNote(node, note));
-    source.omissions.forEach(kind => omissions.push(kind));
-    for (const link of new Set(source.links)) {
-      if (!WEB_ADDRESS_PATTERN.test(link)) {
-        omissions.push('fileLink');
-      } else if (!source.text.includes(link.replace(/^mailto:/, ''))) {
-        node.children.push(...createTextNodes(link));
-      }
-    }
-    if (key !== undefined) {
-      nodesByKey.set(key, node);
-    }
-    node.children = node.children.concat(source.children.map(convertNode));
-    node.collapsed &&= source.children.length > 0;
-    return node;
+/**
+ * Fits a source to the rules of a map. Content is kept, or counted in
+ * `omissions`. With a `fileTitle`, the result has at most one top-level node.
+ */
+export function convertSourceOutline(
+  { document, relations: sourceRelations = [] }: SourceOutline,
+  fileTitle?: string,
+): ParsedOutline {
+  const context: ConversionContext = {
+    omissions: [],
+    nodesByKey: new Map(),
+    relations: [...sourceRelations],
   };
-
-  const nodes = sourceNodes.map(convertNode);
+  const nodes = resolveTopLevelNodes(document, fileTitle).map(node =>
+    convertNode(node, context),
+  );
   const relations = nodes[0]
-    ? convertRelations(sourceRelations, nodesByKey, nodes[0])
+    ? convertRelations(context.relations, context.nodesByKey, nodes[0])
     : [];
-  const omittedRelations = new Array<OmissionKind>(
-    sourceRelations.length - relations.length,
-  ).fill('relation');
-  return {
-    title,
-    nodes,
-    relations,
-    omissions: omissions.concat(omittedRelations),
-  };
+  context.relations
+    .slice(relations.length)
+    .forEach(() => context.omissions.push('relation'));
+  return { nodes, relations, omissions: context.omissions };
 }

@@ -1,7 +1,7 @@
-import { MAX_NODE_COUNT, MAX_NODE_TEXT_LENGTH } from '@abstract/records/limits';
+import { MAX_DETAILS_LENGTH, MAX_NODE_COUNT } from '@abstract/records/limits';
 
 import { parseTextOutline } from './parseTextOutline';
-import { listRows } from './testing/outlineHelpers';
+import { listDetails, listRows } from './testing/outlineHelpers';
 
 const EXPECTED_ROWS = ['Food', '>Rice', '>>Brown', 'Gear'];
 
@@ -25,7 +25,7 @@ describe.each([false, true])('with hasMarkdownExtension %s', hasExtension => {
       'eight spaces',
       `* Food\n${' '.repeat(8)}+ Rice\n${' '.repeat(16)}- Brown\n* Gear`,
     ],
-    ['numbers', '1. Food\n  1) Rice\n    10. Brown\n2. Gear'],
+    ['numbers', '1. Food\n  1) Rice\n    1. Brown\n2. Gear'],
     ['blank lines', '\n\n- Food  \n\n \n\t- Rice\n\n\t\t- Brown\n\n- Gear\n\n'],
     [
       'front matter',
@@ -92,9 +92,17 @@ describe('indented text', () => {
   });
 
   it.each([
-    ['1. A\n  + B\n* C\n2. D', ['A', '>B', 'C', 'D']],
+    ['1. A\n  + B\n* C\n2. D', ['1. A', '>B', 'C', '2. D']],
     ['1. A\n- B\n2. C\n- D', ['A', '>B', 'C', '>D']],
-    ['h.\tFood\ni.\tGear', ['Food', 'Gear']],
+    ['h.\tFood\ni.\tGear', ['h. Food', 'i. Gear']],
+    [
+      'Dough\n\t1 kg rye\n\t2 eggs\n\t1.1 litres water',
+      ['Dough', '>1 kg rye', '>2 eggs', '>1.1 litres water'],
+    ],
+    ['1 Scope\n1.1 Terms\n2 Method', ['1 Scope', '>1.1 Terms', '2 Method']],
+    ['1. Mai\n2. Mai\n5. Mai', ['1. Mai', '2. Mai', '5. Mai']],
+    ['1. Mai', ['1. Mai']],
+    ['Name:\tAda\n•\tFood\n•\tGear', ['Name:\tAda', '>Food', '>Gear']],
     ['o\tRice\n•\tGear\no\tTent', ['Rice', 'Gear', '>Tent']],
     ['- Food\n  "note"\n  - Rice', ['Food', '>"note"', '>Rice']],
     [
@@ -110,12 +118,14 @@ describe('indented text', () => {
     expect(parseRows(text)).toEqual(expectedRows);
   });
 
-  it('continues long text in child nodes without splitting an emoji', () => {
-    const prefix = 'a'.repeat(MAX_NODE_TEXT_LENGTH - 3);
-    expect(parseRows(`${prefix}👩🏽‍🔬 end\n\tChild`)).toEqual([
-      prefix,
-      '>👩🏽‍🔬 end',
-      '>Child',
+  it('keeps long text in details, and continues it without splitting an emoji', () => {
+    const prefix = 'a'.repeat(MAX_DETAILS_LENGTH - 3);
+    expect(parseTextOutline(`${prefix}👩🏽‍🔬 end\n\tChild`).nodes).toMatchObject([
+      {
+        text: `${'a'.repeat(80)}…`,
+        details: prefix,
+        children: [{ details: '👩🏽‍🔬 end' }, { text: 'Child' }],
+      },
     ]);
   });
 
@@ -141,7 +151,7 @@ describe('Markdown', () => {
     ).toEqual(['Trip', '>Food', '>>Rice', '>>>Brown', '>Gear']);
   });
 
-  it('keeps paragraphs, quotes, code, tables and footnotes as child nodes', () => {
+  it('keeps code as details, and other blocks as child nodes', () => {
     const text = [
       '# Notes',
       'First',
@@ -172,12 +182,14 @@ describe('Markdown', () => {
       '>Quoted',
       '>Item',
       '>>Detail',
-      '>># comment\n  - flag',
       '>A | B',
       '>1 | 2',
       '>[^1]: 脚注',
       '>Centred',
     ]);
+    expect(
+      parseTextOutline(text).nodes[0].children[2].children[0].details,
+    ).toBe('# comment\n  - flag');
   });
 
   it('removes formatting and comments, and keeps unknown tags', () => {
@@ -188,15 +200,12 @@ describe('Markdown', () => {
     ).toEqual(['Bold code', '>List<String>', '>[TODO]: call']);
   });
 
-  it('keeps web addresses in child nodes, and reports images and file links', () => {
+  it('keeps web addresses as links, and reports images and file links', () => {
     const { nodes, omissions } = parseTextOutline(
       '# [Docs][d] <https://b.example>\n![](a.png)\n- ![Chart](b.png) [file](c.pdf)\n\n[d]: https://a.example',
     );
-    expect(listRows(nodes)).toEqual([
-      'Docs https://b.example',
-      '>https://a.example',
-      '>Chart file',
-    ]);
+    expect(listRows(nodes)).toEqual(['Docs https://b.example', '>Chart file']);
+    expect(nodes[0].linkUrl).toBe('https://a.example');
     expect(omissions.sort()).toEqual(['fileLink', 'image', 'image']);
   });
 
@@ -215,9 +224,59 @@ describe('Markdown', () => {
     ['# A\n1. Food\n   a. Rice', ['A', '>Food', '>>Rice']],
     ['# 果物\n・りんご\n\u3000・ふじ', ['果物', '>りんご', '>>ふじ']],
     ['# **注意：**これは**「重要」**です', ['注意：これは「重要」です']],
+    [
+      '# A\n3. Oktober Feier\n31. Dezember',
+      ['A', '>3. Oktober Feier', '>31. Dezember'],
+    ],
+    ['# A\nIntro.\n\n1. Mix\n2. Bake', ['A', '>Intro.', '>1. Mix', '>2. Bake']],
+    [
+      '# A\n- Use <span> or **<b>**\n- <div>\n- </div>\n- <script> **x**',
+      ['A', '>Use <span> or <b>', '><div>', '></div>', '><script> x'],
+    ],
+    [
+      '# A\n<details><summary>More</summary>\n\n- Food\n\n</details>',
+      ['A', '>More', '>Food'],
+    ],
+    [
+      '# A\n- 2<sup>16</sup>\n- On ~~May~~ June\n- ~~Tent~~',
+      ['A', '>2¹⁶', '>On ~~May~~ June', '>Tent'],
+    ],
+    ['# A\n- [x] Tent\n- [ ] **Pegs**', ['A', '>[x] Tent', '>[ ] Pegs']],
+    [
+      '# A\nSaw **Bo**\n\n# B\n\u3000Lunch\nRent',
+      ['A', '>Saw Bo', 'B', '>Lunch', '>Rent'],
+    ],
+    [
+      '# A\nFood\n\tRice\n\tTea\nGear',
+      ['A', '>Food', '>>Rice', '>>Tea', '>Gear'],
+    ],
+    [
+      '# A\n\nTips:\n\n- Eat\nSlowly.\n- Run\nDaily.\n## B',
+      ['A', '>Tips:', '>>Eat\nSlowly.', '>>Run\nDaily.', '>B'],
+    ],
+    [
+      '# A\nPros:\n- Fast\nCons:\n- Loud',
+      ['A', '>Pros:', '>>Fast', '>Cons:', '>>Loud'],
+    ],
+    ['# A\n- \\[1\\] costs $5 or **$6**', ['A', '>[1] costs $5 or $6']],
+    ['- 1. **Mai**\n- 2. Mai', ['1. Mai', '2. Mai']],
+    ['# A\n- 1. Mai\n- 1. Juni', ['A', '>1. Mai', '>1. Juni']],
     ['# A\n- Food\n  id:: 64a1-b2c3', ['A', '>Food']],
   ])('reads the dialect of %j', (text, expectedRows) => {
     expect(parseRows(text)).toEqual(expectedRows);
+  });
+
+  it('links the first address that can be opened, and keeps the others as details', () => {
+    const { nodes } = parseTextOutline(
+      '# [a](ftp://a.example) [b](https://b.example/x%20y) [c](https://c.example)',
+    );
+    expect(nodes).toMatchObject([
+      {
+        linkUrl: 'https://b.example/x%20y',
+        details: 'ftp://a.example\nhttps://c.example',
+        children: [],
+      },
+    ]);
   });
 
   it('reports an embedded image', () => {
@@ -239,9 +298,58 @@ describe('Markdown', () => {
     ).toThrow(expect.objectContaining({ reason: 'nodeCountLimit' }));
   });
 
-  it('takes the document title from front matter', () => {
-    expect(parseTextOutline('---\ntitle: "Plan: B"\n---\n- a\n- b').title).toBe(
-      'Plan: B',
-    );
+  it.each([
+    String.raw`\(\{x_1, y_1\}\)`,
+    String.raw`\(\bar{x}_{i} + y_{j}\)`,
+    String.raw`\[x \\ y\]`,
+    '$x^* + y^*$',
+    '$$\nx_1\n- y_1\n$$',
+    '\\[\nx_1\n+ y_1\n\\]',
+  ])('keeps the formula %j as written', formula => {
+    expect(parseRows(`# A\n${formula}`)).toEqual(['A', `>${formula}`]);
   });
+
+  it.each(['1. Mix\n2. Bake', '1. Mix\n1. Bake'])(
+    'keeps the numbering of %j, and counts a comment',
+    list => {
+      const { nodes, omissions } = parseTextOutline(
+        `# A <!-- draft -->\n${list}`,
+      );
+      expect(listRows(nodes)).toEqual(['A', '>Mix', '>Bake']);
+      expect(nodes[0].hasNumberedChildren).toBe(true);
+      expect(omissions).toEqual(['comment']);
+    },
+  );
+
+  it.each([
+    ['- a\n- b', ['Plan: B', '>a', '>b'], ['Q: Why?']],
+    ['# Cards', ['Cards'], ['Q: Why?', 'Plan: B']],
+    ['', ['Plan: B'], ['Q: Why?']],
+  ])('keeps the front matter above %j', (body, expectedRows, expectedNotes) => {
+    const { nodes } = parseTextOutline(
+      `---\ntitle: "Plan: B"\nmarkmap:\n  zoom: 2\nQ: Why?\n---\n${body}`,
+    );
+    expect(listRows(nodes)).toEqual(expectedRows);
+    expect(listDetails(nodes[0])).toEqual(expectedNotes);
+  });
+});
+
+it.each([
+  ['Veg\tLeek\n\tKale\n"one\n- two"', ['Veg', '>Leek', '>Kale', 'one\n- two']],
+  [
+    'Veg\tLeek\t2\r\nVeg\tKale\t2\r\n\t\t\r\n',
+    ['Veg', '>Leek', '>>2', '>Kale', '>>2'],
+  ],
+  ['#\tTitle\n1\t"Emma"', ['#', '>Title', '1', '>"Emma"']],
+  ['Nail\t"2 inch\nScrew\t3', ['Nail', '>"2 inch', 'Screw', '>3']],
+])('reads the spreadsheet cells %j', (text, expectedRows) => {
+  expect(parseRows(text)).toEqual(expectedRows);
+});
+
+it('reads OPML', () => {
+  expect(
+    parseRows(
+      '<?xml version="1.0"?>\n<opml><body><outline text="Food"><outline text="Rice"/></outline></body></opml>',
+    ),
+  ).toEqual(['Food', '>Rice']);
 });

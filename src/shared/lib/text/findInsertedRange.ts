@@ -3,16 +3,12 @@ export type TextRange = { start: number; end: number };
 const isLowSurrogateAt = (text: string, index: number) =>
   /[\uDC00-\uDFFF]/.test(text.charAt(index));
 
-/**
- * Returns the range of `nextText` that differs from `previousText`. At most
- * `maxLength` code units are outside it.
- */
+/** Returns the range of `nextText` that differs from `previousText`. */
 export function findInsertedRange(
   previousText: string,
   nextText: string,
-  maxLength = nextText.length,
 ): TextRange {
-  const maxCommonLength = Math.min(previousText.length, maxLength);
+  const maxCommonLength = Math.min(previousText.length, nextText.length);
   let prefixLength = 0;
   while (
     prefixLength < maxCommonLength &&

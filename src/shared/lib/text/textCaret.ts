@@ -14,3 +14,8 @@ export function focusAtIndex(input: TextInput, caretIndex: number): void {
   input.focus();
   input.setSelection(caretIndex, caretIndex);
 }
+
+export function focusRange(input: TextInput, { start, end }: TextRange): void {
+  input.focus();
+  input.setSelection(start, end);
+}

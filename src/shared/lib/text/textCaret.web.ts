@@ -12,3 +12,14 @@ export function focusAtIndex(
   input.focus({ preventScroll: true });
   input.setSelectionRange(caretIndex, caretIndex);
 }
+
+/** A browser scrolls to the caret only when the input gains the focus. */
+export function focusRange(
+  input: HTMLTextAreaElement,
+  { start, end }: TextRange,
+): void {
+  input.blur();
+  input.setSelectionRange(start, start);
+  input.focus();
+  input.setSelectionRange(start, end);
+}

@@ -34,3 +34,7 @@ it('splits any text into chunks within maxLength that concatenate to the text', 
     { seed: 2027 },
   );
 });
+
+it.each(['क्षि', 'ক্ষ', 'ക്ക'])('keeps the conjunct %s whole', conjunct => {
+  expect(truncateText(`a${conjunct}`, 3)).toBe('a');
+});

@@ -1,4 +1,4 @@
-import Graphemer from 'graphemer';
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 /**
  * Returns the longest prefix of `text` that ends on a grapheme boundary and
@@ -11,13 +11,13 @@ export function truncateText(text: string, maxLength: number): string {
   // One code point past `maxLength` decides whether the last grapheme is whole.
   const prefix = text.slice(0, maxLength + 2);
   let endIndex = 0;
-  for (;;) {
-    const nextIndex = Graphemer.nextBreak(prefix, endIndex);
-    if (nextIndex > maxLength) {
-      return text.slice(0, endIndex);
+  for (const { length } of splitGraphemes(prefix)) {
+    if (endIndex + length > maxLength) {
+      break;
     }
-    endIndex = nextIndex;
+    endIndex += length;
   }
+  return text.slice(0, endIndex);
 }
 
 /**

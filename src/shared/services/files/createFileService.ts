@@ -9,6 +9,7 @@ import { fromByteArray, toByteArray } from 'base64-js';
 import BlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
 
+import { createOpenedFileQueue } from './createOpenedFileQueue';
 import type { FileService, InputFile, OutputFile } from './types';
 
 /** Bytes cross the bridge as base64, so a whole file could exhaust the Java heap. */
@@ -52,7 +53,7 @@ async function writeFile(
 async function createInputFile({
   uri,
   name,
-}: DocumentPickerResponse): Promise<InputFile> {
+}: Pick<DocumentPickerResponse, 'uri' | 'name'>): Promise<InputFile> {
   // The picker gives each copy its own directory.
   const [copy] = await keepLocalCopy({
     files: [{ uri, fileName: 'import' }],
@@ -61,42 +62,66 @@ async function createInputFile({
   if (copy.status === 'error') {
     throw new Error(`keepLocalCopy failed for uri ${uri}: ${copy.copyError}`);
   }
-  const path = decodeURIComponent(copy.localUri.replace(/^file:\/*/, '/'));
+  return openLocalFile(copy.localUri, name ?? '');
+}
+
+async function openLocalFile(uri: string, name: string): Promise<InputFile> {
+  const path = decodeURIComponent(uri.replace(/^file:\/*/, '/'));
   const byteCount = Number((await BlobUtil.fs.stat(path)).size);
   return {
-    name: name ?? '',
+    name,
     byteCount,
     readBytes: (maxByteCount = byteCount) =>
       readFileBytes(path, Math.min(maxByteCount, byteCount)),
   };
 }
 
+async function pickFiles(): Promise<InputFile[]> {
+  try {
+    // No type filter: the systems have no registered type for .mm or .xmind.
+    const responses = await pick({ allowMultiSelection: true });
+    return await Promise.all(responses.map(createInputFile));
+  } catch (error) {
+    if (
+      isErrorWithCode(error) &&
+      error.code === errorCodes.OPERATION_CANCELED
+    ) {
+      return [];
+    }
+    throw error;
+  }
+}
+
 export function createFileService(): FileService {
+  const openedFiles = createOpenedFileQueue();
   return {
+    subscribeToOpenedFiles: listener =>
+      openedFiles.subscribe(file => listener(createInputFile(file))),
+
     async shareFile({ name, mimeType, content }) {
       const directory = BlobUtil.fs.dirs.CacheDir;
       await writeFile(`${directory}/${name}`, content);
-      await Share.open({
+      const { success } = await Share.open({
         url: `file://${encodeURI(directory)}/${encodeURIComponent(name)}`,
         type: mimeType,
         failOnCancel: false,
       });
+      return success;
     },
 
-    async pickFiles() {
-      try {
-        // No type filter: the systems have no registered type for .mm or .xmind.
-        const responses = await pick({ allowMultiSelection: true });
-        return await Promise.all(responses.map(createInputFile));
-      } catch (error) {
-        if (
-          isErrorWithCode(error) &&
-          error.code === errorCodes.OPERATION_CANCELED
-        ) {
-          return [];
-        }
-        throw error;
+    pickFiles,
+    imageSources: ['library', 'camera', 'file'],
+    async pickImages(source) {
+      if (source === 'file') {
+        return pickFiles();
       }
+      const { launchImagePicker } = await import('./launchImagePicker');
+      const assets = await launchImagePicker(source);
+      return Promise.all(
+        assets.map(({ uri = '', fileName = '' }) =>
+          openLocalFile(uri, fileName),
+        ),
+      );
     },
   };
 }

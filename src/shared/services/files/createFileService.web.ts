@@ -1,3 +1,4 @@
+import { createBlobFile } from './createBlobFile.web';
 import type {
   FileDropListener,
   FileService,
@@ -9,15 +10,14 @@ import type {
 const OBJECT_URL_LIFETIME_MS = 60_000;
 
 function listInputFiles(files: FileList | null | undefined): InputFile[] {
-  return Array.from(files ?? [], file => ({
-    name: file.name,
-    byteCount: file.size,
-    readBytes: async maxByteCount =>
-      new Uint8Array(await file.slice(0, maxByteCount).arrayBuffer()),
-  }));
+  return Array.from(files ?? [], createBlobFile);
 }
 
-function downloadFile({ name, mimeType, content }: OutputFile): Promise<void> {
+function downloadFile({
+  name,
+  mimeType,
+  content,
+}: OutputFile): Promise<boolean> {
   const link = document.createElement('a');
   link.download = name;
   link.href = URL.createObjectURL(
@@ -25,16 +25,19 @@ function downloadFile({ name, mimeType, content }: OutputFile): Promise<void> {
   );
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), OBJECT_URL_LIFETIME_MS);
-  return Promise.resolve();
+  return Promise.resolve(true);
 }
 
-function pickFiles(): Promise<InputFile[]> {
+function pickFiles(attributes?: {
+  accept: string;
+  capture?: string;
+}): Promise<InputFile[]> {
   return new Promise(resolve => {
-    // No `accept`: iOS Safari disables files whose extension it does not know.
     const input = document.createElement('input');
     input.type = 'file';
     input.multiple = true;
     input.hidden = true;
+    Object.assign(input, attributes);
     input.onchange = input.oncancel = () => {
       input.remove();
       resolve(listInputFiles(input.files));
@@ -73,5 +76,18 @@ function subscribeToFileDrops({ onDragChange, onDrop }: FileDropListener) {
 }
 
 export function createFileService(): FileService {
-  return { shareFile: downloadFile, pickFiles, subscribeToFileDrops };
+  return {
+    shareFile: downloadFile,
+    // No `accept`: iOS Safari disables files whose extension it does not know.
+    pickFiles: () => pickFiles(),
+    imageSources: matchMedia('(pointer: coarse)').matches
+      ? ['library', 'camera']
+      : ['library'],
+    pickImages: source =>
+      pickFiles({
+        accept: 'image/*',
+        ...(source === 'camera' && { capture: 'environment' }),
+      }),
+    subscribeToFileDrops,
+  };
 }

@@ -18,11 +18,20 @@ export type FileDropListener = {
   onDrop: (files: InputFile[]) => void;
 };
 
+export type ImageSource = 'library' | 'camera' | 'file';
+
 export type FileService = {
-  /** Opens the share sheet on a phone and starts a download in a browser. */
-  shareFile: (file: OutputFile) => Promise<void>;
+  /** Opens the share sheet on a phone and starts a download in a browser. Resolves to false if the user cancels. */
+  shareFile: (file: OutputFile) => Promise<boolean>;
   /** Resolves with an empty array when the user cancels. */
   pickFiles: () => Promise<InputFile[]>;
+  imageSources: ImageSource[];
+  /** Resolves with an empty array when the user cancels. */
+  pickImages: (source: ImageSource) => Promise<InputFile[]>;
   /** Absent on a platform without drag and drop. Returns the unsubscribe function. */
   subscribeToFileDrops?: (listener: FileDropListener) => () => void;
+  /** Reports each file that "Open in" gives the app, once. Absent in a browser. */
+  subscribeToOpenedFiles?: (
+    listener: (file: Promise<InputFile>) => void,
+  ) => () => void;
 };

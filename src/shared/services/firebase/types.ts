@@ -29,6 +29,12 @@ export type FirebaseClient = {
   ) => Promise<CallableResponse<Name>>;
   /** Sets `auth.currentUser` to the user that another tab stored. */
   reloadStoredUser: () => Promise<void>;
+  createTemporaryClient: () => TemporaryClient;
+};
+
+/** Has a user of its own, in memory, so its requests leave the session as it is. */
+export type TemporaryClient = Pick<FirebaseClient, 'auth' | 'callFunction'> & {
+  deleteClient: () => Promise<void>;
 };
 
 declare module '@shared/lib/store/types' {

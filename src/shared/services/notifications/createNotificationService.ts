@@ -15,9 +15,10 @@ async function createNotification({
   id,
   title,
   body,
+  channelId = id,
   channelName,
 }: LocalNotification): Promise<Notification> {
-  const channelId = await notifee.createChannel({ id, name: channelName });
+  await notifee.createChannel({ id: channelId, name: channelName });
   return {
     id,
     title,
@@ -35,7 +36,8 @@ export function createNotificationService(): NotificationService {
   return {
     deliversAfterExit: true,
     hasPermission: () => notifee.getNotificationSettings().then(isAuthorized),
-    requestPermission: () => notifee.requestPermission().then(isAuthorized),
+    requestPermission: () =>
+      notifee.requestPermission().then(isAuthorized, () => false),
     async showNotification(notification) {
       await notifee.displayNotification(await createNotification(notification));
     },

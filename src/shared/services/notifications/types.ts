@@ -3,6 +3,8 @@ export type LocalNotification = {
   id: string;
   title: string;
   body: string;
+  /** Notifications with one `channelId` share a category on Android. Defaults to `id`. */
+  channelId?: string;
   /** The category's name in Android's notification settings. */
   channelName: string;
 };

@@ -5,15 +5,38 @@ import defaultStorage, {
 import { DATABASE_NAME } from './databaseName';
 import type { KeyValueStorage } from './types';
 
-/** SQLite on phones and IndexedDB on the web. */
-export function createKeyValueStorage(): KeyValueStorage {
-  return createAsyncStorage(DATABASE_NAME);
+/** Each key is one SQL variable, and the SQLite of Android 7 to 11 allows 999. */
+const MAX_KEY_COUNT = 999;
+
+function splitKeys(keys: string[]): string[][] {
+  return Array.from(
+    { length: Math.ceil(keys.length / MAX_KEY_COUNT) },
+    (_, index) =>
+      keys.slice(index * MAX_KEY_COUNT, (index + 1) * MAX_KEY_COUNT),
+  );
 }
 
-/**
- * A second, small store. On the web it is localStorage, whose writes complete
- * even while the page unloads.
- */
+function createChunkedStorage(storage: KeyValueStorage): KeyValueStorage {
+  return {
+    ...storage,
+    async getMany(keys) {
+      const chunks = await Promise.all(splitKeys(keys).map(storage.getMany));
+      return Object.fromEntries(chunks.flatMap(chunk => Object.entries(chunk)));
+    },
+    async removeMany(keys) {
+      for (const chunk of splitKeys(keys)) {
+        await storage.removeMany(chunk);
+      }
+    },
+  };
+}
+
+/** A SQLite database, which the library excludes from iOS device backups. */
+export function createKeyValueStorage(): KeyValueStorage {
+  return createChunkedStorage(createAsyncStorage(DATABASE_NAME));
+}
+
+/** A second, small store. */
 export function createJournalStorage(): KeyValueStorage {
-  return defaultStorage;
+  return createChunkedStorage(defaultStorage);
 }

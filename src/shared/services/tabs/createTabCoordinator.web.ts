@@ -17,10 +17,16 @@ const isHidden = () => document.visibilityState === 'hidden';
 
 /** Web Locks require a secure context: HTTPS or localhost. */
 export function createTabCoordinator(): TabCoordinator {
+  // Absent in WebKitGTK, and in Safari before 15.2.
+  const storageManager = navigator.storage as StorageManager | undefined;
   let leadership: Promise<void> | undefined;
   return {
     runExclusive: async (lockName, task) =>
       await navigator.locks.request(`inksprig/${lockName}`, task),
+    async isLockHeld(lockName) {
+      const { held = [] } = await navigator.locks.query();
+      return held.some(({ name }) => name === `inksprig/${lockName}`);
+    },
     waitForLeadership: () =>
       (leadership ??= new Promise(resolve => {
         // The callback never settles, so the lock is held until the tab closes.
@@ -44,6 +50,15 @@ export function createTabCoordinator(): TabCoordinator {
       };
     },
     isHidden,
-    requestPersistentStorage: () => navigator.storage.persist(),
+    addUnloadGuard: shouldConfirm =>
+      window.addEventListener('beforeunload', event => {
+        if (shouldConfirm()) {
+          event.preventDefault();
+        }
+      }),
+    requestPersistentStorage: async () =>
+      (await storageManager?.persist()) ?? false,
+    isStoragePersistent: async () =>
+      (await storageManager?.persisted()) ?? false,
   };
 }

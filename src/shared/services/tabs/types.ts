@@ -11,12 +11,17 @@ export type TabCoordinator = {
     lockName: string,
     task: () => Promise<Result>,
   ) => Promise<Result>;
+  isLockHeld: (lockName: string) => Promise<boolean>;
   /** Resolves in one tab, which stays the leader until it closes. */
   waitForLeadership: () => Promise<void>;
   openChannel: <Message>(channelName: string) => TabChannel<Message>;
   /** `listener` may be the last code that runs before the instance ends. */
   subscribeToHide: (listener: () => void) => () => void;
   isHidden: () => boolean;
+  /** The browser asks before leaving the page if `shouldConfirm`. Absent on phones. */
+  addUnloadGuard?: (shouldConfirm: () => boolean) => void;
   /** Asks the platform not to evict the shared storage. Absent where it never does. */
   requestPersistentStorage?: () => Promise<boolean>;
+  /** Whether that request has been granted. Never prompts the user. */
+  isStoragePersistent?: () => Promise<boolean>;
 };

@@ -1,23 +1,35 @@
 import type { StateInline } from 'markdown-it';
 
 type InlineRule = {
-  /** Sticky. Its first group is the text that the match contributes. */
+  /** Sticky. Its first group is the text or image name that it contributes. */
   pattern: RegExp;
   isImage?: boolean;
+  isBold?: boolean;
 };
 
-const TRIGGER_CHARACTERS = '$![*';
+const TRIGGER_CHARACTERS = '$![*\\';
 const INLINE_RULES: InlineRule[] = [
   // In a TeX formula, a backslash or an asterisk is not Markdown.
   { pattern: /((\$\$?)(?=[^$]*\\[a-z])[^$]+\2)/iy },
+  // A formula without a command, unless a Markdown writer has escaped it.
+  {
+    pattern:
+      /(?!\$\$?[^$]*(?:\\[`*_[\]<~&$]|<br>))(\$\$[^$]+\$\$|\$(?!\s)[^$]*[^\s$]\$(?!\d))/y,
+  },
+  { pattern: /(\\\((?:[^\\]|\\[^()]){1,999}\\\))/y },
+  // Without an operator or a command, `\[1\]` is a pair of escaped brackets.
+  {
+    pattern:
+      /(\\\[(?=[^\]]{0,999}?(?:[+=^{]|[^\\]_|\\[a-z\\]))(?:[^\\]|\\[^[\]]){1,999}\\\])/iy,
+  },
   // Wiki embeds and links: ![[photo.png]], [[Page]] and [[Page|label]].
   {
-    pattern: /!\[\[[^[\]|]+\.(?:png|jpe?g|gif|webp|svg)(?:\|[^[\]]*)?\]\]/iy,
+    pattern: /!\[\[([^[\]|]+\.(?:png|jpe?g|gif|webp|svg))(?:\|[^[\]]*)?\]\]/iy,
     isImage: true,
   },
   { pattern: /!?\[\[(?:[^[\]|]+\|)?([^[\]|]+)\]\](?!\()/y },
   // CommonMark does not recognize bold text next to CJK punctuation.
-  { pattern: /\*\*(?!\s)([^*[`\\<&_~\n]*[^ -~\s])\*\*/y },
+  { pattern: /\*\*(?!\s)([^*[`\\<&_~\n]*[^ -~\s])\*\*/y, isBold: true },
 ];
 
 /** A markdown-it inline rule for syntax that CommonMark would garble. */
@@ -35,12 +47,16 @@ export function applyInlineRules(
     state.pos++;
     return true;
   }
-  for (const { pattern, isImage } of INLINE_RULES) {
+  for (const { pattern, isImage, isBold } of INLINE_RULES) {
     pattern.lastIndex = index;
     const match = pattern.exec(source);
     if (match && pattern.lastIndex <= state.posMax) {
       if (!isSilent && isImage) {
-        state.push('image', 'img', 0);
+        state.push('image', 'img', 0).attrSet('src', match[1] ?? '');
+      } else if (!isSilent && isBold) {
+        state.push('strong_open', 'strong', 1);
+        state.pending += match[1] ?? '';
+        state.push('strong_close', 'strong', -1);
       } else if (!isSilent) {
         state.pending += match[1] ?? '';
       }

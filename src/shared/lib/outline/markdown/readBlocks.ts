@@ -1,24 +1,32 @@
 import MarkdownIt, { type Env, type Token } from 'markdown-it';
 
-import { createSourceNode } from '../sourceNodes';
+import { readDiagram } from '../diagrams/readDiagram';
+import { parseInlineHtml } from '../html/parseHtml';
+import { readRichLabel } from '../html/richText';
+import { createSourceNode, moveAttachments } from '../sourceNodes';
+import { splitTaskPrefix } from '../text/listItems';
+import { splitFrontMatter } from '../text/splitFrontMatter';
 import type { SourceNode } from '../types';
-import { convertHtmlTags } from '../xml/inlineHtml';
-import { applyInlineRules } from './applyInlineRules';
+import {
+  convertInlineTokens,
+  hasCharacterReference,
+} from './convertInlineTokens';
+import { markdownParser } from './markdownParser';
 
 /** Text that is one paragraph without markup, which needs no tokenizing. */
 const PLAIN_TEXT_PATTERN = /^(?![#>+-]|\d+[.)])[^\n\\`*_[<&~]+$/;
 
+const BOXED_HTML_PATTERN =
+  /^(?:<\w+>)*<kbd>(?:(?!<kbd>)[^])*<\/kbd>(?:<\/\w+>)*$/;
+
 const definitionParser = new MarkdownIt();
-// Without these rules, an HTML block, a footnote and the `2.` of `- 2. Act` are text.
-const blockParser = new MarkdownIt({ html: true }).disable([
-  'html_block',
-  'list',
-  'reference',
-]);
 
-blockParser.inline.ruler.before('escape', 'extensions', applyInlineRules);
-
-export type Block = { node: SourceNode; headingLevel?: number };
+type Block = {
+  node: SourceNode;
+  headingLevel?: number;
+  /** The Markdown of a paragraph in a block quote. */
+  quotedSource?: string;
+};
 
 export function readLinkDefinitions(lines: string[]): Env {
   const environment: Env = {};
@@ -26,39 +34,49 @@ export function readLinkDefinitions(lines: string[]): Env {
   return environment;
 }
 
-function readInlineToken(token: Token, node: SourceNode): string {
-  switch (token.type) {
-    case 'softbreak':
-    case 'hardbreak':
-      return '\n';
-    case 'link_open':
-      node.links.push(
-        blockParser.normalizeLinkText(String(token.attrGet('href'))),
-      );
-      return '';
-    case 'image':
-      node.omissions.push('image');
-      return readInlineText(token, node);
-    case 'html_inline':
-      node.collapsed ||= /^<!--\s*markmap: fold/.test(token.content);
-      return token.content.startsWith('<!--')
-        ? ''
-        : convertHtmlTags(token.content, node);
-    default:
-      return token.content;
+/** Returns the top-level nodes of a mind map diagram, or one node of code. */
+function readCodeBlock({ content, info }: Token): SourceNode[] {
+  const { bodyLines, frontMatter } = splitFrontMatter(content.split('\n'));
+  const diagram = readDiagram(bodyLines);
+  const [root] = diagram?.children ?? [];
+  if (!diagram || !root) {
+    return [
+      createSourceNode(content.trimEnd(), { isCodeBlock: info !== 'math' }),
+    ];
   }
+  for (const container of frontMatter ? [frontMatter, diagram] : [diagram]) {
+    moveAttachments(container, root);
+    root.notes.push(container.text === root.text ? '' : container.text);
+  }
+  return diagram.children;
 }
 
-function readInlineText({ children }: Token, node: SourceNode): string {
-  // A line that starts in lower case continues a hard-wrapped sentence.
-  const parts = (children ?? []).map((token, index, tokens) =>
-    token.type === 'softbreak' &&
-    /^[a-zß-ÿа-я]/.test(tokens[index + 1]?.content ?? '')
-      ? ' '
-      : readInlineToken(token, node),
-  );
-  // Removed markup can leave white space at an end. Escaped white space stays.
-  return parts.includes('') ? parts.join('').trim() : parts.join('');
+function readTextBlock(
+  cells: Token[],
+  closingToken: Token,
+  isQuoted: boolean,
+): Block {
+  const source = cells[0]?.content ?? '';
+  const isHeading = closingToken.type === 'heading_close';
+  const node = createSourceNode('', {
+    taskState: isHeading ? splitTaskPrefix(source).taskState : undefined,
+  });
+  const rowHtml = cells
+    .map(cell => convertInlineTokens(cell, node))
+    .join(' | ');
+  const html = node.taskState ? splitTaskPrefix(rowHtml).text : rowHtml;
+  const text = readRichLabel(parseInlineHtml(html), node);
+  // Removed tags can leave white space at an end.
+  node.text =
+    /<(?!br>)/.test(html) && !hasCharacterReference(source)
+      ? text.trim()
+      : text;
+  node.isBoxed = BOXED_HTML_PATTERN.test(html);
+  return {
+    node,
+    quotedSource: isQuoted ? source : undefined,
+    headingLevel: isHeading ? Number(closingToken.tag.slice(1)) : undefined,
+  };
 }
 
 /** Returns one node per heading, paragraph, code block and table row. */
@@ -67,24 +85,18 @@ export function readBlocks(source: string, environment: Env): Block[] {
     return [{ node: createSourceNode(source) }];
   }
   const blocks: Block[] = [];
-  let block: Block = { node: createSourceNode() };
-  let cellCount = 0;
-  for (const token of blockParser.parse(source, environment)) {
+  let cells: Token[] = [];
+  let quoteDepth = 0;
+  for (const token of markdownParser.parse(source, environment)) {
     if (token.type === 'fence' || token.type === 'code_block') {
-      blocks.push({ node: createSourceNode(token.content.trimEnd()) });
+      readCodeBlock(token).forEach(node => blocks.push({ node }));
+    } else if (token.tag === 'blockquote') {
+      quoteDepth += token.nesting;
     } else if (token.type === 'inline') {
-      const separator = cellCount++ > 0 ? ' | ' : '';
-      block.node.text += separator + readInlineText(token, block.node);
-    } else if (/^(?:heading|paragraph|tr)_open$/.test(token.type)) {
-      block = {
-        node: createSourceNode(),
-        headingLevel:
-          token.type === 'heading_open'
-            ? Number(token.tag.slice(1))
-            : undefined,
-      };
-      cellCount = 0;
-      blocks.push(block);
+      cells.push(token);
+    } else if (/^(?:heading|paragraph|tr)_close$/.test(token.type)) {
+      blocks.push(readTextBlock(cells, token, quoteDepth > 0));
+      cells = [];
     }
   }
   return blocks;

@@ -1,90 +1,108 @@
 import { assertSourceSize } from '../sourceNodes';
-import { findListMarkers } from '../text/findListMarkers';
-import { isThematicBreak, measureIndent } from '../text/textLines';
+import { isThematicBreak } from '../text/textLines';
+import { splitLogicalLines, type LogicalLine } from './splitLogicalLines';
 
-const QUOTED_LIST_PREFIX_PATTERN = /^(?:> ?){1,9}(?=\s*(?:[-*+]|\d+[.)])\s)/;
 /** Logseq's internal block properties. */
 const BLOCK_PROPERTY_PATTERN = /^(?:id|collapsed|logseq\.[\w-]+):: \S+$/;
 const LINK_DEFINITION_PATTERN =
-  /^ {0,3}\[[^\]^][^\]]*\]: *<?(?=\w+:|[#/]|[\w.-]*[./]\w)\S*(?: +["'(].*)?\s*$/;
-const COMMENT_END_PATTERN = /^.*?-->\s*/;
+  /^\[[^\]^][^\]]*\]: *<?(?=\w+:|[#/]|[\w.-]*[./]\w)\S*(?: +["'(].*)?\s*$/;
+const BLOCK_START_PATTERN = /^(?:#{1,6}(?:\s|$)|```|~~~|[>|<])/;
+const MULTILINE_BLOCK_PATTERN = /^(?:[>|<]|===|---)/;
+/** The tag of an HTML element that encloses Markdown blocks. */
+const CONTAINER_TAG_PATTERN =
+  /^<\/?(aside|details|div|center|blockquote)\b[^<>]*>\s*(?!.*<\/\1>)/;
+
+export const CAPTION_PATTERN = /(?:[:：]|(?:^|\n)\*\*[^*]+\*\*)$/;
 
 /** One list item without its nested items, or the blocks between lists. */
-type Segment = { isListItem: boolean; indent: number; lines: string[] };
+type Segment = Omit<LogicalLine, 'content'> & {
+  lines: string[];
+  collapsed?: boolean;
+};
 
-/** Returns the end pattern of the code fence or comment that `content` opens. */
-function findVerbatimEnd(content: string): RegExp | null {
-  const fence = /^(?:`{3,}(?=[^`]*$)|~{3,})/.exec(content)?.[0];
-  if (fence) {
-    return new RegExp(`^\\s*${fence.charAt(0)}{${fence.length},}\\s*$`);
+function isParagraphLine(content = ''): boolean {
+  return (
+    Boolean(content) &&
+    !BLOCK_START_PATTERN.test(content) &&
+    !isThematicBreak(content)
+  );
+}
+
+function removeContainerTags(lines: LogicalLine[]): void {
+  const blockLines = lines.filter(line => !line.isListItem);
+  const closedNames = new Set(
+    blockLines.map(line => /^<\/(\w+)>/.exec(line.content)?.[1]),
+  );
+  for (const line of blockLines) {
+    line.content = line.content.replace(
+      CONTAINER_TAG_PATTERN,
+      (tag, name: string) => (closedNames.has(name) ? '' : tag),
+    );
   }
-  return content.startsWith('<!--') && !COMMENT_END_PATTERN.test(content)
-    ? COMMENT_END_PATTERN
-    : null;
+}
+
+/** Indentation without any list marker makes each line of text an item. */
+function markIndentedItems(lines: LogicalLine[]): void {
+  if (
+    lines.some(line => line.indent > 0 && line.content) &&
+    !lines.some(
+      line => line.isListItem || MULTILINE_BLOCK_PATTERN.test(line.content),
+    )
+  ) {
+    lines.forEach(line => (line.isListItem = isParagraphLine(line.content)));
+  }
 }
 
 /**
  * Splits a document at its list items. markdown-it is not used for nesting,
  * because CommonMark flattens a narrow indent and reads a wide one as code.
  */
-export function splitSegments(lines: string[]) {
+export function splitSegments(sourceLines: string[]) {
+  const lines = splitLogicalLines(sourceLines);
+  markIndentedItems(lines);
+  removeContainerTags(lines);
   const segments: Segment[] = [];
   const linkDefinitions: string[] = [];
   let listItemCount = 0;
-  let segment: Segment | undefined;
-  let verbatimEnd: RegExp | null = null;
-  let verbatimOffset = 0;
-  let verbatimStartIndex = 0;
-  const markers = findListMarkers(
-    lines.map(line => line.replace(QUOTED_LIST_PREFIX_PATTERN, '').trimStart()),
-  );
+  // Where a line of text directly precedes a list, the next such line starts another.
+  let hasLeadingText = false;
 
-  for (const [index, sourceLine] of lines.entries()) {
-    const line: string = verbatimEnd
-      ? sourceLine
-      : sourceLine.replace(QUOTED_LIST_PREFIX_PATTERN, '');
-    let content = line.trimStart();
-    if (verbatimEnd || !content) {
-      const indentLength = line.length - content.length;
-      segment?.lines.push(line.slice(Math.min(indentLength, verbatimOffset)));
-      if (verbatimEnd?.test(line)) {
-        if (verbatimEnd === COMMENT_END_PATTERN) {
-          segment?.lines.splice(
-            verbatimStartIndex,
-            Infinity,
-            line.replace(verbatimEnd, ''),
-          );
-        }
-        verbatimEnd = null;
-      }
+  for (const { content, ...line } of lines) {
+    const segment = segments.at(-1);
+    const previousContent = segment?.lines.at(-1);
+    if (!line.isListItem && LINK_DEFINITION_PATTERN.test(content)) {
+      linkDefinitions.push(content);
       continue;
     }
-    if (LINK_DEFINITION_PATTERN.test(line)) {
-      linkDefinitions.push(line);
+    if (!line.isListItem && segment && BLOCK_PROPERTY_PATTERN.test(content)) {
+      segment.collapsed ||= content === 'collapsed:: true';
       continue;
     }
-    if (BLOCK_PROPERTY_PATTERN.test(content)) {
-      continue;
-    }
-    const indent = measureIndent(line);
-    const marker = !isThematicBreak(line) && markers[index];
-    if (marker) {
+    if (line.isListItem) {
       assertSourceSize({ nodeCount: ++listItemCount });
-      content = content.slice(marker.length);
     }
+    if (!segment?.isListItem) {
+      hasLeadingText =
+        isParagraphLine(previousContent) &&
+        !CAPTION_PATTERN.test(previousContent?.trimEnd() ?? '');
+    }
+    const isLazyContinuation =
+      segment?.isListItem &&
+      !hasLeadingText &&
+      isParagraphLine(previousContent) &&
+      isParagraphLine(content) &&
+      !CAPTION_PATTERN.test(content.trimEnd());
     if (
-      marker ||
-      !segment ||
-      indent < segment.indent + Number(segment.isListItem)
+      segment &&
+      !line.isListItem &&
+      (!content ||
+        isLazyContinuation ||
+        line.indent >= segment.indent + Number(segment.isListItem))
     ) {
-      segment = { isListItem: Boolean(marker), indent, lines: [] };
-      segments.push(segment);
+      segment.lines.push(content);
+    } else {
+      segments.push({ ...line, lines: [content] });
     }
-    verbatimStartIndex = segment.lines.length;
-    // A Japanese keyboard types U+3000 after the heading marker.
-    segment.lines.push(content.replace(/^(#+)[\u00A0\u3000]/, '$1 '));
-    verbatimEnd = findVerbatimEnd(content);
-    verbatimOffset = line.length - content.length;
   }
   return { segments, linkDefinitions };
 }

@@ -3,18 +3,18 @@ import { strToU8, zipSync } from 'fflate';
 
 import type { OutlineNode } from '@abstract/records/outline';
 
+import { formatTaskPrefix } from '../text/listItems';
+
 /** One string per node, prefixed with one `>` per level. */
 export function listRows(nodes: OutlineNode[], depth = 0): string[] {
   return nodes.flatMap(node => [
-    '>'.repeat(depth) + node.text,
+    '>'.repeat(depth) + formatTaskPrefix(node) + node.text,
     ...listRows(node.children, depth + 1),
   ]);
 }
 
-export function listNoteTexts(node: OutlineNode): string[] {
-  return (node.decorations ?? []).flatMap(decoration =>
-    decoration.kind === 'note' ? decoration.text : [],
-  );
+export function listDetails(node: OutlineNode): string[] {
+  return node.details?.split('\n\n') ?? [];
 }
 
 export function createNode(

@@ -7,6 +7,8 @@ export type ListMarker = {
   style: string;
   /** The preceding number or letter is on an earlier line. */
   hasPredecessor?: boolean;
+  /** The values of a number or letter, outermost first. Absent for a bullet. */
+  values?: number[];
 };
 
 /** Word writes its bullets as U+F0xx, or as `·`, `o` and `§` before a wide gap. */
@@ -50,7 +52,9 @@ export function findListMarkers(
   const candidateKeys = new Set(
     ordinalsByLine.flat().map(ordinal => getOrdinalKey(ordinal)),
   );
-  const hasSubsections = contents.some(content => /^1\.1\s/.test(content));
+  const hasSubsections = contents
+    .find(content => /^(?:1\.1|2)\s/.test(content))
+    ?.startsWith('1.1');
   const acceptedKeys = new Set<string>();
   const acceptedValues = new Set<string>();
 

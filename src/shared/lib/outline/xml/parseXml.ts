@@ -3,6 +3,7 @@ import { XMLParser, XMLValidator } from 'fast-xml-parser';
 import { MAX_NODE_DEPTH } from '@abstract/records/limits';
 
 import { ParseError } from '../../file-content/ParseError';
+import { assertSourceSize } from '../sourceNodes';
 import { decodeEntities } from './decodeEntities';
 
 export type XmlElement = {
@@ -15,6 +16,8 @@ export type XmlElement = {
 /** An item of fast-xml-parser's `preserveOrder` output. */
 type OrderedItem = Record<string, unknown>;
 
+/** An average that MindManager, the most verbose format, stays below. */
+const MAX_ELEMENTS_PER_NODE = 30;
 const ATTRIBUTES_KEY = ':@';
 const TEXT_KEY = '#text';
 const CDATA_KEY = '#cdata';
@@ -56,8 +59,35 @@ function convertItem(item: OrderedItem): XmlElement | string {
   };
 }
 
-/** Returns the document element of `text`. */
-export function parseXml(text: string): XmlElement {
+/** Precedes parsing, which takes seconds for a large document. */
+function assertElementCounts(text: string, nodeElementName?: string): void {
+  const startTagPattern = /<(?:\w+:)?([^\s/<>]+)/g;
+  let elementCount = 0;
+  let nodeCount = 0;
+  for (const [, name] of text.matchAll(startTagPattern)) {
+    nodeCount += Number(name === nodeElementName);
+    assertSourceSize({
+      nodeCount: Math.max(nodeCount, ++elementCount / MAX_ELEMENTS_PER_NODE),
+    });
+  }
+}
+
+/** Returns the lower-case local name of the element that starts `text`. */
+export function findRootName(text: string): string | undefined {
+  const prologPattern =
+    /\s*(?:<!--[^]*?-->|<\?[^>]*>|<!\w[^>[]*(?:\[[^\]]*\]\s*)?>)/y;
+  let index = 0;
+  while (prologPattern.test(text)) {
+    index = prologPattern.lastIndex;
+  }
+  return /^\s*<(?:\w+:)?([\w-]+)[\s/>]/
+    .exec(text.slice(index))?.[1]
+    ?.toLowerCase();
+}
+
+/** Returns the document element. Each `nodeElementName` counts as one node. */
+export function parseXml(text: string, nodeElementName?: string): XmlElement {
+  assertElementCounts(text, nodeElementName);
   const xml = text.trimStart();
   // The parser alone accepts a truncated document.
   const validation = XMLValidator.validate(xml);
@@ -109,5 +139,16 @@ export function selectTexts(parent: XmlElement, ...path: string[]): string[] {
     typeof item === 'string' ? item : item.content.map(getText).join('');
   return selectElements(parent, ...path).map(element =>
     getText(element).trim(),
+  );
+}
+
+/** Returns the non-empty values of attribute `name` on the elements at `path`. */
+export function selectAttributes(
+  parent: XmlElement,
+  path: string[],
+  name: string,
+): string[] {
+  return selectElements(parent, ...path).flatMap(
+    ({ attributes }) => attributes[name] || [],
   );
 }

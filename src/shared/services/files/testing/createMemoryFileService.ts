@@ -16,7 +16,9 @@ export function createMemoryFileService() {
   const sharedFiles: OutputFile[] = [];
   return {
     sharedFiles,
-    shareFile: async (file: OutputFile) => void sharedFiles.push(file),
+    shareFile: async (file: OutputFile) => sharedFiles.push(file) > 0,
+    imageSources: ['library' as const],
+    pickImages: async (): Promise<InputFile[]> => [],
     pickFiles: async (): Promise<InputFile[]> => [],
   };
 }

@@ -13,7 +13,7 @@ type Envelope = { sender: TestTab; channelName: string; message: unknown };
 
 /** The tabs of one browser profile, within one process. */
 export function createTabGroup() {
-  const { runExclusive } = createLockManager();
+  const { runExclusive, isLockHeld } = createLockManager();
   const messageEmitter = createEmitter<Envelope>();
 
   function openTab(): TestTab {
@@ -23,6 +23,7 @@ export function createTabGroup() {
     let leadership: Promise<void> | undefined;
     const tab: TestTab = {
       runExclusive,
+      isLockHeld,
       waitForLeadership: () =>
         (leadership ??= new Promise(resolve => {
           runExclusive('leader', () => {

@@ -1,0 +1,4 @@
+/** True in Safari, and in every browser on iOS. */
+export function isWebKit(): boolean {
+  return false;
+}

@@ -1,0 +1,3 @@
+export function hasAppleKeyboard(): boolean {
+  return /Mac|iPhone|iPad/.test(navigator.userAgent);
+}

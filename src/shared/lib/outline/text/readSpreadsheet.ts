@@ -1,0 +1,60 @@
+import Papa from 'papaparse';
+
+import { createHierarchyBuilder, createSourceNode } from '../sourceNodes';
+import type { SourceNode } from '../types';
+import { findListMarkers } from './findListMarkers';
+
+/** A copied cell is quoted only when it contains a line break. */
+const QUOTED_CELL_PATTERN = /(?:^|\t)"[^"\t]*(?:""[^"\t]*)*$/;
+const INDENT_OR_HEADING_PATTERN = /^(?:[ \u3000]|#+ )/;
+
+/**
+ * Returns a document node in which each column is one level. A leading cell that
+ * is empty or repeats the cell above it continues that cell's branch.
+ */
+export function readRows(rows: string[][]): SourceNode {
+  const hierarchy = createHierarchyBuilder();
+  const ancestorTexts: string[] = [];
+  for (const row of rows) {
+    const cells = row.flatMap((cell, columnIndex) =>
+      cell.trim() ? { text: cell.trim(), columnIndex } : [],
+    );
+    cells.forEach(({ text, columnIndex }, index) => {
+      if (text !== ancestorTexts[columnIndex] || index === cells.length - 1) {
+        ancestorTexts.length = columnIndex;
+        ancestorTexts.push(text);
+        hierarchy.appendNode(createSourceNode(text), columnIndex);
+      }
+    });
+  }
+  return createSourceNode('', { children: hierarchy.nodes });
+}
+
+function parseCopiedRows(lines: string[]): string[][] {
+  const result =
+    lines.some(line => QUOTED_CELL_PATTERN.test(line)) &&
+    Papa.parse<string[]>(lines.join('\n'), { delimiter: '\t' });
+  return result && result.errors.length === 0
+    ? result.data
+    : lines.map(line => line.split('\t'));
+}
+
+/** Returns `undefined` unless `lines` are cells copied from a spreadsheet. */
+export function readCopiedCells(lines: string[]): SourceNode | undefined {
+  if (!lines.some(line => line.trim().includes('\t'))) {
+    return undefined;
+  }
+  const rows = parseCopiedRows(lines);
+  const texts = rows.map(row => row.join('\t')).filter(text => text.trim());
+  // A word processor also writes a tab, after each list marker.
+  const markers = findListMarkers(texts.map(text => text.trim()));
+  const plainTexts = texts.filter(
+    (text, index) => !markers[index] && !INDENT_OR_HEADING_PATTERN.test(text),
+  );
+  const tableRowCount = plainTexts.filter(text =>
+    text.trim().includes('\t'),
+  ).length;
+  return tableRowCount > texts.length - plainTexts.length
+    ? readRows(rows)
+    : undefined;
+}

@@ -1,0 +1,1 @@
+export { Feather as IconGlyph } from '@react-native-vector-icons/feather/static';

@@ -1,0 +1,1 @@
+export { G, Path, Rect, Svg } from 'react-native-svg';
