@@ -10,10 +10,13 @@ export function abandonDownloads(mapStore: MapStore): Promise<void> {
   return mapStore.updateReadableMaps(
     mapStore
       .listReadableManifests()
-      .filter(isDownloadIncomplete)
+      .filter(
+        manifest => isDownloadIncomplete(manifest) || manifest.awaitedUpload,
+      )
       .map(({ mapId }) => mapId),
     storedMap => {
       storedMap.contentState = 'complete';
+      storedMap.awaitedUpload = undefined;
       if (!storedMap.manifest?.hasRoot) {
         removeStoredMap(storedMap);
       }

@@ -1,53 +1,40 @@
 import { createId } from '@shared/lib/createId';
-import type { KeyValueStorage } from '@shared/services/storage/types';
 
+import { createInstallation } from './createInstallation';
 import { createMapRepository } from './createMapRepository';
-import { createWriteQueue } from './edits/createWriteQueue';
+import { createWriteQueue, getFailureStatus } from './edits/createWriteQueue';
+import { createImageStore, type ImageStore } from './images/createImageStore';
 import { MapStore } from './store/MapStore';
-import { FORMAT_VERSION, isNewerFormat } from './store/storageErrors';
-import { DEVICE_ID_KEY, FORMAT_VERSION_KEY } from './store/storageKeys';
-import type { MapRepository, SaveStatus, StorageServices } from './types';
-
-type Installation = { deviceId: string; saveStatus: SaveStatus };
-
-async function initializeStorage(
-  storage: KeyValueStorage,
-): Promise<Installation> {
-  const { [FORMAT_VERSION_KEY]: version, [DEVICE_ID_KEY]: storedDeviceId } =
-    await storage.getMany([FORMAT_VERSION_KEY, DEVICE_ID_KEY]);
-  const deviceId = storedDeviceId || createId();
-  if (isNewerFormat(version)) {
-    return { deviceId, saveStatus: 'newerFormat' };
-  }
-  if (!version || !storedDeviceId) {
-    await storage.setMany({
-      [FORMAT_VERSION_KEY]: String(FORMAT_VERSION),
-      [DEVICE_ID_KEY]: deviceId,
-    });
-  }
-  return { deviceId, saveStatus: 'saved' };
-}
+import type { MapRepository, StorageServices } from './types';
 
 /** Never rejects: without storage, maps are kept in memory behind a warning. */
 export async function createMapDependencies(
   services: StorageServices,
-): Promise<{ deviceId: string; mapRepository: MapRepository }> {
-  const { storage, tabs, clock } = services;
-  const { deviceId, saveStatus } = await tabs
-    .runExclusive('installation', () => initializeStorage(storage))
-    .catch((): Installation => ({
-      deviceId: createId(),
-      saveStatus: 'failed',
-    }));
-  const mapStore = new MapStore(storage, tabs);
+): Promise<{
+  deviceId: string;
+  imageStore: ImageStore;
+  mapRepository: MapRepository;
+}> {
+  const { getDeviceId, prepareStorage } = createInstallation(services);
+  const saveStatus = await prepareStorage().then(
+    () => 'saved' as const,
+    getFailureStatus,
+  );
+  const deviceId = getDeviceId();
+  const mapStore = new MapStore(services, prepareStorage);
   const writeQueue = createWriteQueue(mapStore, services, saveStatus, () => ({
-    time: clock.getTime(),
+    time: services.clock.getTime(),
     deviceId,
     createId,
   }));
   await writeQueue.recoverJournal();
   return {
     deviceId,
-    mapRepository: createMapRepository(storage, mapStore, writeQueue),
+    imageStore: createImageStore(
+      services,
+      prepareStorage,
+      mapStore.writeEntries,
+    ),
+    mapRepository: createMapRepository(services.storage, mapStore, writeQueue),
   };
 }

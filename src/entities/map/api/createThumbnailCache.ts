@@ -5,7 +5,7 @@ import { getThumbnailKey } from './store/storageKeys';
 import type { MapRepository, Thumbnail } from './types';
 
 /** A data URI is ASCII, so this keeps the value below 1 MB. */
-const MAX_URI_LENGTH = 900_000;
+const MAX_VALUE_LENGTH = 900_000;
 
 /** A thumbnail can be drawn again, so every failure is a cache miss. */
 export function createThumbnailCache(
@@ -20,13 +20,12 @@ export function createThumbnailCache(
         .catch(() => null),
 
     async writeThumbnail(mapId, thumbnail) {
+      const value = JSON.stringify(thumbnail);
       if (
         mapStore.manifests.get(mapId)?.hasRoot &&
-        thumbnail.uri.length <= MAX_URI_LENGTH
+        value.length <= MAX_VALUE_LENGTH
       ) {
-        await storage
-          .setItem(getThumbnailKey(mapId), JSON.stringify(thumbnail))
-          .catch(() => {});
+        await storage.setItem(getThumbnailKey(mapId), value).catch(() => {});
       }
     },
   };

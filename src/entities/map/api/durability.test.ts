@@ -100,7 +100,7 @@ it('does not replay a journal over later edits', async () => {
   otherTab.setText('Earlier', 'Later');
   await otherTab.flush();
 
-  expect(profile.journalStorage.values.size).toBe(1);
+  expect(profile.journalStorage.values.size).toBe(2);
   expect((await profile.openTab(mapId)).getNotation()).toBe('Later');
 });
 

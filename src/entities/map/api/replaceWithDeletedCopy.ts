@@ -15,7 +15,9 @@ export async function replaceWithDeletedCopy(
 ): Promise<void> {
   const { map, contentState } = storedMap;
   if (map && contentState !== 'dropped') {
-    const copy = copyDocument(copyStoredRecords(storedMap, map), context);
+    const copy = copyDocument(copyStoredRecords(storedMap, map), context, {
+      isReplacement: true,
+    });
     const deletedAt = map.deletedAt ?? formatTimestamp(context.time);
     await context.addDocument({ ...copy, map: { ...copy.map, deletedAt } });
   }

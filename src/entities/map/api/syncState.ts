@@ -13,6 +13,10 @@ export type SyncState = {
   spaceId: string;
   /** `null` until a full download has been stored. */
   cursors: Cursors | null;
+  /** The schema of the build that stored the cursors. Absent means 1. */
+  schemaVersion?: number;
+  /** That build could not read every record in full. */
+  hasNewerRecords?: boolean;
   /** Milliseconds on this device's clock. */
   lastSyncedAt: number | null;
 };

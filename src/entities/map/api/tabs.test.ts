@@ -5,6 +5,7 @@ import { selectOpenMapStatus } from '../model/documentSlice';
 import { deleteMap, restoreMap } from '../model/libraryThunks';
 import { applyRandomEdit } from '../testing/applyRandomEdit';
 import { createTestProfile } from '../testing/createTestProfile';
+import { typeConcurrently } from '../testing/typeConcurrently';
 
 let random, profile, first, second, mapId;
 beforeEach(async () => {
@@ -48,6 +49,14 @@ it('keeps the earlier of two simultaneous texts on one note', async () => {
     'Osaka[Kyoto](Food)',
     ['Osaka'],
   ]);
+});
+
+it('leaves no half-typed text when both tabs keep typing in one node', async () => {
+  const texts = await typeConcurrently([first, second], first.getId('Trip'));
+
+  await expectConvergence();
+  expect(first.getNotation()).toBe(`${texts[1]}[${texts[0]}](Food)`);
+  expect(first.listTitles()).toEqual([texts[1]]);
 });
 
 it('keeps text that a simultaneous deletion did not see', async () => {

@@ -1,15 +1,9 @@
-import type { NodeRecord, RecordMetadata } from '@abstract/records/types';
+import { getDefaultValues } from '@abstract/records/fields/fieldValues';
+import { NODE_FIELDS } from '@abstract/records/fields/nodeFields';
 
-export const DEFAULT_NODE_FIELDS: Omit<
-  NodeRecord,
-  keyof RecordMetadata | 'mapId'
-> = {
+export const DEFAULT_NODE_FIELDS = {
   parentId: null,
   order: 0,
   text: '',
-  markerColor: null,
-  side: null,
-  collapsed: false,
-  offsetX: 0,
-  offsetY: 0,
+  ...getDefaultValues(NODE_FIELDS),
 };

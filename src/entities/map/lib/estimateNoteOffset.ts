@@ -6,7 +6,7 @@ const CHARACTER_WIDTH = 14;
 const MAX_LABEL_WIDTH = 260;
 const LEVEL_SPACING = { x: 50, y: 100 };
 const NOTE_SPACING = 200;
-/** From this size on, the branches of a node fan out and leave room above it. */
+/** From this size on, the branches of a node fan out and leave free space above it. */
 const MIN_FAN_DESCENDANT_COUNT = 5;
 
 const estimateLabelWidth = ({ record }: TreeNode) =>

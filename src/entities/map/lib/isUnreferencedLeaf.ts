@@ -1,6 +1,8 @@
 import type { MapTree, TreeNode } from '@abstract/records/tree';
 
-/** Returns true when deleting `node` would delete no other record. */
+import { listOptionalValues } from './listOptionalValues';
+
+/** Returns true when deleting `node` would delete nothing but its text. */
 export function isUnreferencedLeaf(
   { relations }: MapTree,
   node: TreeNode,
@@ -9,6 +11,7 @@ export function isUnreferencedLeaf(
     node.parent !== null &&
     node.children.length === 0 &&
     node.decorations.length === 0 &&
+    listOptionalValues(node.record).length === 0 &&
     !relations.some(
       ({ fromNodeId, toNodeId }) =>
         fromNodeId === node.id || toNodeId === node.id,

@@ -1,44 +1,69 @@
-import type { RecordEntry } from '@abstract/records/types';
+import { getFieldTable } from '@abstract/records/fields/fieldTables';
+import {
+  areValuesEqual,
+  type Fields,
+} from '@abstract/records/fields/fieldValues';
+import type { AnyRecord } from '@abstract/records/types';
 
-import { areFieldValuesEqual } from '../model/commands/recordChanges';
+/** Every write changes these, so they are neither merged nor undone. */
+const VERSION_FIELDS = ['updatedAt', 'updatedBy', 'rev'];
 
-type AnyRecord = RecordEntry['record'];
-type Fields = Record<string, unknown>;
-
-/** Returns the text, title or label of `record`; empty if it has none. */
-export function getText(record: AnyRecord): string {
-  if ('text' in record) {
-    return record.text;
-  }
-  if ('title' in record) {
-    return record.title;
-  }
-  return 'label' in record ? (record.label ?? '') : '';
+export function listContentFields(record: AnyRecord): string[] {
+  return Object.keys(getFieldTable(record)).filter(
+    name => !VERSION_FIELDS.includes(name),
+  );
 }
 
-export function getLiveText(record: AnyRecord | null | undefined): string {
-  return record?.deletedAt === null ? getText(record) : '';
+export function listTextFields(record: AnyRecord): string[] {
+  const table = getFieldTable(record);
+  return Object.keys(table).filter(name => table[name]?.isTypedText);
 }
 
-/** Returns the fields of `after` whose value differs in `before`. */
-export function getChangedFields<Type extends Fields>(
-  before: Fields,
-  after: Type,
-): Partial<Type> {
+export function listPreservedFields(record: AnyRecord): string[] {
+  return Object.entries(getFieldTable(record)).flatMap(([name, field]) =>
+    (field.isTypedText ?? field.isPreserved) ? name : [],
+  );
+}
+
+export function getText(record: Fields, field: string): string {
+  const value = record[field];
+  return typeof value === 'string' ? value : '';
+}
+
+export function getLiveText(record: AnyRecord | undefined, field: string) {
+  return record?.deletedAt === null ? getText(record, field) : '';
+}
+
+/** True when `record` shows a text or image that `previous` does not. */
+export function hasNewText(record: AnyRecord, previous: AnyRecord | undefined) {
+  return listPreservedFields(record).some(field => {
+    const text = getLiveText(record, field);
+    return text !== '' && text !== getLiveText(previous, field);
+  });
+}
+
+/** Returns those of `names` whose values differ. An absent field has its default. */
+export function listChangedFields(
+  first: AnyRecord & Fields,
+  second: AnyRecord & Fields,
+  names = listContentFields(first),
+): string[] {
+  const table = getFieldTable(first);
+  return names.filter(name => {
+    const defaultValue = table[name]?.defaultValue;
+    return !areValuesEqual(
+      first[name] ?? defaultValue,
+      second[name] ?? defaultValue,
+    );
+  });
+}
+
+/** Returns the patch that gives `before` the content of `after`. */
+export function computePatch(
+  before: AnyRecord,
+  after: AnyRecord & Fields,
+): Fields {
   return Object.fromEntries(
-    Object.entries(after).filter(
-      ([field, value]) => !areFieldValuesEqual(before[field], value),
-    ),
-  ) as Partial<Type>;
-}
-
-export function areRecordsEqual(first: Fields, second: Fields): boolean {
-  if (first === second) {
-    return true;
-  }
-  const fields = Object.keys(first);
-  return (
-    fields.length === Object.keys(second).length &&
-    fields.every(field => areFieldValuesEqual(first[field], second[field]))
+    listChangedFields(before, after).map(name => [name, after[name]]),
   );
 }

@@ -1,7 +1,9 @@
+import { shallowEqual } from 'react-redux';
+
+import { areValuesEqual } from '@abstract/records/fields/fieldValues';
 import type { MapDocument, RecordEntry } from '@abstract/records/types';
 
 import { createNextVersion } from './documentVersions';
-import { areRecordsEqual } from './recordContent';
 
 function shareCollection<Type extends RecordEntry['record']>(
   previous: ReadonlyMap<string, Type>,
@@ -11,7 +13,7 @@ function shareCollection<Type extends RecordEntry['record']>(
   let shared: Map<string, Type> | undefined;
   next.forEach((record, id) => {
     const previousRecord = previous.get(id);
-    if (!previousRecord || !areRecordsEqual(previousRecord, record)) {
+    if (!previousRecord || !areValuesEqual(previousRecord, record)) {
       isChanged = true;
     } else if (previousRecord !== record) {
       (shared ??= new Map(next)).set(id, previousRecord);
@@ -29,12 +31,12 @@ export function shareRecords(
   next: MapDocument,
 ): MapDocument {
   const shared = {
-    map: areRecordsEqual(previous.map, next.map) ? previous.map : next.map,
+    map: areValuesEqual(previous.map, next.map) ? previous.map : next.map,
     nodes: shareCollection(previous.nodes, next.nodes),
     decorations: shareCollection(previous.decorations, next.decorations),
     relations: shareCollection(previous.relations, next.relations),
   };
-  return areRecordsEqual(previous, shared)
+  return shallowEqual(previous, shared)
     ? previous
     : createNextVersion(previous, shared);
 }

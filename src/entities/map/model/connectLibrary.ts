@@ -14,10 +14,12 @@ export function connectLibrary(): AppThunk<Promise<void>> {
     reportSaveStatus(mapRepository.getSaveStatus());
     mapRepository.subscribeToSaveStatus(reportSaveStatus);
 
-    mapRepository.subscribeToSummaries((mapId, summary) => {
-      dispatch(libraryActions.setSummary({ mapId, summary }));
-      if (!summary) {
-        dispatch(historyActions.clearHistory(mapId));
+    mapRepository.subscribeToSummaries(updates => {
+      dispatch(libraryActions.updateSummaries(updates));
+      for (const { mapId, summary } of updates) {
+        if (!summary) {
+          dispatch(historyActions.clearHistory(mapId));
+        }
       }
     });
     mapRepository.mapStore.subscribe(({ mapId, isDocumentStale }) => {

@@ -5,7 +5,12 @@ import type { MapDocument, RecordEntry } from '@abstract/records/types';
 import type { RootState } from '@shared/lib/store/types';
 
 import { getTree } from '../lib/buildTree';
+import { getFocusedTree } from '../lib/focusedTree';
 import { applyRecordEntries } from '../lib/mapDocument';
+import {
+  trackReplacedTexts,
+  type ReplacedTexts,
+} from '../lib/trackReplacedTexts';
 
 type OpenMapStatus = 'closed' | 'loading' | 'ready' | 'notFound' | 'unreadable';
 
@@ -17,6 +22,11 @@ type OpenMapState = {
   draftElement: ElementReference | null;
   /** `document` was merged during a draft, so it may lack a stored change. */
   hasDeferredChanges: boolean;
+  replacedTexts: ReplacedTexts | null;
+  /** With `notFound`: the copy that keeps the content of the map. */
+  replacementMapId?: string;
+  /** The live node whose subtree is shown in place of the whole map. */
+  focusRootId?: string;
 };
 
 declare module '@shared/lib/store/types' {
@@ -31,7 +41,14 @@ const initialState: OpenMapState = {
   document: null,
   draftElement: null,
   hasDeferredChanges: false,
+  replacedTexts: null,
 };
+
+function filterLiveId(document: MapDocument, nodeId: string | undefined) {
+  return nodeId && document.nodes.get(nodeId)?.deletedAt === null
+    ? nodeId
+    : undefined;
+}
 
 const documentSlice = createSlice({
   name: 'openMap',
@@ -39,7 +56,11 @@ const documentSlice = createSlice({
   reducers: {
     setStatus: (
       _state,
-      { payload }: PayloadAction<{ mapId: string; status: OpenMapStatus }>,
+      {
+        payload,
+      }: PayloadAction<
+        Pick<OpenMapState, 'mapId' | 'status' | 'replacementMapId'>
+      >,
     ) => ({ ...initialState, ...payload }),
     setDocument: (
       state,
@@ -50,7 +71,12 @@ const documentSlice = createSlice({
       document,
       draftElement: original(state)?.draftElement ?? null,
       hasDeferredChanges: state.draftElement !== null,
+      replacedTexts: original(state)?.replacedTexts ?? null,
+      focusRootId: filterLiveId(document, state.focusRootId),
     }),
+    setFocusRoot(state, { payload }: PayloadAction<string | undefined>) {
+      state.focusRootId = payload;
+    },
     setDraftElement(
       state,
       { payload: element }: PayloadAction<ElementReference | null>,
@@ -65,12 +91,21 @@ const documentSlice = createSlice({
       }: PayloadAction<{ mapId: string; entries: RecordEntry[] }>,
     ) {
       const previous = original(state);
-      return previous?.document?.map.id === mapId
-        ? {
-            ...previous,
-            document: applyRecordEntries(previous.document, entries),
-          }
-        : state;
+      if (previous?.document?.map.id !== mapId) {
+        return state;
+      }
+      const document = applyRecordEntries(previous.document, entries);
+      return {
+        ...previous,
+        document,
+        focusRootId: filterLiveId(document, previous.focusRootId),
+        replacedTexts: trackReplacedTexts(
+          previous.replacedTexts,
+          previous.document,
+          entries,
+          previous.draftElement?.id,
+        ),
+      };
     },
   },
 });
@@ -83,7 +118,16 @@ export const selectOpenMap = (state: RootState) =>
   state.openMap.document?.map ?? null;
 export const selectOpenMapStatus = (state: RootState) => state.openMap.status;
 
-export function selectTree(state: RootState): MapTree | null {
+export const selectFocusRootId = (state: RootState) =>
+  state.openMap.focusRootId;
+
+export function selectWholeTree(state: RootState): MapTree | null {
   const document = selectDocument(state);
   return document && getTree(document);
+}
+
+/** What the user sees and edits: the focused subtree, else the whole map. */
+export function selectTree(state: RootState): MapTree | null {
+  const tree = selectWholeTree(state);
+  return tree && getFocusedTree(tree, selectFocusRootId(state));
 }

@@ -7,7 +7,10 @@ import type { AppDependencies, AppThunk } from '@shared/lib/store/types';
 
 import { getTree } from '../lib/buildTree';
 import { getChangeEntry } from '../lib/mapDocument';
+import { isStructuralChange, selectIsOpenMapArriving } from './arrivingMaps';
 import { combineCommands } from './commands/combineCommands';
+import { listOuterChanges, restrictToScope } from './commands/focusScope';
+import { assertImageCount } from './commands/limitChecks';
 import { createIncidentalUpdate } from './commands/recordChanges';
 import {
   CommandError,
@@ -15,7 +18,12 @@ import {
   type RejectionReason,
   type WriteContext,
 } from './commands/types';
-import { documentActions, selectDocument } from './documentSlice';
+import {
+  documentActions,
+  selectDocument,
+  selectFocusRootId,
+  selectTree,
+} from './documentSlice';
 import { historyActions } from './history/historySlice';
 
 declare module '@shared/lib/store/types' {
@@ -50,7 +58,12 @@ export function applyRecordChanges(
   mapId: string,
   changes: RecordChange[],
 ): AppThunk {
-  return (dispatch, _getState, { mapRepository }) => {
+  return (dispatch, getState, { mapRepository }) => {
+    // An undo can reach outside the focus, and its effect must be visible.
+    const tree = selectFocusRootId(getState()) ? selectTree(getState()) : null;
+    if (tree?.map.id === mapId && listOuterChanges(tree, changes).length > 0) {
+      dispatch(documentActions.setFocusRoot(undefined));
+    }
     dispatch(
       documentActions.writeEntries({
         mapId,
@@ -90,8 +103,12 @@ export function executeCommand(
     try {
       const changes = combineCommands(
         storeCycleCuts,
-        command,
-      )({ ...createWriteContext(dependencies), document });
+        restrictToScope(command),
+      )({
+        ...createWriteContext(dependencies),
+        document,
+        focusRootId: selectFocusRootId(getState()),
+      });
       if (
         !copiesSavedContent &&
         changes.some(addsPlusContent) &&
@@ -102,6 +119,16 @@ export function executeCommand(
           `command adds Plus content to mapId ${mapId} without an entitlement`,
         );
       }
+      if (
+        selectIsOpenMapArriving(getState()) &&
+        changes.some(isStructuralChange)
+      ) {
+        throw new CommandError(
+          'mapArriving',
+          `command changes the structure of incomplete mapId ${mapId}`,
+        );
+      }
+      assertImageCount(getTree(document).root.subtree.imageCount, changes);
       if (changes.length > 0) {
         dispatch(historyActions.recordStep({ mapId, changes, historyKey }));
         dispatch(applyRecordChanges(mapId, changes));

@@ -1,17 +1,20 @@
 import {
   createSelector,
   createSlice,
+  original,
   type PayloadAction,
 } from '@reduxjs/toolkit';
 
 import { compareStrings } from '@abstract/records/versions';
 import type { RootState } from '@shared/lib/store/types';
 
-import type { MapSummary, SaveStatus } from '../api/types';
+import type { MapSummary, SaveStatus, SummaryUpdate } from '../api/types';
 
 type LibraryState = {
   status: 'loading' | 'ready' | 'failed';
   summariesById: Record<string, MapSummary>;
+  /** The notebook that the list shows, and that receives new maps. */
+  openNotebookName: string | null;
   saveStatus: SaveStatus;
   isOnline: boolean;
   /** The device has a network, but sync cannot reach the server. */
@@ -27,10 +30,14 @@ declare module '@shared/lib/store/types' {
 const initialState: LibraryState = {
   status: 'loading',
   summariesById: {},
+  openNotebookName: null,
   saveStatus: 'saved',
   isOnline: true,
   isServerUnreachable: false,
 };
+
+const getNotebookName = (summary?: MapSummary | null) =>
+  summary?.deletedAt === null ? summary.map?.notebookName : undefined;
 
 const librarySlice = createSlice({
   name: 'library',
@@ -38,21 +45,42 @@ const librarySlice = createSlice({
   reducers: {
     setSummaries(state, { payload: summaries }: PayloadAction<MapSummary[]>) {
       state.status = 'ready';
-      state.summariesById = Object.fromEntries(
-        summaries.map(summary => [summary.id, summary]),
+      // Immer does not traverse a frozen object.
+      state.summariesById = Object.freeze(
+        Object.fromEntries(summaries.map(summary => [summary.id, summary])),
       );
     },
-    setSummary(
+    updateSummaries(
       state,
-      {
-        payload: { mapId, summary },
-      }: PayloadAction<{ mapId: string; summary: MapSummary | null }>,
+      { payload: updates }: PayloadAction<SummaryUpdate[]>,
     ) {
-      if (summary) {
-        state.summariesById[mapId] = summary;
-      } else {
-        delete state.summariesById[mapId];
+      const summariesById = { ...original(state)?.summariesById };
+      const { openNotebookName } = state;
+      const isInOpenNotebook = (summary?: MapSummary | null) =>
+        getNotebookName(summary) === openNotebookName;
+      let lastRemoval: SummaryUpdate | undefined;
+      for (const update of updates) {
+        const { mapId, summary } = update;
+        if (
+          isInOpenNotebook(summariesById[mapId]) &&
+          !isInOpenNotebook(summary)
+        ) {
+          lastRemoval = update;
+        }
+        if (summary) {
+          summariesById[mapId] = summary;
+        } else {
+          delete summariesById[mapId];
+        }
       }
+      state.summariesById = Object.freeze(summariesById);
+      // The list follows the last map of a notebook, and so follows a rename.
+      if (lastRemoval && !Object.values(summariesById).some(isInOpenNotebook)) {
+        state.openNotebookName = getNotebookName(lastRemoval.summary) ?? null;
+      }
+    },
+    openNotebook(state, { payload: name }: PayloadAction<string | null>) {
+      state.openNotebookName = name;
     },
     updateStatus(
       state,

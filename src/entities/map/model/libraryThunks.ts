@@ -4,6 +4,11 @@ import type { AppThunk } from '@shared/lib/store/types';
 import { normalizeText } from '@shared/lib/text/normalizeText';
 import { truncateText } from '@shared/lib/text/truncateText';
 
+import {
+  MIN_STAGED_MAP_COUNT,
+  readLaunchMapIds,
+  writeLaunchMapIds,
+} from '../api/launchMapIds';
 import { copyDocument } from '../lib/copyDocument';
 import { listInsertChanges } from '../lib/mapDocument';
 import { createUpdate, formatTimestamp } from './commands/recordChanges';
@@ -16,11 +21,33 @@ function normalizeTitle(title: string): string {
   return truncateText(normalizeText(title), MAX_TITLE_LENGTH);
 }
 
+/** Lets the first cards paint before the other manifests are read. */
+const FULL_LOAD_DELAY_MS = 150;
+
+/** A large library shows its first screen while its status is still `loading`. */
 export function loadLibrary(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { mapRepository }) => {
+  return async (dispatch, _getState, { mapRepository, services }) => {
     try {
+      const launchMapIds = await readLaunchMapIds(services.storage);
+      if (launchMapIds.length > 0) {
+        await mapRepository.loadSummaries(launchMapIds);
+        dispatch(
+          libraryActions.updateSummaries(
+            mapRepository
+              .listSummaries()
+              .map(summary => ({ mapId: summary.id, summary })),
+          ),
+        );
+        await new Promise<void>(resolve =>
+          setTimeout(resolve, FULL_LOAD_DELAY_MS),
+        );
+      }
       await mapRepository.loadSummaries();
-      dispatch(libraryActions.setSummaries(mapRepository.listSummaries()));
+      const summaries = mapRepository.listSummaries();
+      dispatch(libraryActions.setSummaries(summaries));
+      if (launchMapIds.length > 0 && summaries.length < MIN_STAGED_MAP_COUNT) {
+        writeLaunchMapIds(services.storage, []);
+      }
     } catch {
       dispatch(libraryActions.updateStatus({ status: 'failed' }));
     }
@@ -44,9 +71,8 @@ export function addDocuments(
   documents: readonly MapDocument[],
 ): AppThunk<Promise<void>> {
   return async (_dispatch, _getState, { mapRepository }) => {
-    const writes = documents.map(mapRepository.addDocument);
     try {
-      await Promise.all(writes);
+      await mapRepository.addDocuments(documents);
     } catch (error) {
       await Promise.allSettled(
         documents.map(({ map }) => mapRepository.removeDocument(map.id)),
@@ -56,20 +82,17 @@ export function addDocuments(
   };
 }
 
-/** Resolves to the id of the copy, or to `null` when the map cannot be read. */
-export function duplicateMap(
-  mapId: string,
+/** Stores a copy of `source` as a new map, and resolves to its id. */
+export function duplicateDocument(
+  source: MapDocument,
   title: string,
-): AppThunk<Promise<string | null>> {
+): AppThunk<Promise<string>> {
   return async (dispatch, _getState, dependencies) => {
-    const source = await dispatch(readDocument(mapId));
-    if (!source) {
-      return null;
-    }
     const context = createWriteContext(dependencies);
     const copy = copyDocument(source, context);
+    const { isPinned, ...fields } = copy.map;
     const map = {
-      ...copy.map,
+      ...fields,
       title: normalizeTitle(title),
       createdAt: formatTimestamp(context.time),
       updatedAt: formatTimestamp(context.time),
@@ -80,29 +103,47 @@ export function duplicateMap(
   };
 }
 
-function updateMapRecord(
+/** Resolves to the id of the copy, or to `null` when the map cannot be read. */
+export function duplicateMap(
   mapId: string,
+  title: string,
+): AppThunk<Promise<string | null>> {
+  return async dispatch => {
+    const source = await dispatch(readDocument(mapId));
+    return source && dispatch(duplicateDocument(source, title));
+  };
+}
+
+/** Patches the Map record of each of `mapIds`. The library shows all changes at once. */
+export function updateMapRecords(
+  mapIds: readonly string[],
   createPatch: (timestamp: string) => Partial<MapRecord>,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, dependencies) => {
     const { mapStore, flush } = dependencies.mapRepository;
     const context = createWriteContext(dependencies);
     const patch = createPatch(formatTimestamp(context.time));
-    // Reading the map reveals whether it is unreadable.
-    await mapStore
-      .readMap(mapId, () => {}, { shouldCache: true })
-      .catch(() => {});
-    const summary = selectMapSummary(getState(), mapId);
-    if (summary?.isUnreadable) {
-      if (patch.deletedAt) {
+    for (const mapId of mapIds) {
+      // Reading the map reveals whether it is unreadable.
+      await mapStore
+        .readMap(mapId, () => {}, { shouldCache: true })
+        .catch(() => {});
+      if (patch.deletedAt && mapStore.unreadableMapIds.has(mapId)) {
         await mapStore.quarantineMap(mapId);
       }
-    } else if (summary?.map) {
-      const changes = createUpdate(context, 'maps', summary.map, patch);
-      dispatch(applyRecordChanges(mapId, changes));
-      // Closes the map if it is open and now deleted, and the reverse.
-      await Promise.all([flush(), dispatch(mergeRecords(mapId))]);
     }
+    for (const mapId of mapIds) {
+      const summary = selectMapSummary(getState(), mapId);
+      if (summary?.map && !summary.isUnreadable) {
+        const changes = createUpdate(context, 'maps', summary.map, patch);
+        dispatch(applyRecordChanges(mapId, changes));
+      }
+    }
+    // Closes a map that is open and now deleted, and the reverse.
+    await Promise.all([
+      flush(),
+      ...mapIds.map(mapId => dispatch(mergeRecords(mapId))),
+    ]);
   };
 }
 
@@ -112,20 +153,31 @@ export function renameMap(
 ): AppThunk<Promise<void>> {
   return async dispatch => {
     const title = normalizeTitle(inputTitle);
-    await dispatch(updateMapRecord(mapId, () => ({ title })));
+    await dispatch(updateMapRecords([mapId], () => ({ title })));
   };
 }
 
 /** An unreadable map leaves the library at once, and its values stay in storage. */
-export const deleteMap = (mapId: string) =>
-  updateMapRecord(mapId, deletedAt => ({ deletedAt }));
+export const deleteMap = (...mapIds: string[]) =>
+  updateMapRecords(mapIds, deletedAt => ({ deletedAt }));
 
-export const restoreMap = (mapId: string) =>
-  updateMapRecord(mapId, () => ({ deletedAt: null }));
+export const restoreMap = (...mapIds: string[]) =>
+  updateMapRecords(mapIds, () => ({ deletedAt: null }));
 
-export const purgeMap = (mapId: string) =>
-  updateMapRecord(mapId, timestamp => ({
+export const purgeMap = (...mapIds: string[]) =>
+  updateMapRecords(mapIds, timestamp => ({
     title: '',
     deletedAt: timestamp,
     purgeRequestedAt: timestamp,
   }));
+
+export function dismissDataLoss(mapId: string): AppThunk {
+  return (_dispatch, _getState, { mapRepository }) => {
+    // After a failure the notice stays.
+    mapRepository.mapStore
+      .updateMap(mapId, storedMap => {
+        storedMap.dataLoss = undefined;
+      })
+      .catch(() => {});
+  };
+}

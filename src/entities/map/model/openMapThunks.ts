@@ -2,20 +2,22 @@ import type { ElementReference } from '@abstract/records/tree';
 import type { MapDocument, RecordEntry } from '@abstract/records/types';
 import type { AppThunk } from '@shared/lib/store/types';
 
-import { getTree } from '../lib/buildTree';
 import {
   applyRecordEntries,
   findRecord,
   listInsertChanges,
 } from '../lib/mapDocument';
+import { assignNotebook } from '../lib/notebooks';
 import { shareRecords } from '../lib/shareRecords';
+import { listTextConflicts } from '../lib/textConflicts';
+import { createSupersededDeletion } from './commands/conflictCommands';
 import {
   createDocument,
   type DocumentContent,
 } from './commands/createDocument';
 import { documentActions } from './documentSlice';
-import { createWriteContext } from './executeCommand';
-import { selectionActions } from './selectionSlice';
+import { applyRecordChanges, createWriteContext } from './executeCommand';
+import { selectOpenNotebook } from './notebookSelectors';
 
 /** Returns `stored` with the displayed version of the record being typed into. */
 function keepDraftRecord(
@@ -39,6 +41,28 @@ function keepDraftRecord(
     entries.push({ collection: 'maps', record: { ...stored.map, title } });
   }
   return applyRecordEntries(stored, entries);
+}
+
+/** Deletes the conflict notes of this device's texts that the user has typed over. */
+function deleteHalfTypedNotes(): AppThunk {
+  return (dispatch, getState, dependencies) => {
+    const { document, replacedTexts } = getState().openMap;
+    if (!document || !replacedTexts) {
+      return;
+    }
+    const context = createWriteContext(dependencies);
+    const changes = listTextConflicts(document.decorations.values())
+      .filter(
+        ({ source, text, notes: [note] }) =>
+          source?.recordId === replacedTexts.recordId &&
+          note.updatedBy === context.deviceId &&
+          replacedTexts.texts.includes(text),
+      )
+      .flatMap(conflict => createSupersededDeletion(context, conflict));
+    if (changes.length > 0) {
+      dispatch(applyRecordChanges(document.map.id, changes));
+    }
+  };
 }
 
 /** Updates the open map with what other tabs and devices have stored. */
@@ -68,13 +92,15 @@ export function mergeRecords(mapId: string): AppThunk<Promise<void>> {
           )
         : snapshot.document;
       dispatch(documentActions.setDocument(mergedDocument));
+      dispatch(deleteHalfTypedNotes());
     });
   };
 }
 
 export function openMap(mapId: string): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { mapRepository }) => {
     if (getState().openMap.document?.map.id !== mapId) {
+      mapRepository.mapStore.requestVersion(mapId, 'edit');
       if (getState().openMap.mapId !== mapId) {
         dispatch(documentActions.closeDocument());
       }
@@ -92,23 +118,40 @@ export function closeMap(mapId: string): AppThunk {
   };
 }
 
-/** Opens a new map with its root selected, without waiting for storage. */
-export function createMap(content?: DocumentContent): AppThunk<string> {
-  return (dispatch, _getState, dependencies) => {
-    const document = createDocument(createWriteContext(dependencies), content);
-    dependencies.mapRepository.saveChanges(
-      document.map.id,
-      listInsertChanges(document),
+/**
+ * Opens a new map in the open notebook, without waiting for storage. A
+ * provisional map is stored, listed and synced only from its first change.
+ */
+export function openNewDocument(
+  newDocument: MapDocument,
+  { isProvisional = false } = {},
+): AppThunk<string> {
+  return (dispatch, getState, { mapRepository }) => {
+    const document = assignNotebook(
+      newDocument,
+      selectOpenNotebook(getState()),
     );
+    if (isProvisional) {
+      mapRepository.setProvisionalDocument(document);
+    } else {
+      mapRepository.saveChanges(document.map.id, listInsertChanges(document));
+    }
     dispatch(documentActions.setDocument(document));
-    dispatch(
-      selectionActions.setSelection({
-        kind: 'node',
-        id: getTree(document).root.id,
-      }),
-    );
     return document.map.id;
   };
+}
+
+export function createMap(
+  content?: DocumentContent,
+  options?: { isProvisional: boolean },
+): AppThunk<string> {
+  return (dispatch, _getState, dependencies) =>
+    dispatch(
+      openNewDocument(
+        createDocument(createWriteContext(dependencies), content),
+        options,
+      ),
+    );
 }
 
 /**

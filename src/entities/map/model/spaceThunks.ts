@@ -2,6 +2,7 @@ import type { AppThunk } from '@shared/lib/store/types';
 
 import { abandonDownloads } from '../api/abandonDownloads';
 import { replaceWithDeletedCopy } from '../api/replaceWithDeletedCopy';
+import { listUnsentImageIds } from '../api/store/manifestImages';
 import { removeStoredMap } from '../api/store/storedMap';
 import type { StoredMap } from '../api/store/types';
 import { SYNC_LOCK_NAME, writeSyncState } from '../api/syncState';
@@ -28,8 +29,22 @@ export function resetSyncState(
     });
 }
 
-/** Removes every map from this device, without tombstones. */
-export const removeLocalMaps = () => resetSyncState(removeStoredMap);
+/** Removes, without tombstones, each map of which `spaceId` has acknowledged every edit and image. */
+export function removeSyncedMaps(spaceId: string): AppThunk<Promise<void>> {
+  return (dispatch, _getState, { imageStore, mapRepository }) =>
+    dispatch(
+      resetSyncState(storedMap => {
+        if (
+          storedMap.spaceId === spaceId &&
+          storedMap.queue.size === 0 &&
+          listUnsentImageIds(storedMap.manifest, imageStore).length === 0 &&
+          mapRepository.listPendingEdits(storedMap.mapId).length === 0
+        ) {
+          removeStoredMap(storedMap);
+        }
+      }),
+    );
+}
 
 /** Moves every map to Recently deleted, as a local-only copy. */
 export function replaceLocalMaps(): AppThunk<Promise<void>> {

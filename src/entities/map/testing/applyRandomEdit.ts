@@ -20,10 +20,17 @@ import {
   setRelationLabel,
 } from '../model/commands/relationCommands';
 import { redoEdit, undoEdit } from '../model/history/historyThunks';
+import { setRandomField } from './setRandomField';
 
 /** Edits the open map of `driver`. Each text comes from `createWord`. */
-export function applyRandomEdit(driver, { pickItem, getInteger }, createWord) {
-  const { nodes, relations } = driver.getTree();
+export function applyRandomEdit(
+  driver,
+  random,
+  createWord,
+  isKnownField = () => true,
+) {
+  const { pickItem, getInteger } = random;
+  const { map, nodes, decorations, relations } = driver.getTree();
   const nodeId =
     driver.getState().openMap.draftElement?.id ?? pickItem(nodes).id;
   const otherNodeId = pickItem(nodes).id;
@@ -85,6 +92,29 @@ export function applyRandomEdit(driver, { pickItem, getInteger }, createWord) {
     () => setRelationLabel(pickItem(relations)?.id, createWord()),
     () => setMapStyle({ layout: pickItem(MAP_LAYOUTS) }),
     () => setMapTitle(createWord()),
+    () =>
+      addDecoration({
+        ...anchor,
+        kind: 'sticker',
+        stickerId: 'star',
+        color: 'ink',
+      }),
+    // Few records get most of these writes, so that devices often meet on one.
+    ...[
+      nodes.slice(0, 2).map(({ record }) => record),
+      nodes.slice(0, 4).map(({ record }) => record),
+      nodes.slice(1, 3).map(({ record }) => record),
+      decorations.map(({ record }) => record),
+      [map, ...relations],
+    ].map(
+      records => () =>
+        setRandomField(
+          pickItem(records) ?? map,
+          random,
+          createWord,
+          isKnownField,
+        ),
+    ),
   ];
   if (getInteger(8) === 0) {
     driver.dispatch(pickItem([undoEdit, undoEdit, redoEdit])());

@@ -10,6 +10,7 @@ import {
 import { executeCommand } from '../model/executeCommand';
 import { historyReducer } from '../model/history/historySlice';
 import { redoEdit, undoEdit } from '../model/history/historyThunks';
+import { libraryReducer } from '../model/librarySlice';
 
 /** Parses the notation `Root(A(A1 A2) B)`. */
 export function parseNotation(notation) {
@@ -52,7 +53,11 @@ export function createCommandHarness(notation, { hasPlus = false } = {}) {
     canAddPlusContent: () => entitlement.hasPlus,
   };
   const store = configureStore({
-    reducer: { openMap: documentReducer, history: historyReducer },
+    reducer: {
+      openMap: documentReducer,
+      library: libraryReducer,
+      history: historyReducer,
+    },
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: { extraArgument },

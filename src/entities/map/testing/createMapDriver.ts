@@ -52,8 +52,8 @@ export function createMapDriver(getStore) {
       selectDeletedMaps(getState())
         .map(({ title }) => title)
         .sort(),
-    createMap: notation =>
-      dispatch(createMap({ root: parseNotation(notation) })),
+    createMap: (notation, style?) =>
+      dispatch(createMap({ root: parseNotation(notation), style })),
     openMap: (mapId = selectMapSummaries(getState())[0].id) =>
       dispatch(openMap(mapId)),
     addNode: (parentText, text) =>

@@ -1,5 +1,6 @@
 import { configureStore, type Reducer } from '@reduxjs/toolkit';
 
+import { selectionReducer } from '@entities/editor/model/selectionSlice';
 import type { AppDependencies, AppStore } from '@shared/lib/store/types';
 import { systemClock } from '@shared/services/clock/clock';
 import { createFakeNetwork } from '@shared/services/network/testing/createFakeNetwork';
@@ -12,7 +13,6 @@ import { connectLibrary } from '../model/connectLibrary';
 import { documentReducer } from '../model/documentSlice';
 import { historyReducer } from '../model/history/historySlice';
 import { libraryReducer } from '../model/librarySlice';
-import { selectionReducer } from '../model/selectionSlice';
 
 type Options = {
   reducers?: Record<string, Reducer>;

@@ -1,29 +1,28 @@
 import { MAX_NOTE_TEXT_LENGTH } from '@abstract/records/limits';
-import type { RecordEntry } from '@abstract/records/types';
+import type { AnyRecord, CollectionName } from '@abstract/records/types';
+import { getVersion } from '@abstract/records/versions';
 import { splitText } from '@shared/lib/text/truncateText';
 
 import { buildTree } from '../../lib/buildTree';
 import { estimateNoteOffset } from '../../lib/estimateNoteOffset';
-import { getLiveText } from '../../lib/recordContent';
-import type { WriteContext } from '../../model/commands/types';
-import { getRecordKey, setQueueEntry } from '../store/storedMap';
+import type { TypedText } from '../../lib/mergeRecord';
+import { getText } from '../../lib/recordContent';
+import { createConflictNoteId, hashTextVersion } from '../../lib/textConflicts';
+import { setQueueEntry } from '../store/storedMap';
 import type { StoredMap } from '../store/types';
-import { createConflictNoteId } from './conflictNoteIds';
-import { deleteSupersededNotes } from './deleteSupersededNotes';
 import { findNearestLiveNode } from './findNearestLiveNode';
-import { getVersion, writeLocalRecord } from './writeLocalRecord';
+import { writeLocalRecord } from './writeLocalRecord';
 
-function getAnchorNodeId({ collection, record }: RecordEntry): string | null {
-  switch (collection) {
-    case 'nodes':
-      return record.id;
-    case 'decorations':
-      return record.nodeId;
-    case 'relations':
-      return record.fromNodeId;
-    case 'maps':
-      return null;
+function getAnchorNodeId({ nodes }: StoredMap, record: AnyRecord) {
+  if ('fromNodeId' in record) {
+    const { fromNodeId, toNodeId } = record;
+    const isLive = (id: string) => nodes.get(id)?.deletedAt === null;
+    return [fromNodeId, toNodeId].find(isLive) ?? fromNodeId;
   }
+  if ('nodeId' in record) {
+    return record.nodeId;
+  }
+  return 'parentId' in record ? record.id : null;
 }
 
 function findFreeOffset(storedMap: StoredMap, nodeId: string) {
@@ -33,25 +32,37 @@ function findFreeOffset(storedMap: StoredMap, nodeId: string) {
 }
 
 /**
- * Keeps the text of `losingEntry` on sticky notes beside the nearest live node.
+ * Keeps a text that lost a merge on sticky notes beside the nearest live node.
  * If the winning record is queued, the notes are committed together with it.
  */
 export function addConflictNotes(
   storedMap: StoredMap,
-  losingEntry: RecordEntry,
-  context: WriteContext,
+  collection: CollectionName,
+  { record, field }: TypedText,
 ): void {
-  const text = getLiveText(losingEntry.record);
-  const node = findNearestLiveNode(storedMap, getAnchorNodeId(losingEntry));
-  const isCopyOfRoot = losingEntry.collection === 'maps' && node?.text === text;
-  if (text.trim() === '' || isCopyOfRoot) {
+  const { map, mapId, decorations, queue } = storedMap;
+  const text = getText(record, field);
+  const node = findNearestLiveNode(
+    storedMap,
+    getAnchorNodeId(storedMap, record),
+  );
+  // A title is usually a copy of the root's text, and a deleted map keeps it.
+  const isTitleKept =
+    collection === 'maps' && [node?.text, map?.title].includes(text);
+  if (isTitleKept || storedMap.contentState === 'dropped') {
     return;
   }
-  const { mapId, decorations, queue } = storedMap;
   const nodeId = node?.id ?? mapId;
+  const source = {
+    collection,
+    recordId: record.id,
+    field,
+    textHash: hashTextVersion(record.updatedAt, text),
+  };
   const noteIds = splitText(text, MAX_NOTE_TEXT_LENGTH).map(
-    (noteText, index) => {
-      const id = createConflictNoteId(losingEntry, index);
+    (noteText, partIndex) => {
+      const conflictSource = { ...source, partIndex };
+      const id = createConflictNoteId(conflictSource, record.updatedBy);
       if (!decorations.has(id)) {
         writeLocalRecord(storedMap, {
           collection: 'decorations',
@@ -63,7 +74,9 @@ export function addConflictNotes(
             kind: 'note',
             text: noteText,
             color: 'orange',
-            ...getVersion(losingEntry.record),
+            isConflict: true,
+            conflictSource,
+            ...getVersion(record),
             deletedAt: null,
           },
         });
@@ -71,15 +84,14 @@ export function addConflictNotes(
       return id;
     },
   );
-  deleteSupersededNotes(storedMap, context);
 
-  const key = getRecordKey(losingEntry);
+  const key = `${collection}/${record.id}` as const;
   const queueEntry = queue.get(key);
   if (queueEntry) {
     setQueueEntry(storedMap, key, {
       ...queueEntry,
-      noteIds: [...(queueEntry.noteIds ?? []), ...noteIds].filter(id =>
-        queue.has(`decorations/${id}`),
+      noteIds: [...new Set([...(queueEntry.noteIds ?? []), ...noteIds])].filter(
+        id => queue.has(`decorations/${id}`),
       ),
     });
   }

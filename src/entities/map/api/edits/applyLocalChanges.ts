@@ -1,86 +1,113 @@
+import { areValuesEqual } from '@abstract/records/fields/fieldValues';
 import type {
+  AnyRecord,
   CollectionName,
   RecordChange,
-  RecordEntry,
 } from '@abstract/records/types';
 
 import { getChangeEntry } from '../../lib/mapDocument';
-import {
-  areRecordsEqual,
-  getChangedFields,
-  getLiveText,
-} from '../../lib/recordContent';
+import { mergeRecord, type TypedText } from '../../lib/mergeRecord';
+import { computePatch, listChangedFields } from '../../lib/recordContent';
+import { formatTimestamp } from '../../model/commands/recordChanges';
 import type { WriteContext } from '../../model/commands/types';
 import { findStoredEntry, getRecordKey } from '../store/storedMap';
 import type { StoredMap } from '../store/types';
-import { addConflictNotes } from './addConflictNotes';
+import { cleanUpConflicts } from './cleanUpConflicts';
+import { isNodeDeleted, keepHiddenLabels } from './keepHiddenLabels';
+import { keepLosingText } from './keepLosingText';
 import { updateLocalRecord, writeLocalRecord } from './writeLocalRecord';
 
-/**
- * Applies only the fields that `change` wrote to `current`, which another tab
- * or device has changed meanwhile. Returns whether that overwrote unseen text.
- */
+/** Merges `change` into `current`, which another tab or device has changed meanwhile. */
 function rebaseChange(
   storedMap: StoredMap,
-  { collection, before, after }: RecordChange,
-  current: RecordEntry['record'],
+  { collection, before, after, priority }: RecordChange,
+  current: AnyRecord,
   context: WriteContext,
-): boolean {
-  const { updatedAt, updatedBy, ...patch } = getChangedFields(
-    before ?? {},
-    after,
+): TypedText[] {
+  const base = before ?? current;
+  // The change is stored after `current`, whatever the clocks say.
+  const updatedAt = formatTimestamp(Date.parse(current.updatedAt) + 1);
+  const { record, losingTexts } = mergeRecord(
+    base,
+    { ...after, updatedAt },
+    current,
+    priority && listChangedFields(base, after),
   );
-  const isTextEdited = getLiveText(before) !== getLiveText(after);
-  updateLocalRecord<CollectionName>(storedMap, context, collection, current, {
-    ...patch,
-    // Typing into a record restores it.
-    ...(isTextEdited && { deletedAt: after.deletedAt }),
-  });
-  return (
-    (isTextEdited || after.deletedAt !== null) &&
-    getLiveText(current) !== getLiveText(before) &&
-    getLiveText(current) !== getLiveText(after)
+  updateLocalRecord<CollectionName>(
+    storedMap,
+    context,
+    collection,
+    current,
+    computePatch(current, record),
+    priority,
   );
+  return losingTexts;
 }
 
-/** Writes `changes`, at most one per record. Returns whether none needed a rebase. */
+/** Covers a label or a deleted end that the author of `changes` had not seen. */
+function keepUnseenLabels(storedMap: StoredMap, changes: RecordChange[]): void {
+  const changedIds = new Set(
+    changes
+      .filter(
+        ({ collection, after }) =>
+          collection === (after.deletedAt ? 'nodes' : 'relations'),
+      )
+      .map(({ after }) => after.id),
+  );
+  if (changedIds.size > 0) {
+    keepHiddenLabels(
+      storedMap,
+      ({ id }, nodeId) =>
+        (changedIds.has(id) || changedIds.has(nodeId)) &&
+        isNodeDeleted(storedMap, nodeId),
+    );
+  }
+}
+
+/** Writes `changes`, at most one per record. Returns whether it wrote exactly them. */
 export function applyLocalChanges(
   storedMap: StoredMap,
   changes: RecordChange[],
   context: WriteContext,
 ): boolean {
-  let isVerbatim = true;
-  const losingEntries: RecordEntry[] = [];
+  const rebasedChanges: [CollectionName, TypedText[]][] = [];
   for (const change of changes) {
+    const { collection, before, priority } = change;
     const entry = getChangeEntry(change);
-    const current = findStoredEntry(storedMap, getRecordKey(entry));
-    if (!current || areRecordsEqual(current.record, change.before ?? {})) {
-      writeLocalRecord(storedMap, entry, { hasNewId: !change.before });
+    const current = findStoredEntry(storedMap, getRecordKey(entry))?.record;
+    if (!current || areValuesEqual(current, before)) {
+      writeLocalRecord(storedMap, entry, { hasNewId: !before, priority });
     } else {
-      isVerbatim = false;
-      if (rebaseChange(storedMap, change, current.record, context)) {
-        losingEntries.push(current);
-      }
+      const losingTexts = rebaseChange(storedMap, change, current, context);
+      rebasedChanges.push([collection, losingTexts]);
     }
   }
-  for (const entry of losingEntries) {
-    const isCopyOfRootText =
-      entry.collection === 'maps' &&
-      losingEntries.some(
-        ({ collection, record }) =>
-          collection === 'nodes' && record.text === entry.record.title,
-      );
-    if (!isCopyOfRootText) {
-      addConflictNotes(storedMap, entry, context);
-    }
+  const decorationCount = storedMap.decorations.size;
+  for (const [collection, losingTexts] of rebasedChanges) {
+    losingTexts.forEach(text => keepLosingText(storedMap, collection, text));
+  }
+  keepUnseenLabels(storedMap, changes);
+  const isVerbatim =
+    rebasedChanges.length === 0 &&
+    storedMap.decorations.size === decorationCount;
+  if (!isVerbatim) {
+    cleanUpConflicts(storedMap, context);
   }
   // Edits made without knowledge of the map's deletion restore it.
-  const mapChange = changes.find(change => change.collection === 'maps');
-  if (storedMap.map?.deletedAt && !mapChange?.after.deletedAt) {
+  if (storedMap.map?.deletedAt && hasEditsOfLiveMap(changes)) {
     updateLocalRecord(storedMap, context, 'maps', storedMap.map, {
       deletedAt: null,
     });
     return false;
   }
   return isVerbatim;
+}
+
+/** True unless `changes` all have low priority or leave the map deleted. */
+export function hasEditsOfLiveMap(changes: RecordChange[]): boolean {
+  const mapChanges = changes.filter(change => change.collection === 'maps');
+  return (
+    changes.some(change => change.priority !== 'low') &&
+    !mapChanges.at(-1)?.after.deletedAt
+  );
 }

@@ -7,10 +7,19 @@ import type { WriteContext } from '../../model/commands/types';
 import type { MapStore } from '../store/MapStore';
 import { NewerFormatError } from '../store/storageErrors';
 import type { SaveStatus, StorageServices } from '../types';
+import { createEditBuffer, type EditBuffer } from './createEditBuffer';
 import { createJournal } from './createJournal';
-import { applyPendingChanges, type PendingChange } from './pendingChanges';
+import {
+  applyPendingEdits,
+  listNextBatch,
+  type PendingEdit,
+} from './pendingEdits';
 
 const MAX_RETRY_DELAY_MS = 10_000;
+
+export function getFailureStatus(error: unknown): SaveStatus {
+  return error instanceof NewerFormatError ? 'newerFormat' : 'failed';
+}
 
 /**
  * Writes edits as soon as the previous write has finished, and keeps them in
@@ -23,10 +32,10 @@ export function createWriteQueue(
   createContext: () => WriteContext,
 ) {
   const writerId = createId().slice(0, 8);
-  const journal = createJournal(journalStorage, writerId);
+  const journal = createJournal({ journalStorage, tabs }, writerId);
   const statusEmitter = createEmitter<SaveStatus>();
   const retryTimer = createRetryTimer(() => void flush(), MAX_RETRY_DELAY_MS);
-  const pendingByMapId = new Map<string, PendingChange[]>();
+  const buffersByMapId = new Map<string, EditBuffer>();
   let lastSequence = 0;
   let status = initialStatus;
   let runningFlush: Promise<void> | null = null;
@@ -38,33 +47,36 @@ export function createWriteQueue(
     }
   }
 
-  function addPendingChange(pendingChange: PendingChange): void {
-    const pendingChanges = pendingByMapId.get(pendingChange.mapId) ?? [];
-    pendingChanges.push(pendingChange);
-    pendingByMapId.set(pendingChange.mapId, pendingChanges);
+  function getBuffer(mapId: string): EditBuffer {
+    const buffer = buffersByMapId.get(mapId) ?? createEditBuffer();
+    buffersByMapId.set(mapId, buffer);
+    return buffer;
   }
 
   function writeJournal(): void {
-    journal.writeChanges([...pendingByMapId.values()].flat());
+    journal.writeEdits(
+      [...buffersByMapId.values()].flatMap(buffer => buffer.sealEdits()),
+    );
   }
 
   async function writeMap(mapId: string): Promise<void> {
-    const pendingChanges = pendingByMapId.get(mapId) ?? [];
+    const buffer = getBuffer(mapId);
     const writtenCount = await mapStore.updateMap(mapId, storedMap => {
-      const batch = [...pendingChanges];
-      applyPendingChanges(storedMap, batch, createContext());
+      buffer.removeStoredEdits(storedMap);
+      const batch = listNextBatch(buffer.sealEdits());
+      applyPendingEdits(storedMap, batch, createContext());
       return batch.length;
     });
-    pendingChanges.splice(0, writtenCount);
-    if (pendingChanges.length === 0) {
-      pendingByMapId.delete(mapId);
+    buffer.removeLeadingEdits(writtenCount);
+    if (buffer.listEdits().length === 0) {
+      buffersByMapId.delete(mapId);
     }
   }
 
   async function writeAllMaps(): Promise<void> {
     const errorsByMapId = new Map<string, unknown>();
     const findNextMapId = () =>
-      [...pendingByMapId.keys()].find(id => !errorsByMapId.has(id));
+      [...buffersByMapId.keys()].find(id => !errorsByMapId.has(id));
     for (let mapId = findNextMapId(); mapId; mapId = findNextMapId()) {
       try {
         await writeMap(mapId);
@@ -76,24 +88,23 @@ export function createWriteQueue(
     const errors = [...errorsByMapId.values()];
     if (errors.length === 0) {
       retryTimer.reset();
-      journal.clearChanges();
+      journal.clearEdits();
       setStatus('saved');
     } else {
       retryTimer.schedule();
       writeJournal();
-      setStatus(
-        errors[0] instanceof NewerFormatError ? 'newerFormat' : 'failed',
-      );
+      setStatus(getFailureStatus(errors[0]));
     }
   }
 
   function flush(): Promise<void> {
-    if (pendingByMapId.size > 0) {
+    if (buffersByMapId.size > 0) {
       runningFlush ??= writeAllMaps();
     }
     return runningFlush ?? Promise.resolve();
   }
 
+  tabs.addUnloadGuard?.(() => buffersByMapId.size > 0);
   tabs.subscribeToHide(() => {
     writeJournal();
     void flush();
@@ -103,27 +114,35 @@ export function createWriteQueue(
     flush,
     getStatus: () => status,
     subscribeToStatus: statusEmitter.subscribe,
-    listMapIds: () => [...pendingByMapId.keys()],
-    listPendingChanges: (mapId: string): readonly PendingChange[] =>
-      pendingByMapId.get(mapId) ?? [],
+    listMapIds: () => [...buffersByMapId.keys()],
+    listPendingEdits: (mapId: string): readonly PendingEdit[] =>
+      buffersByMapId.get(mapId)?.listEdits() ?? [],
 
     enqueueChanges(mapId: string, changes: RecordChange[]): void {
-      for (const change of changes) {
-        addPendingChange({ mapId, writerId, sequence: ++lastSequence, change });
+      if (changes.length === 0) {
+        return;
       }
+      getBuffer(mapId).addEdit({
+        mapId,
+        writerId,
+        sequence: ++lastSequence,
+        changes,
+      });
       if (tabs.isHidden()) {
         writeJournal();
       }
       if (!retryTimer.isScheduled()) {
         void flush();
       }
-      if (status === 'saved' && changes.length > 0) {
+      if (status === 'saved') {
         setStatus('saving');
       }
     },
 
     async recoverJournal(): Promise<void> {
-      (await journal.recoverChanges()).forEach(addPendingChange);
+      for (const edit of await journal.recoverEdits()) {
+        getBuffer(edit.mapId).addSealedEdit(edit);
+      }
       await flush();
     },
   };

@@ -1,12 +1,13 @@
+import { areValuesEqual } from '@abstract/records/fields/fieldValues';
 import type {
   CollectionName,
   RecordByCollection,
   RecordEntry,
+  WritePriority,
 } from '@abstract/records/types';
-import type { RecordVersion } from '@abstract/records/versions';
+import { getVersion } from '@abstract/records/versions';
 
 import { getChangeEntry } from '../../lib/mapDocument';
-import { getLiveText } from '../../lib/recordContent';
 import { createUpdate } from '../../model/commands/recordChanges';
 import type { WriteContext } from '../../model/commands/types';
 import {
@@ -15,46 +16,49 @@ import {
   putRecord,
   setQueueEntry,
 } from '../store/storedMap';
-import type { StoredMap } from '../store/types';
+import type { QueueEntry, StoredMap } from '../store/types';
+import { trackChange } from './queueEntries';
 
-export function getVersion({ updatedAt, updatedBy }: RecordVersion) {
-  return { updatedAt, updatedBy };
-}
+type WriteOptions = { hasNewId?: boolean; priority?: WritePriority };
 
 /** Writes a record made on this device, with its queue entry if the map syncs. */
 export function writeLocalRecord(
   storedMap: StoredMap,
   entry: RecordEntry,
-  { hasNewId = false } = {},
+  { hasNewId, priority }: WriteOptions = {},
 ): void {
   if (storedMap.spaceId !== null) {
     const key = getRecordKey(entry);
     const previous = findStoredEntry(storedMap, key)?.record;
-    const queueEntry = storedMap.queue.get(key);
-    const isFirstTextEdit =
-      queueEntry?.replacedText === undefined &&
-      getLiveText(previous) !== getLiveText(entry.record);
-    if (!queueEntry || isFirstTextEdit) {
-      setQueueEntry(storedMap, key, {
-        baseVersion: previous ? getVersion(previous) : null,
-        ...(hasNewId && !previous && { isUnpublished: true }),
-        ...queueEntry,
-        ...(isFirstTextEdit && { replacedText: getLiveText(previous) }),
-      });
+    const storedEntry = storedMap.queue.get(key);
+    let queueEntry: QueueEntry = storedEntry ?? {
+      baseVersion: previous ? getVersion(previous) : null,
+      baseValues: {},
+      priority,
+      ...(hasNewId && !previous && { isUnpublished: true }),
+      // The space can still hold the tombstone of a record that was purged here.
+      ...(!hasNewId && !previous && { hasUntrackedChanges: true }),
+    };
+    if (previous && !queueEntry.isUnpublished) {
+      queueEntry = trackChange(queueEntry, previous, entry.record, priority);
+    }
+    if (!areValuesEqual(queueEntry, storedEntry)) {
+      setQueueEntry(storedMap, key, queueEntry);
     }
   }
   putRecord(storedMap, entry);
 }
 
-/** Applies `patch` to `record` as a local edit. `time: 0` makes it incidental. */
+/** Applies `patch` to `record` as a local write. */
 export function updateLocalRecord<Name extends CollectionName>(
   storedMap: StoredMap,
   context: WriteContext,
   collection: Name,
   record: RecordByCollection[Name],
   patch: Partial<RecordByCollection[Name]>,
+  priority?: WritePriority,
 ): void {
-  createUpdate(context, collection, record, patch).forEach(change =>
-    writeLocalRecord(storedMap, getChangeEntry(change)),
+  createUpdate(context, collection, record, patch, priority).forEach(change =>
+    writeLocalRecord(storedMap, getChangeEntry(change), change),
   );
 }

@@ -2,19 +2,21 @@ import { createEmitter } from '@shared/lib/createEmitter';
 import { createId } from '@shared/lib/createId';
 import type { KeyValueStorage } from '@shared/services/storage/types';
 import type { TabChannel, TabCoordinator } from '@shared/services/tabs/types';
+import type { Services } from '@shared/services/types';
 
-import { commitStoredMap } from './commitStoredMap';
+import type { VersionTrigger } from '../../lib/versions/types';
+import { writeWithEviction } from '../versions/writeWithEviction';
+import { commitStoredMap, planCommit } from './commitStoredMap';
 import { loadStoredMap, readManifest } from './loadStoredMap';
-import { hasContentChanges, parseManifest } from './manifest';
+import { hasContentChanges, hasHeaderChanges, parseManifest } from './manifest';
+import { removeOrphanSegments } from './removeOrphanSegments';
 import { UnreadableValueError } from './storageErrors';
 import {
   getKeyMapId,
   getManifestKey,
   getQuarantinePrefix,
   getThumbnailKey,
-  listSegmentKeys,
   MANIFEST_PREFIX,
-  SEGMENT_PREFIX,
 } from './storageKeys';
 import type { Manifest, StoredMap } from './types';
 
@@ -28,6 +30,9 @@ export type MapStoreEvent = {
 
 type MapTask<Result> = (storedMap: StoredMap) => Result | Promise<Result>;
 
+const hasUncommittedRepair = ({ transaction }: StoredMap) =>
+  transaction.copiedValues !== undefined;
+
 /** Transactional access to stored maps, consistent across tabs. */
 export class MapStore {
   /** The latest known manifest of each stored map. */
@@ -36,17 +41,29 @@ export class MapStore {
 
   private readonly storage: KeyValueStorage;
   private readonly tabs: TabCoordinator;
+  private readonly clock: Services['clock'];
+  private readonly prepareStorage: () => Promise<void>;
   private readonly channel: TabChannel<MapStoreEvent>;
   private readonly emitter = createEmitter<MapStoreEvent>();
   /** Ordered from least to most recently used. */
   private readonly cache = new Map<string, StoredMap>();
   private readonly changedMapIds = new Set<string>();
+  private readonly requestedTriggers = new Map<string, VersionTrigger>();
 
   readonly subscribe = this.emitter.subscribe;
+  /** Writes `entries` atomically, and evicts versions if the write fails. */
+  readonly writeEntries = (entries: Record<string, string>) =>
+    writeWithEviction(this.storage, this.manifests, entries);
 
-  constructor(storage: KeyValueStorage, tabs: TabCoordinator) {
+  /** `prepareStorage` must resolve before a write. */
+  constructor(
+    { storage, tabs, clock }: Pick<Services, 'storage' | 'tabs' | 'clock'>,
+    prepareStorage: () => Promise<void>,
+  ) {
+    this.prepareStorage = prepareStorage;
     this.storage = storage;
     this.tabs = tabs;
+    this.clock = clock;
     this.channel = tabs.openChannel('maps');
     this.channel.subscribe(event => {
       // After a failed read, the next access to the map reads the manifest again.
@@ -56,9 +73,10 @@ export class MapStore {
     });
   }
 
-  /** Fills `manifests` and `unreadableMapIds`. Reads no segment. */
-  async loadManifests(): Promise<void> {
-    const keys = await this.storage.getAllKeys();
+  /** Fills `manifests` and `unreadableMapIds`, for `mapIds` or all maps. Reads no segment. */
+  async loadManifests(mapIds?: string[]): Promise<void> {
+    const keys =
+      mapIds?.map(getManifestKey) ?? (await this.storage.getAllKeys());
     const values = await this.storage.getMany(
       keys.filter(key => key.startsWith(MANIFEST_PREFIX)),
     );
@@ -90,7 +108,7 @@ export class MapStore {
     return this.runLocked(mapId, async () => {
       const isCached = this.cache.has(mapId);
       const storedMap = await this.takeMap(mapId);
-      if (shouldCache || isCached) {
+      if ((shouldCache || isCached) && !hasUncommittedRepair(storedMap)) {
         this.cacheMap(storedMap);
       }
       return task(storedMap);
@@ -102,29 +120,26 @@ export class MapStore {
     return this.runLocked(mapId, async () => {
       const storedMap = await this.takeMap(mapId);
       const result = await task(storedMap);
-      const { transaction, manifest, spaceId } = storedMap;
-      const isContentChanged =
-        transaction.isMapRemoved === true || hasContentChanges(storedMap);
-      if (
-        isContentChanged ||
-        transaction.rows.length > 0 ||
-        (manifest && manifest.spaceId !== spaceId)
-      ) {
-        const committedMap = await commitStoredMap(this.storage, storedMap);
-        this.cacheMap(committedMap);
-        this.channel.postMessage({ mapId, isDocumentStale: isContentChanged });
-        this.reportChange(
-          {
-            mapId,
-            isDocumentStale: isContentChanged && !transaction.isDisplayed,
-          },
-          committedMap.manifest,
-        );
-      } else {
-        this.cacheMap({ ...storedMap, transaction: { rows: [] } });
-      }
+      this.cacheMap(await this.commitMap(storedMap));
       return result;
     });
+  }
+
+  /** Stores maps in one atomic write. Their ids are new, so no lock is needed. */
+  async addMaps(storedMaps: StoredMap[]): Promise<void> {
+    await this.prepareStorage();
+    const time = this.clock.getTime();
+    const commits = storedMaps.map(storedMap => planCommit(storedMap, time));
+    await this.writeEntries(
+      Object.fromEntries(
+        commits.flatMap(({ entries }) => Object.entries(entries)),
+      ),
+    );
+    for (const { manifest } of commits) {
+      const event = { mapId: manifest.mapId, isDocumentStale: true };
+      this.channel.postMessage(event);
+      this.reportChange(event, manifest);
+    }
   }
 
   /** Runs `updateMap` on each of `mapIds` in turn, skipping unreadable maps. */
@@ -139,6 +154,11 @@ export class MapStore {
         }
       });
     }
+  }
+
+  /** Saves a version of the map before this tab's next edit of it. */
+  requestVersion(mapId: string, trigger: VersionTrigger): void {
+    this.requestedTriggers.set(mapId, trigger);
   }
 
   /** Takes an unreadable map out of the library and keeps all of its values. */
@@ -156,39 +176,49 @@ export class MapStore {
     });
   }
 
-  /** Deletes the segments that an interrupted compaction left behind. */
-  async removeOrphanSegments(): Promise<void> {
-    const keys = await this.storage.getAllKeys();
-    const usedKeys = new Set(
-      [...this.manifests.values()].flatMap(({ mapId, layout }) =>
-        listSegmentKeys(mapId, layout),
-      ),
+  removeOrphanSegments(): Promise<void> {
+    return removeOrphanSegments(this.storage, this, (mapId, task) =>
+      this.runLocked(mapId, task),
     );
-    const candidateKeys = keys.filter(
-      key => key.startsWith(SEGMENT_PREFIX) && !usedKeys.has(key),
-    );
-    for (const mapId of new Set(candidateKeys.map(getKeyMapId))) {
-      const prefix = getQuarantinePrefix(mapId);
-      if (
-        this.unreadableMapIds.has(mapId) ||
-        keys.some(key => key.startsWith(prefix))
-      ) {
-        continue;
-      }
-      await this.runLocked(mapId, async () => {
-        const manifest = await readManifest(this.storage, mapId);
-        const currentKeys = listSegmentKeys(mapId, manifest?.layout);
-        await this.storage.removeMany(
-          candidateKeys.filter(
-            key => getKeyMapId(key) === mapId && !currentKeys.includes(key),
-          ),
-        );
-      });
-    }
   }
 
   private runLocked<Result>(mapId: string, task: () => Promise<Result>) {
     return this.tabs.runExclusive(`map/${mapId}`, task);
+  }
+
+  /** Stores and announces the transaction of `storedMap`, and returns the map as stored. */
+  private async commitMap(storedMap: StoredMap): Promise<StoredMap> {
+    const { mapId, transaction } = storedMap;
+    const isContentChanged =
+      transaction.isMapRemoved === true || hasContentChanges(storedMap);
+    if (
+      !isContentChanged &&
+      transaction.rows.length === 0 &&
+      !hasHeaderChanges(storedMap)
+    ) {
+      return { ...storedMap, transaction: { rows: [] } };
+    }
+    await this.prepareStorage();
+    const previousVersionId = storedMap.versionLog?.versionId;
+    transaction.requestedTrigger = this.requestedTriggers.get(mapId);
+    const committedMap = await commitStoredMap(
+      { storage: this.storage, writeEntries: this.writeEntries },
+      storedMap,
+      this.clock.getTime(),
+    );
+    if (
+      transaction.isLocalEdit &&
+      transaction.requestedTrigger &&
+      committedMap.versionLog?.versionId !== previousVersionId
+    ) {
+      this.requestedTriggers.delete(mapId);
+    }
+    this.channel.postMessage({ mapId, isDocumentStale: isContentChanged });
+    this.reportChange(
+      { mapId, isDocumentStale: isContentChanged && !transaction.isDisplayed },
+      committedMap.manifest,
+    );
+    return committedMap;
   }
 
   /** The map leaves the cache, so a failed task cannot leave it modified there. */
@@ -197,6 +227,10 @@ export class MapStore {
     this.cache.delete(mapId);
     try {
       const storedMap = await loadStoredMap(this.storage, mapId, cachedMap);
+      if (hasUncommittedRepair(storedMap)) {
+        // While storage is full, each access repeats the repair in memory.
+        return await this.commitMap(storedMap).catch(() => storedMap);
+      }
       const knownManifest = this.manifests.get(mapId) ?? null;
       // A tab can close between its write and its announcement. A write that
       // changes only the queue keeps `revision`, so all fields are compared.
@@ -230,11 +264,11 @@ export class MapStore {
 
   private reportChange(event: MapStoreEvent, manifest: Manifest | null): void {
     this.changedMapIds.add(event.mapId);
+    this.unreadableMapIds.delete(event.mapId);
     if (manifest) {
       this.manifests.set(event.mapId, manifest);
     } else {
       this.manifests.delete(event.mapId);
-      this.unreadableMapIds.delete(event.mapId);
     }
     this.emitter.emit(event);
   }

@@ -1,8 +1,8 @@
 import type { KeyValueStorage } from '@shared/services/storage/types';
 
 import { getHeader, parseManifest } from './manifest';
-import { decodeSegment } from './rowCodec';
-import { isNewerFormat, NewerFormatError } from './storageErrors';
+import { decodeSegment } from './segmentCodec';
+import { assertKnownFormat, UnreadableValueError } from './storageErrors';
 import {
   FORMAT_VERSION_KEY,
   getManifestKey,
@@ -20,14 +20,11 @@ export async function readManifest(
   const { [FORMAT_VERSION_KEY]: version, [key]: value } = await storage.getMany(
     [FORMAT_VERSION_KEY, key],
   );
-  if (version && isNewerFormat(version)) {
-    throw new NewerFormatError(version);
-  }
+  assertKnownFormat(version);
   return typeof value === 'string' ? parseManifest(mapId, value) : null;
 }
 
-/** Reads map `mapId`. Given `cachedMap`, reads only the segments that it lacks. */
-export async function loadStoredMap(
+async function readIntactMap(
   storage: KeyValueStorage,
   mapId: string,
   cachedMap?: StoredMap,
@@ -49,11 +46,37 @@ export async function loadStoredMap(
 
   let logRows = isLogRetained ? storedMap.logRows : [];
   keys.forEach((key, index) => {
-    const rows = decodeSegment(mapId, key, values[key]);
+    const rows = decodeSegment(mapId, values[key] ?? '');
+    if (!rows) {
+      throw new UnreadableValueError(key);
+    }
     rows.forEach(row => applyRow(storedMap, row));
     if (firstIndex + index >= layout.chunkCount) {
       logRows = logRows.concat(rows);
     }
   });
   return Object.assign(storedMap, getHeader(manifest), { manifest, logRows });
+}
+
+/**
+ * Reads map `mapId`. Given `cachedMap`, reads only the segments that it lacks.
+ * A damaged map comes with the uncommitted transaction that repairs it.
+ */
+export async function loadStoredMap(
+  storage: KeyValueStorage,
+  mapId: string,
+  cachedMap?: StoredMap,
+): Promise<StoredMap> {
+  try {
+    return await readIntactMap(storage, mapId, cachedMap);
+  } catch (error) {
+    if (error instanceof UnreadableValueError) {
+      const { recoverStoredMap } = await import('./recovery/recoverStoredMap');
+      const recoveredMap = await recoverStoredMap(storage, mapId);
+      if (recoveredMap) {
+        return recoveredMap;
+      }
+    }
+    throw error;
+  }
 }

@@ -1,4 +1,7 @@
 import { listContentEntries } from '../../lib/mapDocument';
+import { computeEditTimestamp } from './editTime';
+import { computeDueCalendar } from './manifestCalendar';
+import { describeImages } from './manifestImages';
 import { UnreadableValueError } from './storageErrors';
 import { getManifestKey } from './storageKeys';
 import type {
@@ -24,8 +27,32 @@ export function parseManifest(mapId: string, value: string): Manifest {
 }
 
 export function getHeader(source: MapHeader): MapHeader {
-  const { mapId, map, spaceId, contentState, writerSequences } = source;
-  return { mapId, map, spaceId, contentState, writerSequences };
+  return {
+    mapId: source.mapId,
+    map: source.map,
+    spaceId: source.spaceId,
+    contentState: source.contentState,
+    writerSequences: source.writerSequences,
+    dataLoss: source.dataLoss,
+    damagedKeys: source.damagedKeys,
+    needsFullDownload: source.needsFullDownload,
+    expiry: source.expiry,
+    schemaVersion: source.schemaVersion,
+    firstUpload: source.firstUpload,
+    awaitedUpload: source.awaitedUpload,
+    announcedConflictIds: source.announcedConflictIds,
+    replacementMapId: source.replacementMapId,
+    unsentImageIds: source.unsentImageIds,
+    versionLog: source.versionLog,
+  };
+}
+
+export function hasHeaderChanges(storedMap: StoredMap): boolean {
+  const { manifest } = storedMap;
+  const fieldNames = Object.keys(getHeader(storedMap)) as (keyof MapHeader)[];
+  return (
+    !!manifest && fieldNames.some(name => storedMap[name] !== manifest[name])
+  );
 }
 
 export function isDownloadIncomplete({
@@ -51,6 +78,7 @@ export function hasContentChanges(storedMap: StoredMap): boolean {
 export function buildManifest(
   storedMap: StoredMap,
   layout: SegmentLayout,
+  time: number,
 ): Manifest {
   const { manifest: previous, map, transaction } = storedMap;
   const retained = transaction.hasRemovals ? null : previous;
@@ -58,6 +86,7 @@ export function buildManifest(
     ...getHeader(storedMap),
     revision: (previous?.revision ?? 0) + Number(hasContentChanges(storedMap)),
     updatedAt: previous?.updatedAt ?? '',
+    editedAt: computeEditTimestamp(storedMap, time),
     oldestTombstoneAt: retained?.oldestTombstoneAt ?? null,
     hasRoot: retained?.hasRoot ?? false,
     recordCount:
@@ -65,6 +94,7 @@ export function buildManifest(
       storedMap.nodes.size +
       storedMap.decorations.size +
       storedMap.relations.size,
+    dueCalendar: computeDueCalendar(storedMap),
     unsentCount: storedMap.queue.size,
     layout,
   };
@@ -88,5 +118,5 @@ export function buildManifest(
     manifest.hasRoot ||=
       row.collection === 'nodes' && row.record.parentId === null;
   }
-  return manifest;
+  return { ...manifest, ...describeImages(storedMap, manifest.updatedAt) };
 }

@@ -1,7 +1,7 @@
 import { createId } from '@shared/lib/createId';
 
 import { listContentEntries } from '../../lib/mapDocument';
-import { encodeSegments } from './rowCodec';
+import { encodeSegments } from './segmentCodec';
 import { getRecordKey } from './storedMap';
 import type { Row, SegmentLayout, StoredMap } from './types';
 

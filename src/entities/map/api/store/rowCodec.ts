@@ -1,15 +1,18 @@
+import type { Fields } from '@abstract/records/fields/fieldValues';
+import { NODE_FIELDS } from '@abstract/records/fields/nodeFields';
 import type {
   DecorationRecord,
   MarkerColor,
+  NodeRecord,
   NodeSide,
   RelationRecord,
 } from '@abstract/records/types';
 
+import { decodeQueueEntry } from './decodeQueueEntry';
 import { serializeChunks } from './serializeChunks';
-import { UnreadableValueError } from './storageErrors';
 import type { QueueEntry, RecordKey, Row } from './types';
 
-/** Nodes dominate a map, so their field names are not stored. */
+/** Nodes dominate a map, so the names of their required fields are not stored. */
 type EncodedNode = [
   tag: 'n',
   id: string,
@@ -24,16 +27,45 @@ type EncodedNode = [
   updatedAt: string,
   updatedBy: string,
   deletedAt: string | null,
+  optionalValues?: Partial<NodeRecord>,
 ];
-const ENCODED_NODE_LENGTH = 13;
+const MIN_ENCODED_NODE_LENGTH = 13;
 
-type EncodedRow =
+const OPTIONAL_NODE_FIELDS = Object.entries(NODE_FIELDS).flatMap(
+  ([name, field]) => ('isOptional' in field ? name : []),
+);
+
+export type EncodedRow =
   | EncodedNode
   | [tag: 'd', record: DecorationRecord]
   | [tag: 'r', record: RelationRecord]
   | [tag: 'q', key: RecordKey, queueEntry: QueueEntry | null];
 
-function encodeRow(row: Row): EncodedRow {
+function encodeNode(record: NodeRecord & Fields): EncodedNode {
+  const row: EncodedNode = [
+    'n',
+    record.id,
+    record.parentId,
+    record.order,
+    record.text,
+    record.markerColor,
+    record.side,
+    record.collapsed,
+    record.offsetX,
+    record.offsetY,
+    record.updatedAt,
+    record.updatedBy,
+    record.deletedAt,
+  ];
+  for (const name of OPTIONAL_NODE_FIELDS) {
+    if (name in record) {
+      row[13] = { ...row[13], [name]: record[name] };
+    }
+  }
+  return row;
+}
+
+export function encodeRow(row: Row): EncodedRow {
   switch (row.collection) {
     case 'queue':
       return ['q', row.key, row.queueEntry];
@@ -42,26 +74,12 @@ function encodeRow(row: Row): EncodedRow {
     case 'relations':
       return ['r', row.record];
     case 'nodes':
-      return [
-        'n',
-        row.record.id,
-        row.record.parentId,
-        row.record.order,
-        row.record.text,
-        row.record.markerColor,
-        row.record.side,
-        row.record.collapsed,
-        row.record.offsetX,
-        row.record.offsetY,
-        row.record.updatedAt,
-        row.record.updatedBy,
-        row.record.deletedAt,
-      ];
+      return encodeNode(row.record);
   }
 }
 
-function decodeRow(mapId: string, row: EncodedRow): Row {
-  if (row[0] === 'n' && row.length === ENCODED_NODE_LENGTH) {
+export function decodeRow(mapId: string, row: EncodedRow): Row {
+  if (row[0] === 'n' && row.length >= MIN_ENCODED_NODE_LENGTH) {
     return {
       collection: 'nodes',
       record: {
@@ -78,6 +96,7 @@ function decodeRow(mapId: string, row: EncodedRow): Row {
         updatedAt: row[10],
         updatedBy: row[11],
         deletedAt: row[12],
+        ...row[13],
       },
     };
   }
@@ -88,25 +107,21 @@ function decodeRow(mapId: string, row: EncodedRow): Row {
     return { collection: 'relations', record: row[1] };
   }
   if (row[0] === 'q' && typeof row[1] === 'string') {
-    return { collection: 'queue', key: row[1], queueEntry: row[2] };
+    return {
+      collection: 'queue',
+      key: row[1],
+      queueEntry: decodeQueueEntry(row[1], row[2]),
+    };
   }
   throw new TypeError(`row with tag ${row[0]} is malformed`);
 }
 
-export function encodeSegments(rows: readonly Row[]): string[] {
+/** Returns JSON arrays that each fit in one stored value. */
+export function encodeRows(rows: readonly Row[]): string[] {
   return serializeChunks(rows.map(encodeRow));
 }
 
-/** Throws `UnreadableValueError` unless `value` is a segment of map `mapId`. */
-export function decodeSegment(
-  mapId: string,
-  key: string,
-  value: string | null | undefined,
-): Row[] {
-  try {
-    const rows = JSON.parse(value ?? '') as EncodedRow[];
-    return rows.map(row => decodeRow(mapId, row));
-  } catch {
-    throw new UnreadableValueError(key);
-  }
+/** Throws unless `json` is an array of rows of map `mapId`. */
+export function decodeRows(mapId: string, json: string): Row[] {
+  return (JSON.parse(json) as EncodedRow[]).map(row => decodeRow(mapId, row));
 }

@@ -1,4 +1,4 @@
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 
 export class UnreadableValueError extends Error {
   constructor(key: string) {
@@ -16,6 +16,8 @@ export class NewerFormatError extends Error {
   }
 }
 
-export function isNewerFormat(storedVersion?: string | null): boolean {
-  return Number(storedVersion) > FORMAT_VERSION;
+export function assertKnownFormat(storedVersion?: string | null): void {
+  if (storedVersion && Number(storedVersion) > FORMAT_VERSION) {
+    throw new NewerFormatError(storedVersion);
+  }
 }

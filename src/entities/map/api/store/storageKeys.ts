@@ -1,4 +1,5 @@
-import type { SegmentLayout } from './types';
+import { listVersionKeys } from '../versions/versionLog';
+import type { Manifest, SegmentLayout } from './types';
 
 export const FORMAT_VERSION_KEY = 'format-version';
 export const DEVICE_ID_KEY = 'device-id';
@@ -27,4 +28,17 @@ export function listSegmentKeys(
       ? `${prefix}${index}`
       : `${prefix}${chunkCount}.${index - chunkCount}`,
   );
+}
+
+export function listRetainedKeys({
+  mapId,
+  layout,
+  damagedKeys = [],
+  versionLog,
+}: Manifest): string[] {
+  return [
+    ...listSegmentKeys(mapId, layout),
+    ...listVersionKeys(mapId, versionLog),
+    ...damagedKeys,
+  ];
 }

@@ -4,8 +4,11 @@ import type {
   MapRecord,
   RecordEntry,
 } from '@abstract/records/types';
+import { RECORD_SCHEMA_VERSION } from '@abstract/records/versions';
 
 import { listContentEntries } from '../../lib/mapDocument';
+import { trackEditTime } from './editTime';
+import { trackReviewState } from './manifestCalendar';
 import type {
   ContentEntry,
   QueueEntry,
@@ -21,6 +24,7 @@ export function createStoredMap(mapId: string): StoredMap {
     spaceId: null,
     contentState: 'complete',
     writerSequences: [],
+    schemaVersion: RECORD_SCHEMA_VERSION,
     nodes: new Map(),
     decorations: new Map(),
     relations: new Map(),
@@ -88,8 +92,26 @@ function appendRow(storedMap: StoredMap, row: Row): void {
   storedMap.transaction.rows.push(row);
 }
 
+function trackPreviousRecord(storedMap: StoredMap, entry: RecordEntry): void {
+  const { manifest, transaction } = storedMap;
+  const key = manifest && getRecordKey(entry);
+  if (key && !transaction.previousRecords?.has(key)) {
+    transaction.previousRecords ??= new Map();
+    transaction.previousRecords.set(
+      key,
+      findStoredEntry(storedMap, key)?.record,
+    );
+  }
+}
+
 /** Writes a record and leaves its queue entry as it is. */
 export function putRecord(storedMap: StoredMap, entry: RecordEntry): void {
+  trackEditTime(storedMap, entry);
+  trackReviewState(storedMap, entry);
+  trackPreviousRecord(storedMap, entry);
+  storedMap.transaction.hasImageChanges ||=
+    entry.collection === 'nodes' &&
+    entry.record.imageId !== storedMap.nodes.get(entry.record.id)?.imageId;
   if (entry.collection === 'maps') {
     storedMap.map = entry.record;
   } else {
@@ -97,11 +119,27 @@ export function putRecord(storedMap: StoredMap, entry: RecordEntry): void {
   }
 }
 
+/** Queues the image of a node whose cloud version may not refer to it. */
+function enqueueImage(storedMap: StoredMap, key: RecordKey): void {
+  const { queue, nodes, unsentImageIds = [] } = storedMap;
+  const queueEntry = queue.get(key);
+  const imageId = queueEntry && nodes.get(parseRecordKey(key)[1])?.imageId;
+  if (
+    imageId &&
+    !unsentImageIds.includes(imageId) &&
+    (!queueEntry.baseVersion || 'imageId' in queueEntry.baseValues)
+  ) {
+    storedMap.unsentImageIds = [...unsentImageIds, imageId];
+  }
+}
+
+/** The entry that it replaces leaves its image queued, so an image follows its node. */
 export function setQueueEntry(
   storedMap: StoredMap,
   key: RecordKey,
   queueEntry: QueueEntry | null,
 ): void {
+  enqueueImage(storedMap, key);
   if (queueEntry || storedMap.queue.has(key)) {
     appendRow(storedMap, { collection: 'queue', key, queueEntry });
   }
@@ -109,6 +147,7 @@ export function setQueueEntry(
 
 /** Removes a record and its queue entry, and leaves no tombstone. */
 export function removeRecord(storedMap: StoredMap, entry: ContentEntry): void {
+  trackPreviousRecord(storedMap, entry);
   storedMap[entry.collection].delete(entry.record.id);
   storedMap.queue.delete(getRecordKey(entry));
   storedMap.transaction.hasRemovals = true;
@@ -120,6 +159,7 @@ export function dropContent(storedMap: StoredMap): void {
     removeRecord(storedMap, entry),
   );
   storedMap.contentState = 'dropped';
+  storedMap.awaitedUpload = undefined;
   // The log can still hold text, in superseded queue entries.
   storedMap.transaction.hasRemovals = true;
 }

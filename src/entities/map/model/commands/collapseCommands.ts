@@ -1,6 +1,6 @@
 import { listAncestorNodes } from '@abstract/records/tree';
 
-import { getTree } from '../../lib/buildTree';
+import { getScopeNode, getScopeTree } from './focusScope';
 import { createIncidentalUpdate, getLiveNode } from './recordChanges';
 import type { MapCommand } from './types';
 
@@ -14,21 +14,24 @@ export function collapseNode(nodeId: string, collapsed: boolean): MapCommand {
     );
 }
 
-/** Leaves exactly the nodes down to `depth` visible. `Infinity` expands all. */
+/** Leaves exactly the nodes down to `depth` below the scope's root visible. `Infinity` expands all. */
 export function collapseToDepth(depth: number): MapCommand {
-  return context =>
-    getTree(context.document)
-      .nodes.filter(node => node.depth <= depth)
+  return context => {
+    const { root, nodes } = getScopeTree(context);
+    const maxDepth = root.depth + depth;
+    return nodes
+      .filter(node => node.depth <= maxDepth)
       .flatMap(node =>
         createIncidentalUpdate(context, 'nodes', node.record, {
-          collapsed: node.depth === depth && node.children.length > 0,
+          collapsed: node.depth === maxDepth && node.children.length > 0,
         }),
       );
+  };
 }
 
 export function expandAncestors(nodeId: string): MapCommand {
   return context =>
-    listAncestorNodes(getLiveNode(context, nodeId)).flatMap(ancestor =>
+    listAncestorNodes(getScopeNode(context, nodeId)).flatMap(ancestor =>
       createIncidentalUpdate(context, 'nodes', ancestor.record, {
         collapsed: false,
       }),

@@ -23,3 +23,8 @@ export function combineCommands(...commands: MapCommand[]): MapCommand {
     );
   };
 }
+
+/** Runs `commands` that write different records, without linking a tree for each. */
+export function mergeCommands(commands: MapCommand[]): MapCommand {
+  return context => commands.flatMap(command => command(context));
+}

@@ -7,9 +7,9 @@ import {
   expandAncestors,
 } from './collapseCommands';
 import { addDecoration, moveDecoration } from './decorationCommands';
-import { addChildNode, addSiblingNode, insertOutline } from './insertNodes';
+import { addChildNode, insertOutline } from './insertNodes';
 import { setMapStyle, setMapTitle } from './mapCommands';
-import { moveNode, translateNode } from './moveCommands';
+import { moveNode, resetNodeOffsets, translateNode } from './moveCommands';
 import { deleteNode, setMarkerColor, setNodeText } from './nodeCommands';
 import { addRelation } from './relationCommands';
 
@@ -69,7 +69,9 @@ describe('node commands', () => {
     const { execute, getId, getTree } = createCommandHarness('Root(A B C)');
     const texts = Array.from({ length: 150 }, (_, index) => `n${index}`);
     texts.forEach(text =>
-      execute(addSiblingNode({ siblingId: getId('B'), nodeId: text, text })),
+      execute(
+        addChildNode({ parentId: getId('Root'), index: 2, nodeId: text, text }),
+      ),
     );
     expect(getTree().root.children.map(node => node.record.text)).toEqual([
       'A',
@@ -115,12 +117,13 @@ describe('node commands', () => {
     expect(listCollapsedTexts()).toEqual([]);
   });
 
-  it('clears offsets on a layout change only', () => {
+  it('keeps offsets across layout changes, until they are reset', () => {
     const { execute, getId, getNode } = createCommandHarness('Root(A)');
     execute(translateNode(getId('A'), 200, -5));
-    execute(setMapStyle({ wobble: 80, layout: 'balanced' }));
-    expect(getNode('A').record).toMatchObject({ offsetX: 200, offsetY: -5 });
     execute(setMapStyle({ layout: 'down' }));
+    execute(setMapStyle({ layout: 'balanced' }));
+    expect(getNode('A').record).toMatchObject({ offsetX: 200, offsetY: -5 });
+    execute(resetNodeOffsets());
     expect(getNode('A').record).toMatchObject({ offsetX: 0, offsetY: 0 });
   });
 

@@ -1,8 +1,10 @@
 import {
-  DEFAULT_PAPER_COLOR,
-  DEFAULT_PAPER_TYPE,
-  DEFAULT_WOBBLE,
-} from '@abstract/records/constants';
+  getDefaultValues,
+  omitDefaultValues,
+  pickCopiedValues,
+} from '@abstract/records/fields/fieldValues';
+import { MAP_STYLE_FIELDS } from '@abstract/records/fields/mapFields';
+import { NODE_FIELDS } from '@abstract/records/fields/nodeFields';
 import { MAX_NODE_TEXT_LENGTH } from '@abstract/records/limits';
 import type { OutlineNode, OutlineRelation } from '@abstract/records/outline';
 import type { MapDocument, MapStyle } from '@abstract/records/types';
@@ -43,30 +45,30 @@ export function createDocument(
     deletedAt: null,
   };
   const document = assembleDocument(
-    {
+    omitDefaultValues({
       id: mapId,
       title: text,
-      layout: 'balanced',
-      wobble: DEFAULT_WOBBLE,
-      font: 'patrickHand',
-      paperType: DEFAULT_PAPER_TYPE,
-      paperColor: DEFAULT_PAPER_COLOR,
+      ...getDefaultValues(MAP_STYLE_FIELDS),
+      // The field's default applies to a stored map that lacks it.
+      branchStyle: 'marker',
       ...style,
       createdAt: metadata.updatedAt,
       rev: 1,
       purgeRequestedAt: null,
       ...metadata,
-    },
+    }),
     [
       {
         collection: 'nodes',
-        record: {
+        record: omitDefaultValues({
+          ...pickCopiedValues(NODE_FIELDS, root),
+          // The root is never coloured or collapsed.
           ...DEFAULT_NODE_FIELDS,
           id: rootId,
           mapId,
           text,
           ...metadata,
-        },
+        }),
       },
     ],
   );

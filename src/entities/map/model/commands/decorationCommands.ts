@@ -54,9 +54,20 @@ export function moveDecoration(
       context,
       'decorations',
       getLiveRecord(context, 'decorations', decorationId),
-      { nodeId, dx, dy },
+      { nodeId, dx, dy, isInline: undefined },
     );
   };
+}
+
+/** Attaches every decoration of one node to another, at the same offset. */
+export function transferDecorations(
+  fromNodeId: string,
+  nodeId: string,
+): MapCommand {
+  return context =>
+    getLiveNode(context, fromNodeId).decorations.flatMap(record =>
+      createUpdate(context, 'decorations', record, { nodeId }),
+    );
 }
 
 export function updateNote(

@@ -1,18 +1,19 @@
+import { pickCopiedValues } from '@abstract/records/fields/fieldValues';
+import { NODE_FIELDS } from '@abstract/records/fields/nodeFields';
 import { MAX_NODE_TEXT_LENGTH } from '@abstract/records/limits';
 import type { Outline, OutlineNode } from '@abstract/records/outline';
-import type { NodeSide, RecordChange } from '@abstract/records/types';
+import type { RecordChange } from '@abstract/records/types';
 
 import { getTree } from '../../lib/buildTree';
 import { DEFAULT_NODE_FIELDS } from '../../lib/defaultNodeFields';
-import { createDecorationInsert } from './decorationCommands';
+import { createOutlineRelations } from './createOutlineRelations';
+import { createDecorationCopies } from './decorationBatches';
 import { assertNodeCount, assertNodeDepth, validateText } from './limitChecks';
 import {
   createIncidentalUpdate,
   createInsert,
   getLiveNode,
-  getParentNode,
 } from './recordChanges';
-import { createRelationInsert } from './relationCommands';
 import { createRootChildStyleAllocator } from './rootChildStyle';
 import { allocateOrders } from './siblingOrder';
 import type { MapCommand } from './types';
@@ -23,10 +24,7 @@ type InsertPosition = {
   index?: number;
 };
 
-/**
- * Inserts `outline` with new ids. A relation with an unknown key, to the node
- * itself, between a parent and its child, or a duplicate is skipped.
- */
+/** Inserts `outline` with new ids. A relation's key can also be the id of a live node. */
 export function insertOutline({
   parentId,
   parentKey,
@@ -71,24 +69,21 @@ export function insertOutline({
       assertNodeDepth(depth);
       const fields = {
         ...DEFAULT_NODE_FIELDS,
+        ...pickCopiedValues(NODE_FIELDS, node),
+        ...node.reviewProgress,
         id: context.createId(),
         parentId: nodeParentId,
         order,
         text: validateText(node.text, MAX_NODE_TEXT_LENGTH),
-        collapsed: node.collapsed ?? false,
-        markerColor: node.markerColor ?? null,
-        ...(depth === 1 && allocateStyle(node)),
+        ...(depth === 1 && {
+          ...allocateStyle(node),
+          rootChildColor: undefined,
+        }),
       };
       nodesByKey.set(node.key, fields);
       changes.push(createInsert(context, 'nodes', fields));
-      node.decorations?.forEach(decoration =>
-        changes.push(
-          createDecorationInsert(context, {
-            ...decoration,
-            id: context.createId(),
-            nodeId: fields.id,
-          }),
-        ),
+      createDecorationCopies(context, fields.id, node.decorations).forEach(
+        change => changes.push(change),
       );
       node.children.forEach((child, childIndex) =>
         insertSubtree(child, fields.id, childIndex, depth + 1),
@@ -103,61 +98,44 @@ export function insertOutline({
       ),
     );
 
-    const relationKeys = new Set<string>();
-    for (const { fromKey, toKey, label } of outline.relations) {
-      const from = nodesByKey.get(fromKey);
-      const to = nodesByKey.get(toKey);
-      const relationKey = `${from?.id}/${to?.id}`;
-      if (
-        from &&
-        to &&
-        from !== to &&
-        from.parentId !== to.id &&
-        to.parentId !== from.id &&
-        !relationKeys.has(relationKey)
-      ) {
-        relationKeys.add(relationKey);
-        changes.push(
-          createRelationInsert(context, {
-            id: context.createId(),
-            fromNodeId: from.id,
-            toNodeId: to.id,
-            label,
-          }),
-        );
-      }
-    }
-    return changes;
+    return changes.concat(
+      createOutlineRelations(
+        context,
+        outline.relations,
+        key => nodesByKey.get(key) ?? tree.nodesById.get(key)?.record,
+      ),
+    );
   };
 }
 
-type NewNode = { nodeId: string; text?: string; side?: NodeSide };
+type NewNode = Partial<Omit<OutlineNode, 'children' | 'decorations'>> & {
+  nodeId: string;
+  /** The node is added before the sibling at `index`, not after the previous one. */
+  precedesSibling?: boolean;
+};
 
+/** A new sibling of a task is a task. */
 export function addChildNode({
   nodeId,
-  text = '',
-  side,
-  ...position
+  parentId,
+  index,
+  precedesSibling,
+  ...values
 }: InsertPosition & NewNode): MapCommand {
-  const command = insertOutline({
-    ...position,
-    outline: { nodes: [{ text, side, children: [] }], relations: [] },
-  });
-  return context => command({ ...context, createId: () => nodeId });
-}
-
-/** Adds a node directly after node `siblingId`. */
-export function addSiblingNode({
-  siblingId,
-  ...newNode
-}: NewNode & { siblingId: string }): MapCommand {
   return context => {
-    const sibling = getLiveNode(context, siblingId);
-    const parent = getParentNode(sibling);
-    return addChildNode({
-      ...newNode,
-      parentId: parent.id,
-      index: parent.children.indexOf(sibling) + 1,
-    })(context);
+    const { children } = getLiveNode(context, parentId).subtree;
+    const sibling =
+      children[(index ?? children.length) - (precedesSibling ? 0 : 1)];
+    const node: OutlineNode = {
+      text: '',
+      taskState: sibling?.record.taskState && 'open',
+      ...values,
+      children: [],
+    };
+    return insertOutline({
+      parentId,
+      index,
+      outline: { nodes: [node], relations: [] },
+    })({ ...context, createId: () => nodeId });
   };
 }

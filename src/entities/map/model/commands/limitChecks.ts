@@ -1,8 +1,10 @@
 import {
+  MAX_IMAGE_COUNT,
   MAX_NODE_COUNT,
   MAX_NODE_DEPTH,
   MAX_STROKE_COORDINATE_COUNT,
 } from '@abstract/records/limits';
+import type { NodeRecord, RecordChange } from '@abstract/records/types';
 import { normalizeText } from '@shared/lib/text/normalizeText';
 
 import { CommandError } from './types';
@@ -21,6 +23,28 @@ export function assertNodeDepth(depth: number): void {
     throw new CommandError(
       'nodeDepthLimit',
       `depth ${depth} exceeds MAX_NODE_DEPTH ${MAX_NODE_DEPTH}`,
+    );
+  }
+}
+
+const countImages = (node: NodeRecord | null) =>
+  node?.imageId && !node.deletedAt ? 1 : 0;
+
+/** A merge can exceed the limit, so only `changes` that add images are rejected. */
+export function assertImageCount(
+  previousCount: number,
+  changes: RecordChange[],
+): void {
+  let imageCount = previousCount;
+  for (const { collection, before, after } of changes) {
+    if (collection === 'nodes') {
+      imageCount += countImages(after) - countImages(before);
+    }
+  }
+  if (imageCount > Math.max(previousCount, MAX_IMAGE_COUNT)) {
+    throw new CommandError(
+      'imageCountLimit',
+      `imageCount ${imageCount} exceeds MAX_IMAGE_COUNT ${MAX_IMAGE_COUNT}`,
     );
   }
 }

@@ -1,7 +1,8 @@
-import { isInSubtree, type TreeNode } from '@abstract/records/tree';
+import { listAncestorNodes, type TreeNode } from '@abstract/records/tree';
 import type { NodeRecord, NodeSide } from '@abstract/records/types';
 
-import { getTree } from '../../lib/buildTree';
+import { dissolveParentRelations } from './dissolveRelations';
+import { getScopeTree } from './focusScope';
 import { assertNodeDepth } from './limitChecks';
 import {
   createIncidentalUpdate,
@@ -13,75 +14,101 @@ import { createRootChildStyleAllocator } from './rootChildStyle';
 import { allocateOrders } from './siblingOrder';
 import { CommandError, type MapCommand } from './types';
 
-type MoveParameters = {
-  nodeId: string;
+export type MoveTarget = {
   parentId: string;
-  /** Index among the parent's children without the moved node. Defaults to the end. */
+  /** Index among the parent's children without the moved nodes. Defaults to the end. */
   index?: number;
   /** Applies only when `parentId` is the root. */
   side?: NodeSide;
 };
 
 /**
- * A node that becomes a root child gets a side and a colour. A root child that
- * moves deeper drops both, and so inherits the colour of its new ancestors.
+ * A root child that moves deeper inherits the colour of its new ancestors, and
+ * gets its own colour and side back when it returns. Any other node that
+ * becomes a root child is allocated both.
  */
-function computeStyleAfterMove(
-  node: TreeNode,
-  parent: TreeNode,
-  side: NodeSide | undefined,
-): Partial<NodeRecord> {
-  if (parent.depth > 0) {
-    return node.depth === 1 ? { side: null, markerColor: null } : {};
+function createStyleResolver(parent: TreeNode, side: NodeSide | undefined) {
+  if (parent.parent) {
+    return ({ depth, record }: TreeNode): Partial<NodeRecord> =>
+      depth === 1
+        ? { markerColor: null, rootChildColor: record.markerColor ?? undefined }
+        : {};
   }
-  return node.depth === 1
-    ? { side: side ?? node.side }
-    : createRootChildStyleAllocator(parent.children)({
-        side,
-        markerColor: node.record.markerColor ?? undefined,
-      });
+  const allocateStyle = createRootChildStyleAllocator(parent.children);
+  return (node: TreeNode): Partial<NodeRecord> =>
+    node.depth === 1
+      ? { side: side ?? node.side }
+      : {
+          rootChildColor: undefined,
+          ...allocateStyle({
+            side: side ?? node.record.side,
+            markerColor: node.record.markerColor ?? node.record.rootChildColor,
+          }),
+        };
 }
 
-/** Re-parents or reorders a node with its subtree, and clears its offset. */
-export function moveNode({
-  nodeId,
+/**
+ * Makes `nodeIds`, with their subtrees, consecutive children of `parentId`, and
+ * clears their offsets. Every change of a parent goes through this command.
+ */
+export function moveNodes({
+  nodeIds,
   parentId,
   index,
   side,
-}: MoveParameters): MapCommand {
+}: MoveTarget & { nodeIds: readonly string[] }): MapCommand {
   return context => {
-    const node = getLiveNode(context, nodeId);
-    const previousParent = getParentNode(node);
+    const movedIds = new Set(nodeIds);
+    const nodes = [...movedIds].map(nodeId => getLiveNode(context, nodeId));
     const parent = getLiveNode(context, parentId);
-    if (isInSubtree(parent, node)) {
+    const descendingNodes = nodes.filter(
+      node => getParentNode(node).depth < parent.depth,
+    );
+    if (
+      [parent, ...listAncestorNodes(parent)].some(({ id }) => movedIds.has(id))
+    ) {
       throw new CommandError(
         'parentInSubtree',
-        `parentId ${parentId} is in the subtree of nodeId ${nodeId}`,
+        `parentId ${parentId} is in the subtree of one of nodeIds`,
       );
     }
-    if (parent.depth > previousParent.depth) {
-      assertNodeDepth(parent.depth + node.subtree.levelCount);
-    }
-    const siblings = parent.children.filter(child => child !== node);
-    const { firstOrder, renumberChanges } = allocateOrders(
-      context,
-      siblings,
-      index,
+    descendingNodes.forEach(({ subtree }) =>
+      assertNodeDepth(parent.depth + subtree.levelCount),
     );
+    if (nodes.length === 0) {
+      return [];
+    }
+    const { firstOrder, orderStep, renumberChanges } = allocateOrders(
+      context,
+      parent.children.filter(({ id }) => !movedIds.has(id)),
+      index,
+      nodes.length,
+    );
+    const resolveStyle = createStyleResolver(parent, side);
     return [
       ...renumberChanges,
       ...createIncidentalUpdate(context, 'nodes', parent.record, {
         collapsed: false,
       }),
-      ...createUpdate(context, 'nodes', node.record, {
-        parentId,
-        order: firstOrder,
-        offsetX: 0,
-        offsetY: 0,
-        ...computeStyleAfterMove(node, parent, side),
-      }),
+      ...dissolveParentRelations(context, parentId, movedIds),
+      ...nodes.flatMap((node, nodeIndex) =>
+        createUpdate(context, 'nodes', node.record, {
+          parentId,
+          order: firstOrder + nodeIndex * orderStep,
+          offsetX: 0,
+          offsetY: 0,
+          ...resolveStyle(node),
+        }),
+      ),
     ];
   };
+}
+
+export function moveNode({
+  nodeId,
+  ...target
+}: MoveTarget & { nodeId: string }): MapCommand {
+  return moveNodes({ nodeIds: [nodeId], ...target });
 }
 
 /** Adds to the node's displacement from its computed position. */
@@ -101,9 +128,10 @@ export function translateNode(
 
 export function resetNodeOffsets(): MapCommand {
   return context =>
-    getTree(context.document)
+    getScopeTree(context)
       .nodes.filter(
-        ({ record }) => record.offsetX !== 0 || record.offsetY !== 0,
+        ({ record, source }) =>
+          !source && (record.offsetX !== 0 || record.offsetY !== 0),
       )
       .flatMap(({ record }) =>
         createIncidentalUpdate(context, 'nodes', record, {

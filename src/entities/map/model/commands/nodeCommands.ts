@@ -1,14 +1,13 @@
 import { MAX_NODE_TEXT_LENGTH } from '@abstract/records/limits';
-import { listSubtreeNodes } from '@abstract/records/tree';
-import type { MarkerColor } from '@abstract/records/types';
+import type { MarkerColor, NodeRecord } from '@abstract/records/types';
 
-import { getTree } from '../../lib/buildTree';
+import { deleteElements } from './deleteElements';
 import { validateText } from './limitChecks';
 import {
-  createDeletion,
   createIncidentalUpdate,
   createUpdate,
   getLiveNode,
+  getLiveRecord,
   getParentNode,
 } from './recordChanges';
 import type { MapCommand } from './types';
@@ -40,24 +39,20 @@ export function setMarkerColor(
   };
 }
 
+export function updateNode(
+  nodeId: string,
+  patch: Partial<NodeRecord>,
+): MapCommand {
+  return context =>
+    createUpdate(
+      context,
+      'nodes',
+      getLiveRecord(context, 'nodes', nodeId),
+      patch,
+    );
+}
+
 /** Deletes the node's subtree with its decorations and relations. */
 export function deleteNode(nodeId: string): MapCommand {
-  return context => {
-    const subtreeRoot = getLiveNode(context, nodeId);
-    getParentNode(subtreeRoot);
-    const nodes = listSubtreeNodes(subtreeRoot);
-    const nodeIds = new Set(nodes.map(node => node.id));
-    return [
-      ...nodes.flatMap(node => createDeletion(context, 'nodes', node.record)),
-      ...nodes
-        .flatMap(node => node.decorations)
-        .flatMap(record => createDeletion(context, 'decorations', record)),
-      ...getTree(context.document)
-        .relations.filter(
-          record =>
-            nodeIds.has(record.fromNodeId) || nodeIds.has(record.toNodeId),
-        )
-        .flatMap(record => createDeletion(context, 'relations', record)),
-    ];
-  };
+  return deleteElements({ nodeIds: [nodeId] });
 }

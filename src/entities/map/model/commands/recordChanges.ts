@@ -1,17 +1,19 @@
+import { getFieldTable } from '@abstract/records/fields/fieldTables';
+import { omitDefaultValues } from '@abstract/records/fields/fieldValues';
 import type { TreeNode } from '@abstract/records/tree';
 import type {
   CollectionName,
+  OmitFromUnion,
   RecordByCollection,
   RecordChange,
+  WritePriority,
 } from '@abstract/records/types';
 
 import { getTree } from '../../lib/buildTree';
 import { findRecord } from '../../lib/mapDocument';
+import { listChangedFields } from '../../lib/recordContent';
 import { CommandError, type CommandContext, type WriteContext } from './types';
 
-type OmitFromUnion<Type, Key extends PropertyKey> = Type extends unknown
-  ? Omit<Type, Key>
-  : never;
 type InsertFields<Name extends CollectionName> = OmitFromUnion<
   RecordByCollection[Name],
   'mapId' | 'updatedAt' | 'updatedBy' | 'deletedAt'
@@ -27,63 +29,70 @@ export function formatTimestamp(time: number): string {
   return lastFormattedTime.timestamp;
 }
 
-export function areFieldValuesEqual(first: unknown, second: unknown): boolean {
-  return Array.isArray(first) && Array.isArray(second)
-    ? first.length === second.length &&
-        first.every((value, index) => value === second[index])
-    : first === second;
-}
-
 export function createInsert<Name extends Exclude<CollectionName, 'maps'>>(
   context: CommandContext,
   collection: Name,
   fields: InsertFields<Name>,
 ): RecordChange {
-  const after = {
+  const after = omitDefaultValues({
     ...fields,
     mapId: context.document.map.id,
     updatedAt: formatTimestamp(context.time),
     updatedBy: context.deviceId,
     deletedAt: null,
-  };
-  return { collection, before: null, after } as unknown as RecordChange;
+  });
+  return { collection, before: null, after } as RecordChange;
 }
 
 /**
  * Returns the change that applies `patch` to `before`, or no change when every
- * field already has its value. `updatedAt` always advances, so a wrong clock
- * cannot freeze a record.
+ * field already has its value. `undefined` removes an optional field.
+ * `updatedAt` always advances, so a wrong clock cannot freeze a record; a
+ * low-priority write advances it by only 1 ms.
  */
 export function createUpdate<Name extends CollectionName>(
   context: WriteContext,
   collection: Name,
   before: RecordByCollection[Name],
   patch: Partial<RecordByCollection[Name]>,
+  priority?: WritePriority,
 ): RecordChange[] {
-  const fields = Object.keys(patch) as (keyof typeof patch)[];
-  if (fields.every(field => areFieldValuesEqual(before[field], patch[field]))) {
+  const patchedRecord = { ...before, ...patch };
+  const changedFields = listChangedFields(
+    before,
+    patchedRecord,
+    Object.keys(patch),
+  );
+  if (changedFields.length === 0) {
     return [];
   }
-  const after = {
-    ...before,
-    ...patch,
+  const table = getFieldTable(before);
+  const isLowPriority = changedFields.every(
+    name => (priority ?? table[name]?.priority) === 'low',
+  );
+  const after = omitDefaultValues({
+    ...patchedRecord,
     ...('rev' in before && { rev: before.rev + 1 }),
     updatedAt: formatTimestamp(
-      Math.max(context.time, Date.parse(before.updatedAt) + 1),
+      Math.max(
+        isLowPriority ? 0 : context.time,
+        Date.parse(before.updatedAt) + 1,
+      ),
     ),
     updatedBy: context.deviceId,
-  };
-  return [{ collection, before, after } as RecordChange];
+  });
+  const change = { collection, before, after } as RecordChange;
+  return [isLowPriority ? { ...change, priority: 'low' } : change];
 }
 
-/** Advances `updatedAt` by only 1 ms, so it never outranks an edit made elsewhere. */
+/** A low-priority write of any field, for a side effect such as renumbering. */
 export function createIncidentalUpdate<Name extends CollectionName>(
   context: WriteContext,
   collection: Name,
   before: RecordByCollection[Name],
   patch: Partial<RecordByCollection[Name]>,
 ): RecordChange[] {
-  return createUpdate({ ...context, time: 0 }, collection, before, patch);
+  return createUpdate(context, collection, before, patch, 'low');
 }
 
 export function createDeletion<Name extends CollectionName>(
@@ -142,7 +151,11 @@ export function coalesceChanges(changes: RecordChange[]): RecordChange[] {
     changesByKey.set(
       key,
       firstChange
-        ? ({ ...change, before: firstChange.before } as RecordChange)
+        ? ({
+            ...change,
+            before: firstChange.before,
+            priority: firstChange.priority && change.priority,
+          } as RecordChange)
         : change,
     );
   }

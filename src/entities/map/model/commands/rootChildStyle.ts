@@ -21,6 +21,7 @@ type RootChildStyle = { side: NodeSide; markerColor: MarkerColor | null };
 type RequestedStyle = {
   side?: NodeSide | null;
   markerColor?: MarkerColor | null;
+  rootChildColor?: MarkerColor;
 };
 
 /**
@@ -44,7 +45,11 @@ export function createRootChildStyleAllocator(
     );
 
   rootChildren.forEach(countUsage);
-  return ({ side, markerColor = findLeastUsedColor() }) =>
+  return ({
+    side,
+    rootChildColor,
+    markerColor = rootChildColor ?? findLeastUsedColor(),
+  }) =>
     countUsage({
       side: side ?? (getUsageCount('L') < getUsageCount('R') ? 'L' : 'R'),
       markerColor,

@@ -8,20 +8,38 @@ export type WriteContext = {
   createId: () => string;
 };
 
-export type CommandContext = WriteContext & { document: MapDocument };
+export type CommandContext = WriteContext & {
+  document: MapDocument;
+  focusRootId?: string;
+};
 
 /** Pure. Returns at most one change per record, or throws `CommandError`. */
 export type MapCommand = (context: CommandContext) => RecordChange[];
 
+export type ElementIds = Record<
+  'nodeIds' | 'decorationIds' | 'relationIds',
+  readonly string[]
+>;
+
 export type RejectionReason =
   | 'nodeCountLimit'
   | 'nodeDepthLimit'
+  | 'imageCountLimit'
   | 'textLengthLimit'
+  | 'pasteLengthLimit'
+  | 'inputLengthLimit'
+  | 'detailsLengthLimit'
+  | 'contentConflict'
   | 'strokeLengthLimit'
   | 'plusRequired'
+  | 'mapArriving'
   | 'recordNotFound'
   | 'rootNode'
+  | 'outsideFocus'
   | 'parentInSubtree'
+  | 'noPreviousSibling'
+  | 'noGrandparent'
+  | 'nothingToSort'
   | 'relationToSelf'
   | 'relationToParent'
   | 'duplicateRelation';

@@ -71,6 +71,14 @@ const historySlice = createSlice({
         );
       }
     },
+    pushRedoStep(
+      state,
+      {
+        payload: { mapId, changes },
+      }: PayloadAction<{ mapId: string; changes: RecordChange[] }>,
+    ) {
+      state[mapId]?.redo.push(Object.freeze({ changes }));
+    },
     clearHistory(state, { payload: mapId }: PayloadAction<string>) {
       delete state[mapId];
     },

@@ -1,12 +1,17 @@
 import type { RecordChange } from '@abstract/records/types';
 import type { AppThunk, RootState } from '@shared/lib/store/types';
 
+import type { MapCommand } from '../commands/types';
 import { selectDocument } from '../documentSlice';
-import { applyRecordChanges, createWriteContext } from '../executeCommand';
+import {
+  applyRecordChanges,
+  createWriteContext,
+  executeCommand,
+} from '../executeCommand';
 import { historyActions, type HistoryDirection } from './historySlice';
 import { revertChanges } from './revertChanges';
 
-function selectLastStep(state: RootState, direction: HistoryDirection) {
+export function selectLastStep(state: RootState, direction: HistoryDirection) {
   const document = selectDocument(state);
   return document
     ? state.history[document.map.id]?.[direction].at(-1)
@@ -42,3 +47,32 @@ function revertLastStep(direction: HistoryDirection): AppThunk<RecordChange[]> {
 
 export const undoEdit = () => revertLastStep('undo');
 export const redoEdit = () => revertLastStep('redo');
+
+/** Undoes the step that made `changes`, and no later one. */
+export function undoChanges(changes: RecordChange[]): AppThunk {
+  return (dispatch, getState) => {
+    if (selectLastStep(getState(), 'undo')?.changes === changes) {
+      dispatch(undoEdit());
+    } else {
+      dispatch(
+        executeCommand(revertChanges(changes), undefined, {
+          copiesSavedContent: true,
+        }),
+      );
+    }
+  };
+}
+
+/** Undoes the part of the step `historyKey` that `inverseCommand` reverts. */
+export function undoPartOfStep(
+  inverseCommand: MapCommand,
+  historyKey: string,
+): AppThunk {
+  return (dispatch, getState) => {
+    const mapId = selectDocument(getState())?.map.id;
+    const result = dispatch(executeCommand(inverseCommand, historyKey));
+    if (mapId && result.isApplied) {
+      dispatch(historyActions.pushRedoStep({ mapId, changes: result.changes }));
+    }
+  };
+}

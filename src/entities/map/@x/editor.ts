@@ -1,0 +1,9 @@
+export { findRecord } from '../lib/mapDocument';
+export {
+  documentActions,
+  selectDocument,
+  selectFocusRootId,
+  selectTree,
+} from '../model/documentSlice';
+export type { RejectionReason } from '../model/commands/types';
+export { historyActions } from '../model/history/historySlice';

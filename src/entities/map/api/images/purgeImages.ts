@@ -1,0 +1,83 @@
+import { DAY_MS } from '@abstract/entitlement/constants';
+import type { AppDependencies } from '@shared/lib/store/types';
+import { readJsonItem } from '@shared/services/storage/readJsonItem';
+
+import { isTombstoneExpired } from '../../lib/isTombstoneExpired';
+import { parseManifest } from '../store/manifest';
+import { getKeyMapId, MANIFEST_PREFIX } from '../store/storageKeys';
+import {
+  IMAGE_OWNER_PREFIX,
+  listStoredImageIds,
+  ORPHAN_IMAGES_KEY,
+} from './imageKeys';
+
+type OrphanImages = { imageIds: string[]; observedTime: number };
+
+/** Reads the references from storage, which every tab shares. Rejects if one is unreadable. */
+async function listUnreferencedImageIds({
+  mapRepository,
+  services: { clock, storage },
+}: AppDependencies): Promise<string[]> {
+  await mapRepository.flush();
+  const keys = await storage.getAllKeys();
+  const imageIds = new Set(listStoredImageIds(keys));
+  if (imageIds.size === 0 || mapRepository.getSaveStatus() !== 'saved') {
+    return [];
+  }
+  const readEntries = async (prefix: string) =>
+    Object.entries(
+      await storage.getMany(keys.filter(key => key.startsWith(prefix))),
+    ).filter((entry): entry is [string, string] => entry[1] !== null);
+
+  for (const [key, value] of await readEntries(MANIFEST_PREFIX)) {
+    const manifest = parseManifest(getKeyMapId(key), value);
+    if (manifest.contentState !== 'dropped') {
+      manifest.imageIds?.forEach(imageId => imageIds.delete(imageId));
+      manifest.versionLog?.imageIds.forEach(id => imageIds.delete(id));
+      manifest.releasedImages
+        ?.filter(([, time]) => !isTombstoneExpired(time, clock.getTime()))
+        .forEach(([imageId]) => imageIds.delete(imageId));
+    }
+  }
+  for (const [, value] of await readEntries(IMAGE_OWNER_PREFIX)) {
+    (JSON.parse(value) as string[]).forEach(id => imageIds.delete(id));
+  }
+  return [...imageIds];
+}
+
+/** Removes those of `candidateIds` that nothing needs, and resolves to the other unreferenced images. */
+export async function purgeImages(
+  dependencies: AppDependencies,
+  candidateIds: string[],
+): Promise<string[]> {
+  const remainingIds = new Set(await listUnreferencedImageIds(dependencies));
+  const removedIds = candidateIds.filter(id => remainingIds.delete(id));
+  if (removedIds.length > 0) {
+    await dependencies.imageStore.removeImages(removedIds);
+  }
+  return [...remainingIds];
+}
+
+/**
+ * Removes the images that two launches, a day apart, found unreferenced. An
+ * image is stored before its node, so a single reading could meet an import.
+ */
+export async function purgeOrphanImages(
+  dependencies: AppDependencies,
+): Promise<void> {
+  const { clock, storage } = dependencies.services;
+  const observedTime = clock.getTime();
+  const orphans = await readJsonItem<OrphanImages>(storage, ORPHAN_IMAGES_KEY);
+  if (orphans && Math.abs(observedTime - orphans.observedTime) < DAY_MS) {
+    return;
+  }
+  const imageIds = await purgeImages(dependencies, orphans?.imageIds ?? []);
+  if (imageIds.length > 0) {
+    await storage.setItem(
+      ORPHAN_IMAGES_KEY,
+      JSON.stringify({ imageIds, observedTime }),
+    );
+  } else if (orphans) {
+    await storage.removeItem(ORPHAN_IMAGES_KEY);
+  }
+}
