@@ -1,22 +1,21 @@
 import type { MapTree } from '@abstract/records/tree';
 
-import { buildScene } from '../lib/buildScene';
-import { getTextEngine, listFailedFonts } from './fontStore';
-import type { Scene } from './types';
+import { buildScene } from '../lib/layout/buildScene';
+import type { Scene } from '../lib/layout/types';
+import type { FontStore } from '../lib/text/types';
 
 const sceneCache = new WeakMap<MapTree, Scene>();
 
 /** Returns the same scene until `tree` or the loaded fonts change. */
-export function getScene(tree: MapTree): Scene {
+export function getScene(tree: MapTree, fontStore: FontStore): Scene {
   const { font } = tree.map;
-  const textEngine = getTextEngine(font);
+  const textEngine = fontStore.getTextEngine(font);
   const cachedScene = sceneCache.get(tree);
   if (cachedScene?.textEngine === textEngine) {
     return cachedScene;
   }
   const isProvisional =
-    textEngine.font === null ||
-    (textEngine.font !== font && !listFailedFonts().includes(font));
+    textEngine.font === null || fontStore.isFontLoading(font);
   const scene = buildScene(tree, textEngine, isProvisional);
   sceneCache.set(tree, scene);
   return scene;

@@ -11,7 +11,7 @@ import {
   getVisibleRect,
   inflateRect,
 } from '../lib/geometry/rects';
-import type { Rect, Size, Viewport } from './types';
+import type { Rect, Size, Viewport } from '../lib/geometry/types';
 
 // Margins are fractions of the longer side of the visible rectangle.
 const RECORDED_MARGIN = 0.6;

@@ -1,11 +1,14 @@
 import { useSyncExternalStore } from 'react';
 
 import type { MapTree } from '@abstract/records/tree';
+import { useDependencies } from '@shared/lib/store/hooks';
 
-import { subscribeToFonts } from './fontStore';
+import type { Scene } from '../lib/layout/types';
 import { getScene } from './getScene';
-import type { Scene } from './types';
 
 export function useScene(tree: MapTree): Scene {
-  return useSyncExternalStore(subscribeToFonts, () => getScene(tree));
+  const { fontStore } = useDependencies();
+  return useSyncExternalStore(fontStore.subscribe, () =>
+    getScene(tree, fontStore),
+  );
 }

@@ -9,22 +9,22 @@ import {
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { listOverlayDrawables } from '../lib/drawables/overlayDrawables';
+import type { Rect } from '../lib/geometry/types';
 import {
-  listDraggedDrawables,
-  listSceneDrawables,
-} from '../lib/drawables/sceneDrawables';
+  createPainter,
+  type Painter,
+} from '../lib/renderers/skia/createPainter';
+import { EMPTY_PICTURE } from '../lib/renderers/skia/emptyPicture';
+import { recordPicture } from '../lib/renderers/skia/recordPicture';
+import { listCanvasDrawables } from '../lib/shapes/drawables/listCanvasDrawables';
+import { listOverlayDrawables } from '../lib/shapes/drawables/overlayDrawables';
+import { listDraggedDrawables } from '../lib/shapes/drawables/sceneDrawables';
+import type { LiveOverlay } from '../lib/shapes/overlayTypes';
 import { getPaper, type Paper } from '../lib/shapes/paper';
 import type { Drawable } from '../lib/shapes/types';
-import { createPainter, type Painter } from '../lib/skia/createPainter';
-import { recordPicture } from '../lib/skia/recordPicture';
 import type { SceneViewProps } from '../ui/types';
-import type { LiveOverlay, Rect } from './types';
-
-const EMPTY_PICTURE = recordPicture(
-  { x: 0, y: 0, width: 1, height: 1 },
-  () => undefined,
-);
+import { useTextures } from './useTextures';
+import { useZoomLevel } from './useZoomLevel';
 
 /** The UI thread may still be drawing a replaced picture, so garbage collection frees it. */
 function recordLayer(
@@ -45,6 +45,8 @@ export function useScenePictures(
   dragRegion: Rect | null,
 ) {
   const [painter] = useState(createPainter);
+  const textures = useTextures({ scene, viewport });
+  const zoom = useZoomLevel(viewport);
   const scenePicture = useSharedValue(EMPTY_PICTURE);
   const dragPicture = useSharedValue(EMPTY_PICTURE);
   const overlayPicture = useSharedValue(EMPTY_PICTURE);
@@ -58,22 +60,30 @@ export function useScenePictures(
           recordLayer(
             painter,
             latest.region,
-            listOverlayDrawables(latest.scene, latest.overlay, live),
+            listOverlayDrawables(
+              latest.scene,
+              latest.region,
+              latest.overlay,
+              live,
+              viewport.get().zoom,
+            ),
           ),
         );
       }
     },
-    [painter, overlayPicture],
+    [painter, overlayPicture, viewport],
   );
 
   useLayoutEffect(() => {
     if (region) {
-      const paper = getPaper(scene.tree.map, viewport.get().zoom);
+      const paper = getPaper(scene.tree.map, zoom);
       scenePicture.set(
         recordLayer(
           painter,
           region,
-          listSceneDrawables(scene, region, overlay),
+          textures.attachTextures(
+            listCanvasDrawables(scene, region, overlay, zoom),
+          ),
           paper,
         ),
       );
@@ -81,7 +91,16 @@ export function useScenePictures(
     recordOverlay(
       Object.assign(latestRef.current, { scene, overlay, region }).live,
     );
-  }, [painter, scene, overlay, region, viewport, scenePicture, recordOverlay]);
+  }, [
+    painter,
+    textures,
+    scene,
+    overlay,
+    region,
+    zoom,
+    scenePicture,
+    recordOverlay,
+  ]);
 
   useLayoutEffect(() => {
     if (dragRegion) {
@@ -89,11 +108,13 @@ export function useScenePictures(
         recordLayer(
           painter,
           dragRegion,
-          listDraggedDrawables(scene, dragRegion, overlay),
+          textures.attachTextures(
+            listDraggedDrawables(scene, dragRegion, overlay),
+          ),
         ),
       );
     }
-  }, [painter, scene, overlay, dragRegion, dragPicture]);
+  }, [painter, textures, scene, overlay, dragRegion, dragPicture]);
 
   useAnimatedReaction(
     () => liveOverlay.get(),

@@ -85,3 +85,13 @@ export function listFanNodes(leafCount: number) {
     })),
   ];
 }
+
+/** Derives a tree in which the record with `fields.id` is changed or added. */
+export function writeTestRecord(tree, collection, fields) {
+  const document = documentsByTree.get(tree);
+  const previous =
+    collection === 'maps' ? document.map : document[collection].get(fields.id);
+  const defaults = collection === 'nodes' ? DEFAULT_NODE_FIELDS : {};
+  const record = { ...metadata, ...defaults, ...previous, ...fields };
+  return linkDocument(applyRecordEntries(document, [{ collection, record }]));
+}

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { MAP_LAYOUTS } from '@abstract/records/constants';
+import { BRANCH_STYLES, MAP_LAYOUTS } from '@abstract/records/constants';
 
 import { createTestTree } from './createTestTree';
 
@@ -19,6 +19,7 @@ const nodeArbitrary = fc.record({
 export const treeArbitrary = fc
   .record({
     layout: fc.constantFrom(...MAP_LAYOUTS),
+    branchStyle: fc.constantFrom(...BRANCH_STYLES),
     wobble: fc.nat(100),
     nodes: fc.array(nodeArbitrary, {
       minLength: 1,

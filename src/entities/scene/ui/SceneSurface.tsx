@@ -3,11 +3,11 @@ import { StyleSheet } from 'react-native';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import { getDragOpacity } from '../lib/drawables/getDragOpacity';
-import type { Viewport } from '../model/types';
+import type { Viewport } from '../lib/geometry/types';
+import { getDragOpacity } from '../lib/shapes/drawables/getDragOpacity';
+import { useLiveStrokePicture } from '../model/useLiveStrokePicture';
 import { useRecordedRegion } from '../model/useRecordedRegion';
 import { useScenePictures } from '../model/useScenePictures';
-import { LiveStrokePath } from './LiveStrokePath';
 import type { SceneViewProps } from './types';
 
 function useTransform(viewport: DerivedValue<Viewport>) {
@@ -35,6 +35,7 @@ export function SceneSurface(props: SceneViewProps) {
     useRecordedRegion(viewport, size),
     useRecordedRegion(dragViewport, size),
   );
+  const strokePicture = useLiveStrokePicture(liveStroke);
   const transform = useTransform(viewport);
   const dragTransform = useTransform(dragViewport);
 
@@ -43,7 +44,7 @@ export function SceneSurface(props: SceneViewProps) {
       <Group transform={transform}>
         <Picture picture={scenePicture} />
         <Picture picture={overlayPicture} />
-        <LiveStrokePath stroke={liveStroke} />
+        <Picture picture={strokePicture} />
       </Group>
       {draggedElement && (
         <Group

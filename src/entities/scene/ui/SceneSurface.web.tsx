@@ -1,6 +1,9 @@
-import { useLayoutEffect, useRef } from 'react';
+import { useEffect, useLayoutEffect, useRef } from 'react';
 
-import { createRenderLoop } from '../lib/tiles/createRenderLoop.web';
+import { createPrintCanvas } from '../lib/renderers/page/createPrintCanvas.web';
+import { replacePrintContent } from '../lib/renderers/page/replacePrintContent.web';
+import { createRenderLoop } from '../lib/renderers/tiles/createRenderLoop.web';
+import { useTextures } from '../model/useTextures';
 import type { SceneViewProps } from './types';
 
 /** Reanimated's own listeners have positive ids. */
@@ -14,13 +17,14 @@ export function SceneSurface({
   liveStroke,
 }: SceneViewProps) {
   const containerRef = useRef<HTMLDivElement>(null);
-  const contentRef = useRef({ scene, overlay });
+  const textures = useTextures({ scene, viewport });
+  const contentRef = useRef({ scene, overlay, textures });
   const requestDrawRef = useRef<() => void>(undefined);
 
   useLayoutEffect(() => {
-    contentRef.current = { scene, overlay };
+    contentRef.current = { scene, overlay, textures };
     requestDrawRef.current?.();
-  }, [scene, overlay]);
+  }, [scene, overlay, textures]);
 
   useLayoutEffect(() => {
     if (!containerRef.current) {
@@ -44,6 +48,20 @@ export function SceneSurface({
       renderLoop.dispose();
     };
   }, [viewport, liveOverlay, liveStroke]);
+
+  useEffect(
+    () =>
+      replacePrintContent(() => {
+        const content = contentRef.current;
+        // A screen under another one stays mounted.
+        return containerRef.current?.parentElement?.closest(
+          '[aria-hidden="true"]',
+        )
+          ? null
+          : createPrintCanvas(content.scene, content.textures);
+      }),
+    [],
+  );
 
   return (
     <div

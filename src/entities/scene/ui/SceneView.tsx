@@ -1,34 +1,27 @@
-import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PAPER_COLOR_VALUES } from '@shared/config/mapColors';
 
-import { getLoadedSurface, loadSurface } from './loadSurface';
+import { useSurfaceModule } from './loadSurface';
 import type { SceneViewProps } from './types';
 
-/** Shows blank paper until Skia has loaded, and throws if it cannot load. */
+/** Is transparent until Skia can draw text, and throws if Skia cannot load. */
 export function SceneView(props: SceneViewProps) {
-  const [Surface, setSurface] = useState(getLoadedSurface);
-  const [loadError, setLoadError] = useState<Error>();
+  const surfaceModule = useSurfaceModule();
+  const { textEngine, tree } = props.scene;
 
-  useEffect(() => {
-    loadSurface().then(() => setSurface(getLoadedSurface), setLoadError);
-  }, []);
-
-  if (loadError) {
-    throw loadError;
-  }
   return (
     <View
       style={[
         StyleSheet.absoluteFill,
         styles.view,
         {
-          backgroundColor: PAPER_COLOR_VALUES[props.scene.tree.map.paperColor],
+          backgroundColor: PAPER_COLOR_VALUES[tree.map.paperColor],
+          opacity: surfaceModule && textEngine.font ? 1 : 0,
         },
       ]}
     >
-      {Surface && <Surface {...props} />}
+      {surfaceModule && <surfaceModule.SceneSurface {...props} />}
     </View>
   );
 }

@@ -2,8 +2,8 @@ import Svg, { Path } from 'react-native-svg';
 
 import type { StickerId } from '@abstract/records/types';
 
-import { STICKER_ART } from '../lib/stickers/stickerArt';
-import { STICKER_BOX_SIZE } from '../lib/stickers/stickerLayers';
+import { STICKER_ART } from '../lib/shapes/stickers/stickerArt';
+import { STICKER_BOX_SIZE } from '../lib/shapes/stickers/stickerLayers';
 
 type Props = { stickerId: StickerId; size: number };
 

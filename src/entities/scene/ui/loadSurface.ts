@@ -1,16 +1,9 @@
-import type { ComponentType } from 'react';
+import { createLazyModule } from '@shared/lib/createLazyModule';
 
-import { loadSkia } from '../lib/skia/loadSkia';
-import type { SceneViewProps } from './types';
+import { loadSkia } from '../lib/renderers/skia/loadSkia';
 
-// React.lazy would suspend even after a preload, and React then delays the first frame.
-let loadedSurface: ComponentType<SceneViewProps> | undefined;
-
-export async function loadSurface(): Promise<void> {
-  await loadSkia();
-  loadedSurface = (await import('./SceneSurface')).SceneSurface;
-}
-
-export function getLoadedSurface(): ComponentType<SceneViewProps> | undefined {
-  return loadedSurface;
-}
+export const { loadModule: loadSurface, useModule: useSurfaceModule } =
+  createLazyModule(async () => {
+    await loadSkia();
+    return import('./SceneSurface');
+  });

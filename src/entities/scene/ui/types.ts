@@ -1,12 +1,12 @@
 import type { SharedValue } from 'react-native-reanimated';
 
+import type { Viewport } from '../lib/geometry/types';
+import type { Scene } from '../lib/layout/types';
 import type {
   LiveOverlay,
   LiveStroke,
-  Scene,
   SceneOverlay,
-  Viewport,
-} from '../model/types';
+} from '../lib/shapes/overlayTypes';
 
 /** A change of a shared value redraws the view without a React render. */
 export type SceneViewProps = {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { MAP_FONTS, MAP_LAYOUTS } from '@abstract/records/constants';
-import type { MapStyle } from '@abstract/records/types';
+import type { BranchStyle, MapStyle } from '@abstract/records/types';
 import { setMapStyle } from '@entities/map/model/commands/mapCommands';
 import { selectOpenMap } from '@entities/map/model/documentSlice';
 import { executeCommand } from '@entities/map/model/executeCommand';
@@ -13,12 +13,20 @@ import { OptionGroup } from '@shared/ui/OptionGroup';
 import { YStack } from '@shared/ui/Stacks';
 import { Text } from '@shared/ui/Text';
 
+import { BranchStyleSample } from './BranchStyleSample';
 import { LayoutIcon } from './LayoutIcon';
 import { PaperPicker } from './PaperPicker';
 import { WobbleSlider } from './WobbleSlider';
 
 /** Excludes `wobble`, so that a slider drag renders only the slider. */
-const OPTION_FIELDS = ['layout', 'font', 'paperType', 'paperColor'] as const;
+const OPTION_FIELDS = [
+  'branchStyle',
+  'layout',
+  'font',
+  'paperType',
+  'paperColor',
+] as const;
+const BRANCH_STYLE_OPTIONS: BranchStyle[] = ['marker', 'pen'];
 
 export function MapStyleForm() {
   const { t } = useTranslation('style');
@@ -37,6 +45,22 @@ export function MapStyleForm() {
 
   return (
     <YStack gap={14}>
+      <OptionGroup
+        label={t('branchStyle.label')}
+        isLabelHidden
+        options={BRANCH_STYLE_OPTIONS.map(value => ({
+          value,
+          label: t(`branchStyle.${value}`),
+          preview: (
+            <BranchStyleSample
+              branchStyle={value}
+              paperColor={map.paperColor}
+            />
+          ),
+        }))}
+        value={map.branchStyle ?? 'pen'}
+        onChange={branchStyle => changeStyle({ branchStyle })}
+      />
       <OptionGroup
         label={t('layout.label')}
         options={MAP_LAYOUTS.map(value => ({

@@ -10,14 +10,16 @@ import {
 import type { MapStyle } from '@abstract/records/types';
 import { usePlusGate } from '@entities/entitlement/model/usePlusGate';
 import { PlusBadgeButton } from '@entities/entitlement/ui/PlusBadgeButton';
-import { PAPER_COLOR_VALUES } from '@shared/config/mapColors';
-import { SHEET_PADDING } from '@shared/config/theme/metrics';
-import { ColorSwatch } from '@shared/ui/ColorSwatch';
+import { SHEET_PADDING, TOUCH_TARGET_SIZE } from '@shared/config/theme/metrics';
 import { OptionGroup } from '@shared/ui/OptionGroup';
 import { RadioGroup } from '@shared/ui/RadioGroup';
 import { YStack } from '@shared/ui/Stacks';
+import { Touchable } from '@shared/ui/Touchable';
+
+import { PaperSample } from './PaperSample';
 
 const SWATCH_RING_WIDTH = 5;
+const SWATCH_SIZE = TOUCH_TARGET_SIZE - 2 * SWATCH_RING_WIDTH;
 const FREE_PAPER = {
   paperType: DEFAULT_PAPER_TYPE,
   paperColor: DEFAULT_PAPER_COLOR,
@@ -49,6 +51,14 @@ export function PaperPicker({ style, onChange }: Props) {
         options={PAPER_TYPES.map(value => ({
           value,
           label: t(`paper.${value}`),
+          preview: (
+            <PaperSample
+              paperType={value}
+              paperColor={style.paperColor}
+              width={55}
+              height={28}
+            />
+          ),
         }))}
         value={style.paperType}
         onChange={paperType => changePaper('paperType', paperType)}
@@ -64,13 +74,25 @@ export function PaperPicker({ style, onChange }: Props) {
           paddingHorizontal={SHEET_PADDING - SWATCH_RING_WIDTH}
         >
           {PAPER_COLORS.map(color => (
-            <ColorSwatch
+            <Touchable
               key={color}
-              color={PAPER_COLOR_VALUES[color]}
-              label={t(`common:colors.${color}`)}
-              isSelected={color === style.paperColor}
+              role="radio"
+              aria-label={t(`common:colors.${color}`)}
+              aria-checked={color === style.paperColor}
               onPress={() => changePaper('paperColor', color)}
-            />
+              padding={SWATCH_RING_WIDTH - 2}
+              borderWidth={2}
+              borderColor={
+                color === style.paperColor ? '$primary' : 'transparent'
+              }
+            >
+              <PaperSample
+                paperType={style.paperType}
+                paperColor={color}
+                width={SWATCH_SIZE}
+                height={SWATCH_SIZE}
+              />
+            </Touchable>
           ))}
         </RadioGroup>
       </ScrollView>

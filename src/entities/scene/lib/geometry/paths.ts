@@ -1,6 +1,6 @@
-import type { Point, Rect } from '../../model/types';
 import { getDistance, ORIGIN, packPoints } from './points';
 import { getNormal, getPolylineLength } from './polylines';
+import type { Point, Rect } from './types';
 
 /**
  * The quadratic B-spline of the points `[x0, y0, x1, y1, ...]`, from the first
@@ -35,7 +35,7 @@ export function createPolygonPath(
 /** Returns the outline of a line of varying width with round ends. */
 export function createRibbonPath(
   points: readonly Point[],
-  getWidth: (distance: number, length: number) => number,
+  getWidth: (distance: number, length: number, index: number) => number,
 ): Path {
   const length = getPolylineLength(points);
   const spline = new Array<number>(
@@ -56,7 +56,7 @@ export function createRibbonPath(
     const point = points[index] as Point;
     distance += getDistance(previous, point);
     previous = point;
-    const radius = getWidth(distance, length) / 2;
+    const radius = getWidth(distance, length, index) / 2;
     const normal = getNormal(points, index);
     const dx = normal.x * radius;
     const dy = normal.y * radius;

@@ -1,4 +1,4 @@
-import type { Point } from '../../model/types';
+import type { Point } from './types';
 
 export const ORIGIN: Point = { x: 0, y: 0 };
 
@@ -50,6 +50,14 @@ export function packPoints(points: readonly Point[]): number[] {
 
 export function convertToDegrees(radians: number): number {
   return (radians * 180) / Math.PI;
+}
+
+export function convertToRadians(degrees: number): number {
+  return (degrees * Math.PI) / 180;
+}
+
+export function getMidpoint(first: Point, second: Point): Point {
+  return { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 };
 }
 
 export function getDotProduct(first: Point, second: Point): number {

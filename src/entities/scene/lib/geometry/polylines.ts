@@ -1,4 +1,3 @@
-import type { CubicCurve, Point } from '../../model/types';
 import {
   addVector,
   getDirection,
@@ -7,6 +6,7 @@ import {
   ORIGIN,
   subtractPoints,
 } from './points';
+import type { CubicCurve, Point } from './types';
 
 const CURVE_SAMPLE_SPACING = 11;
 const LINE_SAMPLE_SPACING = 17;

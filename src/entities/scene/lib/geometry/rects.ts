@@ -1,4 +1,4 @@
-import type { Point, Rect, Size, Viewport } from '../../model/types';
+import type { Point, Rect, Size, Viewport } from './types';
 
 export function getRectCenter(rect: Rect): Point {
   return { x: rect.x + rect.width / 2, y: rect.y + rect.height / 2 };

@@ -9,7 +9,6 @@ export type PathSink = {
 
 /** Converts `path` to lines and quadratic curves. */
 export function tracePath<Sink extends PathSink>(path: Path, sink: Sink): Sink {
-  'worklet';
   for (const { splines, isClosed } of path) {
     for (const spline of splines) {
       const lastIndex = spline.length - 2;

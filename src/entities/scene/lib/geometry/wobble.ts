@@ -1,9 +1,9 @@
 import { MAX_WOBBLE } from '@abstract/records/limits';
 
-import type { Point } from '../../model/types';
 import { applySmoothstep, sampleNoise } from './noise';
 import { addVector, getDistance } from './points';
 import { getNormal, getPolylineLength } from './polylines';
+import type { Point } from './types';
 
 /** `strength` is in [0, 1]. */
 export type Wobble = { seed: number; strength: number };

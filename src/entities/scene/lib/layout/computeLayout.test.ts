@@ -10,7 +10,6 @@ import {
   listFanNodes,
 } from '../../testing/createTestTree';
 import { treeArbitrary } from '../../testing/treeArbitrary';
-import { buildScene } from '../buildScene';
 import { subtractPoints } from '../geometry/points';
 import { getDistanceToPolyline } from '../geometry/polylines';
 import {
@@ -20,14 +19,15 @@ import {
   inflateRect,
   rectsIntersect,
 } from '../geometry/rects';
-import { findNearestNode, listSceneNodes } from '../queries/findNodes';
 import { estimatedTextEngine } from '../text/estimatedTextEngine';
-import { computeLayout } from './computeLayout';
-import { getConnector, routeConnector } from './connectorRoutes';
+import { buildScene } from './buildScene';
+import { routeConnector } from './connectorRoutes';
+import { getConnector } from './connectors';
 import { getCollapseBadgeRect, getInputPort } from './nodeGeometry';
+import { findNearestNode, listSceneNodes } from './queries/findNodes';
 
 const layOutTree = (tree, measureText = estimatedTextEngine.measureText) =>
-  listSceneNodes(computeLayout(tree, measureText));
+  buildScene(tree, { ...estimatedTextEngine, measureText }).nodes;
 const assertForTrees = predicate =>
   fc.assert(fc.property(treeArbitrary, predicate), {
     seed: 1,

@@ -1,15 +1,14 @@
 import type { MapTree, TreeNode } from '@abstract/records/tree';
 
-import type { SceneNode } from '../../model/types';
-import { extendRect } from '../geometry/rects';
-import type { TextEngine } from '../text/types';
-import { assignTrunkOffsets, getConnectorBounds } from './connectorRoutes';
+import { extendRect, translateRect } from '../geometry/rects';
+import { getConnectorBounds, getConnectorDirection } from './connectors';
 import { measureTree } from './measureTree';
-import type { ChildPosition } from './subtreeMetrics';
+import { createBlockPosition } from './packing/blocks';
+import type { BlockPosition } from './packing/types';
+import { assignTrunkOffsets } from './trunks';
+import type { MeasureContext, SceneNode, SubtreeMetrics } from './types';
 
 type LayoutNode = SceneNode & {
-  crossOffset: number;
-  childPositions: readonly ChildPosition[];
   childNodes: LayoutNode[] | null;
 };
 
@@ -26,34 +25,32 @@ const CHILDREN_PROPERTY = {
 
 function createNode(
   treeNode: TreeNode,
-  position: ChildPosition,
+  position: BlockPosition<SubtreeMetrics>,
   parent: LayoutNode | null,
 ): LayoutNode {
-  const { metrics } = position;
+  const metrics = position.block;
   const x = position.x + (parent?.x ?? 0);
   const y = position.y + (parent?.y ?? 0);
   const node: Omit<LayoutNode, 'children'> & { children?: SceneNode[] } = {
+    kind: 'node',
     id: treeNode.id,
     x,
     y,
-    width: metrics.width,
-    height: metrics.height,
+    width: metrics.box.width,
+    height: metrics.box.height,
     treeNode,
     parent,
     direction: metrics.direction,
-    labelSize: metrics.labelSize,
-    subtreeBounds: {
-      x: x + metrics.left,
-      y: y + metrics.top,
-      width: metrics.right - metrics.left,
-      height: metrics.bottom - metrics.top,
-    },
+    style: metrics.style,
+    metrics,
+    subtreeBounds: translateRect(metrics.bounds, { x, y }),
+    displacement: position.displacement,
     trunkOffset: null,
+    spine: position.spine,
     crossOffset: position.crossOffset,
-    childPositions: metrics.children,
     childNodes: null,
   };
-  if (metrics.children.length > 0) {
+  if (metrics.childPositions.length > 0) {
     Object.defineProperty(node, 'children', CHILDREN_PROPERTY);
   } else {
     node.children = NO_NODES;
@@ -63,17 +60,15 @@ function createNode(
 
 function createChildNodes(parent: LayoutNode): LayoutNode[] {
   const treeNodes = parent.treeNode.children;
-  const children = parent.childPositions.map((position, index) =>
+  const children = parent.metrics.childPositions.map((position, index) =>
     createNode(treeNodes[index] as TreeNode, position, parent),
   );
   const groups = parent.parent
     ? [children]
     : DIRECTIONS.map(direction =>
-        children.filter(node => node.direction === direction),
+        children.filter(node => getConnectorDirection(node) === direction),
       );
-  for (const siblings of groups) {
-    assignTrunkOffsets(siblings, -(siblings[0]?.crossOffset ?? 0));
-  }
+  groups.forEach(assignTrunkOffsets);
   children.forEach(node =>
     extendRect(node.subtreeBounds, getConnectorBounds(parent, node)),
   );
@@ -87,11 +82,11 @@ function createChildNodes(parent: LayoutNode): LayoutNode[] {
  */
 export function computeLayout(
   tree: MapTree,
-  measureText: TextEngine['measureText'],
+  context: MeasureContext,
 ): SceneNode {
-  const metrics = measureTree(tree.root.subtree, tree.map.layout, measureText);
+  const metrics = measureTree(tree.root, tree.map.layout, context);
   const { offsetX, offsetY } = tree.root.record;
-  const x = offsetX - metrics.width / 2;
-  const y = offsetY - metrics.height / 2;
-  return createNode(tree.root, { metrics, x, y, crossOffset: 0 }, null);
+  const x = offsetX - metrics.box.width / 2;
+  const y = offsetY - metrics.box.height / 2;
+  return createNode(tree.root, { ...createBlockPosition(metrics), x, y }, null);
 }

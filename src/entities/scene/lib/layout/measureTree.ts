@@ -1,108 +1,68 @@
 import type { Subtree } from '@abstract/records/subtree';
-import type { MapLayout, NodeSide } from '@abstract/records/types';
+import type { TreeNode } from '@abstract/records/tree';
+import type { MapLayout, NodeRecord } from '@abstract/records/types';
 
-import type { GrowthDirection, Size } from '../../model/types';
+import { ORIGIN } from '../geometry/points';
+import type { Point } from '../geometry/types';
 import type { TextEngine } from '../text/types';
-import {
-  getBadgeRect,
-  getBoxHeight,
-  getBoxWidth,
-  getOutputPortOffset,
-  getUnderlineOffset,
-  TOP_PORT_GAP,
-} from './nodeGeometry';
-import { getNodeStyle, type NodeStyle } from './nodeStyles';
-import { positionSiblings } from './positionSiblings';
-import {
-  type ChildPosition,
-  extendEdges,
-  type SubtreeMetrics,
-} from './subtreeMetrics';
+import { reserveBoundary } from './boundaries';
+import { listTaskExtraWidths } from './listTaskExtraWidths';
+import { measureNode } from './measureNode';
+import { createBlockPosition } from './packing/blocks';
+import { isColumnMember } from './packing/leafColumns';
+import { positionChildren } from './packing/positionChildren';
+import { getNodeStyle } from './styles/layoutStyles';
+import type { LayoutStyle } from './styles/types';
+import type { GrowthDirection, MeasureContext, SubtreeMetrics } from './types';
 
-type MeasureText = TextEngine['measureText'];
 type MetricsCache = WeakMap<Subtree, SubtreeMetrics>;
 
-const EMPTY_LABEL_WIDTH_IN_EM = 2;
-const BALANCED_DIRECTIONS: GrowthDirection[] = ['right', 'left'];
-const NO_CHILDREN: readonly ChildPosition[] = [];
+const metricsCaches = new WeakMap<TextEngine['measureText'], MetricsCache>();
 
-const metricsCaches = new WeakMap<MeasureText, MetricsCache>();
-
-function getDirection(
-  layout: MapLayout,
-  side: NodeSide | null,
-): GrowthDirection {
-  if (layout !== 'balanced') {
-    return layout;
-  }
-  return side === 'L' ? 'left' : 'right';
+function getManualOffset({ offsetX, offsetY }: NodeRecord): Point {
+  return offsetX === 0 && offsetY === 0 ? ORIGIN : { x: offsetX, y: offsetY };
 }
 
-function getEmptyLabelSize({ fontSize, lineHeight }: NodeStyle): Size {
-  return { width: fontSize * EMPTY_LABEL_WIDTH_IN_EM, height: lineHeight };
+function listChildDirections(
+  { subtree: { children }, layout }: SubtreeMetrics,
+  isRoot: boolean,
+  { hasLeafColumns }: LayoutStyle,
+): GrowthDirection[] {
+  return children.map(({ record }, index) => {
+    if (layout === 'balanced') {
+      return record.side === 'L' ? 'left' : 'right';
+    }
+    return layout === 'down' &&
+      hasLeafColumns &&
+      isColumnMember(children, index, isRoot)
+      ? 'right'
+      : layout;
+  });
 }
 
-function addCollapseBadge(metrics: SubtreeMetrics, depth: number): void {
-  const { direction, subtree } = metrics;
-  const { x, y, width, height } = getBadgeRect(
-    getOutputPortOffset(metrics, direction, depth === 0),
-    direction,
-    subtree.descendantCount,
+/** Returns -1 for the first of several branches on one side, 1 for the last, else 0. */
+function getBiasSign(directions: GrowthDirection[], index: number): number {
+  const direction = directions[index] as GrowthDirection;
+  const hasPrevious =
+    index > 0 && directions.lastIndexOf(direction, index - 1) >= 0;
+  return (
+    Number(hasPrevious) - Number(directions.includes(direction, index + 1))
   );
-  extendEdges(metrics, x, y, x + width, y + height);
 }
 
-function positionChildren(parent: SubtreeMetrics, isRoot: boolean): void {
-  if (parent.layout !== 'balanced') {
-    positionSiblings(parent, parent.children, isRoot);
-    return;
-  }
-  for (const direction of BALANCED_DIRECTIONS) {
-    positionSiblings(
-      parent,
-      parent.children.filter(({ metrics }) => metrics.direction === direction),
-      isRoot,
-    );
-  }
-}
-
-/** Returns the metrics of `subtree` without its children. */
-function measureNode(
-  subtree: Subtree,
-  depth: number,
+/** A focus root grows to the side that it has in the whole map. */
+function getRootLayout(
+  { source, side }: TreeNode,
   layout: MapLayout,
-  measureText: MeasureText,
-): SubtreeMetrics {
-  const style = getNodeStyle(depth);
-  const { text, collapsed } = subtree.record;
-  const labelSize = text ? measureText(text, style) : getEmptyLabelSize(style);
-  const width = getBoxWidth(labelSize, depth);
-  const height = getBoxHeight(labelSize, depth);
-  const direction = getDirection(layout, 'R');
-  const metrics: SubtreeMetrics = {
-    subtree,
-    style,
-    layout,
-    direction,
-    labelSize,
-    width,
-    height,
-    extentBefore: width / 2,
-    extentAfter: width / 2,
-    left: 0,
-    top: direction === 'down' && depth > 0 ? -TOP_PORT_GAP : 0,
-    right: width,
-    bottom: height,
-    children: NO_CHILDREN,
-  };
-  if (direction !== 'down') {
-    metrics.extentBefore = getUnderlineOffset(metrics);
-    metrics.extentAfter = height - metrics.extentBefore;
-  }
-  if (collapsed && subtree.descendantCount > 0) {
-    addCollapseBadge(metrics, depth);
-  }
-  return metrics;
+): MapLayout {
+  const direction = side === 'L' ? 'left' : 'right';
+  return source && layout === 'balanced' ? direction : layout;
+}
+
+function getRootOrdinal({ source }: TreeNode): number {
+  return source?.parent?.record.hasNumberedChildren
+    ? source.parent.children.indexOf(source) + 1
+    : 0;
 }
 
 /**
@@ -110,44 +70,81 @@ function measureNode(
  * because a sync merge can make a tree deeper than `MAX_NODE_DEPTH`.
  */
 export function measureTree(
-  root: Subtree,
-  rootLayout: MapLayout,
-  measureText: MeasureText,
+  root: TreeNode,
+  mapLayout: MapLayout,
+  context: MeasureContext,
 ): SubtreeMetrics {
-  const cache: MetricsCache = metricsCaches.get(measureText) ?? new WeakMap();
-  metricsCaches.set(measureText, cache);
+  const { layoutStyle, textEngine } = context;
+  const cache: MetricsCache =
+    metricsCaches.get(textEngine.measureText) ?? new WeakMap();
+  metricsCaches.set(textEngine.measureText, cache);
   const pendingParents: { metrics: SubtreeMetrics; depth: number }[] = [];
 
-  const visitSubtree = (subtree: Subtree, depth: number, layout: MapLayout) => {
+  const visitSubtree = (
+    subtree: Subtree,
+    depth: number,
+    layout: MapLayout,
+    spreadBias: number,
+    ordinal = 0,
+    extraWidth = 0,
+  ) => {
+    const style = getNodeStyle(context, depth, subtree.record.text);
     const cached = cache.get(subtree);
-    if (cached?.layout === layout && cached.style === getNodeStyle(depth)) {
+    if (
+      cached?.style === style &&
+      cached.layout === layout &&
+      cached.spreadBias === spreadBias &&
+      cached.ordinal === ordinal &&
+      cached.extraWidth === extraWidth
+    ) {
       return cached;
     }
-    const metrics = measureNode(subtree, depth, layout, measureText);
+    const isRoot = depth === 0;
+    const metrics = measureNode(
+      subtree,
+      { style, layout, spreadBias, ordinal, extraWidth, isRoot },
+      context,
+    );
     if (subtree.visibleNodeCount > 1) {
       pendingParents.push({ metrics, depth });
     } else {
+      reserveBoundary(metrics);
       cache.set(subtree, metrics);
     }
     return metrics;
   };
 
-  const rootMetrics = visitSubtree(root, 0, rootLayout);
+  const rootLayout = getRootLayout(root, mapLayout);
+  const rootMetrics = visitSubtree(
+    root.subtree,
+    root.depth,
+    rootLayout,
+    0,
+    getRootOrdinal(root),
+  );
   // The iteration also visits the parents that it adds.
   for (const { metrics, depth } of pendingParents) {
-    metrics.children = metrics.subtree.children.map(child => ({
-      metrics: visitSubtree(
-        child,
-        depth + 1,
-        getDirection(metrics.layout, child.record.side),
+    const directions = listChildDirections(metrics, depth === 0, layoutStyle);
+    const biasRatio =
+      depth === 0 && rootLayout !== 'down' ? layoutStyle.majorBiasRatio : 0;
+    const extraWidths = listTaskExtraWidths(metrics, depth, context);
+    metrics.childPositions = metrics.subtree.children.map((child, index) =>
+      createBlockPosition(
+        visitSubtree(
+          child,
+          depth + 1,
+          directions[index] as GrowthDirection,
+          biasRatio && biasRatio * getBiasSign(directions, index),
+          metrics.subtree.record.hasNumberedChildren ? index + 1 : 0,
+          extraWidths?.[index],
+        ),
+        getManualOffset(child.record),
       ),
-      x: 0,
-      y: 0,
-      crossOffset: 0,
-    }));
+    );
   }
   for (const { metrics, depth } of pendingParents.reverse()) {
-    positionChildren(metrics, depth === 0);
+    positionChildren(metrics, depth === 0, layoutStyle);
+    reserveBoundary(metrics);
     cache.set(metrics.subtree, metrics);
   }
   return rootMetrics;

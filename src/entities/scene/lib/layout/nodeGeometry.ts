@@ -1,51 +1,35 @@
-import type {
-  GrowthDirection,
-  Point,
-  Rect,
-  SceneNode,
-  Size,
-} from '../../model/types';
-import { createCenteredRect, getRectCenter } from '../geometry/rects';
+import { addVector } from '../geometry/points';
+import { createCenteredRect, translateRect } from '../geometry/rects';
+import type { Point, Rect, Size } from '../geometry/types';
 import type { TextAlign } from '../text/types';
 import { isRightToLeft } from '../text/unicode';
-import { getNodeStyle } from './nodeStyles';
+import type { NodeStyle } from './styles/types';
+import type { GrowthDirection, SceneNode } from './types';
 
-/** The root's loop must enclose the corners of its label. */
-const ROOT_BOX_SCALE = 1.28;
-const ROOT_PADDING_Y = 20;
-const LOOP_EXPONENT = 2 / 2.2;
-const LABEL_PADDING_BOTTOM = 6;
-const UNDERLINE_INSET = 3;
+const DEFAULT_LOOP_EXPONENT = 2.2;
 /** The distance from the top of a box up to its input port, in direction `down`. */
 export const TOP_PORT_GAP = 2;
 const BADGE_HEIGHT = 22;
 const BADGE_DIGIT_WIDTH = 8;
 
-function isRoot(node: SceneNode): boolean {
+/** False for a focus root, which has no `parent` but is drawn as a branch. */
+export function isRoot(node: SceneNode): boolean {
   return node.treeNode.depth === 0;
 }
 
-/** Even sizes put the centre of a box on a whole pixel. */
-function roundUpToEven(value: number): number {
-  return 2 * Math.ceil(value / 2);
-}
-
-export function getBoxWidth(labelSize: Size, depth: number): number {
-  return (
-    roundUpToEven(labelSize.width * (depth === 0 ? ROOT_BOX_SCALE : 1)) +
-    2 * getNodeStyle(depth).paddingX
-  );
-}
-
-export function getBoxHeight(labelSize: Size, depth: number): number {
-  return depth === 0
-    ? roundUpToEven(labelSize.height * ROOT_BOX_SCALE) + 2 * ROOT_PADDING_Y
-    : labelSize.height + LABEL_PADDING_BOTTOM;
+/** Converts between map axes and axes in which x is the growth direction. Self-inverse. */
+export function orientVector(
+  { x, y }: Point,
+  direction: GrowthDirection,
+): Point {
+  if (direction === 'down') {
+    return { x: y, y: x };
+  }
+  return { x: direction === 'right' ? x : -x, y };
 }
 
 export function getLabelRect(node: SceneNode): Rect {
-  const rect = createCenteredRect(getRectCenter(node), node.labelSize);
-  return isRoot(node) ? rect : { ...rect, y: node.y };
+  return translateRect(node.metrics.box.labelRect, node);
 }
 
 export function getLabelAlign(node: SceneNode): TextAlign {
@@ -55,34 +39,40 @@ export function getLabelAlign(node: SceneNode): TextAlign {
   return isRightToLeft(node.treeNode.record.text) ? 'right' : 'left';
 }
 
-/** Returns the distance from the top of a box to its underline. */
-export function getUnderlineOffset(box: Size): number {
-  return box.height - UNDERLINE_INSET;
+/** Returns the input port relative to the corner of `box`. */
+export function getInputPortOffset(
+  box: Size,
+  style: NodeStyle,
+  direction: GrowthDirection,
+): Point {
+  if (direction === 'down') {
+    return { x: box.width / 2, y: -TOP_PORT_GAP };
+  }
+  return {
+    x: direction === 'right' ? 0 : box.width,
+    y: box.height - style.underlineInset,
+  };
 }
 
 /** Returns the point at which the connector from the parent ends. */
 export function getInputPort(node: SceneNode): Point {
-  if (node.direction === 'down') {
-    return { x: node.x + node.width / 2, y: node.y - TOP_PORT_GAP };
-  }
-  return {
-    x: node.direction === 'right' ? node.x : node.x + node.width,
-    y: node.y + getUnderlineOffset(node),
-  };
+  return addVector(node, getInputPortOffset(node, node.style, node.direction));
 }
 
 /** Returns the output port relative to the corner of `box`. */
 export function getOutputPortOffset(
   box: Size,
+  style: NodeStyle,
   direction: GrowthDirection,
   isRootBox: boolean,
 ): Point {
+  const underlineOffset = box.height - style.underlineInset;
   if (direction === 'down') {
-    return { x: box.width / 2, y: getUnderlineOffset(box) };
+    return { x: box.width / 2, y: underlineOffset };
   }
   return {
     x: direction === 'right' ? box.width : 0,
-    y: isRootBox ? box.height / 2 : getUnderlineOffset(box),
+    y: isRootBox ? box.height / 2 : underlineOffset,
   };
 }
 
@@ -91,16 +81,20 @@ export function getOutputPort(
   node: SceneNode,
   direction = node.direction,
 ): Point {
-  const port = getOutputPortOffset(node, direction, isRoot(node));
-  port.x += node.x;
-  port.y += node.y;
-  return port;
+  return addVector(
+    node,
+    getOutputPortOffset(node, node.style, direction, isRoot(node)),
+  );
 }
 
 /** Returns the point at `angle` on the superellipse inscribed in `box`. */
-export function getLoopPoint(box: Rect, angle: number): Point {
+export function getLoopPoint(
+  box: Rect,
+  angle: number,
+  exponent = DEFAULT_LOOP_EXPONENT,
+): Point {
   const getRatio = (value: number) =>
-    (1 + Math.sign(value) * Math.abs(value) ** LOOP_EXPONENT) / 2;
+    (1 + Math.sign(value) * Math.abs(value) ** (2 / exponent)) / 2;
   return {
     x: box.x + box.width * getRatio(Math.cos(angle)),
     y: box.y + box.height * getRatio(Math.sin(angle)),

@@ -1,14 +1,15 @@
 import { INK_COLOR, MARKER_COLOR_VALUES } from '@shared/config/mapColors';
 
-import type { Point, SceneNode } from '../../model/types';
 import { getRandomValue } from '../geometry/noise';
 import { createRibbonPath, createSmoothPath } from '../geometry/paths';
 import { addVector } from '../geometry/points';
 import { joinPolylines, sampleLine } from '../geometry/polylines';
+import type { Point } from '../geometry/types';
 import { applyWobble, deriveWobble, type Wobble } from '../geometry/wobble';
-import { routeConnector, type Connector } from '../layout/connectorRoutes';
+import { routeConnector } from '../layout/connectorRoutes';
+import type { Connector } from '../layout/connectors';
 import { getInputPort, getOutputPort } from '../layout/nodeGeometry';
-import { getNodeStyle } from '../layout/nodeStyles';
+import type { SceneNode } from '../layout/types';
 import { createPenLine, getTaperRatio } from './lineShapes';
 import type { Shape } from './types';
 
@@ -34,7 +35,7 @@ function createMarkerLine(
     ...deriveWobble(wobble, 3),
     strength: wobble.strength * 0.4,
   });
-  if (depth === 1 && node.parent && node.trunkOffset === null) {
+  if (depth === 1 && node.parent && node.trunkOffset === null && !node.spine) {
     const { startWidth, endWidth, opacity } = MAJOR_MARKER;
     const getWidth = (distance: number, length: number) =>
       (endWidth + (startWidth - endWidth) * (1 - distance / (length || 1))) *
@@ -46,7 +47,7 @@ function createMarkerLine(
     };
   }
   const { widthPerPenWidth, offset, opacity } = MINOR_MARKER;
-  const width = getNodeStyle(depth).penWidth * widthPerPenWidth;
+  const width = node.style.penWidth * widthPerPenWidth;
   return {
     path: createRibbonPath(
       centerline.map(point => addVector(point, offset)),
@@ -73,7 +74,7 @@ export function createBranchShapes(
   wobble: Wobble,
 ): { marker: Shape[]; ink: Shape[] } {
   const { depth, markerColor, children } = node.treeNode;
-  const width = getNodeStyle(depth).penWidth;
+  const width = node.style.penWidth;
   const isDownward = node.direction === 'down';
   const inputPort = getInputPort(node);
   const sections = connector

@@ -1,80 +1,52 @@
-import { getStroke } from 'perfect-freehand';
+import type { DecorationContent } from '@abstract/records/types';
 
-import type { DecorationContent, StickerId } from '@abstract/records/types';
-import { STROKE_COLOR_VALUES } from '@shared/config/mapColors';
-
-import type { LiveStroke } from '../../model/types';
 import { getRandomValue } from '../geometry/noise';
-import { createOutlinePath, createSmoothPath } from '../geometry/paths';
-import { ORIGIN, unpackPoints } from '../geometry/points';
-import { getPolylineLength, subdividePolyline } from '../geometry/polylines';
-import { STICKER_SIZE } from '../layout/layoutDecorations';
-import { STICKER_ART } from '../stickers/stickerArt';
-import type { TextEngine } from '../text/types';
+import { convertToRadians, ORIGIN } from '../geometry/points';
+import type { DecorationKind } from '../layout/types';
 import { createNoteShape } from './noteShapes';
-import { STROKE_STYLES } from './strokeStyles';
-import type { Shape } from './types';
+import { STICKER_ART } from './stickers/stickerArt';
+import { createStrokeShape } from './strokeShapes';
+import type { DecorationShapeOptions, Shape } from './types';
 
 const STICKER_ART_SIZE = 64;
 const MAX_STICKER_ROTATION = 0.16;
-/** A shorter pen stroke is a dot, which tapering would erase. */
-const MIN_TAPERED_LENGTH = 12;
 
-function createStickerShape(stickerId: StickerId, seed: number): Shape {
+function createStickerShape(
+  { stickerId, rotation = 0 }: ContentByKind['sticker'],
+  { seed, size }: DecorationShapeOptions,
+): Shape {
   const offset = -STICKER_ART_SIZE / 2;
   return {
     ...ORIGIN,
-    rotation: getRandomValue(seed, 0) * MAX_STICKER_ROTATION,
-    scale: STICKER_SIZE / STICKER_ART_SIZE,
+    rotation:
+      convertToRadians(rotation) +
+      getRandomValue(seed, 0) * MAX_STICKER_ROTATION,
+    scale: size.width / STICKER_ART_SIZE,
     children: [{ x: offset, y: offset, children: STICKER_ART[stickerId] }],
   };
 }
 
-export function createStrokeShape({
-  points,
-  strokeTool,
-  color,
-}: LiveStroke): Shape {
-  const { width, opacity } = STROKE_STYLES[strokeTool];
-  const centerline = subdividePolyline(unpackPoints(points));
-  const length = getPolylineLength(centerline);
-  if (strokeTool === 'highlighter' || length < MIN_TAPERED_LENGTH) {
-    return {
-      path: createSmoothPath(centerline),
-      stroke: STROKE_COLOR_VALUES[color],
-      strokeWidth: width,
-      opacity,
-      isMultiplied: strokeTool === 'highlighter',
-    };
-  }
-  const outline = getStroke(centerline, {
-    size: width,
-    thinning: 0,
-    streamline: 0.3,
-    smoothing: 0.6,
-    start: { taper: Math.min(8, length / 4) },
-    end: { taper: Math.min(26, length / 3) },
-    last: true,
-  });
-  return {
-    path: createOutlinePath([outline.map(([x, y]) => ({ x, y }))]),
-    fill: STROKE_COLOR_VALUES[color],
-  };
-}
+type ContentByKind = {
+  [Kind in DecorationKind]: Extract<DecorationContent, { kind: Kind }>;
+};
+
+const SHAPE_FACTORIES: {
+  [Kind in DecorationKind]: (
+    content: ContentByKind[Kind],
+    options: DecorationShapeOptions,
+  ) => Shape;
+} = {
+  note: createNoteShape,
+  sticker: createStickerShape,
+  stroke: createStrokeShape,
+};
 
 /** Returns the shape of a decoration whose position is the origin. */
-export function createDecorationShape(
-  content: DecorationContent,
-  seed: number,
-  textEngine: TextEngine,
-  isEdited = false,
+export function createDecorationShape<Kind extends DecorationKind>(
+  content: ContentByKind[Kind] & { kind: Kind },
+  options: DecorationShapeOptions,
 ): Shape {
-  switch (content.kind) {
-    case 'note':
-      return createNoteShape(content, seed, textEngine, isEdited);
-    case 'sticker':
-      return createStickerShape(content.stickerId, seed);
-    case 'stroke':
-      return createStrokeShape(content);
-  }
+  const createShape: (typeof SHAPE_FACTORIES)[Kind] =
+    SHAPE_FACTORIES[content.kind];
+  return createShape(content, options);
 }

@@ -1,24 +1,30 @@
-import { INK_COLOR, MARKER_COLOR_VALUES } from '@shared/config/mapColors';
+import { isUrlLabel } from '@abstract/records/links';
+import { LINK_COLOR, MARKER_COLOR_VALUES } from '@shared/config/mapColors';
 
-import type { Point, Rect, SceneNode } from '../../model/types';
 import { getRandomValue } from '../geometry/noise';
 import { createSmoothPath } from '../geometry/paths';
 import { getRectCenter } from '../geometry/rects';
+import type { Point, Rect } from '../geometry/types';
 import { deriveWobble, type Wobble } from '../geometry/wobble';
+import { getLabelColor } from '../layout/labelColors';
+import { getBoldWidth, getDisplayText } from '../layout/labelContent';
 import { getLabelAlign, getLabelRect } from '../layout/nodeGeometry';
-import { getNodeStyle } from '../layout/nodeStyles';
-import type { TextEngine } from '../text/types';
+import type { Scene, SceneNode } from '../layout/types';
+import { createEmphasisShapes } from './content/createEmphasisShapes';
+import { createPartShapes } from './content/createPartShapes';
+import { createCoverShapes, createQuestionMark } from './coverShapes';
 import { createMarkerSwipe } from './lineShapes';
+import { getShapeStyle } from './shapeStyles';
 import { createTextShapes } from './textShapes';
 import type { Shape } from './types';
 
-export type LabelState = 'visible' | 'edited' | 'covered';
+export type LabelState = 'visible' | 'hidden' | 'covered' | 'blank' | 'asked';
 
 type LineExtent = Point & { width: number };
 
 const SWIPE_OVERHANG = 6;
 
-function createPlaceholder(rect: Rect, fontSize: number): Shape {
+function createPlaceholder(rect: Rect, fontSize: number, color: string): Shape {
   const { x, y } = getRectCenter(rect);
   return {
     path: [-1, 0, 1].flatMap(index =>
@@ -26,7 +32,7 @@ function createPlaceholder(rect: Rect, fontSize: number): Shape {
         { x: x + index * fontSize * 0.42, y: y + fontSize * 0.12 },
       ]),
     ),
-    stroke: INK_COLOR,
+    stroke: color,
     strokeWidth: fontSize * 0.16,
     opacity: 0.3,
   };
@@ -39,7 +45,7 @@ function createSwipes(
   isCover: boolean,
   wobble: Wobble,
 ): Shape[] {
-  const { fontSize } = getNodeStyle(node.treeNode.depth);
+  const { fontSize } = node.style;
   const color = MARKER_COLOR_VALUES[node.treeNode.markerColor ?? 'gray'];
   return lines
     .filter(line => line.width > 0)
@@ -71,35 +77,71 @@ function createSwipes(
     });
 }
 
+function rotateShapes(shapes: Shape[], rect: Rect, rotation = 0): Shape[] {
+  if (rotation === 0) {
+    return shapes;
+  }
+  const { x, y } = getRectCenter(rect);
+  return [{ x, y, rotation, children: [{ x: -x, y: -y, children: shapes }] }];
+}
+
+/** `swipes` lie under the branches' ink, and `label` above everything. */
 export function createLabelShapes(
   node: SceneNode,
   state: LabelState,
-  textEngine: TextEngine,
+  scene: Scene,
   wobble: Wobble,
+  text = getDisplayText(node.treeNode.record),
 ): { swipes: Shape[]; label: Shape[] } {
-  const { depth, record, markerColor } = node.treeNode;
-  const style = getNodeStyle(depth);
+  const { depth, markerColor, record } = node.treeNode;
+  const { style } = node;
   const rect = getLabelRect(node);
-  const textShapes = record.text
-    ? createTextShapes(record.text, textEngine, {
+  const isChip = isUrlLabel(record);
+  const color = isChip
+    ? LINK_COLOR
+    : getLabelColor(node, scene.tree.map.paperColor);
+  const textShapes = text
+    ? createTextShapes(text, scene.textEngine, {
         rect,
         style,
-        color: INK_COLOR,
+        color,
         align: getLabelAlign(node),
+        boldWidth: getBoldWidth(record, style),
       })
     : null;
   const lines = textShapes ?? [{ ...rect, y: rect.y + style.fontSize }];
-  if (state === 'covered') {
-    return { swipes: [], label: createSwipes(node, lines, true, wobble) };
+  // A link would reveal a covered or blank label.
+  const omitsLink = state === 'hidden' ? isChip : state !== 'visible';
+  const parts = createPartShapes(node, scene, wobble, omitsLink);
+  if (state === 'blank') {
+    return { swipes: [], label: rotateShapes(parts, rect, style.rotation) };
   }
+  if (state === 'asked') {
+    const cover = createCoverShapes(
+      rect,
+      MARKER_COLOR_VALUES[markerColor ?? 'yellow'],
+      wobble,
+    );
+    return {
+      swipes: [],
+      label: [...parts, ...cover, createQuestionMark(rect, style.fontSize)],
+    };
+  }
+  if (state === 'covered') {
+    const cover = [...parts, ...createSwipes(node, lines, true, wobble)];
+    return { swipes: [], label: rotateShapes(cover, rect, style.rotation) };
+  }
+  const glyphs = textShapes ?? [createPlaceholder(rect, style.fontSize, color)];
+  const label = [
+    ...parts,
+    ...(state === 'hidden' ? [] : glyphs),
+    ...createEmphasisShapes(node, textShapes ?? [], color, wobble),
+  ];
   return {
     swipes:
-      depth === 1 && markerColor
+      depth === 1 && markerColor && getShapeStyle(scene).hasMajorSwipes
         ? createSwipes(node, lines, false, wobble)
         : [],
-    label:
-      state === 'edited'
-        ? []
-        : (textShapes ?? [createPlaceholder(rect, style.fontSize)]),
+    label: rotateShapes(label, rect, style.rotation),
   };
 }

@@ -1,6 +1,5 @@
 import { INK_COLOR } from '@shared/config/mapColors';
 
-import type { Point, Rect } from '../../model/types';
 import {
   applySmoothstep,
   getRandomValue,
@@ -8,6 +7,7 @@ import {
 } from '../geometry/noise';
 import { createOutlinePath, createRibbonPath } from '../geometry/paths';
 import { sampleLine } from '../geometry/polylines';
+import type { Point, Rect } from '../geometry/types';
 import { applyWobble, deriveWobble, type Wobble } from '../geometry/wobble';
 import type { Shape } from './types';
 

@@ -1,16 +1,17 @@
 import { INK_COLOR, MARKER_COLOR_VALUES } from '@shared/config/mapColors';
 
-import type { Point, Rect, SceneNode } from '../../model/types';
 import { applySmoothstep, getRandomValue } from '../geometry/noise';
 import { createOutlinePath, type Path } from '../geometry/paths';
 import { inflateRect } from '../geometry/rects';
+import type { Point, Rect } from '../geometry/types';
 import { applyWobble, deriveWobble, type Wobble } from '../geometry/wobble';
 import {
   getCollapseBadgeRect,
   getHiddenNodeCount,
   getLoopPoint,
 } from '../layout/nodeGeometry';
-import { getNodeStyle } from '../layout/nodeStyles';
+import type { NodeStyle } from '../layout/styles/types';
+import type { SceneNode } from '../layout/types';
 import type { TextEngine, TextStyle } from '../text/types';
 import { createPenLine } from './lineShapes';
 import { createTextShapes } from './textShapes';
@@ -24,11 +25,12 @@ const BADGE_TEXT_STYLE: TextStyle = {
 };
 
 /** `getOffset` gives the outward distance from `box` after a number of turns. */
-function sampleLoop(
+export function sampleLoop(
   box: Rect,
   startAngle: number,
   turnCount: number,
   getOffset: (turns: number) => number,
+  exponent?: number,
 ): Point[] {
   const stepsPerTurn = Math.round(14 + (box.width + box.height) / 9);
   return Array.from(
@@ -38,18 +40,37 @@ function sampleLoop(
       return getLoopPoint(
         inflateRect(box, getOffset(turns)),
         startAngle + 2 * Math.PI * turns,
+        exponent,
       );
     },
   );
 }
 
-export function createLoopPath(box: Rect): Path {
-  return createOutlinePath([sampleLoop(box, Math.PI / 2, 1, () => 0)]);
+export function createLoopPath(box: Rect, { loopExponent }: NodeStyle): Path {
+  return createOutlinePath([
+    sampleLoop(box, Math.PI / 2, 1, () => 0, loopExponent),
+  ]);
+}
+
+/** Returns the area between the loop of `box` and the loop `width` outside it. */
+export function createRingPath(
+  box: Rect,
+  width: number,
+  { loopExponent }: NodeStyle,
+): Path {
+  const sampleEdge = (offset: number) =>
+    sampleLoop(box, Math.PI / 2, 1, () => offset, loopExponent);
+  return [sampleEdge(width), sampleEdge(0).reverse()].flatMap(edge =>
+    createOutlinePath([edge]),
+  );
 }
 
 /** A pen loop that passes outside its own start, and a faint second pass. */
-export function createRootLoopShapes(box: Rect, wobble: Wobble): Shape[] {
-  const { penWidth } = getNodeStyle(0);
+export function createRootLoopShapes(
+  box: Rect,
+  { penWidth }: Pick<NodeStyle, 'penWidth'>,
+  wobble: Wobble,
+): Shape[] {
   const startAngle = -2.3 + 0.25 * getRandomValue(wobble.seed, 0);
   const separation = 1.6 + 3.2 * wobble.strength;
   const loopWobble = { ...wobble, strength: wobble.strength * 0.8 };

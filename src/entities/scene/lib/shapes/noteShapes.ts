@@ -1,60 +1,65 @@
-import type { NoteColor } from '@abstract/records/types';
+import { isConflictNote } from '@abstract/records/conflictNotes';
+import type {
+  DecorationContent,
+  MarkerColor,
+  NoteColor,
+} from '@abstract/records/types';
 import {
   INK_COLOR,
   MARKER_COLOR_VALUES,
   NOTE_COLOR_VALUES,
+  SHADOW_COLOR,
 } from '@shared/config/mapColors';
+import { getMarkerPalette } from '@shared/lib/getMarkerPalette';
 
-import type { Size } from '../../model/types';
 import { getRandomValue } from '../geometry/noise';
 import { createOutlinePath, createPolygonPath } from '../geometry/paths';
 import { ORIGIN } from '../geometry/points';
-import { createCenteredRect } from '../geometry/rects';
-import {
-  getNoteRotation,
-  getNoteSize,
-  NOTE_TEXT_STYLE,
-} from '../layout/layoutDecorations';
-import type { TextEngine } from '../text/types';
+import type { Size } from '../geometry/types';
+import { getNoteRotation, measureNote } from '../layout/elements/noteElement';
+import { createConflictCaption } from './createConflictCaption';
+import { createTapeShapes } from './createTapeShapes';
+import { getShapeStyle } from './shapeStyles';
 import { createTextShapes } from './textShapes';
-import type { Shape } from './types';
+import type { DecorationShapeOptions, Shape } from './types';
 
 const CORNER_SIZE = 17;
-const SHADOW_COLOR = '#4A3B1E';
 /** Nested translucent outlines look like a blur in every renderer, and are cheaper. */
 const SHADOW_WIDTHS = [9, 7, 5, 3, 1];
 const TAPE_SIZE: Size = { width: 54, height: 18 };
-const TAPE_TOOTH_COUNT = 7;
+const TAPE_COLORS: Record<NoteColor, MarkerColor> = {
+  yellow: 'sky',
+  orange: 'teal',
+  pink: 'violet',
+  green: 'pink',
+  sky: 'yellow',
+  violet: 'orange',
+};
 
-function createTape(noteTop: number, seed: number): Shape {
-  const createEnd = (sign: number) =>
-    Array.from({ length: TAPE_TOOTH_COUNT }, (_, index) => ({
-      x: sign * (TAPE_SIZE.width / 2 - (index % 2) * 2),
-      y: sign * TAPE_SIZE.height * (index / (TAPE_TOOTH_COUNT - 1) - 0.5),
-    }));
-  const path = createPolygonPath([...createEnd(1), ...createEnd(-1)]);
+function createTape(
+  noteTop: number,
+  seed: number,
+  color: MarkerColor | null,
+): Shape {
   return {
     x: getRandomValue(seed, 1) * 6,
     y: noteTop + 1,
     rotation: getRandomValue(seed, 2) * 0.08,
-    children: [
-      { path, fill: '#FFFDF4', opacity: 0.66 },
-      { path, stroke: SHADOW_COLOR, strokeWidth: 0.6, opacity: 0.2 },
-    ],
+    children: createTapeShapes(
+      TAPE_SIZE,
+      color && getMarkerPalette(color, 'white').tint,
+    ),
   };
 }
 
 /** Returns a sticky note that is centred on the origin. */
 export function createNoteShape(
-  { text, color }: { text: string; color: NoteColor },
-  seed: number,
-  textEngine: TextEngine,
-  isEdited: boolean,
+  note: DecorationContent & { kind: 'note' },
+  { seed, scene, isEdited }: DecorationShapeOptions,
 ): Shape {
-  const { x: left, y: top } = createCenteredRect(
-    ORIGIN,
-    getNoteSize(text, textEngine.measureText),
-  );
+  const { text, color } = note;
+  const { bounds, textRect, style, textAlign } = measureNote(text, scene);
+  const { x: left, y: top } = bounds;
   const creaseStart = { x: -left, y: -top - CORNER_SIZE };
   const creaseEnd = { x: -left - CORNER_SIZE, y: -top };
   const cornerTip = { x: creaseEnd.x + 1.5, y: creaseStart.y + 1.5 };
@@ -69,10 +74,6 @@ export function createNoteShape(
     [creaseStart, { x: cornerTip.x + 8, y: cornerTip.y + 2 }, cornerTip],
     [cornerTip, { x: cornerTip.x + 2, y: cornerTip.y + 8 }, creaseEnd],
   ]);
-  const rect = createCenteredRect(
-    ORIGIN,
-    textEngine.measureText(text, NOTE_TEXT_STYLE),
-  );
   return {
     ...ORIGIN,
     rotation: getNoteRotation(seed),
@@ -93,13 +94,20 @@ export function createNoteShape(
       { path: sheet, fill: NOTE_COLOR_VALUES[color] },
       { path: corner, fill: MARKER_COLOR_VALUES[color], opacity: 0.55 },
       { path: corner, fill: SHADOW_COLOR, opacity: 0.08 },
-      createTape(top, seed),
+      isConflictNote(note)
+        ? createConflictCaption(top, scene.textEngine)
+        : createTape(
+            top,
+            seed,
+            getShapeStyle(scene).hasStripedTape ? TAPE_COLORS[color] : null,
+          ),
       ...(isEdited
         ? []
-        : createTextShapes(text, textEngine, {
-            rect,
-            style: NOTE_TEXT_STYLE,
+        : createTextShapes(text, scene.textEngine, {
+            rect: textRect,
+            style,
             color: INK_COLOR,
+            align: textAlign,
           })),
     ],
   };

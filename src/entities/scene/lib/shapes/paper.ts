@@ -26,7 +26,7 @@ const RULING_OPACITIES: Record<PaperType, number> = {
 
 /** At a small `scale` the ruling keeps only every second, fourth or eighth line. */
 export function getPaper(
-  { paperType, paperColor }: MapStyle,
+  { paperType, paperColor }: Pick<MapStyle, 'paperType' | 'paperColor'>,
   scale: number,
 ): Paper {
   const minPixelSpacing = paperType === 'dot' ? 12 : 6;

@@ -1,6 +1,6 @@
 import { RELATION_COLOR } from '@shared/config/mapColors';
 
-import type { CubicCurve } from '../../model/types';
+import { subtractRect } from '../geometry/clipping';
 import { getRandomValue } from '../geometry/noise';
 import {
   addVector,
@@ -9,6 +9,7 @@ import {
   rotateVector,
 } from '../geometry/points';
 import { sampleCurve } from '../geometry/polylines';
+import type { CubicCurve, Rect } from '../geometry/types';
 import { applyWobble, type Wobble } from '../geometry/wobble';
 import { createPenLine } from './lineShapes';
 import type { Shape } from './types';
@@ -17,7 +18,12 @@ const LINE_WIDTH = 2.1;
 const ARROWHEAD_LENGTH = 14;
 const ARROWHEAD_ANGLE = 0.5;
 
-export function createArrowShapes(curve: CubicCurve, wobble: Wobble): Shape[] {
+/** The line is interrupted inside `gaps`. */
+export function createArrowShapes(
+  curve: CubicCurve,
+  wobble: Wobble,
+  gaps: Rect[] = [],
+): Shape[] {
   const pen = { width: LINE_WIDTH, wobble, color: RELATION_COLOR };
   const points = applyWobble(sampleCurve(curve), {
     ...wobble,
@@ -44,5 +50,14 @@ export function createArrowShapes(curve: CubicCurve, wobble: Wobble): Shape[] {
       endTaper: 6,
     });
   });
-  return [createPenLine(points, { ...pen, startTaper: 30 }), ...arrowhead];
+  const sections = gaps.reduce(
+    (lines, gap) => lines.flatMap(line => subtractRect(line, gap)),
+    [points],
+  );
+  return [
+    ...sections.map((section, index) =>
+      createPenLine(section, { ...pen, startTaper: index === 0 ? 30 : 0 }),
+    ),
+    ...arrowhead,
+  ];
 }

@@ -1,5 +1,8 @@
-import type { Point, Rect } from '../../model/types';
+import type { NodeImage } from '@abstract/records/images';
+
 import type { Path } from '../geometry/paths';
+import type { Point, Rect, Size } from '../geometry/types';
+import type { MeasureContext } from '../layout/types';
 import type { GlyphRun, TextEngine } from '../text/types';
 import type { Paper } from './paper';
 
@@ -16,23 +19,45 @@ export type PathShape = {
 };
 
 /** One line of text. `x` and `y` are the left end of its baseline. */
-export type TextShape = Point & { runs: GlyphRun[]; color: string };
+export type TextShape = Point & {
+  runs: GlyphRun[];
+  /** Glyphs that are in no font file, relative to `x` and `y`. */
+  pathGlyphs?: GroupShape[];
+  color: string;
+};
 
 /** Scales, rotates (in radians), then translates its children. */
 export type GroupShape = Point & {
   rotation?: number;
   scale?: number;
+  /** Centred on the origin. `children` are drawn only when the image is missing. */
+  image?: NodeImage;
   children: Shape[];
 };
 
 /** `opacity` applies to each fill and stroke separately. */
 export type Shape = (PathShape | TextShape | GroupShape) & { opacity?: number };
 
+export type DecorationShapeOptions = {
+  scene: MeasureContext;
+  seed: number;
+  /** The size of the decoration's bounds. */
+  size: Size;
+  /** Omits the text. */
+  isEdited?: boolean;
+};
+
 /** Each pass is drawn for all drawables before the next pass. */
-export const DRAWING_PASSES = ['marker', 'ink', 'foreground'] as const;
+export const DRAWING_PASSES = [
+  'edge',
+  'marker',
+  'ink',
+  'foreground',
+  'label',
+] as const;
 
 export type DrawingPass = (typeof DRAWING_PASSES)[number];
-type ShapesByPass = Partial<Record<DrawingPass, Shape[]>>;
+export type ShapesByPass = Partial<Record<DrawingPass, Shape[]>>;
 
 /** The unit of culling and caching. */
 export type Drawable = {
@@ -42,11 +67,15 @@ export type Drawable = {
   position: Point;
   /** Contains every painted pixel, in map space. */
   bounds: Rect;
+  /** Limits painting on the canvas, in map space. Not a part of `key`. */
+  clip?: Rect;
   opacity?: number;
   /** The text that the shapes show. */
   text?: string;
   /** Shapes `text`. */
   textEngine?: TextEngine;
+  /** The image that the shapes show. */
+  image?: NodeImage;
   createShapes: () => ShapesByPass;
   /** Names what is painted in `region` of map space; `null` for nothing. */
   getRegionKey?: (region: Rect) => string | null;

@@ -1,4 +1,6 @@
-import { createCache } from '../createCache';
+import { createCache } from '@shared/lib/createCache';
+
+import { createShapedLine, getRunWithStyle } from './shapedLine';
 import type { ShapedLine } from './types';
 
 /** Glyphs are unhinted, so a word shaped at this size scales to any other. */
@@ -9,7 +11,7 @@ const WORD_CACHE_CAPACITY = 3_000;
 const MAX_BATCH_CHARACTER_COUNT = 1_000;
 const WORD_PATTERN = /[^ \u3000\n]+/g;
 const TOKEN_PATTERN = /[^ \u3000\n]+|[ \u3000]/g;
-const EMPTY_WORD: ShapedLine = { width: 0, runs: [] };
+const EMPTY_WORD = createShapedLine();
 
 /** A batch ends with the word that reaches `MAX_BATCH_CHARACTER_COUNT`. */
 function getBatchSize(words: string[]): number {
@@ -22,13 +24,8 @@ function getBatchSize(words: string[]): number {
 
 function appendWord(line: ShapedLine, word: ShapedLine, scale: number): void {
   for (const wordRun of word.runs) {
-    const { fontId, glyphIds, coordinates } = wordRun;
-    const fontSize = wordRun.fontSize * scale;
-    let run = line.runs.at(-1);
-    if (run?.fontId !== fontId || run.fontSize !== fontSize) {
-      run = { fontId, fontSize, glyphIds: [], coordinates: [] };
-      line.runs.push(run);
-    }
+    const { fontSize, glyphIds, coordinates } = wordRun;
+    const run = getRunWithStyle(line, wordRun, fontSize * scale);
     for (let index = 0; index < glyphIds.length; index++) {
       run.glyphIds.push(glyphIds[index] as number);
       run.coordinates.push(
@@ -36,6 +33,14 @@ function appendWord(line: ShapedLine, word: ShapedLine, scale: number): void {
         (coordinates[2 * index + 1] as number) * scale,
       );
     }
+  }
+  for (const { x, y, fontSize, getLayers } of word.pathGlyphs) {
+    line.pathGlyphs.push({
+      x: line.width + x * scale,
+      y: y * scale,
+      fontSize: fontSize * scale,
+      getLayers,
+    });
   }
   line.width += word.width * scale;
 }
@@ -62,7 +67,7 @@ export function createLineShaper(
   };
 
   const shapeLine = (text: string, fontSize: number): ShapedLine => {
-    const line: ShapedLine = { width: 0, runs: [] };
+    const line = createShapedLine();
     for (const token of text.match(TOKEN_PATTERN) ?? []) {
       if (token === ' ' || token === '\u3000') {
         line.width += getAdvance(token.charCodeAt(0)) * fontSize;

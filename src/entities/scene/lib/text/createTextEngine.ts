@@ -1,21 +1,21 @@
-import Graphemer from 'graphemer';
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 import { MAX_NODE_COUNT } from '@abstract/records/limits';
-import type { MapFont } from '@abstract/records/types';
+import { createCache, type Cache } from '@shared/lib/createCache';
 
-import type { Size } from '../../model/types';
-import { createCache, type Cache } from '../createCache';
+import type { Size } from '../geometry/types';
+import { assignLineTexts } from './assignLineTexts';
 import { createLineShaper, WORD_FONT_SIZE } from './createLineShaper';
-import { getTextSize } from './estimatedTextEngine';
+import { createPathGlyphShaper } from './createPathGlyphShaper';
+import { estimatedTextEngine, getTextSize } from './estimatedTextEngine';
+import { applyLetterSpacing } from './letterSpacing';
+import { resolveGrapheme } from './resolveGrapheme';
+import { segmentText } from './segmentText';
 import {
-  resolveGrapheme,
-  segmentText,
-  type ResolvedGrapheme,
-} from './segmentText';
-import {
-  type FontRequester,
+  type FontContext,
   type ShapedLine,
   type TextEngine,
+  type TextSegment,
   type TextShaper,
   type TextStyle,
   WORD_TERMINATOR,
@@ -23,13 +23,7 @@ import {
 import { isRightToLeft, isSimpleText, normalizeDisplayText } from './unicode';
 import { measureSingleLine, wrapText } from './wrapText';
 
-type Options = {
-  key: string;
-  font: MapFont;
-  baselineRatio: number;
-  requestFont: FontRequester;
-  textShaper: TextShaper;
-};
+type Options = FontContext & { key: string; fontShaper: TextShaper };
 
 const GRAPHEME_CACHE_CAPACITY = 8_000;
 const SHAPE_CACHE_CAPACITY = 1_000;
@@ -37,12 +31,14 @@ const SHAPE_CACHE_CAPACITY = 1_000;
 /** Results depend on the loaded fonts, so each loaded font needs a new engine. */
 export function createTextEngine({
   key,
-  font,
-  baselineRatio,
-  requestFont,
-  textShaper,
+  fontShaper,
+  ...context
 }: Options): TextEngine {
-  const graphemeCache = createCache<ResolvedGrapheme>(GRAPHEME_CACHE_CAPACITY);
+  const { font } = context;
+  const typeface = context.getFontState(font);
+  const isTypefaceLoaded = typeof typeface === 'object';
+  const { baselineRatio } = isTypefaceLoaded ? typeface : estimatedTextEngine;
+  const graphemeCache = createCache<TextSegment>(GRAPHEME_CACHE_CAPACITY);
   const advances = new Float32Array(0x10000);
   const cachesByStyle = new Map<
     TextStyle,
@@ -62,18 +58,27 @@ export function createTextEngine({
   };
   const getResolvedGrapheme = (grapheme: string) =>
     graphemeCache.getOrCreate(grapheme, () =>
-      resolveGrapheme(grapheme, font, requestFont),
+      resolveGrapheme(grapheme, context),
     );
   const getAdvance = (charCode: number) =>
     (advances[charCode] ||= Math.fround(
       getResolvedGrapheme(String.fromCharCode(charCode)).advance,
     ));
-  const wrapSimpleText = (text: string, { maxWidth, fontSize }: TextStyle) =>
-    wrapText(text, maxWidth, charCode => getAdvance(charCode) * fontSize);
+  const wrapSimpleText = (text: string, style: TextStyle) => {
+    const { maxWidth, fontSize, letterSpacing = 0 } = style;
+    return wrapText(
+      text,
+      maxWidth,
+      charCode => getAdvance(charCode) * fontSize + letterSpacing,
+    );
+  };
 
+  const textShaper = isTypefaceLoaded
+    ? fontShaper
+    : createPathGlyphShaper(getResolvedGrapheme);
   const shapeParagraph = (text: string, fontSize: number, maxWidth: number) =>
     textShaper.shapeParagraph(
-      segmentText(new Graphemer().splitGraphemes(text), getResolvedGrapheme),
+      segmentText(splitGraphemes(text), getResolvedGrapheme),
       {
         fontSize,
         maxWidth,
@@ -95,13 +100,22 @@ export function createTextEngine({
   const shapeText = (text: string, style: TextStyle) => {
     const { fontSize, maxWidth } = style;
     if (!isSimpleText(text)) {
-      return getCaches(style).lines.getOrCreate(text, () =>
-        shapeParagraph(normalizeDisplayText(text), fontSize, maxWidth),
-      );
+      return getCaches(style).lines.getOrCreate(text, () => {
+        const displayText = normalizeDisplayText(text);
+        return assignLineTexts(
+          shapeParagraph(displayText, fontSize, maxWidth),
+          displayText,
+          grapheme => getResolvedGrapheme(grapheme).advance,
+        );
+      });
     }
-    return wrapSimpleText(text, style).map(line =>
-      shapeLine(line.text, fontSize),
-    );
+    return wrapSimpleText(text, style).map(line => {
+      const { width, runs, pathGlyphs } = applyLetterSpacing(
+        shapeLine(line.text, fontSize),
+        style.letterSpacing ?? 0,
+      );
+      return { text: line.text, width, runs, pathGlyphs };
+    });
   };
   const prepareTexts = (texts: string[]) =>
     cacheWords(texts.filter(isSimpleText).join('\n'));

@@ -1,4 +1,4 @@
-import type { Size } from '../../model/types';
+import type { Size } from '../geometry/types';
 import type { TextEngine, TextStyle } from './types';
 import { wrapText } from './wrapText';
 
@@ -38,5 +38,9 @@ export const estimatedTextEngine: TextEngine = {
   baselineRatio: 0.36,
   measureText: (text, style) => getTextSize(estimateLines(text, style), style),
   shapeText: (text, style) =>
-    estimateLines(text, style).map(({ width }) => ({ width, runs: [] })),
+    estimateLines(text, style).map(({ width }) => ({
+      width,
+      runs: [],
+      pathGlyphs: [],
+    })),
 };

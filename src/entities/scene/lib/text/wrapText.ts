@@ -79,12 +79,13 @@ export function wrapText(
  */
 export function measureSingleLine(
   text: string,
-  { fontSize, maxWidth }: TextStyle,
+  { fontSize, maxWidth, letterSpacing = 0 }: TextStyle,
   advances: Float32Array,
 ): number | null {
   let width = 0;
   for (let index = 0, { length } = text; index < length; index++) {
-    width += (advances[text.charCodeAt(index)] || Infinity) * fontSize;
+    width +=
+      (advances[text.charCodeAt(index)] || Infinity) * fontSize + letterSpacing;
     if (width > maxWidth) {
       return null;
     }

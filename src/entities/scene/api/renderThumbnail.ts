@@ -1,0 +1,20 @@
+import type { MapTree } from '@abstract/records/tree';
+import { cacheImport } from '@shared/lib/cacheImport';
+
+import { loadSkia } from '../lib/renderers/skia/loadSkia';
+import type { ThumbnailKind } from '../lib/shapes/thumbnail/thumbnailFormats';
+import type { FontStore } from '../lib/text/types';
+
+const importRenderer = cacheImport(async () => {
+  await loadSkia();
+  return import('./createThumbnail');
+});
+
+/** Calls `createThumbnail`, after loading it and Skia on the first call. */
+export async function renderThumbnail(
+  tree: MapTree,
+  kind: ThumbnailKind,
+  fontStore: FontStore,
+): Promise<string> {
+  return (await importRenderer()).createThumbnail(tree, kind, fontStore);
+}

@@ -1,0 +1,98 @@
+import type { ElementReference, MapTree } from '@abstract/records/tree';
+
+import { addVector } from '../../geometry/points';
+import { rectsIntersect, translateRect } from '../../geometry/rects';
+import type { Rect } from '../../geometry/types';
+import type {
+  DecorationLayout,
+  Scene,
+  SceneDecoration,
+  SceneElement,
+  SceneNode,
+  SceneRelation,
+} from '../types';
+import { listSubtreesInRect } from './findNodes';
+
+const indexCache = new WeakMap<MapTree['decorations'], Map<string, number>>();
+
+/** Returns the index in `tree.decorations` by id. An edit of a node keeps that list. */
+function getDecorationIndexes({ decorations }: MapTree): Map<string, number> {
+  const indexes =
+    indexCache.get(decorations) ??
+    new Map(decorations.map(({ record }, index) => [record.id, index]));
+  indexCache.set(decorations, indexes);
+  return indexes;
+}
+
+function createDecoration(
+  node: SceneNode,
+  { record, position, bounds }: DecorationLayout,
+): SceneDecoration {
+  return {
+    kind: 'decoration',
+    id: record.id,
+    record,
+    node,
+    position: addVector(node, position),
+    bounds: translateRect(bounds, node),
+  };
+}
+
+/** Returns the decorations that intersect `rect`, with the most recently changed one last. */
+export function listDecorationsInRect(
+  { root, tree }: Pick<Scene, 'root' | 'tree'>,
+  rect: Rect,
+): SceneDecoration[] {
+  if (tree.decorations.length === 0) {
+    return [];
+  }
+  const decorations: SceneDecoration[] = [];
+  for (const node of listSubtreesInRect(root, rect)) {
+    const localRect = translateRect(rect, { x: -node.x, y: -node.y });
+    for (const layout of node.metrics.decorations) {
+      if (rectsIntersect(layout.bounds, localRect)) {
+        decorations.push(createDecoration(node, layout));
+      }
+    }
+  }
+  const indexes = getDecorationIndexes(tree);
+  return decorations.sort(
+    (first, second) =>
+      (indexes.get(first.id) ?? 0) - (indexes.get(second.id) ?? 0),
+  );
+}
+
+export function findDecoration(
+  { tree, nodesById }: Scene,
+  decorationId: string,
+): SceneDecoration | undefined {
+  const entry =
+    tree.decorations[getDecorationIndexes(tree).get(decorationId) ?? -1];
+  const node = entry && nodesById.get(entry.nodeId);
+  const layout = node?.metrics.decorations.find(
+    ({ record }) => record.id === decorationId,
+  );
+  return node && layout && createDecoration(node, layout);
+}
+
+function findRelation(
+  scene: Scene,
+  relationId: string,
+): SceneRelation | undefined {
+  return scene.relations.find(({ id }) => id === relationId);
+}
+
+/** Returns `undefined` for an element that is deleted or hidden. */
+export function findElement(
+  scene: Scene,
+  { kind, id }: ElementReference,
+): SceneElement | undefined {
+  switch (kind) {
+    case 'node':
+      return scene.nodesById.get(id);
+    case 'decoration':
+      return findDecoration(scene, id);
+    case 'relation':
+      return findRelation(scene, id);
+  }
+}

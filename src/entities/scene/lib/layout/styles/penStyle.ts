@@ -1,0 +1,75 @@
+import type { LayoutStyle } from './types';
+
+const BRANCH_BOX = {
+  maxWidth: 260,
+  boxScale: 1,
+  paddingTop: 0,
+  paddingBottom: 6,
+  underlineInset: 3,
+};
+
+/** Fine pen. Stored strokes are aligned with the positions that these values give. */
+export const PEN_STYLE: LayoutStyle = {
+  name: 'pen',
+  shortRootStyles: [],
+  nodeStyles: [
+    {
+      ...BRANCH_BOX,
+      fontSize: 34,
+      lineHeight: 42,
+      boxScale: 1.28,
+      paddingX: 23,
+      paddingTop: 20,
+      paddingBottom: 20,
+      siblingGap: 0,
+      parentGap: 0,
+      maxSpreadGap: 0,
+      penWidth: 2.7,
+    },
+    {
+      ...BRANCH_BOX,
+      fontSize: 25,
+      lineHeight: 31,
+      paddingX: 12,
+      siblingGap: 40,
+      parentGap: 64,
+      maxSpreadGap: 96,
+      penWidth: 2,
+    },
+    {
+      ...BRANCH_BOX,
+      fontSize: 19,
+      lineHeight: 24,
+      paddingX: 9,
+      siblingGap: 15,
+      parentGap: 48,
+      maxSpreadGap: 19,
+      penWidth: 1.6,
+    },
+  ],
+  deepNodeStyle: {
+    ...BRANCH_BOX,
+    fontSize: 17,
+    lineHeight: 22,
+    paddingX: 7,
+    siblingGap: 8,
+    parentGap: 38,
+    maxSpreadGap: 15,
+    penWidth: 1.35,
+  },
+  noteStyle: {
+    fontSize: 18,
+    lineHeight: 24,
+    maxWidth: 150,
+    minSize: { width: 116, height: 88 },
+    padding: { x: 18, y: 22 },
+  },
+  maxContourStepCount: 1,
+  spreadGapRatio: 0.14,
+  onlyChildOffset: 0,
+  majorBiasRatio: 0,
+  hasMajorArc: false,
+  hasLeafColumns: false,
+  allowsMarginOverlap: true,
+  relationClearance: 5,
+};

@@ -1,0 +1,88 @@
+import { intersectRects, scaleRect } from '../../geometry/rects';
+import type { Point, Rect } from '../../geometry/types';
+import type { LayerContent } from '../../shapes/types';
+import { getGridKey, getGridRect, listGridPoints } from './gridRects';
+
+/** Returns the content of a region. Changed content needs a new function. */
+export type LayerSource = (region: Rect) => LayerContent;
+
+type Cell = Point & {
+  /** The last source against which `signature` was checked. */
+  source: LayerSource;
+  /** Names the paper, then each drawable with its position. */
+  signature: string[];
+};
+
+/**
+ * Records what each square cell of a layer shows, to find the cells that an
+ * edit changes. `cellExtent` is in map space; other coordinates are cell indexes.
+ */
+export function createDamageTracker(cellExtent: number) {
+  const cells = new Map<number, Cell>();
+
+  const createCells = (
+    block: Rect,
+    source: LayerSource,
+    { paper, drawables }: LayerContent,
+  ): Cell[] => {
+    const paperKey = JSON.stringify(paper);
+    const blockCells = listGridPoints(block).map(({ x, y }) => ({
+      x,
+      y,
+      source,
+      signature: paper ? [paperKey] : [],
+    }));
+    for (const { key, position, bounds, clip, getRegionKey } of drawables) {
+      const entry = `${position.x} ${position.y} ${key}${clip ? JSON.stringify(clip) : ''}`;
+      for (const { x, y } of listGridPoints(
+        intersectRects(block, getGridRect(bounds, cellExtent)),
+      )) {
+        const cellEntry = getRegionKey
+          ? getRegionKey(scaleRect({ x, y, width: 1, height: 1 }, cellExtent))
+          : entry;
+        if (cellEntry) {
+          blockCells[(y - block.y) * block.width + x - block.x]?.signature.push(
+            cellEntry,
+          );
+        }
+      }
+    }
+    return blockCells;
+  };
+
+  return {
+    listUncheckedCells: (block: Rect, source: LayerSource): Point[] =>
+      listGridPoints(block).filter(
+        point => cells.get(getGridKey(point))?.source !== source,
+      ),
+    /** Records `content` for `block`, and returns the cells that it changes. */
+    recordContent(
+      block: Rect,
+      source: LayerSource,
+      content: LayerContent,
+    ): Point[] {
+      return createCells(block, source, content).filter(cell => {
+        const key = getGridKey(cell);
+        const signature = cells.get(key)?.signature ?? [];
+        cells.set(key, cell);
+        return (
+          signature.length !== cell.signature.length ||
+          signature.some((entry, index) => entry !== cell.signature[index])
+        );
+      });
+    },
+    /** Makes the cells outside `block` empty and unchecked. */
+    retainCells({ x, y, width, height }: Rect): void {
+      cells.forEach((cell, key) => {
+        if (
+          cell.x < x ||
+          cell.y < y ||
+          cell.x >= x + width ||
+          cell.y >= y + height
+        ) {
+          cells.delete(key);
+        }
+      });
+    },
+  };
+}

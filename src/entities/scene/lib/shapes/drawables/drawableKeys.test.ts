@@ -1,0 +1,21 @@
+import { createTestTree } from '../../../testing/createTestTree';
+import { buildScene } from '../../layout/buildScene';
+import { estimatedTextEngine } from '../../text/estimatedTextEngine';
+import { createDrawableKey } from './drawableKeys';
+
+function getKey(nodeFields, mapFields = {}) {
+  const tree = createTestTree({ nodes: [nodeFields], ...mapFields });
+  return createDrawableKey(
+    buildScene(tree, estimatedTextEngine),
+    tree.root.record,
+    [],
+  );
+}
+
+it('changes with any new field, but not with the version or position of a record', () => {
+  expect(getKey({ newField: true })).not.toBe(getKey({}));
+  expect(getKey({}, { newField: true })).not.toBe(getKey({}));
+  expect(getKey({ updatedBy: 'other', offsetX: 9 }, { rev: 9 })).toBe(
+    getKey({}),
+  );
+});

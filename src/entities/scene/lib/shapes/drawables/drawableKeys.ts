@@ -1,0 +1,44 @@
+import { REVIEW_FIELDS } from '@abstract/records/fields/reviewFields';
+
+import { hashText } from '../../geometry/noise';
+import type { Scene } from '../../layout/types';
+
+/** Fields that affect at most the position of a drawable. Every other field repaints it. */
+const UNPAINTED_FIELDS = new Set([
+  'updatedAt',
+  'updatedBy',
+  'rev',
+  'title',
+  'parentId',
+  'order',
+  'offsetX',
+  'offsetY',
+  'nodeId',
+  'dx',
+  'dy',
+  ...Object.keys(REVIEW_FIELDS),
+]);
+
+const hashCache = new WeakMap<object, number>();
+
+function hashRecord(record: object): number {
+  let hash = hashCache.get(record);
+  if (hash === undefined) {
+    hash = hashText(
+      JSON.stringify(
+        Object.entries(record).filter(([name]) => !UNPAINTED_FIELDS.has(name)),
+      ),
+    );
+    hashCache.set(record, hash);
+  }
+  return hash;
+}
+
+/** `derivedValues` are the inputs of the shapes that neither `record` nor the Map record holds. */
+export function createDrawableKey(
+  { tree, textEngine }: Scene,
+  record: { id: string },
+  derivedValues: unknown[],
+): string {
+  return `${record.id} ${hashRecord(record)} ${hashRecord(tree.map)} ${textEngine.key} ${JSON.stringify(derivedValues)}`;
+}

@@ -1,7 +1,0 @@
-export type ParagraphRun = {
-  glyphIds: ArrayLike<number>;
-  /** The offset of each glyph's first character in the UTF-8 text. */
-  byteOffsets: ArrayLike<number>;
-  /** The x and y of each glyph in the paragraph. */
-  coordinates: ArrayLike<number>;
-};

@@ -1,0 +1,34 @@
+import { estimatedTextEngine } from './estimatedTextEngine';
+import { fitText } from './fitText';
+
+const fitLabel = text =>
+  fitText(
+    text,
+    estimatedTextEngine,
+    [
+      [40, 1],
+      [20, 2],
+    ],
+    { maxWidth: 130 },
+  );
+
+it('uses the largest fit, on one line for a short text with line breaks', () => {
+  expect(fitLabel('a\nb')).toMatchObject({
+    text: 'a b',
+    style: { fontSize: 40 },
+  });
+});
+
+it('balances two lines', () => {
+  expect(fitLabel('京都旅行の計画表')).toMatchObject({ width: 74, height: 40 });
+});
+
+it.each([
+  ['many words', 'word '.repeat(100), 40],
+  ['one long word', 'x'.repeat(500), 20],
+])('shortens %s with an ellipsis', (_name, inputText, expectedHeight) => {
+  const { text, width, height } = fitLabel(inputText);
+
+  expect([text.at(-1), height]).toEqual(['…', expectedHeight]);
+  expect(width).toBeLessThanOrEqual(130);
+});
