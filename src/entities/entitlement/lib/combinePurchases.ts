@@ -2,12 +2,16 @@ import type { Entitlement, Purchase } from '@abstract/entitlement/types';
 import { findActiveSubscription } from '@shared/services/billing/findPurchases';
 import type { StorePurchase } from '@shared/services/billing/types';
 
-export type OwnedPurchase = Purchase & Pick<StorePurchase, 'isPlanKnown'>;
+import type { RenewalGrace } from './applyRenewalGrace';
+
+export type OwnedPurchase = Purchase &
+  RenewalGrace &
+  Pick<StorePurchase, 'isPlanKnown'>;
 
 /** Lists the store's purchases and the purchase behind `accountEntitlement`. */
 export function combinePurchases(
   storePurchases: OwnedPurchase[],
-  accountEntitlement: Entitlement,
+  accountEntitlement: Entitlement & RenewalGrace,
   time: number,
 ): OwnedPurchase[] {
   const { plus, product, lapsedAt, ...terms } = accountEntitlement;
@@ -21,8 +25,12 @@ export function combinePurchases(
     isPlanKnown: true,
   };
   // The server has the exact plan and dates that Google Play withholds.
-  const preferredPurchases = findActiveSubscription([accountPurchase], time)
-    ? storePurchases.filter(({ isPlanKnown }) => isPlanKnown)
-    : storePurchases;
+  const preferredPurchases =
+    findActiveSubscription([accountPurchase], time) &&
+    !terms.isRenewalUnconfirmed
+      ? storePurchases.filter(
+          purchase => purchase.isPlanKnown && !purchase.isRenewalUnconfirmed,
+        )
+      : storePurchases;
   return [...preferredPurchases, accountPurchase];
 }

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { Entitlement } from '@abstract/entitlement/types';
+import type { Entitlement, PlusProduct } from '@abstract/entitlement/types';
 import type { StorePurchase } from '@shared/services/billing/types';
 import type { FailureReason } from '@shared/services/firebase/getFailureReason';
 
@@ -14,6 +14,10 @@ type ProofSubmission = {
 export type EntitlementCache = {
   storePurchases: StorePurchase[];
   account: { uid: string; entitlement: Entitlement } | null;
+  /** The `displayPrice` that the paywall showed when each product was ordered. */
+  orderPrices: Partial<Record<PlusProduct, string>>;
+  /** `expiresAt` is in epoch milliseconds. */
+  pendingPurchase: { product: PlusProduct; expiresAt: number } | null;
   lastSubmission: ProofSubmission | null;
   dismissedNoticeKey: string | null;
   /** The `trialEndsAt` whose reminder notification was handed to the system. */
@@ -38,6 +42,8 @@ const initialState: EntitlementSliceState = {
   cache: {
     storePurchases: [],
     account: null,
+    orderPrices: {},
+    pendingPurchase: null,
     lastSubmission: null,
     dismissedNoticeKey: null,
     notifiedTrialEndsAt: null,

@@ -15,6 +15,7 @@ import {
 import type { RootState } from '@shared/lib/store/types';
 import { findActiveSubscription } from '@shared/services/billing/findPurchases';
 
+import { applyRenewalGrace } from '../lib/applyRenewalGrace';
 import { combinePurchases } from '../lib/combinePurchases';
 
 export const selectEntitlementCache = (state: RootState) =>
@@ -25,11 +26,42 @@ export const selectConfirmedSources = (state: RootState) =>
   state.entitlement.confirmedSources;
 export const selectStorePurchases = (state: RootState) =>
   state.entitlement.cache.storePurchases;
-export const selectAccountEntitlement = (state: RootState) =>
-  state.entitlement.cache.account?.entitlement ?? FREE_ENTITLEMENT;
+
+export const selectAccountEntitlement = createSelector(
+  [
+    (state: RootState) => state.entitlement.cache.account,
+    selectEntitlementTime,
+  ],
+  (account, time) =>
+    applyRenewalGrace(account?.entitlement ?? FREE_ENTITLEMENT, time),
+);
+
+/** The account's space is past its deadline, although Plus has not lapsed. */
+export const selectIsRenewalUnconfirmed = (state: RootState) =>
+  selectAccountEntitlement(state).isRenewalUnconfirmed === true;
+
+const selectEffectiveStorePurchases = createSelector(
+  [selectStorePurchases, selectEntitlementTime],
+  (purchases, time) =>
+    purchases.map(purchase => applyRenewalGrace(purchase, time)),
+);
+
+/** The product whose payment the store has yet to confirm. */
+export function selectPendingProduct({
+  entitlement: { cache, time },
+}: RootState) {
+  const { pendingPurchase } = cache;
+  return pendingPurchase && time < pendingPurchase.expiresAt
+    ? pendingPurchase.product
+    : null;
+}
 
 const selectPurchases = createSelector(
-  [selectStorePurchases, selectAccountEntitlement, selectEntitlementTime],
+  [
+    selectEffectiveStorePurchases,
+    selectAccountEntitlement,
+    selectEntitlementTime,
+  ],
   combinePurchases,
 );
 
@@ -49,8 +81,10 @@ export const selectHasEverHadPlus = (state: RootState) =>
   selectEntitlement(state).product !== null;
 
 export const selectHasStorePlus = (state: RootState) =>
-  deriveEntitlement(selectStorePurchases(state), selectEntitlementTime(state))
-    .plus;
+  deriveEntitlement(
+    selectEffectiveStorePurchases(state),
+    selectEntitlementTime(state),
+  ).plus;
 
 /** True when the server, rather than only this device's store, grants Plus. */
 export const selectHasAccountPlus = (state: RootState) =>
@@ -71,6 +105,6 @@ export const selectSubscription = (state: RootState) =>
 /** The active subscription that this device's store account can manage. */
 export const selectStoreSubscription = (state: RootState) =>
   findActiveSubscription(
-    selectStorePurchases(state),
+    selectEffectiveStorePurchases(state),
     selectEntitlementTime(state),
   );

@@ -3,9 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '@shared/lib/store/hooks';
 import type { RootState } from '@shared/lib/store/types';
 
-import { selectPlusState, selectSubscription } from './selectors';
+import {
+  selectHasPlus,
+  selectPendingProduct,
+  selectPlusState,
+  selectSubscription,
+} from './selectors';
 
 function selectStatusKey(state: RootState) {
+  if (selectPendingProduct(state) && !selectHasPlus(state)) {
+    return 'pending';
+  }
   const plusState = selectPlusState(state);
   switch (plusState) {
     case 'free':

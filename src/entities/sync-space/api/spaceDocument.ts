@@ -9,23 +9,25 @@ import { SPACES_COLLECTION } from '@abstract/spaces/constants';
 import type { SyncSpace } from '@abstract/spaces/types';
 import { getFailureReason } from '@shared/services/firebase/getFailureReason';
 
-/** `onError` ends the subscription. */
+import type { SpaceFailure } from '../model/types';
+
+/** The failure `denied` ends the subscription. */
 export function subscribeToSpace(
   firestore: Firestore,
   spaceId: string,
   onSpace: (space: SyncSpace) => void,
-  onError: () => void,
+  onFailure: (failure: SpaceFailure) => void,
 ): () => void {
   return onSnapshot(
     doc(firestore, SPACES_COLLECTION, spaceId),
     snapshot => {
       if (snapshot.exists()) {
         onSpace(snapshot.data() as SyncSpace);
-      } else if (!snapshot.metadata.fromCache) {
-        onError();
+      } else {
+        onFailure(snapshot.metadata.fromCache ? 'offline' : 'denied');
       }
     },
-    onError,
+    () => onFailure('denied'),
   );
 }
 

@@ -8,7 +8,8 @@ import {
   saveSpace,
   setMembership,
 } from './membershipThunks';
-import { selectSpace, selectSyncTarget } from './selectors';
+import { savePairCode } from './pairingState';
+import { selectPairCode, selectSpace, selectSyncTarget } from './selectors';
 import { changeSession, subscribeToSessionChanges } from './sessionLock';
 import { syncSpaceReducer } from './syncSpaceSlice';
 
@@ -110,4 +111,19 @@ it('suspends sync in every tab until a failing change ends', async () => {
   expect(suspendedSpaceIds).toEqual([null, null]);
   expect(await listSpaceIds()).toEqual(['space', 'space']);
   expect(reloadSession).toHaveBeenCalledTimes(1);
+});
+
+it('restores a pair code until it expires or is redeemed', async () => {
+  const { app, storage } = await launchMember();
+  const pairCode = { code: 'ABCDEFGH', spaceId: space.id, expiresAt: 600 };
+  await app.dispatch(savePairCode(pairCode));
+  const restorePairCode = async time =>
+    selectPairCode((await launchApp({ storage, time })).getState());
+
+  expect(await restorePairCode(599)).toEqual(pairCode);
+  expect(await restorePairCode(600)).toBeNull();
+
+  app.dispatch(saveSpace({ ...space, deviceIds: ['phone', 'laptop'] }));
+  app.dispatch(saveSpace(space));
+  expect(await restorePairCode(0)).toBeNull();
 });

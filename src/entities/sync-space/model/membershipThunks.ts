@@ -3,7 +3,9 @@ import type { AppThunk } from '@shared/lib/store/types';
 import { getFailureReason } from '@shared/services/firebase/getFailureReason';
 import { readJsonItem } from '@shared/services/storage/readJsonItem';
 
+import { acceptsPairCode } from '../lib/acceptsPairCode';
 import { getSpaceAccess } from '../lib/getSpaceAccess';
+import { loadPairingState, PAIR_CODE_STORAGE_KEY } from './pairingState';
 import { selectMembership, selectSpace } from './selectors';
 import { type MembershipState, syncSpaceActions } from './syncSpaceSlice';
 
@@ -25,7 +27,10 @@ export function saveSpace(space: SyncSpace): AppThunk {
     dispatch(applySpace(space));
     // The stored copy is a cache: without it, a launch waits for the snapshot.
     services.storage
-      .setItem(SPACE_STORAGE_KEY, JSON.stringify(space))
+      .setMany({
+        [SPACE_STORAGE_KEY]: JSON.stringify(space),
+        ...(!acceptsPairCode(space) && { [PAIR_CODE_STORAGE_KEY]: 'null' }),
+      })
       .catch(() => {});
   };
 }
@@ -40,6 +45,7 @@ export function loadMembership(): AppThunk<Promise<void>> {
       dispatch(syncSpaceActions.setMembershipState(membershipState));
       dispatch(applySpace(selectSpace(getState()) ?? storedSpace));
     }
+    await dispatch(loadPairingState());
   };
 }
 
@@ -62,16 +68,31 @@ export function clearMembership({ wasUnlinked = false } = {}) {
 
 /** Starts sync with a space that accepts the current sign-in. */
 export function setMembership(spaceId: string): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { loadFirebaseClient }) => {
+  return async (dispatch, getState, { loadFirebaseClient }) => {
     const { currentUser } = (await loadFirebaseClient()).auth;
     if (!currentUser) {
       throw new Error(`currentUser is null while joining spaceId ${spaceId}`);
     }
     const { claims } = await currentUser.getIdTokenResult();
     const ownerKey = `${currentUser.uid}:${claims.auth_time}`;
-    await dispatch(
-      saveMembership({ membership: { spaceId, ownerKey }, wasUnlinked: false }),
-    );
+    const previous = selectMembership(getState());
+    const isApproved =
+      previous?.spaceId === spaceId &&
+      previous.approvedByUid === currentUser.uid;
+    const membership = { ...(isApproved && previous), spaceId, ownerKey };
+    await dispatch(saveMembership({ membership, wasUnlinked: false }));
+  };
+}
+
+export function approveMembership(
+  approvedByUid: string,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const previous = selectMembership(getState());
+    if (previous) {
+      const membership = { ...previous, approvedByUid };
+      await dispatch(saveMembership({ membership, wasUnlinked: false }));
+    }
   };
 }
 

@@ -7,10 +7,17 @@ import type { SyncSummary, SyncTarget } from './types';
 export const selectMembership = (state: RootState) =>
   state.syncSpace.membership;
 export const selectSpace = (state: RootState) => state.syncSpace.space;
+export const selectSpaceFailure = (state: RootState) =>
+  state.syncSpace.spaceFailure;
 export const selectSpaceAccess = (state: RootState) => state.syncSpace.access;
 export const selectSyncStatus = (state: RootState) => state.syncSpace.status;
 export const selectWasUnlinked = (state: RootState) =>
   state.syncSpace.wasUnlinked;
+
+export const selectPendingJoin = (state: RootState) =>
+  state.syncSpace.pendingJoin;
+export const selectNeedsApproval = (state: RootState) =>
+  state.syncSpace.unapprovedSpaceId !== null;
 
 /** `null` while sync is suspended. */
 export const selectActiveMembership = ({ syncSpace }: RootState) =>
@@ -19,7 +26,8 @@ export const selectActiveMembership = ({ syncSpace }: RootState) =>
 /** Keeps its reference until one of its fields changes. */
 export const selectSyncTarget = createSelector(
   [
-    (state: RootState) => selectActiveMembership(state)?.spaceId,
+    (state: RootState) =>
+      !selectNeedsApproval(state) && selectActiveMembership(state)?.spaceId,
     (state: RootState) => selectActiveMembership(state)?.ownerKey,
     (state: RootState) => selectSpace(state)?.allowsPlusContent,
     selectSpaceAccess,
@@ -43,15 +51,22 @@ export function selectSyncSummary(state: RootState): SyncSummary {
   if (!membership) {
     return 'off';
   }
-  if (access !== 'readWrite') {
+  if (access !== 'readWrite' || selectNeedsApproval(state)) {
     return 'paused';
   }
-  if (status.phase === 'offline' || status.phase === 'retrying') {
-    return status.phase;
+  if (status.phase === 'offline') {
+    return 'offline';
   }
-  return status.phase === 'synced' && status.unsentCount === 0
-    ? 'synced'
-    : 'syncing';
+  if (status.hasNewerRecords) {
+    return 'outdated';
+  }
+  if (status.phase === 'retrying' || status.phase === 'denied') {
+    return 'retrying';
+  }
+  if (status.phase !== 'synced' || status.unsentCount > 0) {
+    return 'syncing';
+  }
+  return status.hasArrivingMaps ? 'arriving' : 'synced';
 }
 
 export const selectPairCode = (state: RootState) => state.syncSpace.pairCode;

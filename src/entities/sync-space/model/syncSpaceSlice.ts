@@ -3,9 +3,12 @@ import { shallowEqual } from 'react-redux';
 
 import type { SyncSpace } from '@abstract/spaces/types';
 
+import { acceptsPairCode } from '../lib/acceptsPairCode';
 import type {
   PairCode,
+  PendingJoin,
   SpaceAccess,
+  SpaceFailure,
   SyncMembership,
   SyncStatus,
 } from './types';
@@ -20,9 +23,14 @@ export type MembershipState = {
 type SyncSpaceState = MembershipState & {
   /** The latest `spaces/{id}` document; `null` until the first snapshot. */
   space: SyncSpace | null;
+  spaceFailure: SpaceFailure | null;
   access: SpaceAccess;
   /** The code that this device created, until another device redeems it. */
   pairCode: PairCode | null;
+  /** Set while the result of a pairing request is unknown. */
+  pendingJoin: PendingJoin | null;
+  /** The space of another account, until the signed-in user agrees to sync with it. */
+  unapprovedSpaceId: string | null;
   /** Above 0 while the Firebase user and `ownerKey` may disagree. */
   suspensionCount: number;
   status: SyncStatus;
@@ -38,10 +46,20 @@ const initialState: SyncSpaceState = {
   membership: null,
   wasUnlinked: false,
   space: null,
+  spaceFailure: null,
   access: 'readWrite',
   pairCode: null,
+  pendingJoin: null,
+  unapprovedSpaceId: null,
   suspensionCount: 0,
-  status: { phase: 'idle', lastSyncedAt: null, unsentCount: 0, progress: null },
+  status: {
+    phase: 'idle',
+    lastSyncedAt: null,
+    unsentCount: 0,
+    hasNewerRecords: false,
+    hasArrivingMaps: false,
+    progress: null,
+  },
 };
 
 const syncSpaceSlice = createSlice({
@@ -51,6 +69,7 @@ const syncSpaceSlice = createSlice({
     setMembershipState(state, { payload }: PayloadAction<MembershipState>) {
       if (payload.membership?.spaceId !== state.membership?.spaceId) {
         state.space = null;
+        state.spaceFailure = null;
         state.pairCode = null;
         state.access = initialState.access;
         state.status = initialState.status;
@@ -70,13 +89,23 @@ const syncSpaceSlice = createSlice({
         return;
       }
       state.space = space;
+      state.spaceFailure = null;
       state.access = access;
-      if (space.deviceIds.length > 1 || space.ownerKind === 'account') {
+      if (!acceptsPairCode(space)) {
         state.pairCode = null;
       }
     },
+    setSpaceFailure(state, { payload }: PayloadAction<SpaceFailure>) {
+      state.spaceFailure = state.space ? null : payload;
+    },
     setPairCode(state, { payload: pairCode }: PayloadAction<PairCode>) {
       state.pairCode = pairCode;
+    },
+    setPendingJoin(state, { payload }: PayloadAction<PendingJoin | null>) {
+      state.pendingJoin = payload;
+    },
+    setUnapprovedSpaceId(state, { payload }: PayloadAction<string | null>) {
+      state.unapprovedSpaceId = payload;
     },
     suspendSync(state) {
       state.suspensionCount += 1;

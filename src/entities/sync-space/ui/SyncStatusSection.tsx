@@ -21,6 +21,8 @@ const SUMMARY_STYLES = {
   syncing: { icon: 'refresh-cw', color: '$accent', surface: '$accentSurface' },
   offline: { icon: 'cloud-off', ...WARNING_COLORS },
   retrying: { icon: 'alert-triangle', ...WARNING_COLORS },
+  arriving: { icon: 'download-cloud', ...WARNING_COLORS },
+  outdated: { icon: 'download', ...WARNING_COLORS },
   paused: { icon: 'pause', ...WARNING_COLORS },
 } as const;
 

@@ -1,3 +1,4 @@
+import { selectIsRenewalUnconfirmed } from '@entities/entitlement/model/selectors';
 import {
   selectMembership,
   selectPairCode,
@@ -30,7 +31,10 @@ export function selectPairingStage(state: RootState): PairingStage {
   if (!space) {
     return 'connecting';
   }
-  if (selectSpaceAccess(state) !== 'readWrite') {
+  if (
+    selectSpaceAccess(state) !== 'readWrite' &&
+    !selectIsRenewalUnconfirmed(state)
+  ) {
     return 'lapsed';
   }
   return space.ownerKind === 'pair' && space.deviceIds.length === 1

@@ -51,13 +51,10 @@ export function EnterCodeDialog({ onClose }: Props) {
     }
   }
 
-  // A request that was sent cannot be cancelled, and finishes in the background.
-  const cancelButton = (
-    <Button
-      variant="ghost"
-      label={t(isPending ? 'common:close' : 'common:cancel')}
-      onPress={onClose}
-    />
+  // A request that was sent cannot be cancelled.
+  const cancelEntry = isPending ? null : onClose;
+  const cancelButton = cancelEntry && (
+    <Button variant="ghost" label={t('common:cancel')} onPress={cancelEntry} />
   );
 
   return question ? (
@@ -67,7 +64,7 @@ export function EnterCodeDialog({ onClose }: Props) {
       closesOnBackdrop={false}
       message={t('join.pairMessage', { count: mapCount })}
       actions={cancelButton}
-      onClose={onClose}
+      onClose={cancelEntry}
     >
       {question.hasSubstitution && (
         <Banner tone="warning" message={t('substitution.mergeMessage')} />
@@ -89,7 +86,7 @@ export function EnterCodeDialog({ onClose }: Props) {
           />
         </>
       }
-      onClose={onClose}
+      onClose={cancelEntry}
     >
       <TextField
         label={t('code.label')}

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  selectMembership,
   selectPairCode,
-  selectSyncStatus,
 } from '@entities/sync-space/model/selectors';
 import { SyncIntroCard } from '@entities/sync-space/ui/SyncIntroCard';
 import { SyncStatusSection } from '@entities/sync-space/ui/SyncStatusSection';
@@ -21,9 +21,14 @@ export function PairingPanel() {
   const { t } = useTranslation('sync');
   const stage = useAppSelector(selectPairingStage);
   const pairCode = useAppSelector(selectPairCode);
-  const { progress } = useAppSelector(selectSyncStatus);
-  const [isEnteringCode, setIsEnteringCode] = useState(false);
-  const openCodeEntry = () => setIsEnteringCode(true);
+  const spaceId = useAppSelector(selectMembership)?.spaceId;
+  const [codeEntry, setCodeEntry] = useState<{ spaceId?: string } | null>(null);
+  const openCodeEntry = () => setCodeEntry({ spaceId });
+
+  // A pairing that the dialog reported as failed can still be recovered.
+  if (codeEntry && spaceId && spaceId !== codeEntry.spaceId) {
+    setCodeEntry(null);
+  }
 
   return (
     <>
@@ -39,7 +44,7 @@ export function PairingPanel() {
       {pairCode && (
         <PairCodeCard pairCode={pairCode} onEnterCode={openCodeEntry} />
       )}
-      {(!pairCode || progress) && <SyncStatusSection />}
+      <SyncStatusSection />
       {(stage === 'unpaired' || stage === 'lapsed') && (
         <Section title={t(`pairing.${stage}Title`)}>
           <YStack gap={10} padding={16}>
@@ -50,9 +55,7 @@ export function PairingPanel() {
           </YStack>
         </Section>
       )}
-      {isEnteringCode && (
-        <EnterCodeDialog onClose={() => setIsEnteringCode(false)} />
-      )}
+      {codeEntry && <EnterCodeDialog onClose={() => setCodeEntry(null)} />}
     </>
   );
 }

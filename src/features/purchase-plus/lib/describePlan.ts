@@ -1,3 +1,5 @@
+import type { TFunction } from 'i18next';
+
 import type { SubscriptionProduct } from '@abstract/entitlement/types';
 import type { OwnedPurchase } from '@entities/entitlement/lib/combinePurchases';
 
@@ -10,12 +12,25 @@ const PLAN_CHANGE_KEYS = {
   annual: 'summary.changesToAnnual',
 } as const;
 
-export function getTrialMessageKey(
-  renewingProduct: SubscriptionProduct | null,
-) {
-  return renewingProduct
-    ? TRIAL_KEYS[renewingProduct]
-    : 'summary.trialCancelled';
+type Trial = {
+  renewingProduct: SubscriptionProduct | null;
+  /** `null` when the plan was not ordered on this installation. */
+  displayPrice: string | null;
+};
+
+/** Says what happens on `date`, when the trial ends, and what it costs. */
+export function describeTrial(
+  t: TFunction<'plus'>,
+  { renewingProduct, displayPrice }: Trial,
+  date: string,
+): string {
+  if (!renewingProduct) {
+    return t('summary.trialCancelled', { date });
+  }
+  const price = displayPrice
+    ? t(`offers.price.${renewingProduct}`, { price: displayPrice })
+    : t('summary.unknownPrice');
+  return t(TRIAL_KEYS[renewingProduct], { date, price });
 }
 
 /** No message quotes a price: a subscriber may pay less than the list price. */
@@ -23,7 +38,11 @@ export function getSubscriptionMessageKey({
   product,
   renewingProduct,
   isPlanKnown,
+  isRenewalUnconfirmed,
 }: OwnedPurchase) {
+  if (isRenewalUnconfirmed) {
+    return 'summary.renewalUnconfirmed';
+  }
   if (!isPlanKnown) {
     return 'summary.unknownPlan';
   }

@@ -38,8 +38,13 @@ export function selectRedundantPlan(state: RootState) {
 
 /** The running trial, unless its end neither charges the user nor ends Plus. */
 export const selectTrial = createSelector(
-  [selectSubscription, selectPlusState, selectEntitlementTime],
-  (subscription, plusState, time) => {
+  [
+    selectSubscription,
+    selectPlusState,
+    selectEntitlementTime,
+    (state: RootState) => selectEntitlementCache(state).orderPrices,
+  ],
+  (subscription, plusState, time, orderPrices) => {
     if (
       !subscription?.trialEndsAt ||
       (plusState === 'lifetime' && !subscription.renewingProduct)
@@ -50,11 +55,14 @@ export const selectTrial = createSelector(
       deriveEntitlement([subscription], time),
       time,
     );
+    const { renewingProduct } = subscription;
     return subscriptionState === 'active'
       ? null
       : {
           endsAt: subscription.trialEndsAt,
-          renewingProduct: subscription.renewingProduct,
+          renewingProduct,
+          displayPrice:
+            (renewingProduct && orderPrices[renewingProduct]) ?? null,
           isEnding: subscriptionState === 'trialEnding',
         };
   },

@@ -4,6 +4,8 @@ import { selectAccount, selectUid } from '@entities/account/model/accountSlice';
 import { updateEntitlementCache } from '@entities/entitlement/model/entitlementCache';
 import {
   selectEntitlementCache,
+  selectHasAccountPlus,
+  selectHasPlus,
   selectStorePurchases,
 } from '@entities/entitlement/model/selectors';
 import type { AppThunk, RootState } from '@shared/lib/store/types';
@@ -44,6 +46,15 @@ export function selectCurrentSubmission(state: RootState) {
     : null;
 }
 
+/** The response that left the signed-in account without this device's Plus. */
+export function selectLinkFailure(state: RootState) {
+  return selectAccount(state) &&
+    selectHasPlus(state) &&
+    !selectHasAccountPlus(state)
+    ? selectCurrentSubmission(state)
+    : null;
+}
+
 /**
  * Resolves to the server's refusal, or to `null` when it accepted the proofs or
  * there are none. Rejects only when the server is unreachable.
@@ -67,19 +78,22 @@ export function sendProofs(
         throw error;
       }
     }
-    dispatch(
-      updateEntitlementCache({ lastSubmission: { key, refusalReason } }),
-    );
+    if (key === selectSubmissionKey(getState())) {
+      dispatch(
+        updateEntitlementCache({ lastSubmission: { key, refusalReason } }),
+      );
+    }
     return refusalReason;
   };
 }
 
 /**
- * Creates the `submitPurchases` dependency. Calls run in sequence and skip
- * proofs that the server already has.
+ * Creates the `submitPurchases` dependency. Consecutive calls for the same user
+ * and purchases run in sequence, and skip proofs that the server already has.
  */
 export function createPurchaseSubmitter(): () => AppThunk<Promise<void>> {
   let lastCall = Promise.resolve();
+  let lastKey: string | null = null;
   return () => (dispatch, getState) => {
     const submitProofs = async () => {
       const submission = selectCurrentSubmission(getState());
@@ -87,7 +101,12 @@ export function createPurchaseSubmitter(): () => AppThunk<Promise<void>> {
         await dispatch(sendProofs(false));
       }
     };
-    lastCall = lastCall.then(submitProofs, submitProofs);
+    const key = selectSubmissionKey(getState());
+    lastCall =
+      key === lastKey
+        ? lastCall.then(submitProofs, submitProofs)
+        : submitProofs();
+    lastKey = key;
     return lastCall;
   };
 }

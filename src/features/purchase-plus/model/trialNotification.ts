@@ -6,11 +6,11 @@ import {
   settingsActions,
 } from '@entities/settings/model/settingsSlice';
 import { formatDate } from '@shared/lib/i18n/formatDate';
-import { i18n } from '@shared/lib/i18n/i18n';
+import { i18n, loadLanguage } from '@shared/lib/i18n/i18n';
 import { resolveLanguage } from '@shared/lib/i18n/languages';
 import type { AppThunk, RootState } from '@shared/lib/store/types';
 
-import { getTrialMessageKey } from '../lib/describePlan';
+import { describeTrial } from '../lib/describePlan';
 import { selectTrial } from './noticeSelectors';
 
 const NOTIFICATION_ID = 'trial-reminder';
@@ -26,7 +26,15 @@ export function selectTrialNotificationKey(state: RootState): string {
 export function updateTrialNotification(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services }) => {
     const { notifications, deviceInfo } = services;
-    const hasPermission = await notifications.hasPermission();
+    const language = resolveLanguage(
+      selectSettings(getState()).language,
+      deviceInfo.getLanguageTags(),
+    );
+    const [hasPermission] = await Promise.all([
+      notifications.hasPermission(),
+      // English is the fallback.
+      loadLanguage(language).catch(() => {}),
+    ]);
     const settings = selectSettings(getState());
     const trial = selectTrial(getState());
     const isNotified =
@@ -38,17 +46,11 @@ export function updateTrialNotification(): AppThunk<Promise<void>> {
       setNotified(null);
       return notifications.cancelNotification(NOTIFICATION_ID);
     }
-    const language = resolveLanguage(
-      settings.language,
-      deviceInfo.getLanguageTags(),
-    );
     const t = i18n.getFixedT(language, 'plus');
     const notification = {
       id: NOTIFICATION_ID,
       title: t('trialReminder.notificationTitle'),
-      body: t(getTrialMessageKey(trial.renewingProduct), {
-        date: formatDate(trial.endsAt, language),
-      }),
+      body: describeTrial(t, trial, formatDate(trial.endsAt, language)),
       channelName: t('trialReminder.channelName'),
     };
     if (!trial.isEnding) {

@@ -7,10 +7,7 @@ import {
 import { useDateFormat } from '@shared/lib/i18n/useDateFormat';
 import { useAppSelector } from '@shared/lib/store/hooks';
 
-import {
-  getSubscriptionMessageKey,
-  getTrialMessageKey,
-} from '../lib/describePlan';
+import { describeTrial, getSubscriptionMessageKey } from '../lib/describePlan';
 import { selectTrial } from './noticeSelectors';
 
 /** Returns the sentence that states the current plan's next date. */
@@ -28,9 +25,7 @@ export function usePlanSummary(): string {
     return t('summary.lifetime');
   }
   if (trial) {
-    return t(getTrialMessageKey(trial.renewingProduct), {
-      date: formatDate(trial.endsAt),
-    });
+    return describeTrial(t, trial, formatDate(trial.endsAt));
   }
   return subscription?.expiresAt
     ? t(getSubscriptionMessageKey(subscription), {

@@ -1,20 +1,22 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { PlusProduct } from '@abstract/entitlement/types';
-import { useAppDispatch } from '@shared/lib/store/hooks';
+import { selectPendingProduct } from '@entities/entitlement/model/selectors';
+import { useAppDispatch, useAppSelector } from '@shared/lib/store/hooks';
 import type { BillingService } from '@shared/services/billing/types';
 import { showToast } from '@shared/ui/showToast';
 
 import type { PlanOption } from '../lib/offerRules';
+import { recordOrder } from './orderThunks';
 import { enableTrialNotification } from './trialNotification';
 
 export function usePurchase(billing: BillingService, onPurchased: () => void) {
   const { t } = useTranslation('plus');
   const dispatch = useAppDispatch();
   const [isPurchasing, setIsPurchasing] = useState(false);
-  const [pendingProduct, setPendingProduct] = useState<PlusProduct | null>(
-    null,
+  // Outlasts the stored order, so that the paywall can detect its approval.
+  const [pendingProduct, setPendingProduct] = useState(
+    useAppSelector(selectPendingProduct),
   );
 
   async function purchaseOption(option: PlanOption) {
@@ -24,6 +26,8 @@ export function usePurchase(billing: BillingService, onPurchased: () => void) {
     setPendingProduct(outcome === 'pending' ? option.product : null);
     if (outcome === null) {
       showToast({ tone: 'error', message: t('purchase.failed') });
+    } else if (outcome !== 'cancelled') {
+      dispatch(recordOrder(option, outcome));
     }
     if (outcome !== 'purchased') {
       return;
@@ -42,5 +46,10 @@ export function usePurchase(billing: BillingService, onPurchased: () => void) {
     }
   }
 
-  return { isPurchasing, pendingProduct, purchaseOption };
+  return {
+    isPurchasing,
+    pendingProduct,
+    purchaseOption,
+    allowNewOrder: () => setPendingProduct(null),
+  };
 }

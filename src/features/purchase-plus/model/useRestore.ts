@@ -39,6 +39,7 @@ export function useRestore() {
     isRestoring,
     isTransferRequired,
     startRestore: () => void runStep(restorePurchases()),
+    startTransfer: () => setIsTransferRequired(true),
     confirmTransfer: () => void runStep(linkPurchases(true)),
     cancelTransfer: () => setIsTransferRequired(false),
   };

@@ -8,53 +8,55 @@ import {
   selectMapSummaries,
 } from '@entities/map/model/librarySlice';
 import { replaceLocalMaps } from '@entities/map/model/spaceThunks';
-import { getDeviceIdentity } from '@entities/sync-space/lib/getDeviceIdentity';
 import {
   clearMembership,
   setMembership,
   switchSpace,
   unregisterDevice,
 } from '@entities/sync-space/model/membershipThunks';
-import { selectMembership } from '@entities/sync-space/model/selectors';
+import { savePendingJoin } from '@entities/sync-space/model/pairingState';
+import {
+  selectDevices,
+  selectMembership,
+  selectNeedsApproval,
+  selectPendingJoin,
+} from '@entities/sync-space/model/selectors';
 import { changeSession } from '@entities/sync-space/model/sessionLock';
 import type { JoinMode } from '@entities/sync-space/model/types';
 import type { AppThunk, RootState } from '@shared/lib/store/types';
 import { getFailureReason } from '@shared/services/firebase/getFailureReason';
 
-import { accountSetupActions } from './accountSetupSlice';
+import { accountSetupActions, type SetupPrompt } from './accountSetupSlice';
+import {
+  countForeignMaps,
+  savePreviousAccountSpace,
+} from './previousAccountSpace';
+import { registerDevice } from './registerDevice';
+import { selectForeignSpace } from './selectors';
 
 const selectHasNoMaps = (state: RootState) =>
   selectLibraryStatus(state) === 'ready' &&
   selectMapSummaries(state).length === 0;
 
-/** `previousIdToken` moves this device's membership to the current sign-in. */
-export function registerDevice(
-  previousIdToken: string | null = null,
-): AppThunk<Promise<DeviceRegistration>> {
-  return async (dispatch, _getState, dependencies) => {
-    const { auth, callFunction } = await dependencies.loadFirebaseClient();
-    if (!auth.currentUser?.isAnonymous) {
-      await dispatch(dependencies.submitPurchases());
-    }
-    return callFunction('registerDevice', {
-      ...(await getDeviceIdentity(dependencies)),
-      previousIdToken,
-    });
-  };
-}
-
 /** Stops sync and signs out without a request. The maps stay. */
-export function clearSession({ wasUnlinked = false } = {}): AppThunk<
-  Promise<void>
-> {
+export function clearSession({
+  wasUnlinked = false,
+  isAccountDeleted = false,
+} = {}): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { loadFirebaseClient }) => {
+    if (!isAccountDeleted) {
+      await dispatch(savePreviousAccountSpace());
+    }
     await dispatch(clearMembership({ wasUnlinked }));
     await signOut((await loadFirebaseClient()).auth);
     await dispatch(saveCurrentUser());
   };
 }
 
-function joinSpace(spaceId: string, mode: JoinMode): AppThunk<Promise<void>> {
+export function joinSpace(
+  spaceId: string,
+  mode: JoinMode,
+): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const previousSpaceId = selectMembership(getState())?.spaceId;
     if (previousSpaceId && previousSpaceId !== spaceId) {
@@ -63,22 +65,30 @@ function joinSpace(spaceId: string, mode: JoinMode): AppThunk<Promise<void>> {
     await dispatch(
       switchSpace(spaceId, mode === 'replace' ? replaceLocalMaps() : null),
     );
+    await dispatch(savePendingJoin(null));
   };
 }
 
-function upgradeSpace(
-  pairSpaceId: string,
-  keepsPairedDevice: boolean,
-): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { deviceId, loadFirebaseClient }) => {
-    const { callFunction } = await loadFirebaseClient();
-    const { spaceId } = await callFunction('upgradeToAccountSpace', {
-      spaceId: pairSpaceId,
-      deviceId,
-      keepsPairedDevice,
-    });
-    await dispatch(switchSpace(spaceId));
-  };
+/** Returns `null` when joining needs no decision. */
+function selectJoinQuestion(
+  state: RootState,
+  { ownerKind, hasMaps }: DeviceRegistration & { spaceId: string },
+  foreignMapCount: number,
+): SetupPrompt['kind'] | null {
+  if (selectHasNoMaps(state)) {
+    return null;
+  }
+  if (ownerKind === 'pair' || !selectAccount(state)) {
+    return selectPendingJoin(state) === 'merge' ? null : 'pair';
+  }
+  if (hasMaps) {
+    return 'join';
+  }
+  return foreignMapCount > 0 ||
+    selectDevices(state).length > 1 ||
+    selectForeignSpace(state)
+    ? 'move'
+    : null;
 }
 
 /** Uses the space that the server named, or asks the user first. */
@@ -91,15 +101,23 @@ export function applyRegistration(
       // The registration changed the `ownerKey`.
       await dispatch(setMembership(currentSpaceId));
     }
-    if (registration.spaceId === null) {
+    if (registration.spaceId === null || selectNeedsApproval(getState())) {
       return;
     }
     const { spaceId, canUpgrade } = registration;
     if (spaceId !== currentSpaceId) {
-      if (selectHasNoMaps(getState())) {
-        await dispatch(joinSpace(spaceId, 'merge'));
+      const foreignMapCount = await dispatch(countForeignMaps(spaceId));
+      const kind = selectJoinQuestion(
+        getState(),
+        registration,
+        foreignMapCount,
+      );
+      if (kind) {
+        dispatch(
+          accountSetupActions.setPrompt({ kind, spaceId, foreignMapCount }),
+        );
       } else {
-        dispatch(accountSetupActions.setPrompt({ kind: 'join', spaceId }));
+        await dispatch(joinSpace(spaceId, 'merge'));
       }
     } else if (canUpgrade) {
       dispatch(accountSetupActions.setPrompt({ kind: 'upgrade', spaceId }));
@@ -107,40 +125,41 @@ export function applyRegistration(
   };
 }
 
-/** Finds or creates the space of the signed-in account. */
+/**
+ * Finds or creates the space of the signed-in account. Resolves to
+ * `plusRequired` when the server grants it none.
+ */
 export function connectAccountSpace() {
-  return changeSession(async (dispatch, getState) => {
+  return changeSession<'plusRequired' | null>(async (dispatch, getState) => {
     if (!selectAccount(getState())) {
-      return;
+      return null;
     }
     try {
-      await dispatch(applyRegistration(await dispatch(registerDevice())));
+      const registration = await dispatch(registerDevice());
+      await dispatch(applyRegistration(registration));
+      return registration.spaceId ? null : 'plusRequired';
     } catch (error) {
       if (getFailureReason(error) !== 'deviceUnlinked') {
         throw error;
       }
       await dispatch(clearSession({ wasUnlinked: true }));
+      return null;
     }
   });
 }
 
-function answerPrompt(task: AppThunk<Promise<void>>) {
-  return changeSession(
-    async dispatch => {
-      await dispatch(task);
-      dispatch(accountSetupActions.setPrompt(null));
-    },
-    { suspendsSync: true },
-  );
-}
-
-export function answerJoinPrompt(spaceId: string, mode: JoinMode) {
-  return answerPrompt(joinSpace(spaceId, mode));
-}
-
-export function answerUpgradePrompt(
-  spaceId: string,
-  keepsPairedDevice: boolean,
-) {
-  return answerPrompt(upgradeSpace(spaceId, keepsPairedDevice));
+/** Joins the space, if any, that a pairing request without a response linked. */
+export function resolvePendingJoin() {
+  return changeSession(async (dispatch, getState) => {
+    if (!selectPendingJoin(getState())) {
+      return;
+    }
+    const registration = await dispatch(registerDevice());
+    const { spaceId } = registration;
+    await dispatch(
+      spaceId && spaceId !== selectMembership(getState())?.spaceId
+        ? applyRegistration(registration)
+        : savePendingJoin(null),
+    );
+  });
 }

@@ -1,7 +1,8 @@
-import { selectAccount } from '@entities/account/model/accountSlice';
+import { selectAccount, selectUid } from '@entities/account/model/accountSlice';
 import { selectHasPlus } from '@entities/entitlement/model/selectors';
 import {
   selectIsSpaceLoading,
+  selectMembership,
   selectSpace,
 } from '@entities/sync-space/model/selectors';
 import type { RootState } from '@shared/lib/store/types';
@@ -14,12 +15,28 @@ export function selectIsInAccountSpace(state: RootState): boolean {
   return account !== null && selectSpace(state)?.accountUid === account.uid;
 }
 
+/** The space of an account that this device is linked to without its sign-in. */
+export function selectForeignSpace(state: RootState) {
+  const space = selectSpace(state);
+  return space?.accountUid && space.accountUid !== selectUid(state)
+    ? space
+    : null;
+}
+
+/** The foreign space, if the signed-in user has not agreed to sync with it. */
+export function selectSpaceIdToApprove(state: RootState): string | null {
+  const account = selectAccount(state);
+  return account && selectMembership(state)?.approvedByUid !== account.uid
+    ? (selectForeignSpace(state)?.id ?? null)
+    : null;
+}
+
 /** True when the user has signed in and has Plus, in either order, but no account space. */
 export function selectNeedsAccountSpace(state: RootState): boolean {
   return (
     selectAccount(state) !== null &&
     selectHasPlus(state) &&
-    !selectIsInAccountSpace(state) &&
+    !selectSpace(state)?.accountUid &&
     !selectIsSpaceLoading(state) &&
     !selectIsSigningIn(state) &&
     !selectSetupPrompt(state)

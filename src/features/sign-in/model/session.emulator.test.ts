@@ -3,6 +3,7 @@ import { disableNetwork } from 'firebase/firestore';
 
 import { selectAccount, selectUid } from '@entities/account/model/accountSlice';
 import {
+  clearMembership,
   saveSpace,
   unregisterDevice,
 } from '@entities/sync-space/model/membershipThunks';
@@ -10,6 +11,7 @@ import {
   selectActiveMembership,
   selectMembership,
   selectPairCode,
+  selectPendingJoin,
   selectWasUnlinked,
 } from '@entities/sync-space/model/selectors';
 import {
@@ -20,8 +22,9 @@ import { createId } from '@shared/lib/createId';
 
 import { createTestDevice } from '../testing/createTestDevice';
 import { selectIsSigningIn, selectSetupPrompt } from './accountSetupSlice';
-import { answerUpgradePrompt } from './accountSpaceThunks';
-import { signOutOfAccount } from './signOutThunks';
+import { resolvePendingJoin } from './accountSpaceThunks';
+import { answerJoinPrompt, answerUpgradePrompt } from './promptThunks';
+import { deleteAccount, signOutOfAccount } from './signOutThunks';
 import { verifySession } from './verifySession';
 
 jest.mock('../../../../dev/firebase/getEmulatorHost', () => ({
@@ -188,4 +191,147 @@ it('does not treat an unreachable server as an unlink', async () => {
     code: 'unavailable',
   });
   expect(device.select(selectMembership).spaceId).toBe(spaceId);
+});
+
+it('signs in again while a cancelled sign-in has no response', async () => {
+  const { device, spaceId } = await createPair();
+  const controller = new AbortController();
+  const { callFunction } = device.client;
+  await new Promise(resolve => {
+    jest
+      .spyOn(device.client, 'callFunction')
+      .mockImplementationOnce((name, request) => {
+        callFunction(name, request).then(resolve);
+        return new Promise(() => {});
+      });
+    device.signIn(createEmail(), controller.signal);
+  });
+  controller.abort();
+
+  const email = createEmail();
+  await device.signIn(email);
+  await device.dispatch(verifySession());
+
+  expect(device.select(selectAccount).email).toBe(email);
+  await expectPaired(device, spaceId);
+});
+
+it('offers no Replace for an account without maps, and asks before a pairing ends', async () => {
+  const email = createEmail();
+  const owner = await createTestDevice({ hasPlus: true });
+  await owner.createMap('Trip');
+  await owner.signIn(email);
+  expect(owner.select(selectSetupPrompt)).toBeNull();
+  const { spaceId } = owner.select(selectMembership);
+
+  const { device } = await createPair();
+  await device.createMap('Garden');
+  await device.signIn(email);
+  expect(device.select(selectSetupPrompt)).toEqual({
+    kind: 'move',
+    spaceId,
+    foreignMapCount: 0,
+  });
+});
+
+describe('a map that the device kept from an account', () => {
+  let device, ownerEmail, otherEmail;
+  beforeEach(async () => {
+    [ownerEmail, otherEmail] = [createEmail(), createEmail()];
+    for (const email of [ownerEmail, otherEmail]) {
+      await (await createTestDevice({ hasPlus: true })).signIn(email);
+    }
+    device = await createTestDevice();
+    await device.signIn(ownerEmail);
+    await device.createMap('Diary', (await device.fetchSpace()).id);
+  });
+
+  it('joins another account only after a prompt', async () => {
+    await device.dispatch(signOutOfAccount({ keepsMaps: true }));
+    await device.signIn(otherEmail);
+
+    expect(device.select(selectMembership)).toBeNull();
+    expect(device.select(selectSetupPrompt)).toMatchObject({
+      kind: 'move',
+      foreignMapCount: 1,
+    });
+  });
+
+  it('needs no prompt after the deletion of that account', async () => {
+    await device.dispatch(deleteAccount(new AbortController().signal));
+    await device.signIn(otherEmail);
+
+    expect(device.select(selectMembership)).not.toBeNull();
+  });
+});
+
+describe('a pairing request without a response', () => {
+  const UNREACHABLE_ERROR = { code: 'functions/internal' };
+  let device, code, spaceId;
+  beforeEach(async () => {
+    const firstDevice = await createTestDevice();
+    await firstDevice.dispatch(createPairCode());
+    ({ code, spaceId } = firstDevice.select(selectPairCode));
+    device = await createTestDevice();
+    await device.createMap('Trip');
+  });
+
+  function dropResponses(responseCount) {
+    const { callFunction } = device.client;
+    device.client.callFunction = async (name, request) => {
+      const response = await callFunction(name, request);
+      return responseCount-- > 0 ? Promise.reject(UNREACHABLE_ERROR) : response;
+    };
+  }
+
+  it('succeeds when the next request has one', async () => {
+    dropResponses(1);
+    await device.dispatch(redeemPairCode(code, 'replace'));
+
+    await expectPaired(device, spaceId);
+  });
+
+  it.each([
+    ['merge', undefined],
+    ['replace', 'pair'],
+  ])(
+    'is resolved later for mode %s with prompt %s',
+    async (mode, expectedKind) => {
+      dropResponses(2);
+      await expect(device.dispatch(redeemPairCode(code, mode))).rejects.toBe(
+        UNREACHABLE_ERROR,
+      );
+      await device.dispatch(resolvePendingJoin());
+
+      expect(device.select(selectSetupPrompt)?.kind).toBe(expectedKind);
+      expect(device.select(selectMembership) !== null).toBe(mode === 'merge');
+    },
+  );
+
+  it('is not repeated when the server never received it', async () => {
+    jest
+      .spyOn(device.client, 'callFunction')
+      .mockRejectedValueOnce(UNREACHABLE_ERROR);
+    await expect(device.dispatch(redeemPairCode(code, 'merge'))).rejects.toBe(
+      UNREACHABLE_ERROR,
+    );
+    await device.dispatch(resolvePendingJoin());
+
+    expect(device.select(selectMembership)).toBeNull();
+    expect(device.select(selectPendingJoin)).toBeNull();
+  });
+
+  it('is found by createPairCode when the device has no record of it', async () => {
+    await device.dispatch(redeemPairCode(code, 'merge'));
+    await device.dispatch(clearMembership());
+
+    await device.dispatch(createPairCode());
+    await device.dispatch(resolvePendingJoin());
+    await device.dispatch(
+      answerJoinPrompt(device.select(selectSetupPrompt).spaceId, 'merge'),
+    );
+
+    await expectPaired(device, spaceId);
+    expect(device.select(selectSetupPrompt)).toBeNull();
+  });
 });

@@ -2,7 +2,7 @@ import { signInAnonymously } from 'firebase/auth';
 
 import { selectAccount } from '@entities/account/model/accountSlice';
 import { selectIsOnline } from '@entities/map/model/librarySlice';
-import { removeLocalMaps } from '@entities/map/model/spaceThunks';
+import { removeSyncedMaps } from '@entities/map/model/spaceThunks';
 import { unregisterDevice } from '@entities/sync-space/model/membershipThunks';
 import { selectMembership } from '@entities/sync-space/model/selectors';
 import { changeSession } from '@entities/sync-space/model/sessionLock';
@@ -13,14 +13,21 @@ import { applyRegistration, clearSession } from './accountSpaceThunks';
 import { selectIsInAccountSpace } from './selectors';
 import { switchUser } from './switchUser';
 
+const UNREGISTER_TIMEOUT_MS = 3000;
+
 /**
- * Sign-out also works offline. The space then still lists this device, whose
- * token is discarded, until another device unlinks it.
+ * Sign-out also works offline and does not wait for a slow server. Without the
+ * request, the space lists this device until another device unlinks it.
  */
 function tryUnregisterDevice(spaceId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     if (selectIsOnline(getState())) {
-      await dispatch(unregisterDevice(spaceId)).catch(() => {});
+      await new Promise<void>(resolve => {
+        const timeoutId = setTimeout(resolve, UNREGISTER_TIMEOUT_MS);
+        dispatch(unregisterDevice(spaceId))
+          .finally(() => clearTimeout(timeoutId))
+          .then(resolve, () => resolve());
+      });
     }
   };
 }
@@ -29,7 +36,7 @@ function tryUnregisterDevice(spaceId: string): AppThunk<Promise<void>> {
  * Signs out a device that does not sync with the account's space, although
  * `registeredSpaceId` may list it. A pairing continues under an anonymous user.
  */
-export function revertSignIn(
+function revertSignIn(
   registeredSpaceId: string | null,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
@@ -59,7 +66,7 @@ export function signOutOfAccount({ keepsMaps }: { keepsMaps: boolean }) {
       await dispatch(tryUnregisterDevice(membership.spaceId));
       await dispatch(clearSession());
       if (!keepsMaps) {
-        await dispatch(removeLocalMaps());
+        await dispatch(removeSyncedMaps(membership.spaceId));
       }
     },
     { suspendsSync: true },
@@ -92,7 +99,7 @@ export function deleteAccount(signal: AbortSignal): AppThunk<Promise<boolean>> {
         async () => {
           const { callFunction } = await loadFirebaseClient();
           await callFunction('deleteAccount', { appleAuthorization });
-          await dispatch(clearSession());
+          await dispatch(clearSession({ isAccountDeleted: true }));
         },
         { suspendsSync: true },
       ),

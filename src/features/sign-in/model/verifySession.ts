@@ -8,13 +8,16 @@ import {
 } from '@entities/sync-space/model/membershipThunks';
 import {
   selectMembership,
+  selectPendingJoin,
   selectSpace,
 } from '@entities/sync-space/model/selectors';
 import { changeSession } from '@entities/sync-space/model/sessionLock';
 import type { AppThunk } from '@shared/lib/store/types';
 import { getFailureReason } from '@shared/services/firebase/getFailureReason';
 
-import { clearSession, registerDevice } from './accountSpaceThunks';
+import { selectRevertedIdToken } from './accountSetupSlice';
+import { clearSession } from './accountSpaceThunks';
+import { registerDevice } from './registerDevice';
 
 /** The deletion of a lapsed space has its own notice, and is not an unlink. */
 function clearRefusedMembership(): AppThunk<Promise<void>> {
@@ -26,16 +29,18 @@ function clearRefusedMembership(): AppThunk<Promise<void>> {
   };
 }
 
-/** A signed-in device that `spaceId` refuses can have an outdated `ownerKey`. */
+/** A refusal can also mean an outdated `ownerKey`, or a fault of the server. */
 function recoverMembership(
   auth: Auth,
   spaceId: string,
 ): AppThunk<Promise<void>> {
-  return async dispatch => {
+  return async (dispatch, getState) => {
     try {
       // For a deleted account, `reload` signs out and rejects.
       await auth.currentUser?.reload();
-      const registration = await dispatch(registerDevice());
+      const registration = await dispatch(
+        registerDevice(selectRevertedIdToken(getState())),
+      );
       await dispatch(
         registration.spaceId === spaceId
           ? setMembership(spaceId)
@@ -45,7 +50,12 @@ function recoverMembership(
       if (auth.currentUser && getFailureReason(error) !== 'deviceUnlinked') {
         throw error;
       }
-      await dispatch(clearSession({ wasUnlinked: true }));
+      await dispatch(
+        clearSession({
+          wasUnlinked: true,
+          isAccountDeleted: !auth.currentUser,
+        }),
+      );
     }
   };
 }
@@ -60,13 +70,16 @@ export function verifySession() {
     await dispatch(saveCurrentUser());
     const spaceId = selectMembership(getState())?.spaceId;
     const user = auth.currentUser;
-    if (!spaceId || (user && (await canReadSpace(firestore, spaceId)))) {
+    // A pending join may have replaced the space; `resolvePendingJoin` decides.
+    if (
+      !spaceId ||
+      (user && selectPendingJoin(getState())) ||
+      (user && (await canReadSpace(firestore, spaceId)))
+    ) {
       return;
     }
     await dispatch(
-      user && !user.isAnonymous
-        ? recoverMembership(auth, spaceId)
-        : clearRefusedMembership(),
+      user ? recoverMembership(auth, spaceId) : clearRefusedMembership(),
     );
   });
 }

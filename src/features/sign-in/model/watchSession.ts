@@ -14,6 +14,7 @@ import {
   selectSyncStatus,
   selectWasUnlinked,
 } from '@entities/sync-space/model/selectors';
+import { syncSpaceActions } from '@entities/sync-space/model/syncSpaceSlice';
 import { i18n } from '@shared/lib/i18n/i18n';
 import type { AppStore, RootState } from '@shared/lib/store/types';
 import { watchSelector } from '@shared/lib/store/watchSelector';
@@ -23,6 +24,8 @@ import { showToast } from '@shared/ui/showToast';
 import { connectAccountSpace } from './accountSpaceThunks';
 import { selectNeedsAccountSpace } from './selectors';
 import { verifySession } from './verifySession';
+import { watchAccountDeletion } from './watchAccountDeletion';
+import { watchPendingJoin } from './watchPendingJoin';
 
 const RESUBSCRIBE_DELAY_MS = 10_000;
 const ACCESS_REFRESH_INTERVAL_MS = 60_000;
@@ -44,10 +47,13 @@ function watchSpace(
       firestore,
       spaceId,
       space => store.dispatch(saveSpace(space)),
-      () => {
-        unsubscribe();
-        timeoutId = setTimeout(subscribe, RESUBSCRIBE_DELAY_MS);
-        void tryVerifySession(store);
+      failure => {
+        store.dispatch(syncSpaceActions.setSpaceFailure(failure));
+        if (failure === 'denied') {
+          unsubscribe();
+          timeoutId = setTimeout(subscribe, RESUBSCRIBE_DELAY_MS);
+          void tryVerifySession(store);
+        }
       },
     );
   }
@@ -119,6 +125,8 @@ export function watchSession(store: AppStore, client: FirebaseClient) {
       },
     ),
     watchUnlink(store),
+    watchPendingJoin(store),
+    watchAccountDeletion(store, client.auth),
     watchSelector(store, selectConnectionTrigger, trigger => {
       if (trigger) {
         connectWithRetryToast(store);

@@ -1,6 +1,7 @@
 import { doc, getDocFromServer } from 'firebase/firestore';
 
 import { accountReducer } from '@entities/account/model/accountSlice';
+import { createMapDriver } from '@entities/map/testing/createMapDriver';
 import { createTestStore } from '@entities/map/testing/createTestStore';
 import { saveSpace } from '@entities/sync-space/model/membershipThunks';
 import { selectMembership } from '@entities/sync-space/model/selectors';
@@ -37,7 +38,7 @@ export async function createTestDevice({ hasPlus = false } = {}) {
     network,
   });
   const proofs = [createLifetimeProof()];
-  const { store } = await createTestStore({
+  const { store, dependencies } = await createTestStore({
     reducers: {
       account: accountReducer,
       accountSetup: accountSetupReducer,
@@ -66,6 +67,14 @@ export async function createTestDevice({ hasPlus = false } = {}) {
     network,
     dispatch: store.dispatch,
     select,
+    /** `spaceId` marks the map as the sync engine would. */
+    async createMap(title, spaceId = null) {
+      const mapId = createMapDriver(() => store).createMap(title);
+      await dependencies.mapRepository.flush();
+      await dependencies.mapRepository.mapStore.updateMap(mapId, storedMap => {
+        storedMap.spaceId = spaceId;
+      });
+    },
     signIn(email, signal = new AbortController().signal) {
       identity.setOptions({ email, behavior: 'accept' });
       return store.dispatch(signIn('google', signal));

@@ -12,6 +12,7 @@ import { useAppSelector } from '@shared/lib/store/hooks';
 import { Banner } from '@shared/ui/Banner';
 import { ListRow } from '@shared/ui/ListRow';
 import { Section } from '@shared/ui/Section';
+import { showToast } from '@shared/ui/showToast';
 
 import { selectSetupPrompt } from '../model/accountSetupSlice';
 import { connectAccountSpace } from '../model/accountSpaceThunks';
@@ -21,13 +22,24 @@ import { selectIsInAccountSpace } from '../model/selectors';
 export function AccountSyncSection() {
   const { t } = useTranslation(['account', 'sync']);
   const navigation = useNavigation();
-  const { sendRequest } = useSessionRequest();
+  const { isPending, sendRequest } = useSessionRequest();
   const isInAccountSpace = useAppSelector(selectIsInAccountSpace);
   const isSpaceLoading = useAppSelector(selectIsSpaceLoading);
   const hasPlus = useAppSelector(selectHasPlus);
   const prompt = useAppSelector(selectSetupPrompt);
   const deviceCount = useAppSelector(selectDevices).length;
 
+  function startSyncing() {
+    sendRequest(connectAccountSpace(), refusal => {
+      if (refusal) {
+        showToast({ message: t(`sync:errors.${refusal}`), tone: 'error' });
+      }
+    });
+  }
+
+  if (prompt?.kind === 'link' || prompt?.kind === 'pair') {
+    return null;
+  }
   if (isSpaceLoading) {
     return <SyncStatusSection />;
   }
@@ -57,7 +69,8 @@ export function AccountSyncSection() {
       message={t('notSyncing.message')}
       action={{
         label: t('notSyncing.action'),
-        onPress: () => sendRequest(connectAccountSpace()),
+        isLoading: isPending,
+        onPress: startSyncing,
       }}
     />
   ) : (

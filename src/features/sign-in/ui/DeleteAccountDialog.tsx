@@ -14,9 +14,10 @@ type Props = { provider: IdentityProvider; onClose: () => void };
 export function DeleteAccountDialog({ provider, onClose }: Props) {
   const { t } = useTranslation('account');
   const { isPending, startRequest } = useAbortableRequest();
-  const { renewingProduct } = useAppSelector(selectEntitlement);
+  const { product, renewingProduct } = useAppSelector(selectEntitlement);
   const paragraphs = [
     t('delete.message'),
+    t(product ? 'delete.purchaseNotice' : 'delete.noPurchaseNotice'),
     renewingProduct && t('delete.subscriptionNotice'),
     provider === 'apple' && t('delete.appleNotice'),
   ];

@@ -8,6 +8,7 @@ import { Spinner } from '@shared/ui/Spinner';
 import { XStack, YStack } from '@shared/ui/Stacks';
 import { Text } from '@shared/ui/Text';
 
+import { selectCanCancelSignIn } from '../model/accountSetupSlice';
 import { signIn } from '../model/signIn';
 import { useAbortableRequest } from '../model/useAbortableRequest';
 import { ProviderButton } from './ProviderButton';
@@ -17,6 +18,7 @@ const PROVIDERS = ['apple', 'google'] as const;
 export function SignInButtons() {
   const { t } = useTranslation(['account', 'common']);
   const isOnline = useAppSelector(selectIsOnline);
+  const canCancel = useAppSelector(selectCanCancelSignIn);
   const { isPending, startRequest, abortRequest } = useAbortableRequest(cause =>
     showToast({ message: t('errors.signInFailed', { cause }), tone: 'error' }),
   );
@@ -32,6 +34,7 @@ export function SignInButtons() {
           <Button
             variant="secondary"
             label={t('common:cancel')}
+            isDisabled={!canCancel}
             minHeight={48}
             onPress={abortRequest}
           />

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { selectIsRenewalUnconfirmed } from '@entities/entitlement/model/selectors';
 import { countLocalOnlyDeletedMaps } from '@entities/map/model/spaceThunks';
 import {
   selectSpaceAccess,
@@ -24,7 +25,11 @@ export function SignOutDialog({ onClose }: Props) {
   const dispatch = useAppDispatch();
   const { isPending, sendRequest } = useSessionRequest();
   const { unsentCount } = useAppSelector(selectSyncStatus);
-  const isLapsed = useAppSelector(selectSpaceAccess) !== 'readWrite';
+  const isLapsed = useAppSelector(
+    state =>
+      selectSpaceAccess(state) !== 'readWrite' &&
+      !selectIsRenewalUnconfirmed(state),
+  );
   // Read once, because the membership ends before the sign-out does.
   const [hasCloudCopy] = useState(useAppSelector(selectIsInAccountSpace));
   const [localOnlyMapCount] = useState(() =>
@@ -52,19 +57,25 @@ export function SignOutDialog({ onClose }: Props) {
       title={t('signOut.title')}
       message={t('signOut.question')}
       actions={
-        <Button variant="ghost" label={t('common:cancel')} onPress={onClose} />
+        !isPending && (
+          <Button
+            variant="ghost"
+            label={t('common:cancel')}
+            onPress={onClose}
+          />
+        )
       }
-      onClose={onClose}
+      onClose={isPending ? null : onClose}
     >
       {unsentCount > 0 && (
         <Banner
-          tone="danger"
+          tone="warning"
           message={t('signOut.unsentWarning', { count: unsentCount })}
         />
       )}
       {localOnlyMapCount > 0 && (
         <Banner
-          tone="danger"
+          tone="warning"
           message={t('signOut.localOnlyWarning', { count: localOnlyMapCount })}
         />
       )}

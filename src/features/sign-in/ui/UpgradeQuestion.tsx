@@ -1,18 +1,19 @@
 import { useTranslation } from 'react-i18next';
 
 import { useOtherDevices } from '@entities/sync-space/model/useOtherDevices';
-import { useSessionRequest } from '@entities/sync-space/model/useSessionRequest';
 import { ChoiceList } from '@entities/sync-space/ui/ChoiceList';
 import { Button } from '@shared/ui/Button';
 import { Text } from '@shared/ui/Text';
 
-import { answerUpgradePrompt } from '../model/accountSpaceThunks';
+import { answerUpgradePrompt } from '../model/promptThunks';
+import type { QuestionProps } from './types';
 
-type Props = { spaceId: string };
-
-export function UpgradeQuestion({ spaceId }: Props) {
+export function UpgradeQuestion({
+  spaceId,
+  isPending,
+  sendRequest,
+}: QuestionProps) {
   const { t } = useTranslation('account');
-  const { isPending, sendRequest } = useSessionRequest();
   const [pairedDevice] = useOtherDevices();
   const upgradeSpace = (keepsPairedDevice: boolean) =>
     sendRequest(answerUpgradePrompt(spaceId, keepsPairedDevice));

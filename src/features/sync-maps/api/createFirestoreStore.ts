@@ -17,16 +17,17 @@ import {
   type Transaction,
 } from 'firebase/firestore/lite';
 
-import { schemaByCollection } from '@abstract/records/schemas';
-import type { CollectionName, RecordEntry } from '@abstract/records/types';
+import type { CollectionName } from '@abstract/records/types';
 import { SPACES_COLLECTION } from '@abstract/spaces/constants';
 import { parseRecordKey } from '@entities/map/api/store/storedMap';
 import type { RecordKey } from '@entities/map/api/store/types';
 import type { FirebaseClient } from '@shared/services/firebase/types';
 
+import { encodeCloudDocument, parseCloudDocuments } from './cloudDocuments';
+import { createFirestoreImageStore } from './createFirestoreImageStore';
 import { awaitResponse, convertFirebaseError } from './firebaseErrors';
 import { getSyncedAt, listenToCollection } from './listenToCollection';
-import { RemoteError, type CloudRecords, type RemoteStore } from './types';
+import { RemoteError, type CloudEntry, type RemoteStore } from './types';
 
 const PAGE_SIZE = 1000;
 
@@ -42,19 +43,6 @@ type Clients = Pick<FirebaseClient, 'auth' | 'firestore'> & {
   liteFirestore: Firestore;
 };
 
-function parseDocuments(
-  name: CollectionName,
-  documents: { id: string; data: () => unknown }[],
-): CloudRecords {
-  return {
-    keys: documents.map(({ id }) => `${name}/${id}` as const),
-    entries: documents.flatMap(document => {
-      const { data } = schemaByCollection[name].safeParse(document.data());
-      return data ? ({ collection: name, record: data } as RecordEntry) : [];
-    }),
-  };
-}
-
 export function createFirestoreStore(
   { auth, firestore, liteFirestore }: Clients,
   spaceId: string,
@@ -66,13 +54,13 @@ export function createFirestoreStore(
   async function readEntries(
     keys: RecordKey[],
     readDocument: DocumentReader,
-  ): Promise<RecordEntry[]> {
+  ): Promise<CloudEntry[]> {
     async function readEntry(key: RecordKey) {
       const [name, id] = parseRecordKey(key);
       const document = await awaitResponse(
         readDocument(doc(liteFirestore, getPath(name), id)),
       );
-      const { entries } = parseDocuments(name, [document]);
+      const { entries } = parseCloudDocuments(name, [document]);
       if (document.exists() && entries.length === 0) {
         throw new RemoteError('refused', `cloud record ${key} is invalid`);
       }
@@ -82,6 +70,8 @@ export function createFirestoreStore(
   }
 
   return {
+    ...createFirestoreImageStore(liteFirestore, spaceId),
+
     async getServerTime() {
       if (!auth.currentUser) {
         throw new RemoteError('denied', 'auth.currentUser is null');
@@ -106,7 +96,7 @@ export function createFirestoreStore(
       );
       for (let page = firstPage; ;) {
         const { docs } = await awaitResponse(getDocs(page));
-        await onPage(parseDocuments(name, docs));
+        await onPage(parseCloudDocuments(name, docs));
         if (docs.length < pageSize) {
           return;
         }
@@ -122,7 +112,7 @@ export function createFirestoreStore(
         pageSize,
         onDocuments: (documents, isComplete) =>
           onSnapshot({
-            ...parseDocuments(name, documents),
+            ...parseCloudDocuments(name, documents),
             latestSyncedAt: Math.max(
               0,
               ...documents.map(document => getSyncedAt(document).toMillis()),
@@ -144,9 +134,10 @@ export function createFirestoreStore(
         const cloudEntries = await readEntries(keys, reference =>
           transaction.get(reference),
         );
-        for (const { collection: name, record } of getWrites(cloudEntries)) {
-          transaction.set(doc(liteFirestore, getPath(name), record.id), {
-            ...record,
+        for (const entry of getWrites(cloudEntries)) {
+          const path = getPath(entry.collection);
+          transaction.set(doc(liteFirestore, path, entry.record.id), {
+            ...encodeCloudDocument(entry),
             syncedAt: serverTimestamp(),
           });
         }

@@ -1,14 +1,28 @@
+import type { Fields } from '@abstract/records/fields/fieldValues';
 import type { CollectionName, RecordEntry } from '@abstract/records/types';
-import type { RecordKey } from '@entities/map/api/store/types';
+import type {
+  FirstUpload,
+  RecordKey,
+  RecordOrigin,
+} from '@entities/map/api/store/types';
 
 /** Rules may call `get()` 20 times per commit, and do so once per document. */
 export const MAX_TRANSACTION_DOCUMENT_COUNT = 20;
 
+export type CloudEntry = RecordEntry & {
+  /** Lets another device from the same previous space find the common base. */
+  origin?: RecordOrigin & { baseValues: Fields };
+  /** Only with a Map record. */
+  firstUpload?: FirstUpload;
+};
+
 export type CloudRecords = {
   /** The records that passed validation. */
-  entries: RecordEntry[];
+  entries: CloudEntry[];
   /** The keys of all documents, valid or not. */
   keys: RecordKey[];
+  /** A document is invalid or has a newer schema, so `entries` lacks content. */
+  hasNewerRecords?: true;
 };
 
 export type CloudSnapshot = CloudRecords & {
@@ -18,13 +32,25 @@ export type CloudSnapshot = CloudRecords & {
   state: 'current' | 'partial' | 'interrupted';
 };
 
+/** A space holds an image once for each map that shows it, so a purge of one map affects no other. */
+export type ImageKey = { mapId: string; imageId: string };
+
+export type RemoteImageStore = {
+  /** Transfers none of the image's bytes. */
+  hasImage: (key: ImageKey) => Promise<boolean>;
+  /** Resolves to a data URI, or to `null` when the space lacks the image. */
+  readImage: (key: ImageKey) => Promise<string | null>;
+  /** Refused when the image exists. */
+  writeImage: (key: ImageKey, dataUri: string) => Promise<void>;
+};
+
 /** The records of one sync space. Every method fails with a `RemoteError`. */
-export type RemoteStore = {
+export type RemoteStore = RemoteImageStore & {
   /** Resolves to a recent server time, in ms, that is not in the future. */
   getServerTime: () => Promise<number>;
   countRecords: (collection: CollectionName) => Promise<number>;
   /** Omits the keys that have no document. */
-  readRecords: (keys: RecordKey[]) => Promise<RecordEntry[]>;
+  readRecords: (keys: RecordKey[]) => Promise<CloudEntry[]>;
   /** Passes the records synced before `beforeTime` to `onPage`, page by page. */
   fetchRecords: (
     collection: CollectionName,
@@ -44,7 +70,7 @@ export type RemoteStore = {
    */
   runTransaction: (
     keys: RecordKey[],
-    getWrites: (cloudEntries: RecordEntry[]) => RecordEntry[],
+    getWrites: (cloudEntries: CloudEntry[]) => CloudEntry[],
   ) => Promise<void>;
 };
 

@@ -12,8 +12,9 @@ import {
 import { createEmitter } from '@shared/lib/createEmitter';
 import { createId } from '@shared/lib/createId';
 
+import { countUnsentRecords } from './countUnsentRecords';
 import { attachMap } from './merge/attachMap';
-import { detachDeletedMaps } from './merge/detachDeletedMaps';
+import { prepareJoin } from './merge/prepareJoin';
 import type {
   MergeContext,
   SessionActivity,
@@ -33,6 +34,8 @@ export class SyncSession {
   isStopped = false;
   /** Unless set, a map whose dropped content is needed again ends the session. */
   isContentDownloadPending = false;
+  /** Server time in ms at the start of the download. */
+  serverTime = 0;
 
   private readonly listener: SessionListener;
   private readonly startTime: number;
@@ -47,6 +50,19 @@ export class SyncSession {
     this.options = options;
     this.listener = listener;
     this.startTime = options.services.clock.getTime();
+    const { mapStore } = options.mapRepository;
+    const needsFullDownload = (mapId: string) =>
+      mapStore.manifests.get(mapId)?.needsFullDownload;
+    const repairedMapIds = [...mapStore.manifests.keys()].filter(
+      needsFullDownload,
+    );
+    this.subscribeToStop(
+      mapStore.subscribe(({ mapId }) => {
+        if (needsFullDownload(mapId) && !repairedMapIds.includes(mapId)) {
+          listener.onExpire();
+        }
+      }),
+    );
   }
 
   stopSession(): void {
@@ -103,7 +119,7 @@ export class SyncSession {
       }
       const { mapStore } = this.options.mapRepository;
       await abandonDownloads(mapStore);
-      await detachDeletedMaps(mapStore, spaceId, this.createMergeContext());
+      await prepareJoin(mapStore, spaceId, this.createMergeContext());
       const state = { spaceId, cursors: null, lastSyncedAt: null };
       await writeSyncState(services.storage, state);
       return state;
@@ -114,6 +130,18 @@ export class SyncSession {
     return this.runInSpace(state =>
       writeSyncState(this.options.services.storage, { ...state, ...patch }),
     );
+  }
+
+  /** Stores `patch`, and advances `lastSyncedAt` unless a record is unsent. */
+  async completeTransfer(patch?: Partial<SyncState>): Promise<void> {
+    const { spaceId, services } = this.options;
+    if (countUnsentRecords(this.listManifests(), spaceId) === 0) {
+      const lastSyncedAt = services.clock.getTime();
+      await this.updateState({ ...patch, lastSyncedAt });
+      this.reportActivity({ lastSyncedAt });
+    } else if (patch) {
+      await this.updateState(patch);
+    }
   }
 
   /** Attaches each of `mapIds` to the space and runs `task`, in one write per map. */
@@ -147,7 +175,8 @@ export class SyncSession {
   private createMergeContext(): MergeContext {
     const { deviceId, mapRepository, services } = this.options;
     const time = services.clock.getTime();
-    return { ...mapRepository, time, deviceId, createId };
+    const { serverTime } = this;
+    return { ...mapRepository, time, serverTime, deviceId, createId };
   }
 
   private runLocked<Result>(

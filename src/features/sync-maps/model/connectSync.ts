@@ -3,6 +3,7 @@ import { selectLibraryStatus } from '@entities/map/model/librarySlice';
 import { resetSyncState } from '@entities/map/model/spaceThunks';
 import {
   selectMembership,
+  selectSpaceFailure,
   selectSyncTarget,
 } from '@entities/sync-space/model/selectors';
 import type { SyncTarget } from '@entities/sync-space/model/types';
@@ -25,6 +26,7 @@ type SyncMessage =
 const IDLE_STATUS: EngineStatus = {
   phase: 'idle',
   lastSyncedAt: null,
+  hasNewerRecords: false,
   progress: null,
 };
 
@@ -34,7 +36,7 @@ export function connectSync(
   dependencies: AppDependencies,
   loadRemoteStore: (spaceId: string) => Promise<RemoteStore>,
 ): void {
-  const { services, mapRepository } = dependencies;
+  const { services, imageStore, mapRepository } = dependencies;
   const channel = services.tabs.openChannel<SyncMessage>('sync-engine');
   let engine: SyncEngine | null = null;
   let status = IDLE_STATUS;
@@ -86,10 +88,14 @@ export function connectSync(
   });
   channel.postMessage({ type: 'requestStatus' });
 
-  const refreshUnsentCount = () => reportStatus(status);
-  mapRepository.mapStore.subscribe(refreshUnsentCount);
-  watchSelector(store, selectLibraryStatus, refreshUnsentCount);
-  watchSelector(store, selectMembership, refreshUnsentCount);
+  const refreshStatus = () => reportStatus(status);
+  mapRepository.mapStore.subscribe(refreshStatus);
+  imageStore.subscribe(refreshStatus);
+  // Without the index, every queued image counts as unsent.
+  imageStore.loadIndex().then(refreshStatus, () => {});
+  watchSelector(store, selectLibraryStatus, refreshStatus);
+  watchSelector(store, selectMembership, refreshStatus);
+  watchSelector(store, selectSpaceFailure, refreshStatus);
 
   void services.tabs.waitForLeadership().then(() => {
     watchSelector(store, selectSyncTarget, restartEngine);

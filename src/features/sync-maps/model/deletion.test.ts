@@ -1,14 +1,17 @@
 import { DAY_MS } from '@abstract/entitlement/constants';
 import { collapseNode } from '@entities/map/model/commands/collapseCommands';
+import { setMapStyle } from '@entities/map/model/commands/mapCommands';
 import { deleteNode } from '@entities/map/model/commands/nodeCommands';
 import {
   deleteMap,
   purgeMap,
+  renameMap,
   restoreMap,
 } from '@entities/map/model/libraryThunks';
 
+import { createMemorySpace } from '../testing/createMemorySpace';
 import { createSyncedPair } from '../testing/createSyncedPair';
-import { waitForSync } from '../testing/createTestDevice';
+import { createTestDevice, waitForSync } from '../testing/createTestDevice';
 
 let space, first, second, mapId, editOffline, getNotations;
 beforeEach(async () => {
@@ -69,15 +72,17 @@ it.each([
   },
 );
 
-it('closes a map that is purged while an edit of its title is unsaved', async () => {
-  let faultCount = 1;
-  second.getStorage().getWriteFault = () =>
-    faultCount-- > 0 ? 'before' : null;
+it('names the copy of an open map that is purged while an edit of its title is unsaved', async () => {
+  second.getStorage().getWriteFault = () => 'before';
   second.setText('Trip', 'Tour');
+  await second.getRepository().flush();
+  second.getStorage().getWriteFault = () => null;
   await first.dispatch(purgeMap(mapId));
   await waitForSync();
 
   expect(second.getDocument()).toBeNull();
+  await second.openMap(second.getState().openMap.replacementMapId ?? mapId);
+  expect(second.getNotation()).toBe('Tour(X Y Z)');
   expect([first.listTitles(), second.listTitles()]).toEqual([
     ['Tour'],
     ['Tour'],
@@ -158,6 +163,82 @@ it('removes an unedited map that expired during an absence', async () => {
   );
 });
 
+it('completes an expired map that a joining device uploads again', async () => {
+  second.joinSpace(createMemorySpace());
+  first.addNode('X', 'Visa');
+  await first.dispatch(deleteMap(mapId));
+  for (const dayCount of [15, 16]) {
+    await skipDays(dayCount);
+    first.joinSpace(space);
+  }
+  await waitForSync();
+  expect(space.listEntries()).toEqual([]);
+
+  second.joinSpace(space);
+  await expectMap('Trip(X(Visa) Y Z)');
+});
+
+it('does not repeat an expired purge on the copy of a joining device', async () => {
+  second.joinSpace(createMemorySpace());
+  await first.dispatch(purgeMap(mapId));
+  await skipDays(31);
+  first.setOnline(false);
+  second.joinSpace(space);
+  await waitForSync();
+
+  first.setOnline(true);
+  await expectMap('Trip(X Y Z)');
+});
+
+it.each([1, 2])(
+  'keeps the records of an unlinked device when schema %i uploads an expired map again',
+  async schemaVersion => {
+    const third = await createTestDevice();
+    third.connection.schemaVersion = schemaVersion;
+    for (const joinedSpace of [space, createMemorySpace()]) {
+      third.joinSpace(joinedSpace);
+      await waitForSync();
+    }
+    second.addNode('X', 'Visa');
+    await waitForSync();
+    await second.leaveSpace();
+    await first.dispatch(deleteMap(mapId));
+    await skipDays(31);
+    first.setOnline(false);
+    for (const device of [third, second]) {
+      device.joinSpace(space);
+      await waitForSync();
+    }
+
+    first.setOnline(true);
+    await expectMap('Trip(X(Visa) Y Z)');
+  },
+);
+
+it.each([
+  ['stays deleted when its earlier text arrives', 'X', []],
+  ['is restored by text typed after the deletion', 'Visa', ['Trip']],
+])('a map deleted while loading %s', async (_name, text, expectedTitles) => {
+  first.clockOffset = DAY_MS;
+  first.runCommand(setMapStyle({ layout: 'down' }));
+  await waitForSync();
+  const third = await createTestDevice();
+  third.joinSpace(space);
+  while (third.getRepository().listSummaries().length === 0) {
+    await jest.advanceTimersByTimeAsync(1);
+  }
+  third.setOnline(false);
+  expect(third.getRepository().listSummaries()[0].isLoading).toBe(true);
+  await third.dispatch(deleteMap(mapId));
+  await waitForSync();
+  second.setText('X', text);
+  await waitForSync();
+  third.setOnline(true);
+  await waitForSync();
+
+  expect(second.listTitles()).toEqual(expectedTitles);
+});
+
 it('never purges a queued tombstone', async () => {
   first.setOnline(false);
   first.runCommand(deleteNode(first.getId('X')));
@@ -173,11 +254,25 @@ it('downloads a map again that is restored after it expired on this device', asy
   await skipDays(28);
   await first.restartApp();
   await waitForSync();
-  first.clockOffset = 3 * DAY_MS;
-  await first.restartApp();
-  await waitForSync();
+  for (const dayCount of [3, 5]) {
+    first.clockOffset = dayCount * DAY_MS;
+    await first.restartApp();
+    await waitForSync();
+  }
   expect(first.listDeletedTitles()).toEqual([]);
 
   await second.dispatch(restoreMap(mapId));
   await expectMap('Trip(X Y Z)');
+});
+
+it('keeps a map that was renamed before an unsent deletion', async () => {
+  await editOffline([
+    () => first.dispatch(renameMap(mapId, 'Kyoto')),
+    () => second.dispatch(deleteMap(mapId)),
+  ]);
+
+  expect([first.listTitles(), second.listTitles()]).toEqual([
+    ['Kyoto'],
+    ['Kyoto'],
+  ]);
 });

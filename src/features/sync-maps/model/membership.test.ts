@@ -1,3 +1,5 @@
+import { DAY_MS } from '@abstract/entitlement/constants';
+import { compareStrings } from '@abstract/records/versions';
 import { addDecoration } from '@entities/map/model/commands/decorationCommands';
 import { setMapStyle } from '@entities/map/model/commands/mapCommands';
 import { deleteNode } from '@entities/map/model/commands/nodeCommands';
@@ -9,9 +11,10 @@ import {
 } from '@entities/map/model/libraryThunks';
 import {
   detectPlusContent,
-  removeLocalMaps,
+  removeSyncedMaps,
   replaceLocalMaps,
 } from '@entities/map/model/spaceThunks';
+import { seedGlobalRandom } from '@shared/lib/testing/seedGlobalRandom';
 
 import { createMemorySpace } from '../testing/createMemorySpace';
 import { createSyncedPair } from '../testing/createSyncedPair';
@@ -80,6 +83,63 @@ it('adds no note for text that an unlinked device replaced', async () => {
   expect(getNotations()).toEqual(['Trip(Hotel Y)', 'Trip(Hotel Y)']);
 });
 
+it('keeps text whose author replaced its copy and typed in another', async () => {
+  const third = await createTestDevice();
+  const newSpace = createMemorySpace();
+  for (const joinedSpace of [space, newSpace]) {
+    third.joinSpace(joinedSpace);
+    await waitForSync();
+  }
+  first.setText('X', 'Visa');
+  await waitForSync();
+  await first.leaveSpace();
+  await first.dispatch(replaceLocalMaps());
+  first.joinSpace(newSpace);
+  await waitForSync();
+  await first.openMap(mapId);
+  first.setText('X', 'Hotel');
+  await waitForSync();
+  second.joinSpace(newSpace);
+  await waitForSync();
+
+  expect(getNotations()).toEqual([
+    'Trip(Hotel[Visa] Y)',
+    'Trip(Hotel[Visa] Y)',
+  ]);
+});
+
+it('adds no note for its own text that the first uploader replaced in a new space', async () => {
+  const newSpace = createMemorySpace();
+  first.joinSpace(newSpace);
+  await waitForSync();
+  first.setText('X', 'Hotel');
+  await waitForSync();
+  second.joinSpace(newSpace);
+  await waitForSync();
+
+  expect(getNotations()).toEqual(['Trip(Hotel Y)', 'Trip(Hotel Y)']);
+});
+
+it('orders two origins with equal updatedAt by device id', async () => {
+  const [loser, winner] = [first, second].sort((left, right) =>
+    compareStrings(left.getDeviceId(), right.getDeviceId()),
+  );
+  winner.setOnline(false);
+  loser.setText('X', 'Hotel');
+  winner.setText('X', 'Visa');
+  await waitForSync();
+  const newSpace = createMemorySpace();
+  loser.joinSpace(newSpace);
+  winner.setOnline(true);
+  await waitForSync();
+  const expectedNotation = winner.getNotation();
+  winner.joinSpace(newSpace);
+  await waitForSync();
+
+  expect(expectedNotation).toContain('Visa');
+  expect(getNotations()).toEqual([expectedNotation, expectedNotation]);
+});
+
 describe.each([
   ['the same', () => space],
   ['a new', createMemorySpace],
@@ -106,11 +166,53 @@ describe.each([
       expect(first.listDeletedTitles()).toEqual(expectedDeletedTitles);
     },
   );
+
+  it.each([
+    ['deleted', 0, deleteMap],
+    ['deleted', 31, deleteMap],
+    ['purged', 0, purgeMap],
+    ['purged', 31, purgeMap],
+  ])(
+    'keeps its copy of a map that was %s %i days ago',
+    async (_name, dayCount, removeMap) => {
+      await second.leaveSpace();
+      await first.dispatch(removeMap(mapId));
+      await waitForSync();
+      jest.setSystemTime(Date.now() + dayCount * DAY_MS);
+      space.purgeTombstones();
+      const joinedSpace = getSpace();
+      for (const device of [first, second]) {
+        device.joinSpace(joinedSpace);
+        await waitForSync();
+      }
+      await Promise.all([first.openMap(), second.openMap()]);
+
+      expect([...first.listTitles(), ...second.listTitles()]).toEqual([
+        'Trip',
+        'Trip',
+      ]);
+      expect(getNotations()).toEqual(['Trip(X Y)', 'Trip(X Y)']);
+    },
+  );
+});
+
+it('keeps the maps with unacknowledged edits at sign-out', async () => {
+  second.setOnline(false);
+  second.setText('X', 'Visa');
+  second.createMap('Exam');
+  await second.leaveSpace();
+  await second.dispatch(removeSyncedMaps(space.id));
+  expect(second.listTitles()).toEqual(['Exam', 'Trip']);
+
+  second.setOnline(true);
+  second.joinSpace(space);
+  await waitForSync();
+  expect(first.getNotation()).toBe('Trip(Visa Y)');
 });
 
 it('removes maps at sign-out without deleting them elsewhere, and downloads them again', async () => {
   await second.leaveSpace();
-  await second.dispatch(removeLocalMaps());
+  await second.dispatch(removeSyncedMaps(space.id));
   expect([...second.getStorage().values.values()].join()).not.toContain('Trip');
 
   second.joinSpace(space);
@@ -137,6 +239,32 @@ it.each([
       'Trip(Remote Lapsed)',
       'Trip(Remote Lapsed)',
     ]);
+  },
+);
+
+it.each([
+  [deleteMap, deleteMap],
+  [deleteMap, purgeMap],
+  [purgeMap, deleteMap],
+])(
+  'leaves a map deleted after %p and %p during a lapse',
+  async (...removals) => {
+    for (let seed = 1; seed <= 10; seed++) {
+      ({ space, first, second, mapId } = await createSyncedPair('Trip(X Y)'));
+      const { getInteger } = seedGlobalRandom(100 + seed);
+      const devices = [first, second];
+      for (const [index, device] of devices.entries()) {
+        device.connection.getLatency = () => 1 + getInteger(300);
+        device.joinSpace(space, { access: 'readOnly' });
+        Array.from({ length: 3 * seed }, () => device.addNode('X', 'Lapsed'));
+        await device.dispatch(removals[index](mapId));
+        await waitForSync();
+      }
+      devices.forEach(device => device.joinSpace(space));
+      await waitForSync();
+
+      expect([...first.listTitles(), ...second.listTitles()]).toEqual([]);
+    }
   },
 );
 

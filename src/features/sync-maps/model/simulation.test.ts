@@ -2,7 +2,6 @@ import { buildTree } from '@entities/map/lib/buildTree';
 import { selectMapSummaries } from '@entities/map/model/librarySlice';
 import { seedGlobalRandom } from '@shared/lib/testing/seedGlobalRandom';
 
-import { listWords } from '../testing/createTextOracle';
 import { runSimulation } from '../testing/runSimulation';
 
 const FIRST_SEED = Number(process.env.SYNC_FIRST_SEED ?? 1);
@@ -30,11 +29,11 @@ function describeTree(document) {
   };
 }
 
-/** Returns the number of words that had to survive. */
+/** Returns the numbers of maps, words and values that had to survive. */
 async function checkSeed(seed) {
   const random = seedGlobalRandom(seed);
   jest.useFakeTimers({ now: Date.UTC(2027, 0, 1) });
-  const { devices, expectedWords } = await runSimulation(random);
+  const { devices, oracle } = await runSimulation(random);
 
   const expectedMaps = await readLiveMaps(devices[0]);
   for (const device of devices) {
@@ -42,37 +41,37 @@ async function checkSeed(seed) {
       'synced',
       0,
     ]);
-    expect(
-      selectMapSummaries(device.getState()).filter(map => map.isLoading),
-    ).toEqual([]);
     expect((await readLiveMaps(device)).map(describeTree)).toEqual(
       expectedMaps.map(describeTree),
     );
   }
-  const words = expectedMaps.flatMap(listWords);
-  expect({
-    lostWords: expectedWords.filter(word => !words.includes(word)),
-  }).toEqual({ lostWords: [] });
   // An idle engine has no timer, so nothing is being retried.
   expect(jest.getTimerCount()).toBe(0);
-  return expectedWords.length;
+  return oracle.checkDocuments(
+    expectedMaps,
+    devices.flatMap(device => selectMapSummaries(device.getState())),
+  );
 }
 
 it(
-  `converges and loses no text for ${SEED_COUNT} seeds`,
+  `converges and loses nothing for ${SEED_COUNT} seeds`,
   async () => {
     const failures = [];
-    let checkedWordCount = 0;
+    const results = [];
     for (let seed = FIRST_SEED; seed < FIRST_SEED + SEED_COUNT; seed++) {
       try {
-        checkedWordCount += await checkSeed(seed);
+        results.push(await checkSeed(seed));
       } catch (error) {
         failures.push(`seed ${seed}: ${error.message}`);
       }
     }
 
     expect(failures).toEqual([]);
-    expect(checkedWordCount / SEED_COUNT).toBeGreaterThan(10);
+    const computeMean = name =>
+      results.reduce((sum, result) => sum + result[name], 0) / SEED_COUNT;
+    expect(computeMean('mapCount')).toBeGreaterThan(1);
+    expect(computeMean('wordCount')).toBeGreaterThan(10);
+    expect(computeMean('valueCount')).toBeGreaterThan(3);
   },
   60_000 + SEED_COUNT * 2000,
 );

@@ -1,12 +1,13 @@
+import { RECORD_SCHEMA_VERSION } from '@abstract/records/versions';
 import { readSyncState } from '@entities/map/api/syncState';
 import type { SyncStatus } from '@entities/sync-space/model/types';
 import { createRetryTimer } from '@shared/lib/createRetryTimer';
 
-import { getErrorReason } from '../api/types';
-import { startDownload } from './download/startDownload';
+import { getErrorReason, RemoteError } from '../api/types';
+import { MAX_RETRY_DELAY_MS } from './constants';
+import { createStallMonitor } from './createStallMonitor';
 import { SyncSession } from './SyncSession';
 import type { SessionActivity, SyncOptions } from './types';
-import { MAX_RETRY_DELAY_MS, startUpload } from './upload/startUpload';
 
 /** A transfer of fewer records ends before a progress bar could be read. */
 const MIN_PROGRESS_RECORD_COUNT = 100;
@@ -22,10 +23,11 @@ const STOPPED_ACTIVITY = {
   isDownloaded: false,
   isUploading: false,
   isInterrupted: false,
+  imagePhase: 'synced' as const,
   progress: null,
 };
 
-export type EngineStatus = Omit<SyncStatus, 'unsentCount'>;
+export type EngineStatus = Omit<SyncStatus, 'unsentCount' | 'hasArrivingMaps'>;
 
 export type SyncEngine = {
   /** Reconnects at once, without waiting for the backoff. */
@@ -40,6 +42,13 @@ export function startSyncEngine(
 ): SyncEngine {
   const { access, spaceId, services } = options;
   const retryTimer = createRetryTimer(restartSession, MAX_RETRY_DELAY_MS);
+  const stallMonitor = createStallMonitor({
+    onStall: () => publishStatus('offline'),
+    onTimeout: timeoutMs =>
+      session?.reportError(
+        new RemoteError('unreachable', `no progress for ${timeoutMs} ms`),
+      ),
+  });
   let session: SyncSession | null = null;
   let isOnline = true;
   let isStopped = false;
@@ -47,6 +56,7 @@ export function startSyncEngine(
     ...STOPPED_ACTIVITY,
     failure: null,
     lastSyncedAt: null,
+    hasNewerRecords: false,
   };
 
   function getPhase(): SyncStatus['phase'] {
@@ -60,8 +70,21 @@ export function startSyncEngine(
       return PHASE_BY_FAILURE[activity.failure];
     }
     return activity.isDownloaded && !activity.isUploading
-      ? 'synced'
+      ? activity.imagePhase
       : 'syncing';
+  }
+
+  function publishStatus(phase: SyncStatus['phase']): void {
+    const { lastSyncedAt, hasNewerRecords, progress } = activity;
+    if (!isStopped) {
+      const isLarge = (progress?.totalCount ?? 0) >= MIN_PROGRESS_RECORD_COUNT;
+      onStatus({
+        phase,
+        lastSyncedAt,
+        hasNewerRecords,
+        progress: isLarge ? progress : null,
+      });
+    }
   }
 
   function updateActivity(patch: Partial<SessionActivity>): void {
@@ -75,32 +98,37 @@ export function startSyncEngine(
       return retrySync();
     }
     activity = { ...activity, ...patch };
-    const { lastSyncedAt, progress } = activity;
+    const { isDownloaded, isUploading, isInterrupted } = activity;
     const phase = getPhase();
     if (phase === 'synced') {
       retryTimer.reset();
+      stallMonitor.resetTimeout();
     }
-    if (!isStopped) {
-      const isLarge = (progress?.totalCount ?? 0) >= MIN_PROGRESS_RECORD_COUNT;
-      onStatus({ phase, lastSyncedAt, progress: isLarge ? progress : null });
-    }
+    stallMonitor.reportProgress(
+      session !== null && !isInterrupted && (!isDownloaded || isUploading),
+    );
+    publishStatus(phase);
   }
 
   async function runSession(currentSession: SyncSession): Promise<void> {
-    const [remoteStore] = await Promise.all([
+    const [transfers, remoteStore] = await Promise.all([
+      import('./transfers'),
       options.loadRemoteStore(),
       options.mapRepository.loadSummaries(),
+      options.imageStore.loadIndex(),
     ]);
-    await startDownload(currentSession, remoteStore);
+    await transfers.startDownload(currentSession, remoteStore);
     currentSession.reportActivity({ progress: null });
     if (access === 'readWrite') {
-      startUpload(currentSession, remoteStore);
+      transfers.startUpload(currentSession, remoteStore);
     }
+    transfers.startImageTransfers(currentSession, remoteStore);
     currentSession.reportActivity({ isDownloaded: true, failure: null });
   }
 
   function stopSession(): void {
     retryTimer.cancel();
+    stallMonitor.reportProgress(false);
     session?.stopSession();
     session = null;
   }
@@ -121,6 +149,7 @@ export function startSyncEngine(
           });
         },
       });
+      stallMonitor.reportProgress(true);
       runSession(session).catch(session.reportError);
     }
   }
@@ -136,6 +165,9 @@ export function startSyncEngine(
       if (state?.spaceId === spaceId) {
         updateActivity({
           lastSyncedAt: activity.lastSyncedAt ?? state.lastSyncedAt,
+          hasNewerRecords:
+            !!state.hasNewerRecords &&
+            state.schemaVersion === RECORD_SCHEMA_VERSION,
         });
       }
     },

@@ -1,3 +1,4 @@
+import type { ImageStore } from '@entities/map/api/images/createImageStore';
 import type { MapRepository } from '@entities/map/api/types';
 import type { WriteContext } from '@entities/map/model/commands/types';
 import type {
@@ -15,6 +16,7 @@ export type SyncOptions = {
   spaceId: string;
   access: SpaceAccess;
   deviceId: string;
+  imageStore: ImageStore;
   mapRepository: MapRepository;
   services: Pick<Services, 'clock' | 'network' | 'storage' | 'tabs'>;
   loadRemoteStore: () => Promise<RemoteStore>;
@@ -22,7 +24,10 @@ export type SyncOptions = {
 };
 
 export type MergeContext = WriteContext &
-  Pick<MapRepository, 'addDocument' | 'listPendingChanges'>;
+  Pick<MapRepository, 'addDocument' | 'listPendingEdits'> & {
+    /** Server time in ms at the start of the session. */
+    serverTime: number;
+  };
 
 export type SessionActivity = {
   /** The changes that the space had when the session started are stored. */
@@ -30,9 +35,12 @@ export type SessionActivity = {
   isUploading: boolean;
   /** A listener has lost its connection, which the SDK restores by itself. */
   isInterrupted: boolean;
+  /** The phase of the engine once the records are synced. */
+  imagePhase: 'synced' | 'syncing' | 'retrying';
   progress: SyncProgress | null;
   failure: RemoteErrorReason | null;
   lastSyncedAt: number | null;
+  hasNewerRecords: boolean;
 };
 
 export type SessionListener = {

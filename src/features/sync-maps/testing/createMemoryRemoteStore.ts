@@ -1,3 +1,4 @@
+import { RECORD_SCHEMA_VERSION } from '@abstract/records/versions';
 import { getRecordKey } from '@entities/map/api/store/storedMap';
 import { createEmitter } from '@shared/lib/createEmitter';
 
@@ -6,6 +7,9 @@ import {
   RemoteError,
   type RemoteStore,
 } from '../api/types';
+import { stripToSchema1 } from './format1Device';
+
+const formatImageKey = ({ mapId, imageId }) => `${mapId}.${imageId}`;
 
 /** The link between one device and the server. Tests replace its functions. */
 export function createConnection() {
@@ -13,10 +17,14 @@ export function createConnection() {
   const connection = {
     isConnected: true,
     isAuthorized: true,
+    /** The schema of the build at this end. */
+    schemaVersion: RECORD_SCHEMA_VERSION,
     /** Milliseconds subtracted from `syncedAt`, which imitates a slow commit. */
     commitLag: 0,
     getLatency: () => 10,
     shouldDropResponse: () => false,
+    /** Awaited before an image is written. */
+    sendImage: async () => {},
     subscribe: emitter.subscribe,
     setConnected(isConnected: boolean) {
       connection.isConnected = isConnected;
@@ -26,16 +34,26 @@ export function createConnection() {
   return connection;
 }
 
-const getRecords = documents => ({
-  entries: documents.map(({ entry }) => entry),
-  keys: documents.map(({ entry }) => getRecordKey(entry)),
-});
-
 export function createMemoryRemoteStore(
   space,
   connection = createConnection(),
   pageSize = 50,
 ): RemoteStore {
+  const { schemaVersion } = connection;
+  const convertEntry = schemaVersion === 1 ? stripToSchema1 : entry => entry;
+  const getEntries = documents =>
+    documents.flatMap(document =>
+      document ? convertEntry(document.entry) : [],
+    );
+  const getRecords = documents => ({
+    entries: getEntries(documents),
+    keys: documents.map(({ entry }) => getRecordKey(entry)),
+    ...(documents.some(
+      document =>
+        document.schemaVersion > Math.max(schemaVersion, RECORD_SCHEMA_VERSION),
+    ) && { hasNewerRecords: true }),
+  });
+
   async function transmitMessage() {
     await new Promise(resolve => setTimeout(resolve, connection.getLatency()));
     if (!connection.isConnected) {
@@ -63,6 +81,19 @@ export function createMemoryRemoteStore(
   return {
     getServerTime: () => transmitMessage().then(() => Date.now()),
 
+    hasImage: key =>
+      sendRead().then(() => space.images.has(formatImageKey(key))),
+    readImage: key =>
+      sendRead().then(() => space.images.get(formatImageKey(key)) ?? null),
+    async writeImage(key, dataUri) {
+      await connection.sendImage();
+      await transmitMessage();
+      if (space.images.has(formatImageKey(key))) {
+        throw new RemoteError('refused', `imageId ${key.imageId} exists`);
+      }
+      space.images.set(formatImageKey(key), dataUri);
+    },
+
     async countRecords(collection) {
       await sendRead();
       return queryDocuments(collection, () => true).length;
@@ -71,9 +102,7 @@ export function createMemoryRemoteStore(
     async readRecords(keys) {
       await sendRead();
       space.readCount += keys.length;
-      const entries = keys.flatMap(
-        key => space.documents.get(key)?.entry ?? [],
-      );
+      const entries = getEntries(keys.map(key => space.documents.get(key)));
       return transmitMessage().then(() => entries);
     },
 
@@ -143,9 +172,12 @@ export function createMemoryRemoteStore(
       await sendRead();
       const readDocuments = keys.map(key => space.documents.get(key));
       space.readCount += keys.length;
-      const entries = getWrites(
-        readDocuments.flatMap(document => document?.entry ?? []),
-      );
+      const writes = getWrites(getEntries(readDocuments));
+      if (schemaVersion === 1) {
+        // Schema 1 has no `firstUpload`, so its engine must not acknowledge one.
+        writes.forEach(entry => delete entry.firstUpload);
+      }
+      const entries = writes.map(convertEntry);
       const requestTime = performance.now();
       await transmitMessage();
       const documentCount = new Set([...keys, ...entries.map(getRecordKey)])
@@ -169,6 +201,7 @@ export function createMemoryRemoteStore(
       space.commitEntries(
         entries,
         Date.now() - (performance.now() - requestTime) - connection.commitLag,
+        { schemaVersion, connection },
       );
       await transmitMessage();
       if (connection.shouldDropResponse()) {

@@ -2,7 +2,10 @@ import { DAY_MS } from '@abstract/entitlement/constants';
 import { TOMBSTONE_RETENTION_DAYS } from '@abstract/records/limits';
 import { schemaByCollection } from '@abstract/records/schemas';
 import type { RecordEntry } from '@abstract/records/types';
-import { compareVersions } from '@abstract/records/versions';
+import {
+  compareVersions,
+  RECORD_SCHEMA_VERSION,
+} from '@abstract/records/versions';
 import { getRecordKey } from '@entities/map/api/store/storedMap';
 import { isPlusEntry } from '@entities/map/lib/isPlusEntry';
 import { createEmitter } from '@shared/lib/createEmitter';
@@ -12,12 +15,14 @@ import { RemoteError } from '../api/types';
 
 /** The server side of a space: its documents, its rules and its scheduled purge. */
 export function createMemorySpace() {
-  const documents = new Map<string, { entry: RecordEntry; syncedAt: number }>();
+  const documents = new Map();
   const commitEmitter = createEmitter<RecordEntry[]>();
 
-  function isAllowed(entry) {
-    const stored = documents.get(getRecordKey(entry))?.entry.record;
+  function isAllowed(entry, schemaVersion) {
+    const document = documents.get(getRecordKey(entry));
+    const stored = document?.entry.record;
     return (
+      schemaVersion >= (document?.schemaVersion ?? 1) &&
       schemaByCollection[entry.collection].safeParse(entry.record).success &&
       (space.allowsPlusContent || !isPlusEntry(entry)) &&
       (!stored || compareVersions(entry.record, stored) >= 0) &&
@@ -28,14 +33,21 @@ export function createMemorySpace() {
   const space = {
     id: createId(),
     documents,
+    images: new Map(),
     allowsPlusContent: false,
     readCount: 0,
     writeCount: 0,
     subscribeToCommits: commitEmitter.subscribe,
     listEntries: () => [...documents.values()].map(({ entry }) => entry),
 
-    commitEntries(entries: RecordEntry[], syncedAt: number) {
-      const refusedEntry = entries.find(entry => !isAllowed(entry));
+    commitEntries(
+      entries: RecordEntry[],
+      syncedAt: number,
+      { schemaVersion = RECORD_SCHEMA_VERSION, connection } = {},
+    ) {
+      const refusedEntry = entries.find(
+        entry => !isAllowed(entry, schemaVersion),
+      );
       if (refusedEntry) {
         throw new RemoteError(
           'refused',
@@ -43,7 +55,12 @@ export function createMemorySpace() {
         );
       }
       entries.forEach(entry =>
-        documents.set(getRecordKey(entry), { entry, syncedAt }),
+        documents.set(getRecordKey(entry), {
+          entry,
+          syncedAt,
+          schemaVersion,
+          connection,
+        }),
       );
       space.writeCount += entries.length;
       commitEmitter.emit(entries);

@@ -1,3 +1,5 @@
+import { RECORD_SCHEMA_VERSION } from '@abstract/records/versions';
+import { SYNC_LOCK_NAME } from '@entities/map/api/syncState';
 import { resetSyncState } from '@entities/map/model/spaceThunks';
 import { createMapDriver } from '@entities/map/testing/createMapDriver';
 import { createTestStore } from '@entities/map/testing/createTestStore';
@@ -11,6 +13,7 @@ import {
   createConnection,
   createMemoryRemoteStore,
 } from './createMemoryRemoteStore';
+import { convertStorageToFormat1 } from './format1Device';
 
 /** Longer than the longest backoff. Requires fake timers. */
 export const waitForSync = () => jest.advanceTimersByTimeAsync(120_000);
@@ -49,6 +52,7 @@ export async function createTestDevice() {
     getPhase: () => device.statuses.at(-1).phase,
     getDeviceId: () => app.dependencies.deviceId,
     getStorage: () => app.services.storage,
+    getImageStore: () => app.dependencies.imageStore,
     getRepository: () => app.dependencies.mapRepository,
     countUnsentRecords: () =>
       countUnsentRecords(
@@ -68,6 +72,16 @@ export async function createTestDevice() {
     leaveSpace() {
       device.joinSpace(null);
       return device.dispatch(resetSyncState());
+    },
+
+    /** Replaces a build of format 1 with this one. */
+    async updateApp() {
+      engine?.stopSync();
+      await app.services.tabs.runExclusive(SYNC_LOCK_NAME, () =>
+        convertStorageToFormat1(device),
+      );
+      connection.schemaVersion = RECORD_SCHEMA_VERSION;
+      await device.restartApp();
     },
 
     /** Ends the app at any point of its work, and starts it from what is stored. */

@@ -1,10 +1,17 @@
+import { getTree } from '@entities/map/lib/buildTree';
 import { listRecordEntries } from '@entities/map/lib/mapDocument';
-import { getLiveText } from '@entities/map/lib/recordContent';
+import { getLiveText, listTextFields } from '@entities/map/lib/recordContent';
 
 const MAX_IMMEDIATE_UPLOAD_DELAY_MS = 10_000;
 
 const listEntryWords = entries =>
-  entries.flatMap(({ record }) => getLiveText(record).match(/<\d+>/g) ?? []);
+  entries.flatMap(
+    ({ record }) =>
+      listTextFields(record)
+        .map(field => getLiveText(record, field))
+        .join()
+        .match(/<\d+>/g) ?? [],
+  );
 
 const listCloudWords = (space, mapId) =>
   listEntryWords(
@@ -13,8 +20,16 @@ const listCloudWords = (space, mapId) =>
 
 const countWord = (words, word) => words.filter(other => other === word).length;
 
+/** Lists the visible words. A relation is hidden while either end is deleted. */
 export const listWords = document =>
-  document ? listEntryWords(listRecordEntries(document)) : [];
+  document
+    ? listEntryWords(
+        listRecordEntries({
+          ...document,
+          relations: getTree(document).relations,
+        }),
+      )
+    : [];
 
 /**
  * Tracks which words must still exist. Every typed word is unique, and is
@@ -23,11 +38,11 @@ export const listWords = document =>
 export function createTextOracle() {
   const typedWords = new Set<string>();
   const removedWords = new Set<string>();
-  const deletedNodeIds = new Set<string>();
-  const relationRecords = new Set();
+  /** Removed only with their map, which another device can keep. */
+  const deletedMapWords = new Set<string>();
   let wordCount = 0;
   const markWordsRemoved = words =>
-    words.forEach(word => removedWords.add(word));
+    words.forEach(word => deletedMapWords.add(word));
 
   return {
     createWord: () => `<${wordCount++}>`,
@@ -41,20 +56,17 @@ export function createTextOracle() {
         ),
       ),
 
-    /** Records the difference that `runEdit` makes to the document on screen. */
-    observeEdit(getDocument, runEdit) {
-      const wordsBefore = listWords(getDocument());
-      runEdit();
-      const { nodes, relations } = getDocument();
-      const wordsAfter = listWords(getDocument());
+    markDocumentKept: document =>
+      listWords(document).forEach(word => deletedMapWords.delete(word)),
+
+    observeEdit(before, after) {
+      const [wordsBefore, wordsAfter] = [before, after].map(listWords);
       wordsAfter.forEach(word => typedWords.add(word));
-      markWordsRemoved(
-        wordsBefore.filter(
+      wordsBefore
+        .filter(
           word => countWord(wordsAfter, word) < countWord(wordsBefore, word),
-        ),
-      );
-      nodes.forEach(({ id, deletedAt }) => deletedAt && deletedNodeIds.add(id));
-      relations.forEach(record => relationRecords.add(record));
+        )
+        .forEach(word => removedWords.add(word));
     },
 
     markCloudMapRemoved: (space, mapId) =>
@@ -91,16 +103,9 @@ export function createTextOracle() {
       });
     },
 
-    listExpectedWords() {
-      // Deleting a node also deletes the arrows that end at it.
-      [...relationRecords]
-        .filter(
-          record =>
-            deletedNodeIds.has(record.fromNodeId) ||
-            deletedNodeIds.has(record.toNodeId),
-        )
-        .forEach(record => markWordsRemoved(listEntryWords([{ record }])));
-      return [...typedWords].filter(word => !removedWords.has(word));
-    },
+    listExpectedWords: () =>
+      [...typedWords].filter(
+        word => !removedWords.has(word) && !deletedMapWords.has(word),
+      ),
   };
 }

@@ -109,6 +109,19 @@ export function describeRemoteStore(name, createSpace) {
       expect(new Set(pages.flat(2))).toEqual(new Set(entries));
     });
 
+    it('stores an image once for each map', async () => {
+      const key = { mapId: 'map', imageId: 'image' };
+      const otherKey = { ...key, mapId: 'other' };
+      const dataUri = 'data:image/png;base64,AP+A/w==';
+      await store.writeImage(key, dataUri);
+
+      expect(await store.hasImage(key)).toBe(true);
+      expect(await store.readImage(key)).toBe(dataUri);
+      expect(await store.hasImage(otherKey)).toBe(false);
+      expect(await store.readImage(otherKey)).toBeNull();
+      await expectFailure(store.writeImage(key, dataUri), 'refused');
+    });
+
     it('counts and pages through a full commit, whose records share syncedAt', async () => {
       const [, ...nodeEntries] = listRecordEntries(
         generateDocument({ nodeCount: 20 }),

@@ -35,6 +35,7 @@ export function LapseNotice() {
   return (
     <ConfirmDialog
       isOpen={isOpen}
+      isNotice
       title={cloudLapseText?.title ?? t('lapse.ended.title')}
       message={
         cloudLapseText

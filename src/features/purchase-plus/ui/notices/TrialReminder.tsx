@@ -7,7 +7,7 @@ import { useDateFormat } from '@shared/lib/i18n/useDateFormat';
 import { useAppSelector } from '@shared/lib/store/hooks';
 import { ConfirmDialog } from '@shared/ui/ConfirmDialog';
 
-import { getTrialMessageKey } from '../../lib/describePlan';
+import { describeTrial } from '../../lib/describePlan';
 import { selectTrial } from '../../model/noticeSelectors';
 import { useNoticeVisibility } from '../../model/useNoticeVisibility';
 
@@ -23,12 +23,11 @@ export function TrialReminder() {
     trial && (
       <ConfirmDialog
         isOpen={isOpen}
+        isNotice
         title={t('trialReminder.title', {
           count: Math.round((Date.parse(trial.endsAt) - time) / DAY_MS),
         })}
-        message={t(getTrialMessageKey(trial.renewingProduct), {
-          date: formatDate(trial.endsAt),
-        })}
+        message={describeTrial(t, trial, formatDate(trial.endsAt))}
         cancelLabel={t('common:ok')}
         confirmLabel={t('trialReminder.review')}
         onCancel={closeNotice}

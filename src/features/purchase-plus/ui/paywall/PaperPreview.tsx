@@ -21,7 +21,7 @@ const SAMPLES: PaperSampleStyle[] = [
   { paperType: 'plain', paperColor: 'kraft', tapeColor: 'sky', rotation: 4 },
 ];
 const STICKERS_PER_SAMPLE = PLUS_STICKER_IDS.length / SAMPLES.length;
-/** Room for the tape and the rotated corners, as a fraction of a sample's width. */
+/** Margin for the tape and the rotated corners, as a fraction of a sample's width. */
 const VERTICAL_MARGIN = 0.26;
 
 export function PaperPreview() {

@@ -11,6 +11,7 @@ import { YStack } from '@shared/ui/Stacks';
 
 import { usePlanOptions } from '../../model/usePlanOptions';
 import { usePurchase } from '../../model/usePurchase';
+import { PendingPurchaseBanner } from '../PendingPurchaseBanner';
 import { PlanRow } from './PlanRow';
 import { PlanTerms } from './PlanTerms';
 
@@ -26,11 +27,11 @@ type Props = {
 export function PlanPicker({ billing, initialProduct, onPurchased }: Props) {
   const { t } = useTranslation(['plus', 'common']);
   const { options, reloadOptions } = usePlanOptions(billing);
-  const { isPurchasing, pendingProduct, purchaseOption } = usePurchase(
-    billing,
-    onPurchased,
+  const { isPurchasing, pendingProduct, purchaseOption, allowNewOrder } =
+    usePurchase(billing, onPurchased);
+  const [selectedProduct, setSelectedProduct] = useState(
+    initialProduct ?? pendingProduct,
   );
-  const [selectedProduct, setSelectedProduct] = useState(initialProduct);
   // A product is no longer offered once the user owns it.
   const isApproved =
     pendingProduct !== null &&
@@ -80,11 +81,12 @@ export function PlanPicker({ billing, initialProduct, onPurchased }: Props) {
           />
         ))}
       </RadioGroup>
+      <PendingPurchaseBanner />
       {pendingProduct ? (
-        <Banner
-          icon="clock"
-          title={t('purchase.pendingTitle')}
-          message={t('purchase.pending')}
+        <Button
+          variant="secondary"
+          label={t('purchase.orderAgain')}
+          onPress={allowNewOrder}
         />
       ) : (
         <Button

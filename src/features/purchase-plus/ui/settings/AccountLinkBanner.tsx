@@ -2,14 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { selectAccount } from '@entities/account/model/accountSlice';
-import {
-  selectHasAccountPlus,
-  selectHasPlus,
-} from '@entities/entitlement/model/selectors';
+import { selectHasPlus } from '@entities/entitlement/model/selectors';
 import { useAppSelector } from '@shared/lib/store/hooks';
 import { Banner } from '@shared/ui/Banner';
 
-import { selectCurrentSubmission } from '../../model/submitPurchases';
+import { PurchaseLinkBanner } from '../PurchaseLinkBanner';
 
 /** Shown while this device's Plus is not linked to a signed-in account. */
 export function AccountLinkBanner() {
@@ -17,8 +14,6 @@ export function AccountLinkBanner() {
   const navigation = useNavigation();
   const account = useAppSelector(selectAccount);
   const hasPlus = useAppSelector(selectHasPlus);
-  const hasAccountPlus = useAppSelector(selectHasAccountPlus);
-  const submission = useAppSelector(selectCurrentSubmission);
 
   if (!hasPlus) {
     return null;
@@ -36,17 +31,5 @@ export function AccountLinkBanner() {
       />
     );
   }
-  if (hasAccountPlus || !submission) {
-    return null;
-  }
-  return (
-    <Banner
-      tone="warning"
-      message={t(
-        submission.refusalReason === 'purchaseAlreadyBound'
-          ? 'manage.boundElsewhere'
-          : 'manage.unverified',
-      )}
-    />
-  );
+  return <PurchaseLinkBanner />;
 }

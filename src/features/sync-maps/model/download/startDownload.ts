@@ -1,25 +1,28 @@
-import { DAY_MS } from '@abstract/entitlement/constants';
 import { COLLECTION_NAMES } from '@abstract/records/constants';
-import { TOMBSTONE_RETENTION_DAYS } from '@abstract/records/limits';
 import type { CollectionName } from '@abstract/records/types';
+import { RECORD_SCHEMA_VERSION } from '@abstract/records/versions';
 import type { RecordKey } from '@entities/map/api/store/types';
 import type { Cursors } from '@entities/map/api/syncState';
 
 import type { CloudRecords, RemoteStore } from '../../api/types';
+import {
+  MAX_UNPURGED_AGE_MS,
+  updateAwaitedUpload,
+} from '../merge/firstUploads';
 import { reconcileMap } from '../merge/reconcileMap';
 import type { SyncSession } from '../SyncSession';
 import { storeCloudEntries } from './storeCloudEntries';
 import { CURSOR_OVERLAP_MS, watchCollection } from './watchCollection';
 
-/** Beyond this age, the server may have purged a tombstone after the cursor. */
-const MAX_CURSOR_AGE_MS = (TOMBSTONE_RETENTION_DAYS - 1) * DAY_MS;
-
 function canResume(session: SyncSession, cursors: Cursors, serverTime: number) {
   return (
-    serverTime - Math.min(...Object.values(cursors)) < MAX_CURSOR_AGE_MS &&
+    serverTime - Math.min(...Object.values(cursors)) < MAX_UNPURGED_AGE_MS &&
     !session
       .listManifests()
-      .some(({ contentState }) => contentState === 'downloading')
+      .some(
+        ({ contentState, needsFullDownload }) =>
+          contentState === 'downloading' || needsFullDownload,
+      )
   );
 }
 
@@ -33,6 +36,15 @@ function reconcileMaps(session: SyncSession, cloudKeys: Set<RecordKey>) {
   );
 }
 
+function expireAwaitedUploads(session: SyncSession) {
+  const mapIds = session
+    .listManifests()
+    .flatMap(({ mapId, awaitedUpload }) => (awaitedUpload ? mapId : []));
+  return session.updateMaps(mapIds, storedMap =>
+    updateAwaitedUpload(storedMap, session.serverTime),
+  );
+}
+
 /**
  * Stores the changes of the space until the session stops, and resolves once
  * this device is up to date. Without usable cursors it downloads everything:
@@ -42,8 +54,12 @@ export async function startDownload(
   session: SyncSession,
   remoteStore: RemoteStore,
 ): Promise<void> {
-  const { cursors: storedCursors } = await session.openState();
+  const state = await session.openState();
+  // The cursors of an older schema have passed content that it could not read.
+  const storedCursors =
+    state.schemaVersion === RECORD_SCHEMA_VERSION && state.cursors;
   const serverTime = await remoteStore.getServerTime();
+  session.serverTime = serverTime;
   const settledTime = serverTime - CURSOR_OVERLAP_MS;
   const isResumed =
     !!storedCursors && canResume(session, storedCursors, serverTime);
@@ -59,11 +75,24 @@ export async function startDownload(
     : 'fetching';
   let totalCount = 0;
 
-  async function storeRecords({ entries, keys }: CloudRecords): Promise<void> {
+  async function storeRecords({
+    entries,
+    keys,
+    hasNewerRecords,
+  }: CloudRecords): Promise<void> {
+    if (hasNewerRecords) {
+      await session.updateState({ hasNewerRecords });
+      session.reportActivity({ hasNewerRecords });
+    }
     if (stage !== 'listening') {
       keys.forEach(key => cloudKeys.add(key));
     }
-    await storeCloudEntries(session, entries, () => stage === 'fetching');
+    await storeCloudEntries(
+      session,
+      remoteStore,
+      entries,
+      () => stage === 'fetching',
+    );
     if (stage === 'fetching' && totalCount > 0) {
       const completedCount = Math.min(cloudKeys.size, totalCount);
       session.reportActivity({
@@ -72,11 +101,8 @@ export async function startDownload(
     }
   }
 
-  async function storeCursors(): Promise<void> {
-    const lastSyncedAt = session.options.services.clock.getTime();
-    await session.updateState({ cursors: { ...cursors }, lastSyncedAt });
-    session.reportActivity({ lastSyncedAt });
-  }
+  const storeCursors = () =>
+    session.completeTransfer({ cursors: { ...cursors } });
 
   async function downloadCollection(collection: CollectionName): Promise<void> {
     if (!isResumed) {
@@ -104,12 +130,18 @@ export async function startDownload(
   }
 
   if (!isResumed) {
-    await session.updateState({ cursors: null });
+    await session.updateState({
+      cursors: null,
+      schemaVersion: RECORD_SCHEMA_VERSION,
+      hasNewerRecords: false,
+    });
+    session.reportActivity({ hasNewerRecords: false });
     const counts = await Promise.all(
       COLLECTION_NAMES.map(name => remoteStore.countRecords(name)),
     );
     totalCount = counts.reduce((sum, count) => sum + count);
   }
+  await expireAwaitedUploads(session);
   // Map records come first, since they decide whose content is kept.
   session.isContentDownloadPending = !isResumed;
   await downloadCollection('maps');

@@ -1,27 +1,55 @@
+import type { AnyRecord, WritePriority } from '@abstract/records/types';
+import { getVersion } from '@abstract/records/versions';
 import {
   getRecordKey,
   listStoredEntries,
   setQueueEntry,
 } from '@entities/map/api/store/storedMap';
-import type { StoredMap } from '@entities/map/api/store/types';
-import { getLiveText } from '@entities/map/lib/recordContent';
+import type {
+  QueueEntry,
+  RecordOrigin,
+  StoredMap,
+} from '@entities/map/api/store/types';
 
-/**
- * Queues every record of a map that is new to space `spaceId`. What another
- * space acknowledged says nothing about this one, so all text counts as edited.
- */
-export function attachMap(storedMap: StoredMap, spaceId: string): void {
-  if (storedMap.spaceId === spaceId) {
-    return;
-  }
+function findOrigin(
+  { spaceId, schemaVersion = 1 }: StoredMap,
+  record: AnyRecord,
+  queueEntry: QueueEntry | undefined,
+): RecordOrigin | undefined {
+  const baseVersion = queueEntry ? queueEntry.baseVersion : record;
+  return spaceId && baseVersion && !queueEntry?.hasUntrackedChanges
+    ? { spaceId, ...getVersion(baseVersion), schemaVersion }
+    : queueEntry?.origin;
+}
+
+/** Queues every record without a base version. An unsent edit keeps its priority. */
+export function queueAllRecords(
+  storedMap: StoredMap,
+  priority?: WritePriority,
+): void {
   for (const entry of listStoredEntries(storedMap)) {
     const key = getRecordKey(entry);
-    const replacedText = storedMap.queue.get(key)?.replacedText ?? '';
+    const queueEntry = storedMap.queue.get(key);
+    const hasUnsentEdit = !!queueEntry && !queueEntry.priority;
     setQueueEntry(storedMap, key, {
       baseVersion: null,
-      ...(getLiveText(entry.record) !== '' && { replacedText }),
-      ...(storedMap.spaceId === null && { isUnpublished: true }),
+      baseValues: queueEntry?.baseValues ?? {},
+      ...(priority && !hasUnsentEdit && { priority }),
+      ...(storedMap.spaceId === null
+        ? { isUnpublished: true }
+        : {
+            hasUntrackedChanges: true,
+            origin: findOrigin(storedMap, entry.record, queueEntry),
+          }),
     });
   }
-  storedMap.spaceId = spaceId;
+}
+
+/** Queues every record of a map that is new to space `spaceId`. */
+export function attachMap(storedMap: StoredMap, spaceId: string): void {
+  if (storedMap.spaceId !== spaceId) {
+    queueAllRecords(storedMap);
+    storedMap.spaceId = spaceId;
+    storedMap.firstUpload = undefined;
+  }
 }

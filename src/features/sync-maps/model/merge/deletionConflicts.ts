@@ -1,73 +1,68 @@
-import { listUnsavedChanges } from '@entities/map/api/edits/pendingChanges';
+import { hasEditsOfLiveMap } from '@entities/map/api/edits/applyLocalChanges';
+import {
+  getLatestMapRecord,
+  listUnsavedChanges,
+} from '@entities/map/api/edits/pendingEdits';
+import { getBaseRecord } from '@entities/map/api/edits/queueEntries';
 import { updateLocalRecord } from '@entities/map/api/edits/writeLocalRecord';
 import {
   findStoredEntry,
   getMapKey,
   getRecordKey,
 } from '@entities/map/api/store/storedMap';
-import type {
-  ContentEntry,
-  RecordKey,
-  StoredMap,
-} from '@entities/map/api/store/types';
-import { getLiveText } from '@entities/map/lib/recordContent';
+import type { ContentEntry, StoredMap } from '@entities/map/api/store/types';
+import { getText, hasNewText } from '@entities/map/lib/recordContent';
 import type { WriteContext } from '@entities/map/model/commands/types';
 
 import type { MergeContext } from '../types';
 import { compareWithBase } from './mergeCloudRecord';
-
-/** Each incidental write adds 1 ms to `updatedAt`. */
-const MAX_INCIDENTAL_OFFSET_MS = 100;
-
-function isIncidentalWrite(storedMap: StoredMap, key: RecordKey): boolean {
-  const { baseVersion, replacedText } = storedMap.queue.get(key) ?? {};
-  const entry = findStoredEntry(storedMap, key);
-  return (
-    !!entry &&
-    !!baseVersion &&
-    entry.collection !== 'maps' &&
-    replacedText === undefined &&
-    Date.parse(entry.record.updatedAt) - Date.parse(baseVersion.updatedAt) <=
-      MAX_INCIDENTAL_OFFSET_MS
-  );
-}
 
 /** True for a map that is live here and has edits that are unsent or not yet stored. */
 export function hasUnsentEdits(
   storedMap: StoredMap,
   context: MergeContext,
 ): boolean {
+  const { mapId, contentState, queue } = storedMap;
   const changes = listUnsavedChanges(
     storedMap,
-    context.listPendingChanges(storedMap.mapId),
+    context.listPendingEdits(mapId),
   );
-  if (changes.length === 0 || storedMap.contentState === 'dropped') {
-    return (
-      storedMap.map?.deletedAt === null &&
-      [...storedMap.queue.keys()].some(
-        key => !isIncidentalWrite(storedMap, key),
-      )
-    );
-  }
-  const mapChanges = changes.filter(change => change.collection === 'maps');
-  return !mapChanges.at(-1)?.after.deletedAt;
+  return (
+    (contentState !== 'dropped' && hasEditsOfLiveMap(changes)) ||
+    (getLatestMapRecord(storedMap, changes)?.deletedAt === null &&
+      [...queue.values()].some(({ priority }) => priority !== 'low'))
+  );
 }
 
-/** A purge is also a deletion. */
+/** True for a map that is deleted or purged here, and live in the last known cloud version. */
 export function hasUnsentDeletion({ map, mapId, queue }: StoredMap): boolean {
-  return !!map?.deletedAt && queue.has(getMapKey(mapId));
+  const queueEntry = queue.get(getMapKey(mapId));
+  return (
+    !!map?.deletedAt &&
+    !!queueEntry &&
+    (queueEntry.hasUntrackedChanges ||
+      !getBaseRecord(map, queueEntry).deletedAt)
+  );
 }
 
-/** Without the content, only a version later than the purge is certainly unseen. */
+/**
+ * Without the content, only a version later than the purge is certainly unseen.
+ * The deletion of a loading map covers the earlier records that it still lacks.
+ */
 function isUnseenEdit(storedMap: StoredMap, cloudEntry: ContentEntry): boolean {
   const { record } = cloudEntry;
-  if (storedMap.contentState !== 'complete') {
-    return record.updatedAt > (storedMap.manifest?.updatedAt ?? '');
+  const { contentState, manifest, map } = storedMap;
+  if (contentState === 'dropped') {
+    return record.updatedAt > (manifest?.updatedAt ?? '');
   }
-  const localEntry = findStoredEntry(storedMap, getRecordKey(cloudEntry));
+  const local = findStoredEntry(storedMap, getRecordKey(cloudEntry))?.record;
+  const isCovered =
+    contentState === 'downloading' &&
+    !local &&
+    record.updatedAt <= (map?.deletedAt ?? '');
   return (
-    getLiveText(record) !== '' &&
-    getLiveText(record) !== getLiveText(localEntry?.record) &&
+    !isCovered &&
+    hasNewText(record, local) &&
     compareWithBase(storedMap, cloudEntry) > 0
   );
 }
@@ -85,11 +80,13 @@ export function cancelUnsentDeletion(
     cloudEntry.record.updatedBy !== context.deviceId &&
     isUnseenEdit(storedMap, cloudEntry)
   ) {
-    updateLocalRecord(storedMap, { ...context, time: 0 }, 'maps', map, {
+    const base = getBaseRecord(map, queue.get(getMapKey(mapId)));
+    const patch = {
       deletedAt: null,
       purgeRequestedAt: null,
       // A purge clears the title.
-      title: map.title || (queue.get(getMapKey(mapId))?.replacedText ?? ''),
-    });
+      title: map.title || getText(base, 'title'),
+    };
+    updateLocalRecord(storedMap, context, 'maps', map, patch, 'low');
   }
 }

@@ -1,72 +1,22 @@
-import type { MapRecord, RecordEntry } from '@abstract/records/types';
-import { deleteSupersededNotes } from '@entities/map/api/edits/deleteSupersededNotes';
-import { buildLatestDocument } from '@entities/map/api/edits/pendingChanges';
-import { reattachOrphans } from '@entities/map/api/edits/purgeRecords';
-import { updateLocalRecord } from '@entities/map/api/edits/writeLocalRecord';
+import type { RecordEntry } from '@abstract/records/types';
+import { cleanUpConflicts } from '@entities/map/api/edits/cleanUpConflicts';
 import {
-  dropContent,
-  getMapKey,
-  putRecord,
-  setQueueEntry,
-} from '@entities/map/api/store/storedMap';
+  isNodeDeleted,
+  keepHiddenLabels,
+} from '@entities/map/api/edits/keepHiddenLabels';
+import { reattachOrphans } from '@entities/map/api/edits/purgeRecords';
+import { hasUnsentText } from '@entities/map/api/edits/queueEntries';
 import type { StoredMap } from '@entities/map/api/store/types';
-import { copyDocument } from '@entities/map/lib/copyDocument';
 import { isTombstoneExpired } from '@entities/map/lib/isTombstoneExpired';
 import { listContentEntries } from '@entities/map/lib/mapDocument';
 import type { WriteContext } from '@entities/map/model/commands/types';
 
+import type { CloudEntry } from '../../api/types';
 import type { MergeContext } from '../types';
-import { cancelUnsentDeletion, hasUnsentEdits } from './deletionConflicts';
-import { compareWithBase, mergeCloudRecord } from './mergeCloudRecord';
-import { relinkTitle } from './titleConflicts';
-
-/** Drops a map that the space purged. Unsent edits keep it, under new ids. */
-export async function acceptPurge(
-  storedMap: StoredMap,
-  tombstone: MapRecord | null,
-  context: MergeContext,
-): Promise<void> {
-  const document =
-    hasUnsentEdits(storedMap, context) &&
-    buildLatestDocument(storedMap, context.listPendingChanges(storedMap.mapId));
-  if (document) {
-    await context.addDocument(copyDocument(document, context));
-  }
-  dropContent(storedMap);
-  setQueueEntry(storedMap, getMapKey(storedMap.mapId), null);
-  storedMap.map = tombstone;
-}
-
-async function mergeMapRecord(
-  storedMap: StoredMap,
-  entry: RecordEntry<'maps'>,
-  context: MergeContext,
-): Promise<void> {
-  const { record } = entry;
-  if (record.purgeRequestedAt) {
-    return acceptPurge(storedMap, record, context);
-  }
-  const { map } = storedMap;
-  // An unsent purge yields to a live version, and a deletion to another one.
-  const isLocalRemovalObsolete = map?.purgeRequestedAt
-    ? !record.deletedAt
-    : !!map?.deletedAt && !!record.deletedAt;
-  if (
-    isLocalRemovalObsolete &&
-    record.updatedBy !== context.deviceId &&
-    compareWithBase(storedMap, entry) > 0
-  ) {
-    putRecord(storedMap, entry);
-    return setQueueEntry(storedMap, getMapKey(record.id), null);
-  }
-  const shouldStayLive = hasUnsentEdits(storedMap, context);
-  mergeCloudRecord(storedMap, entry, context);
-  if (shouldStayLive && storedMap.map) {
-    updateLocalRecord(storedMap, context, 'maps', storedMap.map, {
-      deletedAt: null,
-    });
-  }
-}
+import { cancelUnsentDeletion } from './deletionConflicts';
+import { updateAwaitedUpload } from './firstUploads';
+import { mergeCloudRecord } from './mergeCloudRecord';
+import { mergeMapRecord } from './mergeMapRecord';
 
 /** Another device may have purged these tombstones, and would show their orphans elsewhere. */
 function reattachExpiredOrphans(
@@ -91,9 +41,17 @@ function reattachExpiredOrphans(
 /** Merges downloaded records of one map. Idempotent. */
 export async function mergeCloudEntries(
   storedMap: StoredMap,
-  entries: RecordEntry[],
+  entries: CloudEntry[],
   context: MergeContext,
 ): Promise<void> {
+  const relabelledIds = new Set(
+    entries.flatMap(({ collection, record }) =>
+      collection === 'relations' &&
+      record.label !== storedMap.relations.get(record.id)?.label
+        ? record.id
+        : [],
+    ),
+  );
   for (const entry of entries) {
     if (entry.collection === 'maps') {
       await mergeMapRecord(storedMap, entry, context);
@@ -106,8 +64,19 @@ export async function mergeCloudEntries(
   }
   reattachExpiredOrphans(storedMap, entries, context);
   if (entries.length > 0) {
-    deleteSupersededNotes(storedMap, context);
-    relinkTitle(storedMap, context);
+    // Any other label may have been deleted with its end, by a tombstone in transit.
+    keepHiddenLabels(
+      storedMap,
+      (relation, nodeId) =>
+        isNodeDeleted(storedMap, nodeId) &&
+        (relabelledIds.has(relation.id) ||
+          hasUnsentText(
+            relation,
+            storedMap.queue.get(`relations/${relation.id}`),
+          )),
+    );
+    cleanUpConflicts(storedMap, context);
+    updateAwaitedUpload(storedMap, context.serverTime);
   }
   if (
     storedMap.contentState === 'dropped' &&

@@ -1,9 +1,11 @@
+import { areValuesEqual } from '@abstract/records/fields/fieldValues';
 import type { RecordEntry } from '@abstract/records/types';
 import {
   compareVersions,
+  getVersion,
   type RecordVersion,
 } from '@abstract/records/versions';
-import { getVersion } from '@entities/map/api/edits/writeLocalRecord';
+import { rebaseQueueEntry } from '@entities/map/api/edits/queueEntries';
 import {
   findStoredEntry,
   getRecordKey,
@@ -11,9 +13,9 @@ import {
   setQueueEntry,
 } from '@entities/map/api/store/storedMap';
 import type { RecordKey, StoredMap } from '@entities/map/api/store/types';
-import { areRecordsEqual, getLiveText } from '@entities/map/lib/recordContent';
 import type { WriteContext } from '@entities/map/model/commands/types';
 
+import type { CloudEntry } from '../../api/types';
 import { resolveConflict } from './resolveConflict';
 
 /** Returns the last known cloud version of a record. */
@@ -36,61 +38,68 @@ export function compareWithBase(
   return baseVersion ? compareVersions(cloudEntry.record, baseVersion) : 1;
 }
 
+/** Makes the next upload compare a stored record with its cloud copy. */
+export function queueVerification(storedMap: StoredMap, key: RecordKey): void {
+  const record = findStoredEntry(storedMap, key)?.record;
+  if (record && !storedMap.queue.has(key)) {
+    setQueueEntry(storedMap, key, {
+      baseVersion: getVersion(record),
+      baseValues: {},
+      priority: 'low',
+    });
+  }
+}
+
 /** Merges one downloaded record. Idempotent. */
 export function mergeCloudRecord(
   storedMap: StoredMap,
-  cloudEntry: RecordEntry,
+  cloudEntry: CloudEntry,
   context: WriteContext,
 ): void {
   const key = getRecordKey(cloudEntry);
-  const localEntry = findStoredEntry(storedMap, key);
+  const local = findStoredEntry(storedMap, key)?.record;
   const queueEntry = storedMap.queue.get(key);
-  if (
-    !localEntry ||
-    compareVersions(localEntry.record, cloudEntry.record) === 0
-  ) {
-    // Two devices can create one conflict note at different offsets.
-    if (!localEntry || !areRecordsEqual(localEntry.record, cloudEntry.record)) {
-      putRecord(storedMap, cloudEntry);
-    }
-    setQueueEntry(storedMap, key, null);
-    return;
-  }
-  const order = compareWithBase(storedMap, cloudEntry);
-  if (order < 0) {
+  if (local && compareWithBase(storedMap, cloudEntry) < 0) {
     // A late delivery, or a purged record that was uploaded again: the next
     // transaction reads the cloud copy and tells which.
-    setQueueEntry(storedMap, key, { ...queueEntry, baseVersion: null });
-  } else if (order > 0 && queueEntry) {
-    resolveConflict(storedMap, { localEntry, cloudEntry, queueEntry }, context);
-  } else if (order > 0) {
+    queueVerification(storedMap, key);
+  } else if (local && queueEntry) {
+    resolveConflict(storedMap, { local, cloudEntry, queueEntry }, context);
+  } else if (!areValuesEqual(local, cloudEntry.record)) {
     putRecord(storedMap, cloudEntry);
+  }
+}
+
+/** For a record whose cloud copy does not descend from its base version. */
+export function discardBaseVersion(storedMap: StoredMap, key: RecordKey): void {
+  const queueEntry = storedMap.queue.get(key);
+  if (queueEntry) {
+    setQueueEntry(storedMap, key, {
+      ...queueEntry,
+      baseVersion: null,
+      hasUntrackedChanges: true,
+    });
   }
 }
 
 /** Dequeues `sentEntry`, or makes it the base of the edits made since it was sent. */
 export function acknowledgeRecord(
   storedMap: StoredMap,
-  sentEntry: RecordEntry,
+  sentEntry: CloudEntry,
 ): void {
+  if (sentEntry.collection === 'maps') {
+    storedMap.firstUpload ??= sentEntry.firstUpload ?? null;
+  }
   const key = getRecordKey(sentEntry);
-  const localEntry = findStoredEntry(storedMap, key);
+  const local = findStoredEntry(storedMap, key)?.record;
   const queueEntry = storedMap.queue.get(key);
-  if (
-    !localEntry ||
-    !queueEntry ||
-    compareWithBase(storedMap, sentEntry) <= 0
-  ) {
-    return;
+  if (local && queueEntry && compareWithBase(storedMap, sentEntry) >= 0) {
+    setQueueEntry(
+      storedMap,
+      key,
+      compareVersions(local, sentEntry.record) === 0
+        ? null
+        : rebaseQueueEntry(queueEntry, sentEntry.record, local),
+    );
   }
-  if (compareVersions(localEntry.record, sentEntry.record) === 0) {
-    return setQueueEntry(storedMap, key, null);
-  }
-  const sentText = getLiveText(sentEntry.record);
-  setQueueEntry(storedMap, key, {
-    ...queueEntry,
-    baseVersion: getVersion(sentEntry.record),
-    replacedText:
-      sentText === getLiveText(localEntry.record) ? undefined : sentText,
-  });
 }

@@ -1,4 +1,10 @@
+import { RECORD_SCHEMA_VERSION } from '@abstract/records/versions';
+import {
+  isNodeDeleted,
+  keepHiddenLabels,
+} from '@entities/map/api/edits/keepHiddenLabels';
 import { purgeRecords } from '@entities/map/api/edits/purgeRecords';
+import { hasUnsentText } from '@entities/map/api/edits/queueEntries';
 import {
   getMapKey,
   getRecordKey,
@@ -10,10 +16,9 @@ import type {
   StoredMap,
 } from '@entities/map/api/store/types';
 import { listContentEntries } from '@entities/map/lib/mapDocument';
-import { getLiveText } from '@entities/map/lib/recordContent';
 
 import type { MergeContext } from '../types';
-import { acceptPurge } from './mergeCloudEntries';
+import { acceptPurge } from './mergeMapRecord';
 
 /**
  * Completes a full download. A record absent from `cloudKeys` was purged if the
@@ -25,6 +30,8 @@ export async function reconcileMap(
   context: MergeContext,
 ): Promise<void> {
   const { queue } = storedMap;
+  storedMap.needsFullDownload = undefined;
+  storedMap.schemaVersion = RECORD_SCHEMA_VERSION;
   const isAcknowledged = (key: RecordKey) =>
     queue.get(key)?.baseVersion !== null;
   const mapKey = getMapKey(storedMap.mapId);
@@ -42,18 +49,25 @@ export async function reconcileMap(
       continue;
     }
     const queueEntry = queue.get(key);
-    const hasUnsentText =
-      queueEntry?.replacedText !== undefined &&
-      getLiveText(entry.record) !== '';
     // A root cannot be deleted, so its absence is never a purge.
     const isRoot = entry.collection === 'nodes' && !entry.record.parentId;
-    if (hasUnsentText || isRoot || (storedMap.map && !isMapInCloud)) {
-      setQueueEntry(storedMap, key, { ...queueEntry, baseVersion: null });
+    if (
+      hasUnsentText(entry.record, queueEntry) ||
+      isRoot ||
+      (storedMap.map && !isMapInCloud)
+    ) {
+      setQueueEntry(storedMap, key, {
+        baseValues: {},
+        ...queueEntry,
+        baseVersion: null,
+        hasUntrackedChanges: true,
+      });
     } else {
       purgedEntries.push(entry);
     }
   }
   purgeRecords(storedMap, purgedEntries, context);
+  keepHiddenLabels(storedMap, (_, nodeId) => isNodeDeleted(storedMap, nodeId));
   if (storedMap.contentState === 'downloading') {
     storedMap.contentState = 'complete';
   }

@@ -1,94 +1,57 @@
-import type { RecordEntry } from '@abstract/records/types';
+import { areValuesEqual } from '@abstract/records/fields/fieldValues';
+import type { CollectionName, RecordEntry } from '@abstract/records/types';
 import { compareVersions } from '@abstract/records/versions';
-import { addConflictNotes } from '@entities/map/api/edits/addConflictNotes';
-import { findRootNode } from '@entities/map/api/edits/findNearestLiveNode';
-import { getVersion } from '@entities/map/api/edits/writeLocalRecord';
+import { keepLosingText } from '@entities/map/api/edits/keepLosingText';
+import { rebaseQueueEntry } from '@entities/map/api/edits/queueEntries';
 import {
   getRecordKey,
   putRecord,
   setQueueEntry,
 } from '@entities/map/api/store/storedMap';
-import type { QueueEntry, StoredMap } from '@entities/map/api/store/types';
-import { getLiveText, getText } from '@entities/map/lib/recordContent';
+import type { StoredMap } from '@entities/map/api/store/types';
+import { mergeRecord } from '@entities/map/lib/mergeRecord';
+import { computePatch } from '@entities/map/lib/recordContent';
+import { createUpdate } from '@entities/map/model/commands/recordChanges';
 import type { WriteContext } from '@entities/map/model/commands/types';
 
-import { setTitle } from './titleConflicts';
-
-type Conflict = {
-  localEntry: RecordEntry;
-  cloudEntry: RecordEntry;
-  queueEntry: QueueEntry;
-};
-
-function acceptCloudRecord(
-  storedMap: StoredMap,
-  { localEntry, cloudEntry, queueEntry }: Conflict,
-  context: WriteContext,
-): void {
-  putRecord(storedMap, cloudEntry);
-  setQueueEntry(storedMap, getRecordKey(cloudEntry), null);
-  const { replacedText } = queueEntry;
-  const localText = getLiveText(localEntry.record);
-  const cloudText = getText(cloudEntry.record);
-  if (
-    replacedText === undefined ||
-    localText === '' ||
-    localText === cloudText
-  ) {
-    return;
-  }
-  if (localEntry.collection === 'maps' && cloudText === replacedText) {
-    setTitle(storedMap, localText, context);
-  } else {
-    addConflictNotes(storedMap, localEntry, context);
-  }
-}
-
-function keepLocalRecord(
-  storedMap: StoredMap,
-  { localEntry, cloudEntry, queueEntry }: Conflict,
-  context: WriteContext,
-): void {
-  const { isUnpublished, replacedText, ...otherFields } = queueEntry;
-  const localText = getText(localEntry.record);
-  const cloudText = getLiveText(cloudEntry.record);
-  setQueueEntry(storedMap, getRecordKey(localEntry), {
-    ...otherFields,
-    baseVersion: getVersion(cloudEntry.record),
-    ...(replacedText !== undefined && { replacedText: cloudText }),
-  });
-  if (
-    cloudEntry.record.updatedBy === context.deviceId ||
-    cloudText === '' ||
-    cloudText === replacedText ||
-    cloudText === localText
-  ) {
-    return;
-  }
-  const isLocalTitleTyped =
-    replacedText !== undefined && localText !== findRootNode(storedMap)?.text;
-  if (localEntry.collection === 'maps' && !isLocalTitleTyped) {
-    setTitle(storedMap, cloudText, context);
-  } else {
-    addConflictNotes(storedMap, cloudEntry, context);
-  }
-}
+import { prepareMerge, type Conflict } from './prepareMerge';
 
 /**
- * Resolves a record that changed both here and in the cloud. The last writer
- * wins, and text that it overwrote unseen goes on conflict notes. A title that
- * only one side typed is kept as the title instead.
+ * Merges a queued record with its cloud copy. Unless the result is that copy,
+ * it stays queued, as a version that is newer than it.
  */
 export function resolveConflict(
   storedMap: StoredMap,
   conflict: Conflict,
   context: WriteContext,
 ): void {
-  const isCloudNewer =
-    compareVersions(conflict.cloudEntry.record, conflict.localEntry.record) > 0;
-  (isCloudNewer ? acceptCloudRecord : keepLocalRecord)(
-    storedMap,
-    conflict,
+  const { cloudEntry, queueEntry } = conflict;
+  const { collection, record: cloud } = cloudEntry;
+  const { base, local, remote } = prepareMerge(conflict, {
+    deviceId: context.deviceId,
+    schemaVersion: storedMap.schemaVersion,
+    firstUploaderId: storedMap.firstUpload?.deviceId,
+  });
+  const result = mergeRecord(base, local, remote, queueEntry.lowPriorityFields);
+  const newer = compareVersions(local, cloud) > 0 ? conflict.local : cloud;
+  // At low priority, the result keeps the time of the last edit in it.
+  const [change] = createUpdate<CollectionName>(
     context,
+    collection,
+    newer,
+    computePatch(newer, result.record),
+    'low',
+  );
+  const record = change?.after ?? newer;
+  if (!areValuesEqual(record, conflict.local)) {
+    putRecord(storedMap, { collection, record } as RecordEntry);
+  }
+  setQueueEntry(
+    storedMap,
+    getRecordKey(cloudEntry),
+    record === cloud ? null : rebaseQueueEntry(queueEntry, cloud, record),
+  );
+  result.losingTexts.forEach(text =>
+    keepLosingText(storedMap, collection, text),
   );
 }

@@ -1,4 +1,3 @@
-import type { RecordEntry } from '@abstract/records/types';
 import {
   compareVersions,
   type RecordVersion,
@@ -6,25 +5,31 @@ import {
 import { getMapKey, getRecordKey } from '@entities/map/api/store/storedMap';
 import type { RecordKey } from '@entities/map/api/store/types';
 
-import { getErrorReason, type RemoteStore } from '../../api/types';
+import {
+  getErrorReason,
+  type CloudEntry,
+  type RemoteStore,
+} from '../../api/types';
 import type { Batch, Upload, UploadPlan } from './prepareBatches';
 
 export type CommitResult = {
-  sentEntries?: RecordEntry[];
+  sentEntries?: CloudEntry[];
   /** Cloud records that this device has to merge before it writes them. */
-  cloudEntries?: RecordEntry[];
+  cloudEntries?: CloudEntry[];
+  /** Those of `cloudEntries` that were purged, then uploaded in an older version. */
+  recreatedKeys?: RecordKey[];
   /** The space had acknowledged the map and no longer has it. */
   isMapPurged?: boolean;
   refusedKeys?: RecordKey[];
   error?: unknown;
 };
 
-const isAtVersion = (entry: RecordEntry, version: RecordVersion | null) =>
+const isAtVersion = (entry: CloudEntry, version: RecordVersion | null) =>
   version !== null && compareVersions(entry.record, version) === 0;
 
 /** Returns a result if the map was deleted or purged after `baseVersion`. */
 function detectMapRemoval(
-  readEntries: RecordEntry[],
+  readEntries: CloudEntry[],
   baseVersion: RecordVersion | null,
 ): CommitResult | null {
   const entry = readEntries.find(other => other.collection === 'maps');
@@ -40,10 +45,11 @@ function detectMapRemoval(
 /** A record is written only over the version on which it is based. */
 function planCommit(
   uploads: Upload[],
-  readEntries: RecordEntry[],
+  readEntries: CloudEntry[],
 ): CommitResult {
-  const sentEntries: RecordEntry[] = [];
-  const cloudEntries: RecordEntry[] = [];
+  const sentEntries: CloudEntry[] = [];
+  const cloudEntries: CloudEntry[] = [];
+  const recreatedKeys: RecordKey[] = [];
   for (const { key, entry, baseVersion } of uploads) {
     const removal =
       entry.collection === 'maps' && detectMapRemoval(readEntries, baseVersion);
@@ -51,13 +57,21 @@ function planCommit(
       return removal;
     }
     const cloudEntry = readEntries.find(other => getRecordKey(other) === key);
-    if (!cloudEntry || isAtVersion(cloudEntry, baseVersion)) {
+    if (!cloudEntry) {
       sentEntries.push(entry);
+    } else if (
+      isAtVersion(cloudEntry, baseVersion) &&
+      !isAtVersion(entry, baseVersion)
+    ) {
+      sentEntries.push({ ...entry, firstUpload: cloudEntry.firstUpload });
     } else {
       cloudEntries.push(cloudEntry);
+      if (baseVersion && compareVersions(cloudEntry.record, baseVersion) < 0) {
+        recreatedKeys.push(key);
+      }
     }
   }
-  return { sentEntries, cloudEntries };
+  return { sentEntries, cloudEntries, recreatedKeys };
 }
 
 async function commitUploads(

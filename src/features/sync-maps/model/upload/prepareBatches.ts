@@ -1,10 +1,11 @@
+import { areValuesEqual } from '@abstract/records/fields/fieldValues';
 import {
   substituteFreePaper,
   substituteFreeSticker,
 } from '@abstract/records/plusContent';
-import type { RecordEntry } from '@abstract/records/types';
 import type { RecordVersion } from '@abstract/records/versions';
 import { findRootNode } from '@entities/map/api/edits/findNearestLiveNode';
+import { trackCommit } from '@entities/map/api/edits/queueEntries';
 import { updateLocalRecord } from '@entities/map/api/edits/writeLocalRecord';
 import {
   findStoredEntry,
@@ -19,13 +20,18 @@ import type {
 import { isPlusEntry } from '@entities/map/lib/isPlusEntry';
 import type { WriteContext } from '@entities/map/model/commands/types';
 
-import { MAX_TRANSACTION_DOCUMENT_COUNT } from '../../api/types';
+import {
+  MAX_TRANSACTION_DOCUMENT_COUNT,
+  type CloudEntry,
+} from '../../api/types';
+import { hasUnsentDeletion } from '../merge/deletionConflicts';
+import { describeFirstUpload } from '../merge/firstUploads';
 import { findBaseVersion } from '../merge/mergeCloudRecord';
-import type { PlusContentPolicy } from '../types';
+import type { MergeContext, PlusContentPolicy } from '../types';
 
 const MAX_CONCURRENT_BATCH_COUNT = 12;
 
-export type Upload = QueueEntry & { key: RecordKey; entry: RecordEntry };
+export type Upload = QueueEntry & { key: RecordKey; entry: CloudEntry };
 
 /** Groups of a record and its conflict notes. A group is never split. */
 export type Batch = Upload[][];
@@ -44,24 +50,25 @@ type Parameters = {
 };
 
 function substitutePlusContent(storedMap: StoredMap, context: WriteContext) {
-  const incidentalContext = { ...context, time: 0 };
   const { map, decorations } = storedMap;
   if (map) {
     updateLocalRecord(
       storedMap,
-      incidentalContext,
+      context,
       'maps',
       map,
       substituteFreePaper(map),
+      'low',
     );
   }
   decorations.forEach(record =>
     updateLocalRecord(
       storedMap,
-      incidentalContext,
+      context,
       'decorations',
       record,
       substituteFreeSticker(record),
+      'low',
     ),
   );
 }
@@ -70,6 +77,7 @@ function substitutePlusContent(storedMap: StoredMap, context: WriteContext) {
 function* listGroups(
   storedMap: StoredMap,
   { plusContentPolicy, skippedKeys }: Parameters,
+  context: MergeContext,
 ): Generator<Upload[]> {
   const { queue, mapId } = storedMap;
   const visitedKeys = new Set<RecordKey>();
@@ -80,7 +88,19 @@ function* listGroups(
       return [];
     }
     visitedKeys.add(key);
-    return [{ ...queueEntry, key, entry }];
+    const { origin, baseValues, baseVersion } = queueEntry;
+    const metadata = {
+      // The base values of a purged map hold its title.
+      ...(origin &&
+        !storedMap.map?.purgeRequestedAt && {
+          origin: { ...origin, baseValues },
+        }),
+      ...(entry.collection === 'maps' &&
+        !baseVersion && {
+          firstUpload: describeFirstUpload(storedMap, context),
+        }),
+    };
+    return [{ ...queueEntry, key, entry: { ...entry, ...metadata } }];
   }
 
   const keys = [...queue.keys()];
@@ -102,7 +122,7 @@ function* listGroups(
 /** Takes the batches that can be committed concurrently from the map's queue. */
 export function prepareBatches(
   storedMap: StoredMap,
-  context: WriteContext,
+  context: MergeContext,
   parameters: Parameters,
 ): UploadPlan {
   if (parameters.plusContentPolicy === 'substitute') {
@@ -111,10 +131,13 @@ export function prepareBatches(
   const { mapId } = storedMap;
   const mapBaseVersion = findBaseVersion(storedMap, getMapKey(mapId));
   const batches: Batch[] = [];
-  // The first batch of a new map, with its Map record, is committed alone.
-  const maxBatchCount = mapBaseVersion ? MAX_CONCURRENT_BATCH_COUNT : 1;
+  // Other devices need the record of a new or deleted map before its content.
+  const maxBatchCount =
+    mapBaseVersion && !hasUnsentDeletion(storedMap)
+      ? MAX_CONCURRENT_BATCH_COUNT
+      : 1;
   let remainingCapacity = 0;
-  for (const group of listGroups(storedMap, parameters)) {
+  for (const group of listGroups(storedMap, parameters, context)) {
     if (group.length > remainingCapacity) {
       if (batches.length === maxBatchCount) {
         return { mapId, mapBaseVersion, batches, hasMore: true };
@@ -124,10 +147,11 @@ export function prepareBatches(
     }
     batches.at(-1)?.push(group);
     remainingCapacity -= group.length;
-    for (const { key, entry, isUnpublished, ...queueEntry } of group) {
-      if (isUnpublished) {
-        // Stored before the commit, whose response may be lost.
-        setQueueEntry(storedMap, key, queueEntry);
+    for (const { key, entry, ...queueEntry } of group) {
+      // Stored before the commit, whose response may be lost.
+      const sentEntry = trackCommit(queueEntry, entry.record);
+      if (!areValuesEqual(sentEntry, queueEntry)) {
+        setQueueEntry(storedMap, key, sentEntry);
       }
     }
   }

@@ -2,6 +2,7 @@ import type { RecordKey } from '@entities/map/api/store/types';
 import { createRetryTimer } from '@shared/lib/createRetryTimer';
 
 import type { RemoteErrorReason, RemoteStore } from '../../api/types';
+import { MAX_RETRY_DELAY_MS } from '../constants';
 import type { SyncSession } from '../SyncSession';
 import {
   listUnsentMapIds,
@@ -9,7 +10,6 @@ import {
   uploadQueue,
 } from './uploadQueue';
 
-export const MAX_RETRY_DELAY_MS = 60_000;
 /** The first edit is sent at once; keystrokes after it share a write. */
 const UPLOAD_INTERVAL_MS = 400;
 
@@ -40,6 +40,7 @@ export function startUpload(
     isRequested = false;
     session.reportActivity({ isUploading: true });
     failure = await uploadQueue(session, remoteStore, refusedKeys);
+    await session.completeTransfer();
     session.assertRunning();
     retryTimer[failure ? 'schedule' : 'reset']();
     if (failure && failure !== 'refused') {

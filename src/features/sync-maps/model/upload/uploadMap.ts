@@ -1,8 +1,12 @@
 import type { RecordKey } from '@entities/map/api/store/types';
 
 import type { RemoteStore } from '../../api/types';
-import { acceptPurge, mergeCloudEntries } from '../merge/mergeCloudEntries';
-import { acknowledgeRecord } from '../merge/mergeCloudRecord';
+import { mergeCloudEntries } from '../merge/mergeCloudEntries';
+import {
+  acknowledgeRecord,
+  discardBaseVersion,
+} from '../merge/mergeCloudRecord';
+import { acceptPurge } from '../merge/mergeMapRecord';
 import type { SyncSession } from '../SyncSession';
 import { commitBatches, type CommitResult } from './commitBatches';
 import { prepareBatches, type UploadPlan } from './prepareBatches';
@@ -33,6 +37,9 @@ export async function uploadMap(
   const cloudEntries = results.flatMap(result => result.cloudEntries ?? []);
   const sentEntries = results.flatMap(result => result.sentEntries ?? []);
   await session.updateMaps([mapId], async (storedMap, context) => {
+    results
+      .flatMap(result => result.recreatedKeys ?? [])
+      .forEach(key => discardBaseVersion(storedMap, key));
     // The sent records must still be queued, so that they restore a removed map.
     await (results.some(result => result.isMapPurged)
       ? acceptPurge(storedMap, null, context)

@@ -1,0 +1,71 @@
+import { selectUid } from '@entities/account/model/accountSlice';
+import { removeSyncedMaps } from '@entities/map/model/spaceThunks';
+import {
+  approveMembership,
+  clearMembership,
+  switchSpace,
+  unregisterDevice,
+} from '@entities/sync-space/model/membershipThunks';
+import { changeSession } from '@entities/sync-space/model/sessionLock';
+import type { JoinMode } from '@entities/sync-space/model/types';
+import type { AppThunk } from '@shared/lib/store/types';
+
+import { accountSetupActions } from './accountSetupSlice';
+import { connectAccountSpace, joinSpace } from './accountSpaceThunks';
+
+export type LinkAnswer = 'keepLink' | 'keepMaps' | 'removeMaps';
+
+const answerPrompt = (task: AppThunk<Promise<void>>) =>
+  changeSession(task, { suspendsSync: true });
+
+export function answerJoinPrompt(spaceId: string, mode: JoinMode) {
+  return answerPrompt(joinSpace(spaceId, mode));
+}
+
+export function answerUpgradePrompt(
+  pairSpaceId: string,
+  keepsPairedDevice: boolean,
+) {
+  return answerPrompt(
+    async (dispatch, _getState, { deviceId, loadFirebaseClient }) => {
+      const { callFunction } = await loadFirebaseClient();
+      const { spaceId } = await callFunction('upgradeToAccountSpace', {
+        spaceId: pairSpaceId,
+        deviceId,
+        keepsPairedDevice,
+      });
+      await dispatch(switchSpace(spaceId));
+      dispatch(accountSetupActions.setPrompt(null));
+    },
+  );
+}
+
+const approveLink = () =>
+  answerPrompt(async (dispatch, getState) => {
+    const uid = selectUid(getState());
+    if (uid) {
+      await dispatch(approveMembership(uid));
+    }
+  });
+
+export function answerLinkPrompt(
+  spaceId: string,
+  answer: LinkAnswer,
+): AppThunk<Promise<void>> {
+  if (answer === 'keepLink') {
+    return approveLink();
+  }
+  return async dispatch => {
+    await dispatch(
+      answerPrompt(async () => {
+        await dispatch(unregisterDevice(spaceId));
+        // The maps go first: without a membership they would join the account.
+        if (answer === 'removeMaps') {
+          await dispatch(removeSyncedMaps(spaceId));
+        }
+        await dispatch(clearMembership());
+      }),
+    );
+    await dispatch(connectAccountSpace());
+  };
+}
