@@ -1,4 +1,4 @@
-import { strToU8, Zip, ZipDeflate } from 'fflate';
+import { strToU8, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 
 import type { MapDocument } from '@abstract/records/types';
 import { buildTree } from '@entities/map/lib/buildTree';
@@ -6,8 +6,10 @@ import {
   BACKUP_MANIFEST_NAME,
   SCHEMA_VERSION,
 } from '@shared/config/fileFormats';
+import { decodeDataUri } from '@shared/lib/images/dataUris';
 
 import { createBaseName } from './createBaseName';
+import { concatenateBytes } from './encoders/concatenateBytes';
 import { serializeMapJson } from './serializeMapJson';
 
 /** Compresses each map as it is added, so only one is in memory at a time. */
@@ -34,19 +36,23 @@ export function createBackupWriter() {
     addDocument(document: MapDocument): void {
       const baseName =
         `${++mapCount} ${createBaseName(document.map.title)}`.trim();
-      addEntry(`maps/${baseName}.json`, serializeMapJson(buildTree(document)));
+      addEntry(
+        `maps/${baseName}.json`,
+        serializeMapJson(buildTree(document), undefined, {
+          hasReviewProgress: true,
+        }),
+      );
+    },
+    addImage(imageId: string, uri: string): void {
+      const { mimeType, bytes } = decodeDataUri(uri);
+      const extension = mimeType === 'image/png' ? 'png' : 'jpg';
+      const entry = new ZipPassThrough(`images/${imageId}.${extension}`);
+      archive.add(entry);
+      entry.push(bytes, true);
     },
     closeArchive(): Uint8Array {
       archive.end();
-      const bytes = new Uint8Array(
-        chunks.reduce((sum, chunk) => sum + chunk.length, 0),
-      );
-      let offset = 0;
-      for (const chunk of chunks) {
-        bytes.set(chunk, offset);
-        offset += chunk.length;
-      }
-      return bytes;
+      return concatenateBytes(chunks);
     },
   };
 }

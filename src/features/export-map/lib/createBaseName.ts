@@ -1,6 +1,6 @@
 import { truncateText } from '@shared/lib/text/truncateText';
 
-/** At three UTF-8 bytes per unit, this leaves room for a suffix within 255 bytes. */
+/** At three UTF-8 bytes per unit, this allows for a suffix within 255 bytes. */
 const MAX_BASE_NAME_LENGTH = 72;
 /** Reserved by a file system, or a control or bidirectional formatting character. */
 const UNSAFE_CHARACTER_PATTERN =

@@ -1,10 +1,7 @@
 import type { MapTree } from '@abstract/records/tree';
-import {
-  preloadExporter,
-  renderPreview,
-  renderSvg,
-} from '@entities/scene/api/renderMap';
+import type { ImageOptions } from '@entities/scene/lib/renderers/page/types';
 
+import { loadImageEncoders } from '../api/loadEncoders';
 import type { ExportOptions } from './types';
 
 /** react-native-svg creates a view per SVG element, so a larger map is rasterized. */
@@ -13,10 +10,12 @@ const MAX_RASTER_SIZE = { width: 800, height: 640 };
 
 export async function createPreview(
   tree: MapTree,
-  options: Omit<ExportOptions, 'scale'>,
+  options: Pick<ExportOptions, 'format'> & ImageOptions,
 ): Promise<{ svg: string } | { uri: string }> {
+  const { preloadExporter, renderPreview, renderSvg } =
+    await loadImageEncoders();
   const isVector = options.format === 'svg';
-  await preloadExporter(tree, isVector);
+  await preloadExporter(isVector);
   const elementCount =
     tree.root.descendantCount +
     1 +

@@ -1,11 +1,12 @@
-export const EXPORT_FORMATS = ['png', 'svg', 'md', 'json'] as const;
-
-/** Also the file extension. */
-export type ExportFormat = (typeof EXPORT_FORMATS)[number];
+import type { PrintOptions } from '../lib/print/types';
+import type { ExportFormat } from './exportFormats';
 
 export type ExportOptions = {
   format: ExportFormat;
   scale: 1 | 2 | 4;
   includeMark: boolean;
   isTransparent: boolean;
+  print: PrintOptions;
 };
+
+export type ExportDestination = 'file' | 'printer' | 'clipboard';

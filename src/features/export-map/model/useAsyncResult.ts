@@ -1,20 +1,21 @@
 import { useEffect, useState } from 'react';
 
 /** Runs the memoized `load`. The previous value stays until the next one resolves. */
-export function useAsyncResult<Value>(load: () => Promise<Value>) {
+export function useAsyncResult<Value>(
+  load: (signal: AbortSignal) => Promise<Value>,
+) {
   const [result, setResult] = useState<{ value?: Value; hasFailed?: boolean }>(
     {},
   );
 
   useEffect(() => {
-    let isCurrent = true;
-    load().then(
-      value => isCurrent && setResult({ value }),
-      () => isCurrent && setResult({ hasFailed: true }),
+    const controller = new AbortController();
+    const { signal } = controller;
+    load(signal).then(
+      value => signal.aborted || setResult({ value }),
+      () => signal.aborted || setResult({ hasFailed: true }),
     );
-    return () => {
-      isCurrent = false;
-    };
+    return () => controller.abort();
   }, [load]);
 
   return result;

@@ -7,7 +7,9 @@ import {
 } from '@entities/settings/model/settingsSlice';
 import { useAppDispatch, useAppSelector } from '@shared/lib/store/hooks';
 
-import type { ExportFormat, ExportOptions } from './types';
+import type { ExportFormat } from './exportFormats';
+import type { ExportOptions } from './types';
+import { usePrintOptions } from './usePrintOptions';
 
 export const MAX_FREE_SCALE = 2;
 
@@ -15,13 +17,14 @@ export const MAX_FREE_SCALE = 2;
  * Without the entitlement, choosing a Plus option opens the paywall, and one
  * that was chosen earlier has no effect.
  */
-export function useExportOptions() {
+export function useExportOptions(initialFormat: ExportFormat) {
   const dispatch = useAppDispatch();
   const { includeMark, lastExportScale } = useAppSelector(selectSettings);
   const scaleGate = usePlusGate('largeExport');
   const transparencyGate = usePlusGate('transparentExport');
-  const [format, setFormat] = useState<ExportFormat>('png');
+  const [format, setFormat] = useState(initialFormat);
   const [isTransparent, setIsTransparent] = useState(false);
+  const { printOptions, updatePrintOptions } = usePrintOptions();
 
   const options: ExportOptions = {
     format,
@@ -31,6 +34,7 @@ export function useExportOptions() {
         ? MAX_FREE_SCALE
         : lastExportScale,
     isTransparent: isTransparent && !transparencyGate.isLocked,
+    print: printOptions,
   };
 
   const setScale = (scale: ExportOptions['scale']) => {
@@ -47,6 +51,7 @@ export function useExportOptions() {
     options,
     setFormat,
     setScale,
+    updatePrintOptions,
     setIncludeMark: (value: boolean) =>
       dispatch(settingsActions.updateSettings({ includeMark: value })),
     setIsTransparent: (value: boolean) =>

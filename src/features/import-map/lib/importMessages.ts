@@ -1,21 +1,8 @@
 import { MAX_NODE_COUNT, MAX_NODE_DEPTH } from '@abstract/records/limits';
 import { MAX_IMPORT_MEGABYTE_COUNT } from '@shared/config/fileFormats';
 import { i18n } from '@shared/lib/i18n/i18n';
-import { OMISSION_KINDS, type OmissionKind } from '@shared/lib/outline/types';
 
-import type { ImportFailure } from '../model/types';
-
-export function formatOmissions(omissions: OmissionKind[]): string {
-  const items = OMISSION_KINDS.flatMap(kind => {
-    const count = omissions.filter(omission => omission === kind).length;
-    return count > 0
-      ? i18n.t(`transfer:import.omissions.${kind}`, { count })
-      : [];
-  });
-  return i18n.t('transfer:import.omitted', {
-    items: items.join(i18n.t('transfer:import.listSeparator')),
-  });
-}
+import type { ImportFailure, ImportSummary } from '../model/types';
 
 export function formatFailure(failure: ImportFailure): string {
   const cause = i18n.t(`transfer:import.failures.${failure.reason}`, {
@@ -32,4 +19,44 @@ export function formatFailure(failure: ImportFailure): string {
         location: failure[locationKey],
       })
     : cause;
+}
+
+/** Returns the title and message of the summary dialog. */
+export function formatResult({
+  mapIds,
+  insertedNodeCount,
+  skippedMapCount,
+  updatedMapCount,
+  divergedMapCount,
+}: ImportSummary) {
+  const message = [
+    updatedMapCount > 0 &&
+      i18n.t('transfer:import.updated', { count: updatedMapCount }),
+    skippedMapCount > 0 &&
+      i18n.t('transfer:import.skipped', { count: skippedMapCount }),
+    divergedMapCount > 0 &&
+      i18n.t('transfer:import.diverged', { count: divergedMapCount }),
+  ]
+    .filter(Boolean)
+    .join('\n');
+  if (mapIds.length > 0) {
+    return {
+      title: i18n.t('transfer:import.completed', { count: mapIds.length }),
+      message,
+    };
+  }
+  if (insertedNodeCount > 0) {
+    return {
+      title: i18n.t('transfer:import.inserted', { count: insertedNodeCount }),
+    };
+  }
+  if (updatedMapCount > 0) {
+    return { title: i18n.t('transfer:import.restored'), message };
+  }
+  return message
+    ? { title: i18n.t('transfer:import.nothingToRestore'), message }
+    : {
+        title: i18n.t('transfer:import.nothingImported'),
+        message: i18n.t('transfer:import.unchanged'),
+      };
 }

@@ -1,59 +1,64 @@
 import type { MapDocument } from '@abstract/records/types';
-import { getTree } from '@entities/map/lib/buildTree';
 import { MAX_IMPORT_BYTE_COUNT } from '@shared/config/fileFormats';
-import { decodeText } from '@shared/lib/file-content/decodeText';
 import { ParseError } from '@shared/lib/file-content/ParseError';
-import { parseJson } from '@shared/lib/file-content/parseJson';
-import {
-  isZipArchive,
-  openZipArchive,
-} from '@shared/lib/file-content/zipArchive';
-import { assertSourceSize } from '@shared/lib/outline/sourceNodes';
-import type { ParsedOutline } from '@shared/lib/outline/types';
+import { convertSourceOutline } from '@shared/lib/outline/convertSourceOutline';
+import type { ParsedOutline, SourceOutline } from '@shared/lib/outline/types';
 import type { InputFile } from '@shared/services/files/types';
 
-import { parseMapJson } from './parseMapJson';
+import { getExtension } from './detectTextFormat';
 import {
-  hasBackupHeader,
-  isBackupArchive,
-  listMapEntryNames,
-  readBackupDocuments,
-} from './readBackup';
+  listBackupImages,
+  readImageAllowance,
+  restoreImages,
+} from './images/exportedImages';
+import { storeSourceImages } from './images/storeSourceImages';
+import type { ImageImportContext } from './images/types';
+import { parseTextFile } from './parseTextFile';
+import { hasBackupHeader, isBackupArchive, readBackup } from './readBackup';
+import { readArchive, unwrapArchive } from './readers/readArchive';
+import { isZipArchive, openZipArchive } from './zipArchive';
 
 export type DocumentSource = {
   mapCount: number;
-  /** Each call iterates from the start. A backup is parsed during iteration. */
-  iterateDocuments: () => Iterable<MapDocument>;
+  /** A backup parses its maps during iteration: those at `indices`, or all. */
+  iterateDocuments: (indices?: number[]) => Iterable<MapDocument>;
 };
 
-type FileContent = DocumentSource | { outlines: ParsedOutline[] };
+export type FileContent = { unreadableImageCount?: number } & (
+  | ({ kind: 'backup' } & DocumentSource)
+  | { kind: 'export'; document: MapDocument }
+  /** Each outline has one top-level node. */
+  | { kind: 'outlines'; outlines: ParsedOutline[] }
+);
 
-async function parseArchive(bytes: Uint8Array): Promise<FileContent> {
-  const archive = openZipArchive(bytes);
-  if (isBackupArchive(archive)) {
-    return {
-      mapCount: listMapEntryNames(archive).length,
-      iterateDocuments: () => readBackupDocuments(archive),
-    };
-  }
-  const { parseXmind } = await import('@shared/lib/outline/parseXmind');
-  return { outlines: parseXmind(archive) };
-}
+const ARCHIVE_EXTENSIONS = ['zip', 'xmind', 'smmx', 'itmz', 'mmap'];
 
-function parseJsonExport(text: string): FileContent {
-  const document = parseMapJson(parseJson(text));
-  const { nodes } = getTree(document);
-  nodes.forEach(({ depth }) =>
-    assertSourceSize({ nodeCount: nodes.length, depth }),
+function convertOutlines(
+  sources: SourceOutline[],
+  fileName: string,
+): FileContent {
+  const baseName = getExtension(fileName)
+    ? fileName.replace(/\.\w+$/, '')
+    : fileName;
+  // macOS and iOS report file names in decomposed form.
+  const outlines = sources.map(source =>
+    convertSourceOutline(source, baseName.normalize()),
   );
-  return { mapCount: 1, iterateDocuments: () => [document] };
+  if (!outlines[0]?.nodes.length) {
+    throw new ParseError('empty', `file ${fileName} contains no node`);
+  }
+  return { kind: 'outlines', outlines };
 }
 
-/** Selects the parser by signature, then by extension. Throws `ParseError`. */
-export async function parseImportFile(file: InputFile): Promise<FileContent> {
+/** Also stores the file's images. Throws `ParseError`. */
+export async function parseImportFile(
+  file: InputFile,
+  context: ImageImportContext,
+): Promise<FileContent> {
   if (
     file.byteCount > MAX_IMPORT_BYTE_COUNT &&
-    !(await hasBackupHeader(file))
+    !(await hasBackupHeader(file)) &&
+    file.byteCount > MAX_IMPORT_BYTE_COUNT + (await readImageAllowance(file))
   ) {
     throw new ParseError(
       'sizeLimit',
@@ -61,42 +66,32 @@ export async function parseImportFile(file: InputFile): Promise<FileContent> {
     );
   }
   const bytes = await file.readBytes();
-  const hasExtension = (extensions: string) =>
-    new RegExp(`\\.(?:${extensions})$`, 'i').test(file.name);
-  if (isZipArchive(bytes) || hasExtension('xmind|zip')) {
-    return parseArchive(bytes);
+  const extension = getExtension(file.name);
+  if (!isZipArchive(bytes) && !ARCHIVE_EXTENSIONS.includes(extension)) {
+    const content = await parseTextFile(bytes, extension);
+    if ('images' in content) {
+      const unreadableImageCount = await restoreImages(content.images, context);
+      return {
+        kind: 'export',
+        document: content.document,
+        unreadableImageCount,
+      };
+    }
+    await storeSourceImages([content], null, context);
+    return convertOutlines([content], file.name);
   }
-
-  const text = decodeText(
-    bytes,
-    hasExtension('json|md|markdown|mm|opml|txt|xml')
-      ? 'encoding'
-      : 'unsupportedFormat',
-  );
-  if (!text.trim()) {
-    return { outlines: [] };
+  const archive = unwrapArchive(openZipArchive(bytes));
+  if (isBackupArchive(archive)) {
+    return {
+      kind: 'backup',
+      ...readBackup(archive, bytes.length),
+      unreadableImageCount: await restoreImages(
+        listBackupImages(archive),
+        context,
+      ),
+    };
   }
-  if (
-    /^\s*(?:%PDF-|\{\\rtf|<!doctype html|<html|<svg)/i.test(text) &&
-    !hasExtension('md|markdown')
-  ) {
-    throw new ParseError(
-      'unsupportedFormat',
-      `file ${file.name} is not an outline`,
-    );
-  }
-  if (/^\s*\{\s*"/.test(text) || hasExtension('json')) {
-    return parseJsonExport(text);
-  }
-  if (
-    /^\s*<(?:\?xml|opml|map)[\s>]/i.test(text) ||
-    hasExtension('mm|opml|xml')
-  ) {
-    const { parseXmlOutline } =
-      await import('@shared/lib/outline/parseXmlOutline');
-    return { outlines: [parseXmlOutline(text)] };
-  }
-  const { parseTextOutline } =
-    await import('@shared/lib/outline/parseTextOutline');
-  return { outlines: [parseTextOutline(text, hasExtension('md|markdown'))] };
+  const sources = await readArchive(archive);
+  await storeSourceImages(sources, archive, context);
+  return convertOutlines(sources, file.name);
 }

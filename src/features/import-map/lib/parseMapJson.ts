@@ -1,53 +1,37 @@
-import { parseISO } from 'date-fns/parseISO';
 import * as z from 'zod';
 
+import { FIELDS_BY_KIND } from '@abstract/records/fields/fieldTables';
+import {
+  getDefaultValues,
+  omitDefaultValues,
+} from '@abstract/records/fields/fieldValues';
+import type { FieldTable } from '@abstract/records/fields/types';
 import {
   decorationSchema,
   mapSchema,
   nodeSchema,
   relationSchema,
 } from '@abstract/records/schemas';
-import type { MapDocument, RecordMetadata } from '@abstract/records/types';
+import type { AnyRecord, MapDocument } from '@abstract/records/types';
 import { SCHEMA_VERSION } from '@shared/config/fileFormats';
 import { ParseError } from '@shared/lib/file-content/ParseError';
 import { validateJson } from '@shared/lib/file-content/parseJson';
+import { assertSourceSize } from '@shared/lib/outline/sourceNodes';
 
-/** Fields that a file may omit. An export has no device ids. */
-const RECORD_DEFAULTS = { updatedBy: 'import', deletedAt: null };
-
-/** Converts a timestamp with any explicit offset or precision to the stored form. */
-function normalizeTimestamp(value: unknown): unknown {
-  return typeof value === 'string' &&
-    !/T.{8}\.\d{3}Z$/.test(value) &&
-    /(?:Z|[+-]\d\d:?\d\d)$/.test(value)
-    ? parseISO(value).toJSON()
-    : value;
-}
-
-function normalizeInput<Output>(schema: z.ZodType<Output>, defaults?: object) {
-  return z.preprocess(input => {
-    const record: Record<string, unknown> = Object.assign(
-      {},
-      RECORD_DEFAULTS,
-      defaults,
-      input,
-    );
-    record.createdAt = normalizeTimestamp(record.createdAt);
-    record.updatedAt = normalizeTimestamp(record.updatedAt);
-    return record;
-  }, schema);
-}
+import { normalizeRecord } from './normalizeRecord';
 
 const versionSchema = z.object({ schemaVersion: z.coerce.number() });
 
+const recordsSchema = z.custom<unknown[]>(Array.isArray);
 const fileSchema = z.object({
   schemaVersion: z.literal(SCHEMA_VERSION),
-  map: normalizeInput(mapSchema, { purgeRequestedAt: null }),
-  nodes: z.array(normalizeInput(nodeSchema, { offsetX: 0, offsetY: 0 })),
-  decorations: z.array(
-    normalizeInput(decorationSchema, { strokeTool: 'highlighter' }),
+  map: z.preprocess(
+    input => normalizeRecord(input, getDefaultValues(FIELDS_BY_KIND.map)),
+    mapSchema.transform(omitDefaultValues),
   ),
-  relations: z.array(normalizeInput(relationSchema)),
+  nodes: recordsSchema,
+  decorations: recordsSchema,
+  relations: recordsSchema,
 });
 
 export function assertSchemaVersion(json: unknown): void {
@@ -63,35 +47,76 @@ export function assertSchemaVersion(json: unknown): void {
   }
 }
 
-function indexRecords<Item extends RecordMetadata>(
-  records: Item[],
+/**
+ * Validates one record at a time, so that the first fault ends the work. A file
+ * may omit any field of `table` that has a default.
+ */
+function parseRecords<Item extends AnyRecord>(
+  inputs: unknown[],
   collection: string,
+  schema: z.ZodType<Item>,
+  table: FieldTable,
 ) {
+  const defaults = getDefaultValues(table);
   const recordsById = new Map<string, Item>();
-  records.forEach((record, index) => {
+  inputs.forEach((input, index) => {
+    const record = validateJson(schema, normalizeRecord(input, defaults), [
+      collection,
+      index,
+    ]);
     if (recordsById.has(record.id)) {
       throw new ParseError('corrupt', `id ${record.id} is not unique`, {
         fieldPath: `${collection}[${index}].id`,
       });
     }
-    recordsById.set(record.id, record);
+    recordsById.set(record.id, omitDefaultValues(record));
   });
   return recordsById;
 }
 
 /** Returns the records of a JSON export under the ids that the file gives them. */
-export function parseMapJson(json: unknown): MapDocument {
+export function parseMapJson(
+  json: unknown,
+  { limitsNodeCount = false } = {},
+): MapDocument {
   assertSchemaVersion(json);
-  const { map, nodes, decorations, relations } = validateJson(fileSchema, json);
-  if (!nodes.some(node => node.parentId === null && node.deletedAt === null)) {
+  const file = validateJson(fileSchema, json);
+  if (limitsNodeCount) {
+    assertSourceSize({ nodeCount: file.nodes.length });
+  }
+  const nodes = parseRecords(
+    file.nodes,
+    'nodes',
+    nodeSchema,
+    FIELDS_BY_KIND.node,
+  );
+  if (
+    ![...nodes.values()].some(
+      node => node.parentId === null && node.deletedAt === null,
+    )
+  ) {
     throw new ParseError('corrupt', 'nodes has no root', {
       fieldPath: 'nodes',
     });
   }
   return {
-    map: { ...map, deletedAt: null, purgeRequestedAt: null },
-    nodes: indexRecords(nodes, 'nodes'),
-    decorations: indexRecords(decorations, 'decorations'),
-    relations: indexRecords(relations, 'relations'),
+    map: { ...file.map, deletedAt: null, purgeRequestedAt: null },
+    nodes,
+    decorations: parseRecords(
+      file.decorations,
+      'decorations',
+      decorationSchema,
+      {
+        ...FIELDS_BY_KIND.note,
+        ...FIELDS_BY_KIND.sticker,
+        ...FIELDS_BY_KIND.stroke,
+      },
+    ),
+    relations: parseRecords(
+      file.relations,
+      'relations',
+      relationSchema,
+      FIELDS_BY_KIND.relation,
+    ),
   };
 }

@@ -3,6 +3,12 @@ import {
   substituteFreeSticker,
 } from '@abstract/records/plusContent';
 import type { MapDocument } from '@abstract/records/types';
+import { isPlusEntry } from '@entities/map/lib/isPlusEntry';
+import { listRecordEntries } from '@entities/map/lib/mapDocument';
+
+export function hasPlusContent(document: MapDocument): boolean {
+  return listRecordEntries(document).some(isPlusEntry);
+}
 
 export function substituteFreeContent(document: MapDocument): MapDocument {
   return {

@@ -25,17 +25,12 @@ import {
   outlineNodeArbitrary,
   textArbitrary,
 } from '@shared/lib/outline/testing/outlineHelpers';
-import {
-  XMIND_JSON,
-  XMIND_XML,
-} from '@shared/lib/outline/testing/xmindContents';
 
+import { isZipArchive } from '../lib/zipArchive';
 import { createImportHarness } from '../testing/createImportHarness';
 import { describeContent, readFixture } from '../testing/documentContent';
-
-jest.mock('@shared/lib/fonts/readFontFile', () => ({
-  readFontFile: () => Promise.reject(new Error('offline')),
-}));
+import { MIND_MAP_FILES } from '../testing/mindMapFiles';
+import { XMIND_JSON, XMIND_XML } from '../testing/xmindContents';
 
 const coordinateArbitrary = fc
   .integer({ min: -9999, max: 9999 })
@@ -190,6 +185,11 @@ it.each([
     'a.mm',
     '<map><node ID="a" TEXT="A"><node><richcontent><p>B</p></richcontent><arrowlink DESTINATION="a"/></node></node></map>',
   ],
+  ['a.csv', 'A,B\n,"C\nD"'],
+  ['a.mmd', 'mindmap\n  a((A))\n    b["`**B**`"]\n    ::icon(star)'],
+  ['a.puml', '@startmindmap\n* A\n**[#red]:B\nC;\n@endmindmap'],
+  ['b.zip', createZip({ 'A.md': '[B](A/B.md)', 'A/B.md': '- C' }, 0)],
+  ...Object.entries(MIND_MAP_FILES),
   ['json.xmind', createZip({ 'content.json': XMIND_JSON }, 0)],
   ['xml.xmind', createZip({ 'content.xml': XMIND_XML }, 0)],
 ])(
@@ -204,13 +204,20 @@ it.each([
       fc.asyncProperty(
         fc.array(mutationArbitrary, { maxLength: 3 }),
         fc.oneof(fc.constant(undefined), indexArbitrary),
-        async (mutations, endIndex) => {
+        fc.constantFrom(true, true, true, false),
+        async (mutations, endIndex, mutatesEntry) => {
           const bytes = Buffer.from(content);
-          mutations.forEach(([index, byte]) => bytes.writeUInt8(byte, index));
+          // Within an entry, a mutation must get past the checksum to reach the reader.
+          const entries =
+            isZipArchive(bytes) && mutatesEntry && unzipSync(bytes);
+          const target = entries ? Object.values(entries).at(-1) : bytes;
+          mutations.forEach(
+            ([index, byte]) => (target[index % target.length] = byte),
+          );
           const { importFile, getMapCount } = await createImportHarness();
           const { failures, documents } = await importFile(
             name,
-            bytes.subarray(0, endIndex),
+            (entries ? zipSync(entries) : bytes).subarray(0, endIndex),
           );
 
           expect(failures).toHaveLength(getMapCount() > 0 ? 0 : 1);

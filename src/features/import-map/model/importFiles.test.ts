@@ -2,17 +2,16 @@ import { MAX_NODE_COUNT } from '@abstract/records/limits';
 import { setLapsedEntitlement } from '@entities/entitlement/testing/setLapsedEntitlement';
 import { MAX_IMPORT_BYTE_COUNT } from '@shared/config/fileFormats';
 import { createZip } from '@shared/lib/outline/testing/outlineHelpers';
-import { XMIND_JSON } from '@shared/lib/outline/testing/xmindContents';
 import { createInputFile } from '@shared/services/files/testing/createMemoryFileService';
 
 import { createImportHarness } from '../testing/createImportHarness';
 import { describeContent, readFixture } from '../testing/documentContent';
-
-jest.mock('@shared/lib/fonts/readFontFile', () => ({
-  readFontFile: () => Promise.reject(new Error('offline')),
-}));
+import { XMIND_JSON } from '../testing/xmindContents';
 
 const EXPORT_TEXT = readFixture('version-1-export.json').toString();
+
+const createExport = fields =>
+  JSON.stringify({ ...JSON.parse(EXPORT_TEXT), ...fields });
 
 const LATIN1_OPML =
   '<?xml version="1.0" encoding="ISO-8859-1"?><opml><body><outline text="café"/></body></opml>';
@@ -65,6 +64,19 @@ it('converts a timestamp with an offset to UTC', async () => {
   const text = EXPORT_TEXT.replace('T08:00:00.000Z', ' 17:00:00+09:00');
   const { documents } = await importFile('Trip.json', text);
   expect(documents[0].map.createdAt).toBe('2026-01-02T08:00:00.000Z');
+});
+
+it('resets coordinates that no export could contain', async () => {
+  const { importFile } = await createImportHarness();
+  const json = JSON.parse(EXPORT_TEXT);
+  json.nodes[2].offsetY = 1e308;
+  Object.assign(json.decorations[2], { dx: -1e308, points: [1, 2, 1e308, 4] });
+  const { documents } = await importFile('Trip.json', JSON.stringify(json));
+  expect(describeContent(documents[0]).nodes[2]).toMatchObject({
+    offsetX: 24,
+    offsetY: 0,
+    decorations: [{ dx: 0, points: [1, 2, 0, 4] }],
+  });
 });
 
 it('gives each import of one file its own ids', async () => {
@@ -122,6 +134,35 @@ it.each([
     Buffer.from([0x89, 0x50, 0x4e, 0x47]),
   ],
   [{ reason: 'unsupportedFormat' }, 'a.json', '{"name":"package"}'],
+  [{ reason: 'encodingDeclaration' }, 'a.opml', LATIN1_OPML],
+  [{ reason: 'unsupportedFormat' }, 'a.ics', 'BEGIN:VCALENDAR\nEND:VCALENDAR'],
+  [{ reason: 'unsupportedFormat' }, 'event', 'BEGIN:VCALENDAR\nEND:VCALENDAR'],
+  [{ reason: 'unsupportedFormat' }, 'a.drawio', '<mxfile><diagram/></mxfile>'],
+  [{ reason: 'unsupportedFormat' }, 'a.html', '<!-- saved -->\n<html></html>'],
+  [{ reason: 'unsupportedFormat' }, 'a.py', 'def run():\n  pass'],
+  [{ reason: 'unsupportedFormat' }, 'a.mmd', 'flowchart LR\n  a --> b'],
+  [{ reason: 'unsupportedFormat' }, 'a.puml', '@startuml\na -> b\n@enduml'],
+  [
+    { reason: 'unsupportedFormat' },
+    'a.docx',
+    createZip({ 'word/document.xml': '<document/>' }),
+  ],
+  [{ reason: 'corrupt', lineNumber: 2 }, 'a.csv', 'a,b\nc,"d\ne,f'],
+  [
+    { reason: 'nodeCountLimit' },
+    'a.json',
+    createExport({ nodes: Array(MAX_NODE_COUNT + 1).fill({}) }),
+  ],
+  [
+    { reason: 'nodeCountLimit' },
+    'a.json',
+    `{"nodes":[${'{},'.repeat(1_000_000)}`,
+  ],
+  [
+    { reason: 'corrupt', fieldPath: 'relations[0].id' },
+    'a.json',
+    createExport({ relations: Array(100_000).fill({}) }),
+  ],
   [{ reason: 'newerVersion' }, 'a.json', '{"schemaVersion":2}'],
   [
     { reason: 'newerVersion' },
@@ -165,7 +206,7 @@ it('refuses an oversized file from its header, and imports the other files', asy
   );
 
   expect(failures).toEqual([{ fileName: 'large.opml', reason: 'sizeLimit' }]);
-  expect(readBytes.mock.calls).toEqual([[64]]);
+  expect(readBytes.mock.calls).toEqual([[64], [64]]);
   expect(mapIds).toHaveLength(1);
 });
 
@@ -173,7 +214,7 @@ it.each([
   ['UTF-16LE', Buffer.from('\uFEFFcafé\r\n\t京都', 'utf16le')],
   ['UTF-16BE', Buffer.from('\uFEFFcafé\r\n\t京都', 'utf16le').swap16()],
   ['declared ISO-8859-1', Buffer.from(LATIN1_OPML, 'latin1')],
-  ['UTF-8 declared as ISO-8859-1', Buffer.from(LATIN1_OPML)],
+  ['UTF-8 declared as UTF-16', LATIN1_OPML.replace('ISO-8859-1', 'utf-16')],
 ])('decodes %s', async (_encoding, content) => {
   const { importFile } = await createImportHarness();
   const { documents } = await importFile('a.txt', content);

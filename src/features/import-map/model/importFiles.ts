@@ -1,96 +1,82 @@
-import { selectHasEverHadPlus } from '@entities/entitlement/model/selectors';
-import { CommandError } from '@entities/map/model/commands/types';
-import { createWriteContext } from '@entities/map/model/executeCommand';
+import { assignNotebook } from '@entities/map/lib/notebooks';
+import { applyRecordChanges } from '@entities/map/model/executeCommand';
+import {
+  libraryActions,
+  selectMapSummary,
+} from '@entities/map/model/librarySlice';
 import { addDocuments, purgeMap } from '@entities/map/model/libraryThunks';
-import { ParseError } from '@shared/lib/file-content/ParseError';
-import { getDefaultMapFont } from '@shared/lib/i18n/getDefaultMapFont';
+import { selectOpenNotebook } from '@entities/map/model/notebookSelectors';
 import type { AppThunk } from '@shared/lib/store/types';
-import type { InputFile } from '@shared/services/files/types';
 
-import { prepareFile, type PreparedFile } from '../lib/prepareFile';
+import { batchDocuments } from '../lib/batchDocuments';
 import { substituteFreeContent } from '../lib/substituteFreeContent';
-import type { ImportFailure, ImportSummary } from './types';
+import { prepareFile } from './prepareFile';
+import { type FileTask, processFiles } from './processFiles';
+import { selectFileNotebook } from './selectFileNotebook';
+import type { ImportOperation } from './types';
 
-type ImportCallbacks = {
-  /** Awaited, so that the interface can render. `progress` is from 0 to 1. */
-  reportProgress: (fileName: string, progress: number) => Promise<void>;
-  confirmSubstitution: () => Promise<boolean>;
-};
-
-function describeFailure(fileName: string, error: unknown): ImportFailure {
-  if (error instanceof ParseError) {
-    return { fileName, reason: error.reason, ...error.location };
-  }
-  const reason = error instanceof CommandError && error.reason;
-  return reason === 'nodeCountLimit' || reason === 'nodeDepthLimit'
-    ? { fileName, reason }
-    : { fileName, reason: 'unreadable' };
-}
-
-/**
- * Adds the maps of `files` under new ids. A faulty file adds nothing and does
- * not affect the others. Resolves with `null` when the user declines.
- */
-export function importFiles(
-  files: InputFile[],
-  { reportProgress, confirmSubstitution }: ImportCallbacks,
-): AppThunk<Promise<ImportSummary | null>> {
-  return async (dispatch, getState, dependencies) => {
-    const context = {
-      writeContext: createWriteContext(dependencies),
-      style: { font: getDefaultMapFont() },
-    };
-    const preparedFiles: PreparedFile[] = [];
-    const failures: ImportFailure[] = [];
-    for (const [index, file] of files.entries()) {
-      const reportFileProgress = (progress: number) =>
-        reportProgress(file.name, (index + progress) / files.length / 2);
-      try {
-        await reportFileProgress(0);
-        preparedFiles.push(
-          await prepareFile(file, context, reportFileProgress),
-        );
-      } catch (error) {
-        failures.push(describeFailure(file.name, error));
-      }
-    }
-
-    const needsSubstitution =
-      preparedFiles.some(file => file.containsPlusContent) &&
-      !selectHasEverHadPlus(getState());
-    if (needsSubstitution && !(await confirmSubstitution())) {
-      return null;
-    }
-
-    const mapCount = preparedFiles.reduce(
-      (sum, file) => sum + file.mapCount,
-      0,
+/** Rolls back with a purge, which also reaches synced copies. */
+function storeFile({
+  fileName,
+  content,
+  summary,
+  reportProgress,
+  resolveSubstitution,
+}: FileTask): AppThunk<Promise<'storageFull' | void>> {
+  return async (dispatch, getState) => {
+    const file = await dispatch(
+      prepareFile(content, progress => reportProgress(progress / 2)),
     );
-    const mapIds: string[] = [];
-    for (const { fileName, iterateDocuments } of preparedFiles) {
-      const firstMapIndex = mapIds.length;
+    const needsSubstitution =
+      file.containsPlusContent && (await resolveSubstitution());
+    const notebook = selectFileNotebook(getState(), fileName, content);
+    const { mapIds } = summary;
+    const firstMapIndex = mapIds.length;
+    for (const batch of batchDocuments(file.iterateDocuments())) {
+      await reportProgress(
+        (1 + (mapIds.length - firstMapIndex) / file.mapCount) / 2,
+      );
+      const documents = batch.map(document =>
+        assignNotebook(
+          needsSubstitution ? substituteFreeContent(document) : document,
+          notebook,
+        ),
+      );
       try {
-        for (const document of iterateDocuments()) {
-          await reportProgress(fileName, (1 + mapIds.length / mapCount) / 2);
-          await dispatch(
-            addDocuments([
-              needsSubstitution ? substituteFreeContent(document) : document,
-            ]),
-          );
-          mapIds.push(document.map.id);
-        }
+        await dispatch(addDocuments(documents));
       } catch {
-        // A retry must add no duplicates. A purge also reaches synced copies.
-        for (const mapId of mapIds.splice(firstMapIndex)) {
-          await dispatch(purgeMap(mapId));
-        }
-        failures.push({ fileName, reason: 'storageFull' });
+        await dispatch(purgeMap(...mapIds.splice(firstMapIndex)));
+        return 'storageFull';
       }
+      mapIds.push(...documents.map(({ map }) => map.id));
     }
-    return {
-      mapIds,
-      omissions: preparedFiles.flatMap(file => file.omissions),
-      failures,
-    };
+    for (const change of file.localChanges ?? []) {
+      const mapId =
+        change.collection === 'maps' ? change.after.id : change.after.mapId;
+      dispatch(applyRecordChanges(mapId, [change]));
+    }
+    summary.omissions = summary.omissions.concat(file.omissions ?? []);
+    summary.skippedMapCount += file.skippedMapCount ?? 0;
+    summary.updatedMapCount += file.updatedMapCount ?? 0;
+    summary.divergedMapCount += file.divergedMapCount ?? 0;
   };
 }
+
+/** Adds the maps of `files` under new ids. A faulty file adds nothing. */
+export const importFiles: ImportOperation =
+  (files, options) => async (dispatch, getState) => {
+    const { summary, isCancelled } = await dispatch(
+      processFiles(files, options, task => dispatch(storeFile(task))),
+    );
+    if (isCancelled) {
+      await dispatch(purgeMap(...summary.mapIds));
+      return null;
+    }
+    const openName = selectOpenNotebook(getState())?.name;
+    const isOutsideOpenNotebook = (mapId: string) =>
+      selectMapSummary(getState(), mapId)?.map?.notebookName !== openName;
+    if (summary.mapIds.some(isOutsideOpenNotebook)) {
+      dispatch(libraryActions.openNotebook(null));
+    }
+    return summary;
+  };

@@ -2,6 +2,7 @@ import { entitlementReducer } from '@entities/entitlement/model/entitlementSlice
 import { selectMapSummaries } from '@entities/map/model/librarySlice';
 import { readDocument } from '@entities/map/model/libraryThunks';
 import { createTestStore } from '@entities/map/testing/createTestStore';
+import { estimatedFontStore } from '@entities/scene/testing/estimatedFontStore';
 import {
   createInputFile,
   createMemoryFileService,
@@ -11,18 +12,21 @@ import { importFiles } from '../model/importFiles';
 
 export async function createImportHarness() {
   const files = createMemoryFileService();
-  const { store, services } = await createTestStore({
+  const { store, services, dependencies } = await createTestStore({
     reducers: { entitlement: entitlementReducer },
     services: { files },
+    dependencies: { fontStore: estimatedFontStore },
   });
   const confirmSubstitution = jest.fn(async () => true);
+  const reportProgress = jest.fn(async () => {});
+  const controller = new AbortController();
+  const options = {
+    reportProgress,
+    confirmSubstitution,
+    signal: controller.signal,
+  };
   const runImport = async (...inputFiles) => {
-    const summary = await store.dispatch(
-      importFiles(inputFiles, {
-        reportProgress: async () => {},
-        confirmSubstitution,
-      }),
-    );
+    const summary = await store.dispatch(importFiles(inputFiles, options));
     const documents = await Promise.all(
       (summary?.mapIds ?? []).map(mapId => store.dispatch(readDocument(mapId))),
     );
@@ -31,8 +35,11 @@ export async function createImportHarness() {
   return {
     store,
     services,
+    imageStore: dependencies.imageStore,
     sharedFiles: files.sharedFiles,
-    confirmSubstitution,
+    ...options,
+    options,
+    controller,
     runImport,
     importFile: (name, content) => runImport(createInputFile(name, content)),
     getMapCount: () => selectMapSummaries(store.getState()).length,

@@ -1,5 +1,4 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useIsScreenFocused } from '@shared/lib/hooks/useIsScreenFocused';
 import { useServices } from '@shared/lib/store/hooks';
@@ -11,11 +10,15 @@ import { Panel } from '@shared/ui/Panel';
 import { YStack } from '@shared/ui/Stacks';
 import { Text } from '@shared/ui/Text';
 
-type Props = { isDisabled: boolean; onDrop: (files: InputFile[]) => void };
+type Props = {
+  title: string;
+  message: string;
+  isDisabled: boolean;
+  onDrop: (files: InputFile[]) => void;
+};
 
 /** Stays subscribed while disabled: a browser navigates to a file that nothing accepts. */
-export function DropTarget({ isDisabled, onDrop }: Props) {
-  const { t } = useTranslation('transfer');
+export function DropTarget({ title, message, isDisabled, onDrop }: Props) {
   const { subscribeToFileDrops } = useServices().files;
   const isScreenFocused = useIsScreenFocused();
   const [isDragging, setIsDragging] = useState(false);
@@ -35,7 +38,7 @@ export function DropTarget({ isDisabled, onDrop }: Props) {
   return (
     <Overlay
       isOpen={isDragging && !isDisabled}
-      label={t('import.dropTitle')}
+      label={title}
       isDimmed
       onClose={() => setIsDragging(false)}
       alignItems="center"
@@ -54,9 +57,9 @@ export function DropTarget({ isDisabled, onDrop }: Props) {
           borderRadius="$card"
         >
           <Icon name="download" size={32} color="$accent" />
-          <Heading>{t('import.dropTitle')}</Heading>
-          <Text variant="secondary" textAlign="center">
-            {t('import.formats')}
+          <Heading>{title}</Heading>
+          <Text variant="secondary" textAlign="center" numberOfLines={3}>
+            {message}
           </Text>
         </YStack>
       </Panel>

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { useServices } from '@shared/lib/store/hooks';
 import { IconButton } from '@shared/ui/IconButton';
 
-import { useImport } from '../model/useImport';
+import { useMapImport } from '../model/useMapImport';
 import { DropTarget } from './DropTarget';
 import { ImportDialog } from './ImportDialog';
 
@@ -10,18 +11,23 @@ type Props = { onOpenMap: (mapId: string) => void };
 
 export function ImportButton({ onOpenMap }: Props) {
   const { t } = useTranslation('transfer');
-  const { state, startImport, closeSummary } = useImport(onOpenMap);
-  const isBusy = state !== null && state.phase !== 'finished';
+  const { files } = useServices();
+  const { state, isBusy, startImport, closeSummary } = useMapImport(onOpenMap);
 
   return (
     <>
       <IconButton
         icon="download"
         label={t('import.title')}
-        onPress={() => startImport()}
+        onPress={() => startImport(files.pickFiles())}
       />
       {state && <ImportDialog state={state} onCloseSummary={closeSummary} />}
-      <DropTarget isDisabled={isBusy} onDrop={startImport} />
+      <DropTarget
+        title={t('import.dropTitle')}
+        message={t('import.formats')}
+        isDisabled={isBusy}
+        onDrop={startImport}
+      />
     </>
   );
 }

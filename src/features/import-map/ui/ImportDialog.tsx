@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { formatOmissions } from '@shared/lib/outline/formatOmissions';
 import { Banner } from '@shared/ui/Banner';
 import { Button } from '@shared/ui/Button';
 import { Dialog } from '@shared/ui/Dialog';
 import { ProgressBar } from '@shared/ui/ProgressBar';
 
-import { formatFailure, formatOmissions } from '../lib/importMessages';
+import { formatFailure, formatResult } from '../lib/importMessages';
 import type { ImportState } from '../model/types';
 
 type Props = { state: ImportState; onCloseSummary: () => void };
@@ -20,7 +21,14 @@ export function ImportDialog({ state, onCloseSummary }: Props) {
         isOpen
         title={t('import.running')}
         message={state.fileName}
-        onClose={() => undefined}
+        onClose={state.cancelImport}
+        actions={
+          <Button
+            variant="ghost"
+            label={t('common:cancel')}
+            onPress={state.cancelImport}
+          />
+        }
       >
         <ProgressBar label={t('import.running')} progress={state.progress} />
       </Dialog>
@@ -53,17 +61,11 @@ export function ImportDialog({ state, onCloseSummary }: Props) {
     );
   }
 
-  const { mapIds, omissions, failures } = state.summary;
-  const count = mapIds.length;
+  const { omissions, failures } = state.summary;
   return (
     <Dialog
       isOpen
-      title={
-        count > 0
-          ? t('import.completed', { count })
-          : t('import.nothingImported')
-      }
-      message={count > 0 ? undefined : t('import.unchanged')}
+      {...formatResult(state.summary)}
       onClose={onCloseSummary}
       actions={
         <Button
