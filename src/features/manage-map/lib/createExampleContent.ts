@@ -1,12 +1,18 @@
 import type { TFunction } from 'i18next';
 
-import type { OutlineNode } from '@abstract/records/outline';
+import type { OutlineDecoration, OutlineNode } from '@abstract/records/outline';
 import type { StickerId } from '@abstract/records/types';
 import type library from '@assets/translations/en/library.json';
 import type { DocumentContent } from '@entities/map/model/commands/createDocument';
 
-const createSticker = (stickerId: StickerId, dx: number, dy: number) =>
-  ({ kind: 'sticker', stickerId, color: 'ink', dx, dy }) as const;
+const createInlineSticker = (stickerId: StickerId): OutlineDecoration => ({
+  kind: 'sticker',
+  stickerId,
+  isInline: true,
+  color: 'ink',
+  dx: 0,
+  dy: 0,
+});
 
 type ExampleOptions = {
   /** Describes the mouse and keyboard instead of touch gestures. */
@@ -37,14 +43,15 @@ export function createExampleContent(
         text: t('example.note'),
         color: 'yellow',
         dx: isWide ? 0 : 40,
-        dy: isWide ? 190 : 320,
+        dy: isWide ? 190 : 420,
       },
     ],
     children: [
       createNode('add', {
         markerColor: 'green',
         side: 'R',
-        decorations: [createSticker('lightBulb', 0, -52)],
+        hasNumberedChildren: true,
+        decorations: isWide ? [createInlineSticker('lightBulb')] : [],
         children: [
           createNode(`select${suffix}`),
           createNode(`addChild${suffix}`),
@@ -55,13 +62,13 @@ export function createExampleContent(
         markerColor: 'orange',
         side: 'R',
         children: [
-          createNode('drag'),
-          createNode('drop'),
+          createNode('drag', { textStyles: ['bold'] }),
+          createNode('drop', { textStyles: ['box'] }),
           createNode(`expand${suffix}`, {
             collapsed: true,
             children: [
               createNode('hidden', {
-                decorations: [createSticker('smile', 0, 48)],
+                decorations: [createInlineSticker('smile')],
               }),
             ],
           }),
@@ -70,15 +77,24 @@ export function createExampleContent(
       createNode('navigate', {
         markerColor: 'sky',
         side: 'L',
-        children: [createNode('pan'), createNode(`zoom${suffix}`)],
+        children: [
+          createNode('open', { taskState: 'done' }),
+          createNode('pan', { taskState: 'open' }),
+          createNode(`zoom${suffix}`, { taskState: 'open' }),
+          createNode('details', {
+            taskState: 'open',
+            details: t('example.detailsText'),
+          }),
+        ],
       }),
       createNode('decorate', {
         markerColor: 'violet',
         side: 'L',
+        hasBoundary: true,
         children: [
           createNode('marker', { markerColor: 'pink' }),
           createNode('sticker', {
-            decorations: [createSticker('star', isWide ? -100 : 92, 0)],
+            decorations: [createInlineSticker('star')],
           }),
           createNode('highlight', {
             decorations: [

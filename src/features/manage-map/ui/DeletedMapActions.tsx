@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { MapSummary } from '@entities/map/api/types';
+import { getDisplayTitle } from '@entities/map/lib/getDisplayTitle';
 import { purgeMap, restoreMap } from '@entities/map/model/libraryThunks';
 import { useAppDispatch } from '@shared/lib/store/hooks';
 import { Button } from '@shared/ui/Button';
@@ -9,8 +10,6 @@ import { ConfirmDialog } from '@shared/ui/ConfirmDialog';
 import { IconButton } from '@shared/ui/IconButton';
 import { showToast } from '@shared/ui/showToast';
 import { XStack } from '@shared/ui/Stacks';
-
-import { getDisplayTitle } from '../lib/getDisplayTitle';
 
 type Props = { summary: MapSummary };
 

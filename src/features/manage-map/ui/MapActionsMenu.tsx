@@ -2,25 +2,33 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { MapSummary } from '@entities/map/api/types';
+import { getDisplayTitle } from '@entities/map/lib/getDisplayTitle';
 import { selectMapSummary } from '@entities/map/model/librarySlice';
+import { updateMapRecords } from '@entities/map/model/libraryThunks';
 import { useAppDispatch, useAppSelector } from '@shared/lib/store/hooks';
 import { Menu } from '@shared/ui/Menu';
 import type { MenuAnchor, MenuItem } from '@shared/ui/menuTypes';
 
-import { getDisplayTitle } from '../lib/getDisplayTitle';
 import { duplicateWithTitle } from '../model/duplicateWithTitle';
-import { DeleteMapDialog } from './DeleteMapDialog';
+import { DeleteMapsDialog } from './DeleteMapsDialog';
 import { RenameMapDialog } from './RenameMapDialog';
 
-export type MapMenuTarget = { mapId: string; anchor: MenuAnchor };
-
 type Props = {
-  target: MapMenuTarget | null;
+  target: { mapId: string; anchor: MenuAnchor } | null;
   onClose: () => void;
-  onDuplicate: () => void;
+  onMove: (summary: MapSummary) => void;
+  onSelect: (mapId: string) => void;
+  /** Called for a card that has appeared in another position. */
+  onReveal: (mapId: string) => void;
 };
 
-export function MapActionsMenu({ target, onClose, onDuplicate }: Props) {
+export function MapActionsMenu({
+  target,
+  onClose,
+  onMove,
+  onSelect,
+  onReveal,
+}: Props) {
   const { t } = useTranslation(['library', 'common']);
   const dispatch = useAppDispatch();
   const targetSummary = useAppSelector(
@@ -31,6 +39,8 @@ export function MapActionsMenu({ target, onClose, onDuplicate }: Props) {
 
   const listItems = (summary: MapSummary): MenuItem[] => {
     const isDisabled = summary.isUnreadable || summary.isLoading;
+    const { id, map } = summary;
+    const isPinned = map?.isPinned ?? false;
     return [
       {
         label: t('rename.action'),
@@ -43,7 +53,29 @@ export function MapActionsMenu({ target, onClose, onDuplicate }: Props) {
         icon: 'copy',
         isDisabled,
         onSelect: () =>
-          void dispatch(duplicateWithTitle(summary)).then(onDuplicate),
+          void dispatch(duplicateWithTitle(summary)).then(
+            copyId => copyId && onReveal(copyId),
+          ),
+      },
+      {
+        label: t(isPinned ? 'unpin' : 'pin'),
+        icon: 'bookmark',
+        isDisabled,
+        onSelect: () =>
+          void dispatch(
+            updateMapRecords([id], () => ({ isPinned: !isPinned })),
+          ).then(() => isPinned || onReveal(id)),
+      },
+      {
+        label: t('notebooks.move'),
+        icon: 'book',
+        isDisabled,
+        onSelect: () => onMove(summary),
+      },
+      {
+        label: t('selection.start'),
+        icon: 'check-circle',
+        onSelect: () => onSelect(id),
       },
       {
         label: t('common:delete'),
@@ -72,8 +104,8 @@ export function MapActionsMenu({ target, onClose, onDuplicate }: Props) {
         />
       )}
       {deleteTarget && (
-        <DeleteMapDialog
-          summary={deleteTarget}
+        <DeleteMapsDialog
+          summaries={[deleteTarget]}
           onClose={() => setDeleteTarget(null)}
         />
       )}

@@ -5,8 +5,8 @@ import { MAX_TITLE_LENGTH } from '@abstract/records/limits';
 import type { MapSummary } from '@entities/map/api/types';
 import { renameMap } from '@entities/map/model/libraryThunks';
 import { useAppDispatch } from '@shared/lib/store/hooks';
-import { Button } from '@shared/ui/Button';
 import { Dialog } from '@shared/ui/Dialog';
+import { FormActions } from '@shared/ui/FormActions';
 import { TextField } from '@shared/ui/TextField';
 
 type Props = { summary: MapSummary; onClose: () => void };
@@ -37,14 +37,11 @@ export function RenameMapDialog({ summary, onClose }: Props) {
       closesOnBackdrop={draft === initialDraft}
       onClose={onClose}
       actions={
-        <>
-          <Button
-            variant="ghost"
-            label={t('common:cancel')}
-            onPress={onClose}
-          />
-          <Button label={t('common:save')} onPress={submitTitle} />
-        </>
+        <FormActions
+          submitLabel={t('common:save')}
+          onSubmit={submitTitle}
+          onCancel={onClose}
+        />
       }
     >
       <TextField

@@ -1,14 +1,10 @@
 import type { TextInputProps } from 'react-native';
 
+import {
+  formatKeyPress,
+  type KeyPress,
+} from '@shared/lib/keyboard/formatKeyPress';
 import { isComposingKey } from '@shared/lib/keyboard/isComposingKey';
-
-/** A browser passes its `KeyboardEvent`; iOS and Android pass only `key`. */
-type NativeKeyEvent = {
-  key: string;
-  shiftKey?: boolean;
-  ctrlKey?: boolean;
-  metaKey?: boolean;
-};
 
 /** The keys of `handlers` are shortcuts such as `Escape` or `Shift+Enter`. */
 export function createSearchInputProps(
@@ -21,10 +17,9 @@ export function createSearchInputProps(
     autoComplete: 'off',
     autoCorrect: false,
     onKeyPress: event => {
-      const { key, shiftKey, ctrlKey, metaKey }: NativeKeyEvent =
-        event.nativeEvent;
-      const modifiers = `${ctrlKey || metaKey ? 'Mod+' : ''}${shiftKey ? 'Shift+' : ''}`;
-      const handleShortcut = handlers[modifiers + key];
+      // A browser passes its `KeyboardEvent`; iOS and Android pass only `key`.
+      const handleShortcut =
+        handlers[formatKeyPress(event.nativeEvent as KeyPress)];
       if (handleShortcut && !isComposingKey(event.nativeEvent)) {
         event.preventDefault();
         handleShortcut();

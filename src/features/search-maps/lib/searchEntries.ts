@@ -6,8 +6,15 @@ import type {
 
 import { foldText, matchesTerms } from './foldText';
 
+export const SEARCHED_NODE_FIELDS = ['details', 'linkUrl'] as const;
+
+/** Without `field`, the text is the element's label. */
+export type TextReference = ElementReference & {
+  field?: (typeof SEARCHED_NODE_FIELDS)[number];
+};
+
 export type SearchEntry = {
-  element: ElementReference;
+  element: TextReference;
   /** The node that the element belongs to. */
   nodeId: string;
   text: string;
@@ -19,8 +26,9 @@ export type SearchEntry = {
 /** Lists the texts of `tree`: nodes and notes in outline order, then relations. */
 export function listSearchEntries(tree: MapTree): SearchEntry[] {
   const entries: SearchEntry[] = [];
-  const addEntry = (element: ElementReference, node: TreeNode, text = '') => {
-    const parent = element.kind === 'node' ? node.parent : node;
+  const addEntry = (element: TextReference, node: TreeNode, text = '') => {
+    const parent =
+      element.kind === 'node' && !element.field ? node.parent : node;
     const contextText =
       parent && parent !== tree.root ? parent.record.text : '';
     if (text) {
@@ -36,6 +44,9 @@ export function listSearchEntries(tree: MapTree): SearchEntry[] {
 
   for (const node of tree.nodes) {
     addEntry({ kind: 'node', id: node.id }, node, node.record.text);
+    for (const field of SEARCHED_NODE_FIELDS) {
+      addEntry({ kind: 'node', id: node.id, field }, node, node.record[field]);
+    }
     for (const decoration of node.decorations) {
       if (decoration.kind === 'note') {
         addEntry(

@@ -12,6 +12,7 @@ import {
   findMatches,
   listSearchEntries,
   type SearchEntry,
+  type TextReference,
 } from '../lib/searchEntries';
 
 export type FindOptions = {
@@ -30,14 +31,19 @@ export function useFindInMap({
 }: FindOptions) {
   const tree = useAppSelector(selectTree);
   const [query, setQuery] = useState(initialQuery);
-  const [activeId, setActiveId] = useState(initialElement?.id);
+  const [activeElement, setActiveElement] = useState<TextReference | undefined>(
+    initialElement,
+  );
 
   const entries = useMemo(() => (tree ? listSearchEntries(tree) : []), [tree]);
   const matches = findMatches(entries, parseQueryTerms(query));
-  const activeIndex = matches.findIndex(match => match.element.id === activeId);
+  const activeIndex = matches.findIndex(
+    ({ element: { id, field } }) =>
+      id === activeElement?.id && field === activeElement.field,
+  );
 
   const activateMatch = (match: SearchEntry | undefined) => {
-    setActiveId(match?.element.id);
+    setActiveElement(match?.element);
     if (match) {
       onReveal(match.element);
     } else {
@@ -63,7 +69,8 @@ export function useFindInMap({
     query,
     /** -1 when no match is active. */
     activeIndex,
-    matchCount: matches.length,
+    matches,
+    activateMatch,
     changeQuery,
     showNextMatch: () => activateMatch(matches[activeIndex + 1] ?? matches[0]),
     showPreviousMatch: () =>

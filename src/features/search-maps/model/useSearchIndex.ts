@@ -1,68 +1,76 @@
 import { useEffect, useRef, useState } from 'react';
 
 import type { MapSummary } from '@entities/map/api/types';
-import { buildTree } from '@entities/map/lib/buildTree';
-import { readDocument } from '@entities/map/model/libraryThunks';
-import { useAppDispatch } from '@shared/lib/store/hooks';
-import type { AppThunk } from '@shared/lib/store/types';
+import { useDependencies } from '@shared/lib/store/hooks';
 
-import { listSearchEntries, type SearchEntry } from '../lib/searchEntries';
+import { foldDocumentText } from '../lib/foldDocumentText';
 
 /** Doubles with each batch, so the first results appear early. */
 const INITIAL_BATCH_SIZE = 2;
-const MAX_BATCH_SIZE = 32;
+const MAX_BATCH_SIZE = 64;
+/** Storage reads one batch while another is decoded. */
+const CONCURRENT_BATCH_COUNT = 2;
+/** The results are updated when the number of indexed maps has grown by this factor. */
+const REPORT_GROWTH_FACTOR = 4;
 
-type IndexedMap = { revision: MapSummary['revision']; entries: SearchEntry[] };
+type IndexedMap = { revision: MapSummary['revision']; foldedText?: string };
 export type SearchIndex = ReadonlyMap<string, IndexedMap>;
 
-function indexMap({
-  id,
-  revision,
-}: MapSummary): AppThunk<Promise<[string, IndexedMap]>> {
-  return async dispatch => {
-    const document = await dispatch(readDocument(id));
-    const entries = document ? listSearchEntries(buildTree(document)) : [];
-    return [id, { revision, entries }];
-  };
-}
-
 /**
- * While `isEnabled`, reads the texts of every changed map in `summaries`, in
- * order. The returned index grows after each batch.
+ * While `isEnabled`, reads the text of every changed map in `summaries`, in
+ * order. The returned index grows meanwhile.
  */
 export function useSearchIndex(
   summaries: readonly MapSummary[],
   isEnabled: boolean,
 ): SearchIndex {
-  const dispatch = useAppDispatch();
+  const { mapRepository } = useDependencies();
   const [index, setIndex] = useState<SearchIndex>(new Map());
-  const latestIndex = useRef(index);
+  const latestIndexRef = useRef(new Map<string, IndexedMap>());
 
   useEffect(() => {
-    let isCancelled = !isEnabled;
+    if (!isEnabled) {
+      return undefined;
+    }
+    const latestIndex = latestIndexRef.current;
     const staleSummaries = summaries.filter(
-      ({ id, revision }) => latestIndex.current.get(id)?.revision !== revision,
+      ({ id, revision }) => latestIndex.get(id)?.revision !== revision,
     );
-    const updateIndex = async () => {
-      let batchSize = INITIAL_BATCH_SIZE;
-      while (staleSummaries.length > 0 && !isCancelled) {
-        const batch = await Promise.all(
-          staleSummaries
-            .splice(0, batchSize)
-            .map(summary => dispatch(indexMap(summary))),
-        );
+    let isCancelled = false;
+    let batchSize = INITIAL_BATCH_SIZE;
+    let reportedCount = latestIndex.size;
+
+    const reportIndex = () => {
+      reportedCount = latestIndex.size;
+      setIndex(new Map(latestIndex));
+    };
+    const indexBatches = async () => {
+      while (staleSummaries.length > 0) {
+        const batch = staleSummaries.splice(0, batchSize);
         batchSize = Math.min(2 * batchSize, MAX_BATCH_SIZE);
-        if (!isCancelled) {
-          latestIndex.current = new Map([...latestIndex.current, ...batch]);
-          setIndex(latestIndex.current);
+        const texts = new Map<string, string>();
+        await mapRepository.scanDocuments(
+          batch.map(({ id }) => id),
+          document => texts.set(document.map.id, foldDocumentText(document)),
+        );
+        if (isCancelled) {
+          return;
+        }
+        batch.forEach(({ id, revision }) =>
+          latestIndex.set(id, { revision, foldedText: texts.get(id) }),
+        );
+        if (latestIndex.size >= REPORT_GROWTH_FACTOR * reportedCount) {
+          reportIndex();
         }
       }
     };
-    void updateIndex();
+    void Promise.all(
+      Array.from({ length: CONCURRENT_BATCH_COUNT }, indexBatches),
+    ).then(reportIndex);
     return () => {
       isCancelled = true;
     };
-  }, [dispatch, isEnabled, summaries]);
+  }, [isEnabled, mapRepository, summaries]);
 
   return index;
 }

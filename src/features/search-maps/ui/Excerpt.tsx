@@ -5,11 +5,12 @@ import { createExcerpt } from '../lib/createExcerpt';
 type Props = Pick<TextProps, 'fontFamily' | 'fontSize'> & {
   text: string;
   terms: string[];
+  lineCount?: number;
 };
 
-export function Excerpt({ text, terms, ...fontProps }: Props) {
+export function Excerpt({ text, terms, lineCount = 2, ...fontProps }: Props) {
   return (
-    <Text flex={1} numberOfLines={2} {...fontProps}>
+    <Text flex={1} numberOfLines={lineCount} {...fontProps}>
       {createExcerpt(text, terms).map((segment, index) =>
         segment.isMatch ? (
           <Text

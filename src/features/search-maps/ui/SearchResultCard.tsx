@@ -1,16 +1,21 @@
-import { memo } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ElementReference } from '@abstract/records/tree';
+import type { MapSummary } from '@entities/map/api/types';
+import { getDisplayTitle } from '@entities/map/lib/getDisplayTitle';
+import type { RootStackParamList } from '@shared/config/routes';
 import { TOUCH_TARGET_SIZE } from '@shared/config/theme/metrics';
 import { Card } from '@shared/ui/Card';
 import { Icon } from '@shared/ui/Icon';
 import { Text } from '@shared/ui/Text';
 import { Touchable } from '@shared/ui/Touchable';
 
-import { findMatches } from '../lib/searchEntries';
-import type { MapSearchResult } from '../model/searchMaps';
+import { parseQueryTerms } from '../lib/foldText';
+import type { SearchEntry } from '../lib/searchEntries';
+import { listResultEntries, narrowQuery } from '../model/searchMaps';
+import { useMapEntries } from '../model/useMapEntries';
 import { Excerpt } from './Excerpt';
+import { ResultHeader } from './ResultHeader';
 
 const MAX_ROW_COUNT = 4;
 const ICON_BY_KIND = {
@@ -27,38 +32,42 @@ const ROW_STYLE = {
   paddingVertical: 4,
 } as const;
 
-type Props = Pick<MapSearchResult, 'summary' | 'entries'> & {
-  terms: string[];
-  onOpen: (mapId: string, element?: ElementReference) => void;
+export type SearchResultCardProps = {
+  summary: MapSummary;
+  query: string;
+  renderThumbnail: (summary: MapSummary) => ReactNode;
+  onOpen: (parameters: RootStackParamList['Editor']) => void;
 };
 
 export const SearchResultCard = memo(function SearchResultCard({
   summary,
-  entries = [],
-  terms,
+  query,
+  renderThumbnail,
   onOpen,
-}: Props) {
-  const { t } = useTranslation(['search', 'common']);
-  const matches = findMatches(entries, terms);
-  // The title row already shows the root node when both have the same text.
-  const rowMatches =
-    matches[0]?.text === summary.title ? matches.slice(1) : matches;
+}: SearchResultCardProps) {
+  const { t } = useTranslation('search');
+  const terms = parseQueryTerms(query);
+  const rowMatches = listResultEntries(
+    useMapEntries(summary),
+    getDisplayTitle(summary),
+    terms,
+  );
   const firstOmittedMatch = rowMatches[MAX_ROW_COUNT];
+  const openMatch = (match?: SearchEntry) =>
+    onOpen({
+      mapId: summary.id,
+      focus: match?.element,
+      query: match && narrowQuery(query, match),
+    });
 
   return (
     <Card padding={6} marginBottom={12}>
-      <Touchable
-        {...ROW_STYLE}
-        onPress={() => onOpen(summary.id, rowMatches[0]?.element)}
-      >
-        <Excerpt
-          text={summary.title || t('common:untitledMap')}
-          terms={terms}
-          fontFamily="$heading"
-          fontSize={22}
-        />
-        <Icon name="chevron-right" size={18} color="$textSecondary" />
-      </Touchable>
+      <ResultHeader
+        summary={summary}
+        terms={terms}
+        thumbnail={renderThumbnail(summary)}
+        onPress={() => openMatch(rowMatches[0])}
+      />
       {rowMatches
         .slice(0, MAX_ROW_COUNT)
         .map(({ element, text, contextText }, index) => (
@@ -66,7 +75,7 @@ export const SearchResultCard = memo(function SearchResultCard({
             key={index}
             aria-label={text}
             {...ROW_STYLE}
-            onPress={() => onOpen(summary.id, element)}
+            onPress={() => openMatch(rowMatches[index])}
           >
             <Icon
               name={ICON_BY_KIND[element.kind]}
@@ -80,10 +89,7 @@ export const SearchResultCard = memo(function SearchResultCard({
           </Touchable>
         ))}
       {firstOmittedMatch && (
-        <Touchable
-          {...ROW_STYLE}
-          onPress={() => onOpen(summary.id, firstOmittedMatch.element)}
-        >
+        <Touchable {...ROW_STYLE} onPress={() => openMatch(firstOmittedMatch)}>
           <Icon name="more-horizontal" size={16} color="$textSecondary" />
           <Text variant="secondary">
             {t('moreMatches', { count: rowMatches.length - MAX_ROW_COUNT })}

@@ -1,8 +1,7 @@
-import { useEffect, useMemo, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
-import type { ElementReference } from '@abstract/records/tree';
 import type { MapSummary } from '@entities/map/api/types';
 import { CONTENT_MAX_WIDTH } from '@shared/config/theme/metrics';
 import { EmptyState } from '@shared/ui/EmptyState';
@@ -10,29 +9,31 @@ import { Box } from '@shared/ui/Stacks';
 import { Text } from '@shared/ui/Text';
 
 import { parseQueryTerms } from '../lib/foldText';
-import { type MapSearchResult, searchMaps } from '../model/searchMaps';
-import type { SearchIndex } from '../model/useSearchIndex';
-import { SearchResultCard } from './SearchResultCard';
+import { searchMaps } from '../model/searchMaps';
+import { useSearchIndex } from '../model/useSearchIndex';
+import type { SearchState } from './SearchField';
+import {
+  SearchResultCard,
+  type SearchResultCardProps,
+} from './SearchResultCard';
 
-type Props = {
-  query: string;
+type Props = Pick<SearchResultCardProps, 'renderThumbnail' | 'onOpen'> & {
+  search: SearchState;
   summaries: readonly MapSummary[];
-  index: SearchIndex;
   bottomInset: number;
-  onOpen: (mapId: string, element?: ElementReference) => void;
 };
 
+/** Shows nothing without a query, but indexes the maps while the field has the focus. */
 export function SearchResults({
-  query,
+  search: { query, isFocused },
   summaries,
-  index,
   bottomInset,
-  onOpen,
+  ...cardProps
 }: Props) {
   const { t } = useTranslation('search');
-  const listRef = useRef<FlatList<MapSearchResult>>(null);
-  const terms = useMemo(() => parseQueryTerms(query), [query]);
-  const results = searchMaps(summaries, index, terms);
+  const listRef = useRef<FlatList<MapSummary>>(null);
+  const hasQuery = query.trim() !== '';
+  const index = useSearchIndex(summaries, isFocused || hasQuery);
   const isComplete = summaries.every(
     ({ id, revision }) => index.get(id)?.revision === revision,
   );
@@ -41,6 +42,10 @@ export function SearchResults({
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query]);
 
+  if (!hasQuery) {
+    return null;
+  }
+  const results = searchMaps(summaries, index, parseQueryTerms(query));
   if (isComplete && results.length === 0) {
     return (
       <Box role="status">
@@ -71,19 +76,19 @@ export function SearchResults({
         paddingBottom: bottomInset,
       }}
       ListHeaderComponent={
-        <Text role="status" variant="secondary" padding={4} paddingBottom={10}>
+        <Text
+          role="status"
+          variant="secondary"
+          paddingHorizontal={4}
+          paddingVertical={12}
+        >
           {isComplete
             ? t('mapCount', { count: results.length })
             : t('searching')}
         </Text>
       }
-      renderItem={({ item: result }) => (
-        <SearchResultCard
-          summary={result.summary}
-          entries={result.entries}
-          terms={terms}
-          onOpen={onOpen}
-        />
+      renderItem={({ item: summary }) => (
+        <SearchResultCard {...cardProps} summary={summary} query={query} />
       )}
     />
   );

@@ -8,6 +8,9 @@ const mockDispatch = jest.fn();
 jest.mock('@shared/lib/store/hooks', () => ({
   useAppDispatch: () => mockDispatch,
   useAppSelector: () => true,
+  useDependencies: () => ({
+    fontStore: { subscribe: () => () => {}, hasFailedFonts: () => false },
+  }),
 }));
 jest.mock('@react-navigation/native', () => ({
   useFocusEffect: effect =>
@@ -21,7 +24,7 @@ it('queues no state update for a thumbnail that it already has', () => {
   const setState = jest.fn();
   jest.spyOn(React, 'useState').mockReturnValue([null, setState]);
   renderHook(() => useThumbnailUri({ id: 'map', revision: 1 }));
-  const [, , reportThumbnail] = refreshThumbnail.mock.lastCall;
+  const [, , , reportThumbnail] = refreshThumbnail.mock.lastCall;
 
   act(() => ['first', 'first', 'second'].forEach(reportThumbnail));
 

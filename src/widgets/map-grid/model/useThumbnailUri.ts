@@ -1,21 +1,34 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useRef, useState, useSyncExternalStore } from 'react';
 
 import type { MapSummary } from '@entities/map/api/types';
 import { selectIsOnline } from '@entities/map/model/librarySlice';
-import { useAppDispatch, useAppSelector } from '@shared/lib/store/hooks';
+import type { ThumbnailKind } from '@entities/scene/lib/shapes/thumbnail/thumbnailFormats';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useDependencies,
+} from '@shared/lib/store/hooks';
 
 import { refreshThumbnail } from './refreshThumbnail';
 
-export function useThumbnailUri(summary: MapSummary): string | null {
+export function useThumbnailUri(
+  summary: MapSummary,
+  kind: ThumbnailKind,
+): string | null {
   const dispatch = useAppDispatch();
   const isOnline = useAppSelector(selectIsOnline);
+  const { fontStore } = useDependencies();
+  const hasFailedFonts = useSyncExternalStore(
+    fontStore.subscribe,
+    fontStore.hasFailedFonts,
+  );
   const [uri, setUri] = useState<string | null>(null);
   const lastUriRef = useRef(uri);
   const { id, revision } = summary;
   const isReadable = !summary.isLoading && !summary.isUnreadable;
 
-  // `isOnline` retries a render that failed to download a font or the renderer.
+  // `isOnline` and `hasFailedFonts` repeat a render that lacked the renderer or a font.
   useFocusEffect(
     useCallback(() => {
       const controller = new AbortController();
@@ -28,12 +41,17 @@ export function useThumbnailUri(summary: MapSummary): string | null {
       };
       if (isReadable) {
         void dispatch(
-          refreshThumbnail({ id, revision }, controller.signal, updateUri),
+          refreshThumbnail(
+            { id, revision },
+            kind,
+            controller.signal,
+            updateUri,
+          ),
         );
       }
       return () => controller.abort();
       // eslint-disable-next-line react-hooks/exhaustive-deps
-    }, [dispatch, id, isOnline, isReadable, revision]),
+    }, [dispatch, hasFailedFonts, id, isOnline, isReadable, kind, revision]),
   );
 
   return uri;

@@ -1,9 +1,8 @@
-import { millisecondsInDay } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 
-import { TOMBSTONE_RETENTION_DAYS } from '@abstract/records/limits';
 import type { MapSummary } from '@entities/map/api/types';
-import { getDisplayTitle } from '@features/manage-map/lib/getDisplayTitle';
+import { getDisplayTitle } from '@entities/map/lib/getDisplayTitle';
+import { countRemainingDays } from '@entities/map/lib/tombstoneExpiry';
 import { DeletedMapActions } from '@features/manage-map/ui/DeletedMapActions';
 import { useIsWideLayout } from '@shared/lib/hooks/useIsWideLayout';
 import { Card } from '@shared/ui/Card';
@@ -19,11 +18,10 @@ export function DeletedMapRow({ summary, currentTime }: Props) {
   const { t } = useTranslation('library');
   const isWide = useIsWideLayout();
   const title = getDisplayTitle(summary);
-  const elapsedTime =
-    currentTime - Date.parse(summary.deletedAt ?? summary.updatedAt);
-  const elapsedDayCount = Math.max(
-    0,
-    Math.floor(elapsedTime / millisecondsInDay),
+  const dayCount = countRemainingDays(
+    summary.deletedAt ?? summary.updatedAt,
+    summary.expiry,
+    currentTime,
   );
 
   return (
@@ -54,9 +52,7 @@ export function DeletedMapRow({ summary, currentTime }: Props) {
             {title}
           </Heading>
           <Text variant="secondary">
-            {t('deleted.daysLeft', {
-              count: Math.max(0, TOMBSTONE_RETENTION_DAYS - elapsedDayCount),
-            })}
+            {t('deleted.daysLeft', { count: dayCount })}
           </Text>
         </YStack>
         <DeletedMapActions summary={summary} />

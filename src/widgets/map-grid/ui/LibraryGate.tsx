@@ -9,19 +9,17 @@ import { Button } from '@shared/ui/Button';
 import { EmptyState } from '@shared/ui/EmptyState';
 import { LoadingState } from '@shared/ui/LoadingState';
 
-type Props = { children: ReactNode; bottomInset?: number };
+type Props = { children: ReactNode };
 
 /** Renders `children` once the map summaries have loaded. */
-export function LibraryGate({ children, bottomInset }: Props) {
+export function LibraryGate({ children }: Props) {
   const { t } = useTranslation(['library', 'common']);
   const dispatch = useAppDispatch();
   const status = useAppSelector(selectLibraryStatus);
 
   if (status === 'failed') {
     return (
-      <ScrollView
-        contentContainerStyle={{ flexGrow: 1, paddingBottom: bottomInset }}
-      >
+      <ScrollView contentContainerStyle={{ flexGrow: 1 }}>
         <EmptyState
           icon="alert-triangle"
           title={t('loadError.title')}

@@ -1,107 +1,128 @@
-import { memo, useRef } from 'react';
+import { useThemeName } from '@tamagui/core';
+import { memo, useId } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type GestureResponderEvent, Pressable } from 'react-native';
 
+import type { MarkerColor } from '@abstract/records/types';
 import type { MapSummary } from '@entities/map/api/types';
-import { getDisplayTitle } from '@features/manage-map/lib/getDisplayTitle';
-import type { MapMenuTarget } from '@features/manage-map/ui/MapActionsMenu';
-import { formatRelativeTime } from '@shared/lib/i18n/formatDate';
-import { getLanguage } from '@shared/lib/i18n/i18n';
-import { Card } from '@shared/ui/Card';
+import { getCaption } from '@entities/map/lib/getCaption';
+import { getDisplayTitle } from '@entities/map/lib/getDisplayTitle';
+import { MapCaption } from '@entities/map/ui/MapCaption';
+import { MARKER_COLOR_VALUES } from '@shared/config/mapColors';
+import type { MapSortOrder } from '@shared/config/mapSortOrders';
+import { useIsWideLayout } from '@shared/lib/hooks/useIsWideLayout';
+import { ContextMenuPressable } from '@shared/ui/ContextMenuPressable';
 import { MenuTrigger } from '@shared/ui/MenuTrigger';
+import type { MenuAnchor } from '@shared/ui/menuTypes';
+import { OUTLINE_WIDTH, OutlinedCard } from '@shared/ui/OutlinedCard';
 import { Box, YStack } from '@shared/ui/Stacks';
-import { Text } from '@shared/ui/Text';
+import { TitleText } from '@shared/ui/TitleText';
 
+import { getGridMetrics } from '../lib/computeGridLayout';
 import { MapThumbnail } from './MapThumbnail';
+import { PinMark } from './PinMark';
+import { SelectionMark } from './SelectionMark';
 
-const INNER_RADIUS = 15;
+const PRESSABLE_STYLE = {
+  flex: 1,
+  borderRadius: 14,
+  overflow: 'hidden',
+} as const;
+/** Hexadecimal alpha of the notebook's colour over the card's surface. */
+const FOOTER_ALPHA = { light: '61', dark: '47' };
 
-type Props = {
+export type MapCardProps = {
   summary: MapSummary;
+  notebookColor?: MarkerColor;
+  titleLineCount: number;
+  /** Defined while maps are being selected, which makes the card a checkbox. */
+  isSelected?: boolean;
+  sortOrder: MapSortOrder;
   currentTime: number;
-  onOpen: (mapId: string) => void;
-  onOpenMenu: (target: MapMenuTarget) => void;
+  onPress: (mapId: string) => void;
+  onOpenMenu: (mapId: string, anchor: MenuAnchor) => void;
 };
 
 export const MapCard = memo(function MapCard({
   summary,
+  notebookColor,
+  titleLineCount,
+  isSelected,
+  sortOrder,
   currentTime,
-  onOpen,
+  onPress,
   onOpenMenu,
-}: Props) {
+}: MapCardProps) {
   const { t } = useTranslation('library');
-  const isLongPress = useRef(false);
+  const captionId = useId();
+  const isWide = useIsWideLayout();
+  const footerAlpha =
+    FOOTER_ALPHA[useThemeName() === 'dark' ? 'dark' : 'light'];
+  const { titleFontSize, titleLineHeight } = getGridMetrics(isWide);
   const title = getDisplayTitle(summary);
-  const captionId = `map-caption-${summary.id}`;
-  const caption =
-    (summary.isUnreadable && t('card.unreadable')) ||
-    (summary.isLoading && t('card.downloading')) ||
-    formatRelativeTime(summary.updatedAt, getLanguage(), currentTime);
-
-  const openMenuAtPointer = (event: GestureResponderEvent) => {
-    const { pageX: x, pageY: y } = event.nativeEvent;
-    onOpenMenu({ mapId: summary.id, anchor: { x, y } });
-  };
-  const webProps = {
-    'aria-describedby': captionId,
-    onContextMenu: (event: GestureResponderEvent) => {
-      event.preventDefault();
-      openMenuAtPointer(event);
-    },
-  };
+  const caption = getCaption(summary, currentTime, sortOrder);
+  const isSelecting = isSelected !== undefined;
+  const isPinned = summary.map?.isPinned;
+  const kind = isPinned ? 'wide' : 'card';
+  const openMenu = (anchor: MenuAnchor) => onOpenMenu(summary.id, anchor);
 
   return (
-    <Card flex={1} hoverStyle={{ boxShadow: '0 3px 14px $shadow' }}>
-      <Pressable
-        role="button"
+    <OutlinedCard
+      flex={1}
+      {...(isSelected
+        ? { borderColor: '$accent', boxShadow: '0 0 0 2px $accent' }
+        : { hoverStyle: { boxShadow: '0 5px 14px $scrim' } })}
+    >
+      <ContextMenuPressable
+        role={isSelecting ? 'checkbox' : 'button'}
+        aria-checked={isSelected}
         aria-label={title}
-        accessibilityHint={caption}
-        onPress={() => onOpen(summary.id)}
-        onTouchStart={() => (isLongPress.current = false)}
-        onLongPress={event => {
-          isLongPress.current = true;
-          openMenuAtPointer(event);
-        }}
-        // A browser would send the click of this touch to the open menu.
-        onTouchEnd={event => isLongPress.current && event.preventDefault()}
-        style={({ pressed }) => ({
-          flex: 1,
-          borderRadius: INNER_RADIUS,
-          overflow: 'hidden',
-          opacity: pressed ? 0.7 : 1,
-        })}
-        {...webProps}
+        aria-describedby={captionId}
+        accessibilityHint={caption.prefix + caption.status}
+        style={PRESSABLE_STYLE}
+        onPress={() => onPress(summary.id)}
+        onOpenMenu={isSelecting ? undefined : openMenu}
       >
-        <MapThumbnail summary={summary} flex={1} />
-        <YStack paddingHorizontal={11} paddingVertical={8}>
-          <Text
-            fontFamily="$heading"
-            fontSize={21}
-            lineHeight={28}
-            numberOfLines={1}
+        <MapThumbnail key={kind} summary={summary} kind={kind} flex={1} />
+        <YStack
+          paddingHorizontal={11}
+          paddingTop={5}
+          paddingBottom={6}
+          gap={1}
+          borderTopWidth={OUTLINE_WIDTH}
+          borderColor="$outline"
+          style={
+            notebookColor && {
+              backgroundColor: MARKER_COLOR_VALUES[notebookColor] + footerAlpha,
+            }
+          }
+        >
+          <TitleText
+            fontSize={titleFontSize}
+            lineHeight={titleLineHeight}
+            minHeight={titleLineCount * titleLineHeight}
+            numberOfLines={titleLineCount}
             userSelect="none"
           >
             {title}
-          </Text>
-          <Text
-            id={captionId}
-            variant="secondary"
-            fontSize={13}
-            numberOfLines={1}
-            paddingRight={24}
-            userSelect="none"
-          >
-            {caption}
-          </Text>
+          </TitleText>
+          <Box paddingRight={24} userSelect="none">
+            <MapCaption
+              id={captionId}
+              caption={caption}
+              color={notebookColor ? '$text' : '$textSecondary'}
+              fontSize={isWide ? 13 : 12}
+            />
+          </Box>
         </YStack>
-      </Pressable>
-      <Box position="absolute" right={-1} bottom={-3}>
-        <MenuTrigger
-          label={t('card.actions', { title })}
-          color="$textSecondary"
-          onOpen={anchor => onOpenMenu({ mapId: summary.id, anchor })}
-        />
-      </Box>
-    </Card>
+      </ContextMenuPressable>
+      {isPinned && <PinMark />}
+      {isSelecting ? (
+        <SelectionMark isSelected={isSelected} />
+      ) : (
+        <Box position="absolute" right={-1} bottom={-6}>
+          <MenuTrigger label={t('card.actions', { title })} onOpen={openMenu} />
+        </Box>
+      )}
+    </OutlinedCard>
   );
 });

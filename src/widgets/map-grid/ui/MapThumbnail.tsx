@@ -1,16 +1,17 @@
 import { Image, StyleSheet } from 'react-native';
 
 import type { MapSummary } from '@entities/map/api/types';
+import type { ThumbnailKind } from '@entities/scene/lib/shapes/thumbnail/thumbnailFormats';
 import { PAPER_COLOR_VALUES } from '@shared/config/mapColors';
 import { Icon } from '@shared/ui/Icon';
 import { Box, type BoxProps } from '@shared/ui/Stacks';
 
 import { useThumbnailUri } from '../model/useThumbnailUri';
 
-type Props = BoxProps & { summary: MapSummary };
+type Props = BoxProps & { summary: MapSummary; kind?: ThumbnailKind };
 
-export function MapThumbnail({ summary, ...boxProps }: Props) {
-  const uri = useThumbnailUri(summary);
+export function MapThumbnail({ summary, kind = 'card', ...boxProps }: Props) {
+  const uri = useThumbnailUri(summary, kind);
   const paperColor = !summary.isLoading && summary.map?.paperColor;
 
   return (
