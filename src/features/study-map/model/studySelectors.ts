@@ -20,8 +20,8 @@ export const selectStudyNodeIds = createSelector(
     tree
       ? tree.nodes
           .filter(
-            ({ depth, record }) =>
-              depth >= MIN_COVERED_DEPTH && record.text.trim() !== '',
+            ({ parent, depth, record }) =>
+              parent && depth >= MIN_COVERED_DEPTH && record.text.trim() !== '',
           )
           .map(({ id }) => id)
       : [],

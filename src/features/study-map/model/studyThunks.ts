@@ -2,17 +2,9 @@ import {
   editorActions,
   selectRevealedNodeIds,
 } from '@entities/editor/model/editorSlice';
-import { selectionActions } from '@entities/map/model/selectionSlice';
 import type { AppThunk } from '@shared/lib/store/types';
 
 import { selectCoveredNodeIds, selectStudyNodeIds } from './studySelectors';
-
-export function startStudy(): AppThunk {
-  return dispatch => {
-    dispatch(selectionActions.setSelection(null));
-    dispatch(editorActions.startStudy());
-  };
-}
 
 export function toggleNodeCover(nodeId: string): AppThunk {
   return (dispatch, getState) => {
