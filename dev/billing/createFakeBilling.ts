@@ -1,4 +1,5 @@
 import { PLUS_PRODUCTS } from '@abstract/entitlement/constants';
+import type { PlusProduct } from '@abstract/entitlement/types';
 import type {
   BillingService,
   StorePurchase,
@@ -15,6 +16,9 @@ import { buyProduct, isTrialEligible } from './fakeStoreAccount';
 
 const SLOW_RESPONSE_MS = 4000;
 const PRICE_CENTS = { monthly: 299, annual: 1999, lifetime: 4999 };
+
+export const formatFakePrice = (product: PlusProduct) =>
+  `$${(PRICE_CENTS[product] / 100).toFixed(2)}`;
 
 export type FakeBilling = BillingService & { store: FakeStore };
 
@@ -53,7 +57,7 @@ export function createFakeBilling(
       const { purchases } = await simulateRequest('getOffers');
       return PLUS_PRODUCTS.map(product => ({
         product,
-        displayPrice: `$${(PRICE_CENTS[product] / 100).toFixed(2)}`,
+        displayPrice: formatFakePrice(product),
         priceMicros: PRICE_CENTS[product] * 10_000,
         hasTrial: product === 'monthly' && isTrialEligible(purchases),
       }));

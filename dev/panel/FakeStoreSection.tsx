@@ -1,9 +1,13 @@
 import { useSyncExternalStore } from 'react';
 
+import type { PlusProduct } from '@abstract/entitlement/types';
+import { recordOrder } from '@features/purchase-plus/model/orderThunks';
+import { useAppDispatch } from '@shared/lib/store/hooks';
 import { OptionGroup } from '@shared/ui/OptionGroup';
 import { YStack } from '@shared/ui/Stacks';
 import { Text } from '@shared/ui/Text';
 
+import { formatFakePrice } from '../billing/createFakeBilling';
 import type { FakeStore, StoreBehavior } from '../billing/createFakeStore';
 import { describePurchases } from '../billing/describePurchases';
 import {
@@ -17,11 +21,18 @@ import { BackdateControls } from './BackdateControls';
 type Props = { store: FakeStore };
 
 export function FakeStoreSection({ store }: Props) {
+  const dispatch = useAppDispatch();
   const { applyEvent, updateState } = store;
   const { purchases, behavior, pendingProduct } = useSyncExternalStore(
     store.subscribe,
     store.getState,
   );
+
+  function grantProduct(product: PlusProduct) {
+    const displayPrice = formatFakePrice(product);
+    dispatch(recordOrder({ product, displayPrice }, 'purchased'));
+    applyEvent(buyProduct(product));
+  }
 
   return (
     <YStack gap={16}>
@@ -30,9 +41,9 @@ export function FakeStoreSection({ store }: Props) {
       </Text>
       <ActionRow
         actionsByLabel={{
-          'Grant monthly': () => applyEvent(buyProduct('monthly')),
-          'Grant annual': () => applyEvent(buyProduct('annual')),
-          'Grant lifetime': () => applyEvent(buyProduct('lifetime')),
+          'Grant monthly': () => grantProduct('monthly'),
+          'Grant annual': () => grantProduct('annual'),
+          'Grant lifetime': () => grantProduct('lifetime'),
           'Cancel renewal': () => applyEvent(setRenewingProduct(null)),
           Refund: () => applyEvent(refundPurchase),
           'Hide until restored': () =>

@@ -4,6 +4,7 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 
+import { OpenedFileHost } from '@features/import-map/ui/OpenedFileHost';
 import { PlusNoticeHost } from '@features/purchase-plus/ui/PlusNoticeHost';
 import { AccountDialogHost } from '@features/sign-in/ui/AccountDialogHost';
 import { AppNavigation } from '@screens/ui/AppNavigation';
@@ -33,6 +34,7 @@ export function createApp(services: Services, overlay?: ReactNode): App {
           <ThemeProvider>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
               <AppNavigation>
+                <OpenedFileHost />
                 <PlusNoticeHost />
                 <AccountDialogHost />
                 {overlay}

@@ -1,8 +1,10 @@
 import { selectMapSummaries } from '@entities/map/model/librarySlice';
 import { FONT_CACHE_NAME } from '@shared/config/fontCacheName';
 import { FONT_SOURCES } from '@shared/lib/fonts/fontSources.web';
-import type { AppStore } from '@shared/lib/store/types';
+import type { AppDependencies, AppStore } from '@shared/lib/store/types';
 import { watchSelector } from '@shared/lib/store/watchSelector';
+
+import { waitForRenderer } from './waitForRenderer.web';
 
 async function cacheFontFile(url: string): Promise<void> {
   if (!(await caches.match(url, { ignoreVary: true }))) {
@@ -39,8 +41,15 @@ function cacheUsedFonts(store: AppStore): void {
 }
 
 /** Never rejects: without a service worker the app still works online. */
-export async function enableOfflineUse(store: AppStore): Promise<void> {
+export async function enableOfflineUse(
+  store: AppStore,
+  { fontStore }: AppDependencies,
+): Promise<void> {
   try {
+    if (!navigator.serviceWorker.controller) {
+      // The precache would take most of a slow connection from the first map.
+      await waitForRenderer(store, fontStore);
+    }
     await navigator.serviceWorker.register('./sw.js');
     await navigator.serviceWorker.ready;
     cacheUsedFonts(store);

@@ -5,8 +5,13 @@ import {
 } from '@entities/account/model/accountSlice';
 import { loadUser } from '@entities/account/model/userThunks';
 import { loadMembership } from '@entities/sync-space/model/membershipThunks';
-import { selectMembership } from '@entities/sync-space/model/selectors';
+import {
+  selectMembership,
+  selectPendingJoin,
+} from '@entities/sync-space/model/selectors';
 import { subscribeToSessionChanges } from '@entities/sync-space/model/sessionLock';
+import { syncSpaceActions } from '@entities/sync-space/model/syncSpaceSlice';
+import { selectSpaceIdToApprove } from '@features/sign-in/model/selectors';
 import type { AppStore, AppThunk } from '@shared/lib/store/types';
 import { watchSelector } from '@shared/lib/store/watchSelector';
 
@@ -18,7 +23,11 @@ export function restoreSession(): AppThunk<Promise<void>> {
     }
     await Promise.all([dispatch(loadUser()), dispatch(loadMembership())]);
     // An anonymous user without a space stays unused until pairing starts again.
-    if (!selectAccount(getState()) && !selectMembership(getState())) {
+    if (
+      !selectAccount(getState()) &&
+      !selectMembership(getState()) &&
+      !selectPendingJoin(getState())
+    ) {
       dispatch(accountActions.setUser(null));
     }
   };
@@ -61,7 +70,16 @@ export function startSessionJob(store: AppStore): () => void {
       }
     },
   );
+  // Runs before Firebase loads, so that no upload can precede it.
+  const unsubscribeFromApproval = watchSelector(
+    store,
+    selectSpaceIdToApprove,
+    spaceId => {
+      store.dispatch(syncSpaceActions.setUnapprovedSpaceId(spaceId));
+    },
+  );
   return () => {
+    unsubscribeFromApproval();
     unsubscribeFromTabs();
     unsubscribeFromUser();
   };

@@ -14,6 +14,7 @@ import {
   selectConfirmedSources,
   selectHasEverHadPlus,
   selectHasPlus,
+  selectPendingProduct,
   selectPlusState,
 } from '@entities/entitlement/model/selectors';
 import { createTestStore } from '@entities/map/testing/createTestStore';
@@ -29,6 +30,7 @@ import {
   selectRedundantPlan,
   selectTrial,
 } from '@features/purchase-plus/model/noticeSelectors';
+import { recordOrder } from '@features/purchase-plus/model/orderThunks';
 import {
   linkPurchases,
   restorePurchases,
@@ -214,6 +216,69 @@ describe('entitlement', () => {
       expect(app.select(selectHasPlus)).toBe(false);
     },
   );
+});
+
+describe('an expected renewal', () => {
+  const expiresAt = new Date(NOW + DAY_MS).toISOString();
+  const renewingEntitlement = {
+    ...FREE_ENTITLEMENT,
+    plus: true,
+    product: 'monthly',
+    renewingProduct: 'monthly',
+    hadAccountSpace: true,
+    expiresAt,
+  };
+
+  it.each([
+    ['unconfirmed', {}, 14, true],
+    ['unconfirmed', {}, 15, false],
+    ['cancelled', { renewingProduct: null }, 2, false],
+  ])(
+    'that is %s (%j) on day %i gives Plus: %s',
+    async (_name, fields, dayOffset, expectedPlus) => {
+      const app = await launchApp({ user: SIGNED_IN_USER, billing: null });
+      emitAccountEntitlement({ ...renewingEntitlement, ...fields });
+      await advanceToDay(dayOffset);
+
+      expect(app.select(selectHasPlus)).toBe(expectedPlus);
+      expect(app.select(selectIsLapseNoticeDue)).toBe(!expectedPlus);
+    },
+  );
+
+  it('keeps Plus while the store does not respond', async () => {
+    const { storage, buyProduct } = await launchApp();
+    await buyProduct('monthly');
+    const app = await launchApp({
+      storage,
+      billing: { onEntitlementChange: jest.fn() },
+    });
+    await advanceToDay(16);
+
+    expect(app.select(selectPlusState)).toBe('active');
+  });
+});
+
+describe('a pending order', () => {
+  const offer = { product: 'monthly', displayPrice: '¥400' };
+
+  it('survives a relaunch, ends on approval and keeps its price', async () => {
+    const { storage, dispatch } = await launchApp();
+    dispatch(recordOrder(offer, 'pending'));
+    const app = await launchApp({ storage });
+    expect(app.select(selectPendingProduct)).toBe('monthly');
+
+    await app.buyProduct('monthly');
+    expect(app.select(selectPendingProduct)).toBeNull();
+    expect(app.select(selectTrial).displayPrice).toBe('¥400');
+  });
+
+  it('expires after three days', async () => {
+    const app = await launchApp();
+    app.dispatch(recordOrder(offer, 'pending'));
+    await advanceToDay(3);
+
+    expect(app.select(selectPendingProduct)).toBeNull();
+  });
 });
 
 describe('proof submission', () => {

@@ -1,8 +1,8 @@
 import { AppState } from 'react-native';
 
 import { selectUid } from '@entities/account/model/accountSlice';
-import { updateEntitlementCache } from '@entities/entitlement/model/entitlementCache';
 import { entitlementActions } from '@entities/entitlement/model/entitlementSlice';
+import { applyStorePurchases } from '@features/purchase-plus/model/orderThunks';
 import { selectSubmissionKey } from '@features/purchase-plus/model/submitPurchases';
 import {
   selectTrialNotificationKey,
@@ -47,7 +47,7 @@ export function startEntitlementJob(
     () => clearInterval(intervalId),
     () => appStateSubscription.remove(),
     billing?.onEntitlementChange(storePurchases => {
-      dispatch(updateEntitlementCache({ storePurchases }));
+      dispatch(applyStorePurchases(storePurchases));
       confirmStore();
     }),
     watchSelector(store, selectUid, uid =>

@@ -1,5 +1,10 @@
+import { watchMapRemovals } from '@entities/map/api/images/watchMapRemovals';
 import { purgeTombstones } from '@entities/map/api/purgeTombstones';
 import { readSyncState } from '@entities/map/api/syncState';
+import {
+  runCompaction,
+  scheduleCompaction,
+} from '@entities/map/api/versions/scheduleCompaction';
 import { connectLibrary } from '@entities/map/model/connectLibrary';
 import { createWriteContext } from '@entities/map/model/executeCommand';
 import type { AppDependencies, AppThunk } from '@shared/lib/store/types';
@@ -8,6 +13,10 @@ export async function cleanUpStorage(
   dependencies: AppDependencies,
 ): Promise<void> {
   const { mapStore } = dependencies.mapRepository;
+  for (const mapId of [...mapStore.unreadableMapIds]) {
+    // Reading a map rebuilds its damaged manifest.
+    await dependencies.mapRepository.readDocument(mapId);
+  }
   const syncState = await readSyncState(dependencies.services.storage);
   await purgeTombstones(
     mapStore,
@@ -15,18 +24,18 @@ export async function cleanUpStorage(
     createWriteContext(dependencies),
   );
   await mapStore.removeOrphanSegments();
+  const { purgeOrphanImages } =
+    await import('@entities/map/api/images/purgeImages');
+  await purgeOrphanImages(dependencies);
+  await runCompaction(dependencies);
 }
 
 /** Resolves when the library is loaded; the clean-up continues afterwards. */
 export function startLibrary(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, dependencies) => {
-    const { mapRepository, services } = dependencies;
-    // Firefox asks the user, so the request waits until there is something to keep.
-    const unsubscribe = mapRepository.mapStore.subscribe(() => {
-      unsubscribe();
-      services.tabs.requestPersistentStorage?.().catch(() => {});
-    });
     await dispatch(connectLibrary());
+    watchMapRemovals(dependencies);
+    scheduleCompaction(dependencies);
     // The next launch repeats a clean-up that failed.
     cleanUpStorage(dependencies).catch(() => {});
   };

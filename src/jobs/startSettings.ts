@@ -6,16 +6,24 @@ import {
   selectSettings,
   settingsActions,
 } from '@entities/settings/model/settingsSlice';
-import { i18n } from '@shared/lib/i18n/i18n';
+import { i18n, loadLanguage } from '@shared/lib/i18n/i18n';
 import { resolveLanguage } from '@shared/lib/i18n/languages';
 import type { RootState } from '@shared/lib/store/types';
 import type { Services } from '@shared/services/types';
+import { showToast } from '@shared/ui/showToast';
 
 /** Returns the settings that all browser tabs share. */
 function selectPreferences(state: RootState) {
-  const { includeMark, lastExportScale, notificationsAllowed, language } =
-    selectSettings(state);
-  return { includeMark, lastExportScale, notificationsAllowed, language };
+  const settings = selectSettings(state);
+  return {
+    includeMark: settings.includeMark,
+    language: settings.language,
+    lastBackupTime: settings.lastBackupTime,
+    lastExportScale: settings.lastExportScale,
+    notificationsAllowed: settings.notificationsAllowed,
+    showsFading: settings.showsFading,
+    storageRiskDismissTime: settings.storageRiskDismissTime,
+  };
 }
 
 /** Loads the stored settings, then keeps i18n and other tabs up to date. */
@@ -27,10 +35,23 @@ export async function startSettings(
 
   let preferences = selectPreferences(store.getState());
   const channel = tabs.openChannel<typeof preferences>('settings');
-  const applyLanguage = () =>
-    i18n.changeLanguage(
-      resolveLanguage(preferences.language, deviceInfo.getLanguageTags()),
-    );
+  const getPreferredLanguage = () =>
+    resolveLanguage(preferences.language, deviceInfo.getLanguageTags());
+  const applyLanguage = async () => {
+    const language = getPreferredLanguage();
+    try {
+      await loadLanguage(language);
+    } catch {
+      return showToast({
+        tone: 'error',
+        message: i18n.t('settings:language.unavailable'),
+      });
+    }
+    // The preference can change during the download.
+    if (language === getPreferredLanguage()) {
+      await i18n.changeLanguage(language);
+    }
+  };
 
   channel.subscribe(receivedPreferences => {
     preferences = receivedPreferences;

@@ -2,13 +2,15 @@ import { configureStore } from '@reduxjs/toolkit';
 
 import { accountReducer } from '@entities/account/model/accountSlice';
 import { editorReducer } from '@entities/editor/model/editorSlice';
+import { selectionReducer } from '@entities/editor/model/selectionSlice';
 import { entitlementReducer } from '@entities/entitlement/model/entitlementSlice';
 import { documentReducer } from '@entities/map/model/documentSlice';
 import { historyReducer } from '@entities/map/model/history/historySlice';
 import { libraryReducer } from '@entities/map/model/librarySlice';
-import { selectionReducer } from '@entities/map/model/selectionSlice';
+import { reviewReducer } from '@entities/review/model/reviewSlice';
 import { createPersistedSettingsReducer } from '@entities/settings/model/persistSettings';
 import { syncSpaceReducer } from '@entities/sync-space/model/syncSpaceSlice';
+import { presentationReducer } from '@features/present-map/model/presentationSlice';
 import { accountSetupReducer } from '@features/sign-in/model/accountSetupSlice';
 import type { AppDependencies, RootState } from '@shared/lib/store/types';
 
@@ -26,6 +28,8 @@ export function createStore(dependencies: AppDependencies) {
       history: historyReducer,
       library: libraryReducer,
       openMap: documentReducer,
+      presentation: presentationReducer,
+      review: reviewReducer,
       selection: selectionReducer,
       settings: createPersistedSettingsReducer(dependencies.services.storage),
       syncSpace: syncSpaceReducer,

@@ -6,6 +6,7 @@ type PartialRoute = { name: RouteName; params?: { mapId: string } };
 const ROUTES: Record<RouteName, RouteDefinition> = {
   MapList: { slug: 'maps' },
   Editor: { slug: 'map', parent: 'MapList' },
+  Review: { slug: 'review', parent: 'MapList' },
   DeletedMaps: { slug: 'deleted', parent: 'MapList' },
   Paywall: { slug: 'paywall', parent: 'MapList' },
   Settings: { slug: 'settings', parent: 'MapList' },

@@ -2,7 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { selectAccount } from '@entities/account/model/accountSlice';
 import { SyncIntroCard } from '@entities/sync-space/ui/SyncIntroCard';
-import { selectIsSigningIn } from '@features/sign-in/model/accountSetupSlice';
+import { selectLinkFailure } from '@features/purchase-plus/model/submitPurchases';
+import { PurchaseLinkBanner } from '@features/purchase-plus/ui/PurchaseLinkBanner';
+import {
+  selectIsSigningIn,
+  selectSetupPrompt,
+} from '@features/sign-in/model/accountSetupSlice';
+import { selectIsInAccountSpace } from '@features/sign-in/model/selectors';
 import { AccountActions } from '@features/sign-in/ui/AccountActions';
 import { AccountCard } from '@features/sign-in/ui/AccountCard';
 import { AccountSyncSection } from '@features/sign-in/ui/AccountSyncSection';
@@ -16,6 +22,10 @@ export function AccountScreen() {
   const { t } = useTranslation(['account', 'sync']);
   const account = useAppSelector(selectAccount);
   const isSigningIn = useAppSelector(selectIsSigningIn);
+  const isPurchaseRefused = !!useAppSelector(selectLinkFailure)?.refusalReason;
+  const hasAccountSpace = useAppSelector(
+    state => selectIsInAccountSpace(state) || selectSetupPrompt(state) !== null,
+  );
 
   return (
     <CloudScreenLayout
@@ -25,7 +35,10 @@ export function AccountScreen() {
       {account && !isSigningIn ? (
         <>
           <AccountCard account={account} />
-          <AccountSyncSection />
+          {isPurchaseRefused && (
+            <PurchaseLinkBanner title={t('notSyncing.title')} />
+          )}
+          {(!isPurchaseRefused || hasAccountSpace) && <AccountSyncSection />}
           <AccountActions account={account} />
         </>
       ) : (

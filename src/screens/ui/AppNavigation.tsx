@@ -15,7 +15,7 @@ import {
 } from '@entities/settings/model/settingsSlice';
 import { darkTheme, lightTheme } from '@shared/config/theme/themes';
 import { useAppStore } from '@shared/lib/store/hooks';
-import { ToastHost } from '@shared/ui/ToastHost';
+import { OverlayHost } from '@shared/ui/overlay/OverlayHost';
 
 import { createLaunchProps } from '../config/createLaunchProps';
 import { getRouteMapId } from '../config/routePaths';
@@ -47,7 +47,8 @@ export function AppNavigation({ children }: Props) {
   const saveOpenMapId = () => {
     const editorRoute = navigationRef
       .getRootState()
-      ?.routes.find(route => route.name === 'Editor');
+      ?.routes.filter(route => route.name === 'Editor')
+      .at(-1);
     store.dispatch(
       settingsActions.updateSettings({
         lastOpenMapId: getRouteMapId(editorRoute),
@@ -72,9 +73,10 @@ export function AppNavigation({ children }: Props) {
       onStateChange={saveOpenMapId}
       {...launchProps}
     >
-      <RootNavigator />
-      <ToastHost />
-      {children}
+      <OverlayHost>
+        <RootNavigator />
+        {children}
+      </OverlayHost>
     </NavigationContainer>
   );
 }

@@ -6,6 +6,7 @@ import {
   selectPlusState,
 } from '@entities/entitlement/model/selectors';
 import { CloudLapseBanner } from '@features/purchase-plus/ui/CloudLapseBanner';
+import { PendingPurchaseBanner } from '@features/purchase-plus/ui/PendingPurchaseBanner';
 import { AccountLinkBanner } from '@features/purchase-plus/ui/settings/AccountLinkBanner';
 import { OfferSection } from '@features/purchase-plus/ui/settings/OfferSection';
 import { PlanSummaryCard } from '@features/purchase-plus/ui/settings/PlanSummaryCard';
@@ -31,6 +32,7 @@ export function PlusScreen({ navigation }: Props) {
   return (
     <ScreenLayout title={t('common:plus')}>
       <PlanSummaryCard />
+      <PendingPurchaseBanner />
       <StopRenewalBanner />
       <CloudLapseBanner />
       <AccountLinkBanner />

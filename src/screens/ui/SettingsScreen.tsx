@@ -5,9 +5,13 @@ import { usePlusStatusLabel } from '@entities/entitlement/model/usePlusStatusLab
 import { LanguagePicker } from '@entities/settings/ui/LanguagePicker';
 import { useSyncStatusLabel } from '@entities/sync-space/model/useSyncStatusLabel';
 import { BackupRow } from '@features/export-map/ui/BackupRow';
+import { ReminderSettings } from '@features/review-map/ui/ReminderSettings';
+import { useAppSelector } from '@shared/lib/store/hooks';
 import { Card } from '@shared/ui/Card';
 import { ScreenLayout } from '@shared/ui/ScreenLayout';
 import { Section } from '@shared/ui/Section';
+import { selectAreMapsAtRisk } from '@widgets/storage-risk/model/selectors';
+import { StorageRiskRow } from '@widgets/storage-risk/ui/StorageRiskRow';
 
 import { RouteRow } from './navigation/RouteRow';
 
@@ -16,6 +20,7 @@ export function SettingsScreen() {
   const syncStatusLabel = useSyncStatusLabel();
   const plusStatusLabel = usePlusStatusLabel();
   const accountLabel = useAccountLabel();
+  const areMapsAtRisk = useAppSelector(selectAreMapsAtRisk);
 
   return (
     <ScreenLayout title={t('screens.Settings')}>
@@ -26,8 +31,10 @@ export function SettingsScreen() {
       </Section>
       <Section>
         <BackupRow />
+        {areMapsAtRisk && <StorageRiskRow />}
         <RouteRow route="DeletedMaps" icon="trash-2" />
       </Section>
+      <ReminderSettings />
       <Card padding={16}>
         <LanguagePicker />
       </Card>

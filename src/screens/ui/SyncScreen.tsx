@@ -18,7 +18,9 @@ export function SyncScreen({ navigation }: ScreenProps<'Sync'>) {
   const { t } = useTranslation('sync');
   const prompt = useAppSelector(selectSetupPrompt);
   // The server refuses codes from a device that an active account space lists.
-  const canPair = !useAppSelector(selectHasPlus) || prompt?.kind !== 'join';
+  const canPair =
+    !useAppSelector(selectHasPlus) ||
+    (prompt?.kind !== 'join' && prompt?.kind !== 'move');
   const accountRow = useAppSelector(selectIsInAccountSpace)
     ? 'signedIn'
     : 'signedOut';

@@ -5,13 +5,22 @@ import { editorActions } from './editorSlice';
 /** Leaves the innermost active mode, and returns whether there was one. */
 export function dismissEditorMode(): AppThunk<boolean> {
   return (dispatch, getState) => {
-    const { textEdit, tool, isFindOpen, revealedNodeIds, isOutlineOpen } =
-      getState().editor;
+    const {
+      dialog,
+      textEdit,
+      tool,
+      isFindOpen,
+      revealedNodeIds,
+      immersiveMode,
+      isOutlineOpen,
+    } = getState().editor;
     const action =
+      (dialog && editorActions.closeDialog()) ||
       (textEdit && editorActions.closeTextEdit()) ||
       (tool.kind !== 'select' && editorActions.resetTool()) ||
       (isFindOpen && editorActions.setFindOpen(false)) ||
       (revealedNodeIds && editorActions.stopStudy()) ||
+      (immersiveMode && editorActions.exitImmersiveMode()) ||
       (isOutlineOpen && editorActions.setOutlineOpen(false));
     if (action) {
       dispatch(action);

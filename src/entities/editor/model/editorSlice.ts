@@ -7,6 +7,7 @@ import type {
   EditorDialog,
   EditorState,
   EditorTool,
+  ImmersiveMode,
   TextEdit,
   ToolOptions,
   ViewportRequest,
@@ -24,16 +25,19 @@ const initialState: EditorState = {
   tool: SELECT_TOOL,
   toolOptions: {
     noteColor: 'yellow',
-    strokeMode: 'highlighter',
     strokeColors: { highlighter: 'yellow', pen: 'ink' },
+    strokeWidths: {},
+    touchMode: 'auto',
   },
   textEdit: null,
   dialog: null,
   viewportRequest: null,
+  requestedMapId: null,
   isOutlineOpen: false,
   isFindOpen: false,
   searchMatch: null,
   revealedNodeIds: null,
+  immersiveMode: null,
 };
 
 const editorSlice = createSlice({
@@ -52,10 +56,11 @@ const editorSlice = createSlice({
       Object.assign(state.toolOptions, payload);
     },
     openTextEdit(state, { payload: textEdit }: PayloadAction<TextEdit>) {
-      state.textEdit = textEdit;
+      // The text view edits whichever row is selected.
+      state.textEdit = state.isOutlineOpen ? null : textEdit;
       state.tool = SELECT_TOOL;
     },
-    setDraftText(state, { payload: draftText }: PayloadAction<string>) {
+    setDraftText(state, { payload: draftText }: PayloadAction<string | null>) {
       if (state.textEdit) {
         state.textEdit.draftText = draftText;
       }
@@ -72,6 +77,9 @@ const editorSlice = createSlice({
     },
     requestViewport(state, { payload }: PayloadAction<ViewportRequest>) {
       state.viewportRequest = payload;
+    },
+    requestMap(state, { payload: mapId }: PayloadAction<string | null>) {
+      state.requestedMapId = mapId;
     },
     setOutlineOpen(state, { payload: isOpen }: PayloadAction<boolean>) {
       state.isOutlineOpen = isOpen;
@@ -94,6 +102,14 @@ const editorSlice = createSlice({
     }),
     setRevealedNodeIds(state, { payload }: PayloadAction<string[]>) {
       state.revealedNodeIds = payload;
+    },
+    enterImmersiveMode: (
+      { toolOptions },
+      { payload: immersiveMode }: PayloadAction<ImmersiveMode>,
+    ): EditorState => ({ ...initialState, toolOptions, immersiveMode }),
+    exitImmersiveMode(state) {
+      state.immersiveMode = null;
+      state.viewportRequest = { kind: 'anchor' };
     },
     stopStudy(state) {
       state.revealedNodeIds = null;
@@ -121,5 +137,9 @@ export const selectIsFindOpen = (state: RootState) => state.editor.isFindOpen;
 export const selectSearchMatch = (state: RootState) => state.editor.searchMatch;
 export const selectRevealedNodeIds = (state: RootState) =>
   state.editor.revealedNodeIds;
+export const selectImmersiveMode = (state: RootState) =>
+  state.editor.immersiveMode;
 export const selectIsStudying = (state: RootState) =>
   state.editor.revealedNodeIds !== null;
+export const selectIsVersionDialogOpen = (state: RootState) =>
+  state.editor.dialog?.kind === 'versions';

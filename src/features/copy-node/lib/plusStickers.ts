@@ -3,18 +3,30 @@ import {
   isPlusDecoration,
   substituteFreeSticker,
 } from '@abstract/records/plusContent';
+import type { CopiedOutline } from '@entities/map/lib/extractOutline';
 
-export function hasPlusStickers(node: OutlineNode): boolean {
+export function hasPlusStickers({
+  nodes,
+  decorations,
+}: Omit<CopiedOutline, 'relations'>): boolean {
   return (
-    node.decorations?.some(isPlusDecoration) ||
-    node.children.some(hasPlusStickers)
+    decorations?.some(isPlusDecoration) ||
+    nodes.some(node => hasPlusStickers({ ...node, nodes: node.children }))
   );
 }
 
-export function substituteFreeStickers(node: OutlineNode): OutlineNode {
+function substituteInSubtree(node: OutlineNode): OutlineNode {
   return {
     ...node,
     decorations: node.decorations?.map(substituteFreeSticker),
-    children: node.children.map(substituteFreeStickers),
+    children: node.children.map(substituteInSubtree),
+  };
+}
+
+export function substituteFreeStickers(outline: CopiedOutline): CopiedOutline {
+  return {
+    ...outline,
+    nodes: outline.nodes.map(substituteInSubtree),
+    decorations: outline.decorations?.map(substituteFreeSticker),
   };
 }

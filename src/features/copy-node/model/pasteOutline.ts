@@ -1,52 +1,78 @@
-import type { Outline } from '@abstract/records/outline';
-import { isUnreferencedLeaf } from '@entities/map/lib/isUnreferencedLeaf';
+import {
+  editorActions,
+  selectEditedElement,
+} from '@entities/editor/model/editorSlice';
+import {
+  selectInsertionPoint,
+  selectPrimaryElement,
+} from '@entities/editor/model/selectionSelectors';
+import { selectionActions } from '@entities/editor/model/selectionSlice';
+import type { CopiedOutline } from '@entities/map/lib/extractOutline';
 import { combineCommands } from '@entities/map/model/commands/combineCommands';
-import { insertOutline } from '@entities/map/model/commands/insertNodes';
-import { deleteNode } from '@entities/map/model/commands/nodeCommands';
+import { setNodeText } from '@entities/map/model/commands/nodeCommands';
 import { selectTree } from '@entities/map/model/documentSlice';
 import { executeCommand } from '@entities/map/model/executeCommand';
-import { selectionActions } from '@entities/map/model/selectionSlice';
+import { createId } from '@shared/lib/createId';
 import type { AppThunk } from '@shared/lib/store/types';
 
-/** Adds `outline` under node `nodeId`, or instead of it when it is an empty leaf. */
-export function pasteOutline(nodeId: string, outline: Outline): AppThunk {
+import { insertAtNode } from '../lib/insertAtNode';
+import { insertDecorations } from '../lib/insertDecorations';
+import { listInsertedElements } from '../lib/listInsertedElements';
+import { planPaste } from './planPaste';
+
+export type PasteTarget = {
+  nodeId: string;
+  /** The node's text without the selected part, which the paste replaces. */
+  remainingText?: string;
+};
+
+/**
+ * Pastes as one undo step. The selection and an open edit stay on the target,
+ * or move to the last of the nodes that replace it.
+ */
+export function pasteOutline(
+  { nodeId, remainingText }: PasteTarget,
+  copiedOutline: CopiedOutline,
+): AppThunk {
   return (dispatch, getState) => {
-    const tree = selectTree(getState());
-    const target = tree?.nodesById.get(nodeId);
-    if (!tree || !target) {
-      return;
-    }
-    const replacesTarget =
-      !target.record.text && isUnreferencedLeaf(tree, target);
-    const parent = (replacesTarget && target.parent) || target;
-    const index = replacesTarget
-      ? parent.children.indexOf(target)
-      : parent.children.length;
-    // A colour equal to the parent's is inherited, so it follows later changes.
-    const nodes = outline.nodes.map(node =>
-      node.markerColor === parent.markerColor
-        ? { ...node, markerColor: null }
-        : node,
-    );
+    const previousState = getState();
+    const { outline, historyKey } = planPaste(previousState, copiedOutline);
     const command = combineCommands(
-      ...(replacesTarget ? [deleteNode(nodeId)] : []),
-      insertOutline({
-        parentId: parent.id,
-        index,
-        outline: { ...outline, nodes },
-      }),
+      ...(remainingText === undefined
+        ? []
+        : [setNodeText(nodeId, remainingText)]),
+      insertDecorations(nodeId, outline.decorations),
+      insertAtNode(nodeId, outline),
     );
     // After a lapse, saved Plus stickers can still be moved by cut and paste.
-    const { isApplied } = dispatch(
-      executeCommand(command, undefined, { copiesSavedContent: true }),
+    const result = dispatch(
+      executeCommand(command, historyKey, { copiesSavedContent: true }),
     );
-    const lastNode = selectTree(getState())?.nodesById.get(parent.id)?.children[
-      index + nodes.length - 1
-    ];
-    if (isApplied && replacesTarget && lastNode) {
+    if (
+      !result.isApplied ||
+      selectPrimaryElement(previousState)?.id !== nodeId
+    ) {
+      return;
+    }
+    const id = selectTree(getState())?.nodesById.has(nodeId)
+      ? nodeId
+      : listInsertedElements(result.changes)
+          .filter(({ kind }) => kind === 'node')
+          .at(-1)?.id;
+    const addTargetId = selectInsertionPoint(previousState)?.parentId;
+    if (id && selectEditedElement(previousState)) {
       dispatch(
-        selectionActions.setSelection({ kind: 'node', id: lastNode.id }),
+        editorActions.openTextEdit({
+          element: { kind: 'node', id },
+          historyKey: createId(),
+          draftText: null,
+        }),
       );
+      if (addTargetId) {
+        dispatch(selectionActions.setAddTarget(addTargetId));
+      }
+    } else if (id) {
+      dispatch(selectionActions.setNode(id));
     }
   };
 }

@@ -4,24 +4,16 @@ import {
   getRectCenter,
   rectsIntersect,
 } from '@entities/scene/lib/geometry/rects';
-import { listNodesInRect } from '@entities/scene/lib/queries/findNodes';
-import type { Point, Scene, SceneNode } from '@entities/scene/model/types';
+import type { Point, Rect } from '@entities/scene/lib/geometry/types';
+import { getConnectorBounds } from '@entities/scene/lib/layout/connectors';
+import { measureNote } from '@entities/scene/lib/layout/elements/noteElement';
+import { listDecorationsInRect } from '@entities/scene/lib/layout/queries/findElements';
+import { listSubtreesInRect } from '@entities/scene/lib/layout/queries/findNodes';
+import type { Scene, SceneNode } from '@entities/scene/lib/layout/types';
 
 import { roundCoordinate } from './strokePoints';
 
-/** The area that a new decoration needs, margin included. */
-const RESERVED_SIZES = {
-  sticker: { width: 56, height: 56 },
-  note: { width: 170, height: 120 },
-};
-const SEARCH_RING_COUNT = 3;
-const SEARCH_DIRECTIONS = [
-  { x: 0, y: -1 },
-  { x: 0, y: 1 },
-  { x: 1, y: 0 },
-  { x: 1, y: -1 },
-  { x: 1, y: 1 },
-];
+const NOTE_GAP = 14;
 
 export function computeAnchor(
   node: SceneNode,
@@ -35,32 +27,35 @@ export function computeAnchor(
   };
 }
 
-/** Returns a position beside `node` that covers no node, note or sticker. */
-export function findFreePosition(
-  scene: Scene,
-  node: SceneNode,
-  kind: keyof typeof RESERVED_SIZES,
-): Point {
-  const { width, height } = RESERVED_SIZES[kind];
-  const center = getRectCenter(node);
-  const outwardSign = node.direction === 'left' ? -1 : 1;
-  for (let ringIndex = 0; ringIndex < SEARCH_RING_COUNT; ringIndex++) {
-    const distanceX = node.width / 2 + width * (ringIndex + 0.5) + 1;
-    const distanceY = node.height / 2 + height * (ringIndex + 0.5) + 1;
-    for (const direction of SEARCH_DIRECTIONS) {
-      const x = center.x + direction.x * outwardSign * distanceX;
-      const y = center.y + direction.y * distanceY;
-      const rect = createCenteredRect({ x, y }, { width, height });
-      if (
-        listNodesInRect(scene, rect).length === 0 &&
-        !scene.decorations.some(
-          ({ record, bounds }) =>
-            record.kind !== 'stroke' && rectsIntersect(bounds, rect),
-        )
-      ) {
-        return { x, y };
-      }
-    }
-  }
-  return { x: center.x, y: node.y - height / 2 };
+function isFreeArea(scene: Scene, rect: Rect): boolean {
+  return (
+    listDecorationsInRect(scene, rect).length === 0 &&
+    !listSubtreesInRect(scene.root, rect).some(
+      node =>
+        rectsIntersect(node, rect) ||
+        (node.parent &&
+          rectsIntersect(getConnectorBounds(node.parent, node), rect)),
+    )
+  );
+}
+
+/** Returns a free position next to `node`, else the one under it, where the layout reserves space. */
+export function findNotePosition(scene: Scene, node: SceneNode): Point {
+  const size = measureNote('', scene).bounds;
+  const { x, y } = getRectCenter(node);
+  const distanceX = (node.width + size.width) / 2 + NOTE_GAP;
+  const distanceY = (node.height + size.height) / 2 + NOTE_GAP;
+  const below = { x, y: y + distanceY };
+  return (
+    [
+      { x: node.direction === 'left' ? x - distanceX : x + distanceX, y },
+      below,
+      { x, y: y - distanceY },
+    ]
+      // Branches will grow beside the root.
+      .slice(node.parent ? 0 : 1)
+      .find(position =>
+        isFreeArea(scene, createCenteredRect(position, size)),
+      ) ?? below
+  );
 }

@@ -1,41 +1,23 @@
-import { MAX_STROKE_COORDINATE_COUNT } from '@abstract/records/limits';
+import { MAX_STROKE_POINT_COUNT } from '@abstract/records/limits';
+import type { StrokeRecord, StrokeTool } from '@abstract/records/types';
 import {
   addVector,
   getDistance,
   subtractPoints,
 } from '@entities/scene/lib/geometry/points';
-import type { Point } from '@entities/scene/model/types';
+import type { Point } from '@entities/scene/lib/geometry/types';
+import { NEUTRAL_PRESSURE } from '@entities/scene/lib/layout/strokeStyles';
 
-const MAX_POINT_COUNT = MAX_STROKE_COORDINATE_COUNT / 2;
-/** In map pixels. Points this close together add no visible detail. */
-const MIN_POINT_DISTANCE = 2;
+/** A pointer position in map space. Only a stylus reports `pressure`. */
+export type StrokePoint = Point & { pressure?: number };
 
-function simplifyPoints(points: Point[]): Point[] {
-  let previousPoint: Point | undefined;
-  return points.filter((point, index) => {
-    const isKept =
-      !previousPoint ||
-      index === points.length - 1 ||
-      getDistance(point, previousPoint) >= MIN_POINT_DISTANCE;
-    previousPoint = isKept ? point : previousPoint;
-    return isKept;
-  });
-}
-
-/**
- * Returns point lists that each fit one stroke record. A list over the limit is
- * simplified first, then split into parts that share their end points.
- */
-export function splitStrokePoints(inputPoints: Point[]): Point[][] {
-  const points =
-    inputPoints.length > MAX_POINT_COUNT
-      ? simplifyPoints(inputPoints)
-      : inputPoints;
-  const parts: Point[][] = [];
+/** Returns parts that each fit one stroke record, and share their end points. */
+export function splitStrokePoints(points: StrokePoint[]): StrokePoint[][] {
+  const parts: StrokePoint[][] = [];
   let startIndex = 0;
   do {
-    parts.push(points.slice(startIndex, startIndex + MAX_POINT_COUNT));
-    startIndex += MAX_POINT_COUNT - 1;
+    parts.push(points.slice(startIndex, startIndex + MAX_STROKE_POINT_COUNT));
+    startIndex += MAX_STROKE_POINT_COUNT - 1;
   } while (startIndex < points.length - 1);
   return parts;
 }
@@ -49,12 +31,26 @@ export function computeCentroid(points: Point[]): Point {
 
 export const roundCoordinate = (value: number) => Math.round(value * 10) / 10;
 
-/** Returns `[x0, y0, x1, y1, ...]` relative to `origin`. */
-export function flattenPoints(points: Point[], origin: Point): number[] {
-  return points.flatMap(({ x, y }) => [
-    roundCoordinate(x - origin.x),
-    roundCoordinate(y - origin.y),
-  ]);
+/** Returns the record fields that hold `points`, relative to `origin`. */
+export function encodeStrokePoints(
+  points: StrokePoint[],
+  origin: Point,
+  strokeTool: StrokeTool,
+): Pick<StrokeRecord, 'points' | 'pressures'> {
+  const hasPressure =
+    strokeTool === 'pen' && points.some(({ pressure }) => pressure);
+  return {
+    points: points.flatMap(({ x, y }) => [
+      roundCoordinate(x - origin.x),
+      roundCoordinate(y - origin.y),
+    ]),
+    pressures: hasPressure
+      ? points.map(
+          ({ pressure = NEUTRAL_PRESSURE }) =>
+            Math.round(Math.min(1, pressure) * 100) / 100,
+        )
+      : undefined,
+  };
 }
 
 /** Returns points from `start` to `end` that are at most `maxDistance` apart. */
@@ -70,4 +66,16 @@ export function sampleSegment(
   return Array.from({ length: stepCount + 1 }, (_value, index) =>
     addVector(start, subtractPoints(end, start), index / stepCount),
   );
+}
+
+/** Returns points along a polyline that are about `spacing` apart, and both its ends. */
+export function resamplePolyline(points: Point[], spacing: number): Point[] {
+  const samples = points.slice(0, 1);
+  for (const point of points) {
+    const previous = samples.at(-1) ?? point;
+    if (getDistance(previous, point) >= spacing || point === points.at(-1)) {
+      samples.push(...sampleSegment(previous, point, spacing).slice(1));
+    }
+  }
+  return samples;
 }

@@ -4,6 +4,8 @@ import {
   selectTool,
   selectToolOptions,
 } from '@entities/editor/model/editorSlice';
+import { selectPrimaryElement } from '@entities/editor/model/selectionSelectors';
+import { selectionActions } from '@entities/editor/model/selectionSlice';
 import {
   addDecoration,
   moveDecoration,
@@ -11,16 +13,19 @@ import {
 } from '@entities/map/model/commands/decorationCommands';
 import { selectDocument } from '@entities/map/model/documentSlice';
 import { executeCommand } from '@entities/map/model/executeCommand';
+import { subtractPoints } from '@entities/scene/lib/geometry/points';
 import {
-  selectionActions,
-  selectSelection,
-} from '@entities/map/model/selectionSlice';
-import { findNearestNode } from '@entities/scene/lib/queries/findNodes';
-import type { Point, Scene, SceneNode } from '@entities/scene/model/types';
+  getDistanceToRect,
+  getRectCenter,
+} from '@entities/scene/lib/geometry/rects';
+import type { Point } from '@entities/scene/lib/geometry/types';
+import { findDecoration } from '@entities/scene/lib/layout/queries/findElements';
+import type { Scene, SceneNode } from '@entities/scene/lib/layout/types';
 import { createId } from '@shared/lib/createId';
 import type { AppThunk, RootState } from '@shared/lib/store/types';
 
-import { computeAnchor } from '../lib/decorationPlacement';
+import { computeAnchor, findNotePosition } from '../lib/decorationPlacement';
+import { attachDrawing, findAnchorNode } from '../lib/drawingAnchors';
 
 type PlacedContent = Exclude<DecorationContent, { kind: 'stroke' }>;
 
@@ -40,30 +45,41 @@ export function selectPlacedContent(state: RootState): PlacedContent | null {
 }
 
 export function selectSelectedNote(state: RootState) {
-  const element = selectSelection(state);
+  const element = selectPrimaryElement(state);
   const record = element && selectDocument(state)?.decorations.get(element.id);
   return record?.kind === 'note' ? record : null;
 }
 
-/** Attaches `content` to `node`, selects it and opens a note for typing. */
+/**
+ * Attaches `content` to `node`, selects it and opens a note for typing. At a
+ * `position` on the node, a sticker becomes inline and a note goes next to it.
+ * The sticker tool stays active, for the next sticker.
+ */
 export function attachDecoration(
+  scene: Scene,
   content: PlacedContent,
   node: SceneNode,
-  position: Point,
+  position = getRectCenter(node),
 ): AppThunk {
   return dispatch => {
     const id = createId();
     const element = { kind: 'decoration', id } as const;
+    const isOnNode = getDistanceToRect(position, node) === 0;
+    const isSticker = content.kind === 'sticker';
     const command = addDecoration({
       id,
       ...content,
-      ...computeAnchor(node, position),
+      ...computeAnchor(
+        node,
+        isOnNode && !isSticker ? findNotePosition(scene, node) : position,
+      ),
+      ...(isOnNode && isSticker && { isInline: true }),
     });
-    dispatch(editorActions.resetTool());
     if (!dispatch(executeCommand(command, id)).isApplied) {
+      dispatch(editorActions.resetTool());
       return;
     }
-    dispatch(selectionActions.setSelection(element));
+    dispatch(selectionActions.setElement(element));
     if (content.kind === 'note') {
       dispatch(
         editorActions.openTextEdit({
@@ -76,15 +92,26 @@ export function attachDecoration(
   };
 }
 
-/** Moves a decoration to `position` and attaches it to the nearest node. */
+/** Moves a decoration to `position` and attaches it to a node there. A stroke takes its drawing along. */
 export function dropDecoration(
   scene: Scene,
   decorationId: string,
   position: Point,
   historyKey?: string,
 ): AppThunk {
-  const anchor = computeAnchor(findNearestNode(scene, position), position);
-  return executeCommand(moveDecoration(decorationId, anchor), historyKey);
+  return dispatch => {
+    const decoration = findDecoration(scene, decorationId);
+    if (!decoration) {
+      return;
+    }
+    const offset = subtractPoints(position, decoration.position);
+    const node = findAnchorNode(scene, decoration, offset);
+    const command =
+      decoration.record.kind === 'stroke'
+        ? attachDrawing(scene, decoration, node, { offset })
+        : moveDecoration(decorationId, computeAnchor(node, position));
+    dispatch(executeCommand(command, historyKey));
+  };
 }
 
 export function setNoteColor(noteId: string, color: NoteColor): AppThunk {

@@ -1,62 +1,95 @@
-import { selectToolOptions } from '@entities/editor/model/editorSlice';
-import { combineCommands } from '@entities/map/model/commands/combineCommands';
+import {
+  selectTool,
+  selectToolOptions,
+} from '@entities/editor/model/editorSlice';
+import { mergeCommands } from '@entities/map/model/commands/combineCommands';
 import {
   addDecoration,
   deleteDecorations,
 } from '@entities/map/model/commands/decorationCommands';
+import type { MapCommand } from '@entities/map/model/commands/types';
 import { executeCommand } from '@entities/map/model/executeCommand';
-import { findNearestNode } from '@entities/scene/lib/queries/findNodes';
-import { findStrokesAt } from '@entities/scene/lib/queries/hitTest';
-import type {
-  LiveStroke,
-  Point,
-  Scene,
-  SceneNode,
-} from '@entities/scene/model/types';
+import type { Point } from '@entities/scene/lib/geometry/types';
+import { findStrokesAt } from '@entities/scene/lib/layout/queries/hitTest';
+import type { Scene, SceneNode } from '@entities/scene/lib/layout/types';
+import type { LiveStroke } from '@entities/scene/lib/shapes/overlayTypes';
 import { createId } from '@shared/lib/createId';
 import type { AppThunk, RootState } from '@shared/lib/store/types';
 
 import { computeAnchor } from '../lib/decorationPlacement';
+import { attachDrawing } from '../lib/drawingAnchors';
+import { planStroke } from '../lib/planStroke';
 import {
   computeCentroid,
-  flattenPoints,
+  encodeStrokePoints,
   sampleSegment,
   splitStrokePoints,
+  type StrokePoint,
 } from '../lib/strokePoints';
 
 const UNDERLINE_GAP = 4;
 const GENERATED_POINT_DISTANCE = 6;
 
-export type StrokeStyle = Omit<LiveStroke, 'points'>;
+export type StrokeStyle = Omit<LiveStroke, 'points' | 'pressures'>;
 
-/** Returns `null` while the eraser is selected. */
+/** Returns `null` unless the active tool draws. */
 export function selectStrokeStyle(state: RootState): StrokeStyle | null {
-  const { strokeMode, strokeColors } = selectToolOptions(state);
-  return strokeMode === 'eraser'
-    ? null
-    : { strokeTool: strokeMode, color: strokeColors[strokeMode] };
+  const { kind } = selectTool(state);
+  const { strokeColors, strokeWidths } = selectToolOptions(state);
+  return kind === 'highlighter' || kind === 'pen'
+    ? {
+        strokeTool: kind,
+        color: strokeColors[kind],
+        strokeWidth: strokeWidths[kind],
+      }
+    : null;
 }
 
-/** Stores `points`, in map space, as one undo step attached to one node. */
+export function selectIsStrokeToolActive(state: RootState): boolean {
+  return selectTool(state).kind === 'eraser' || !!selectStrokeStyle(state);
+}
+
+function insertStroke(
+  points: StrokePoint[],
+  style: StrokeStyle,
+  node: SceneNode,
+  groupId: string,
+): MapCommand {
+  return mergeCommands(
+    splitStrokePoints(points).map(part => {
+      const origin = computeCentroid(part);
+      return addDecoration({
+        id: createId(),
+        kind: 'stroke',
+        groupId,
+        ...style,
+        ...encodeStrokePoints(part, origin, style.strokeTool),
+        ...computeAnchor(node, origin),
+      });
+    }),
+  );
+}
+
+/** Stores a stroke and unites the drawings that it joins, as one undo step. */
 export function addStroke(
   scene: Scene,
-  points: Point[],
+  points: StrokePoint[],
   style: StrokeStyle,
-  node = findNearestNode(scene, computeCentroid(points)),
+  startTime: number,
 ): AppThunk {
+  const { node, joinedStrokes } = planStroke(
+    scene,
+    { strokeTool: style.strokeTool, points },
+    startTime,
+  );
+  const groupId = joinedStrokes[0]?.record.groupId ?? createId();
   return executeCommand(
-    combineCommands(
-      ...splitStrokePoints(points).map(part => {
-        const origin = computeCentroid(part);
-        return addDecoration({
-          id: createId(),
-          kind: 'stroke',
-          points: flattenPoints(part, origin),
-          ...style,
-          ...computeAnchor(node, origin),
-        });
-      }),
-    ),
+    mergeCommands([
+      ...joinedStrokes.map(stroke =>
+        attachDrawing(scene, stroke, node, { groupId }),
+      ),
+      insertStroke(points, style, node, groupId),
+    ]),
   );
 }
 
@@ -93,6 +126,6 @@ export function applyStrokeToNode(scene: Scene, node: SceneNode): AppThunk {
       { x: node.x + node.width, y },
       GENERATED_POINT_DISTANCE,
     );
-    dispatch(addStroke(scene, points, style, node));
+    dispatch(executeCommand(insertStroke(points, style, node, createId())));
   };
 }

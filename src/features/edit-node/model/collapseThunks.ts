@@ -1,16 +1,20 @@
 import { listAncestorNodes } from '@abstract/records/tree';
 import { editorActions } from '@entities/editor/model/editorSlice';
 import {
+  selectSelectedNode,
+  selectSelectedNodes,
+  selectSelection,
+  selectTopLevelNodes,
+} from '@entities/editor/model/selectionSelectors';
+import { selectionActions } from '@entities/editor/model/selectionSlice';
+import {
   collapseNode,
   collapseToDepth,
 } from '@entities/map/model/commands/collapseCommands';
+import { mergeCommands } from '@entities/map/model/commands/combineCommands';
 import { selectTree } from '@entities/map/model/documentSlice';
 import { executeCommand } from '@entities/map/model/executeCommand';
-import {
-  selectionActions,
-  selectSelectedNode,
-} from '@entities/map/model/selectionSlice';
-import type { AppThunk } from '@shared/lib/store/types';
+import type { AppThunk, RootState } from '@shared/lib/store/types';
 
 export function toggleNodeCollapse(nodeId: string): AppThunk {
   return (dispatch, getState) => {
@@ -22,18 +26,60 @@ export function toggleNodeCollapse(nodeId: string): AppThunk {
   };
 }
 
+const selectCollapsibleNodes = (state: RootState) =>
+  selectTopLevelNodes(state).filter(
+    node => node.descendantCount > 0 && !node.source,
+  );
+
+export const selectCanCollapseSelection = (state: RootState) =>
+  selectCollapsibleNodes(state).length > 0;
+
+export const selectIsSelectionCollapsed = (state: RootState) =>
+  selectCanCollapseSelection(state) &&
+  selectCollapsibleNodes(state).every(({ record }) => record.collapsed);
+
+/** Collapses the top-level nodes and deselects what they hide, or expands every selected node. */
+export function toggleSelectionCollapse(): AppThunk {
+  return (dispatch, getState) => {
+    const collapsed = !selectIsSelectionCollapsed(getState());
+    const nodes = collapsed
+      ? selectCollapsibleNodes(getState())
+      : selectSelectedNodes(getState());
+    dispatch(
+      executeCommand(
+        mergeCommands(nodes.map(({ id }) => collapseNode(id, collapsed))),
+      ),
+    );
+    const nodesById = selectTree(getState())?.nodesById;
+    const { elements } = selectSelection(getState());
+    const visibleElements = elements.filter(
+      ({ id }) => nodesById?.get(id)?.visibleIndex !== -1,
+    );
+    if (visibleElements.length < elements.length) {
+      dispatch(selectionActions.setElements(visibleElements));
+    }
+    dispatch(
+      editorActions.requestViewport({
+        kind: 'anchor',
+        nodeId: selectSelectedNode(getState())?.id,
+      }),
+    );
+  };
+}
+
 /** Shows the nodes down to `depth`, and keeps the selection among them. */
 export function collapseMapToDepth(depth: number): AppThunk {
   return (dispatch, getState) => {
     const selectedNode = selectSelectedNode(getState());
+    const rootDepth = selectTree(getState())?.root.depth ?? 0;
     const visibleNode =
       selectedNode &&
       [selectedNode, ...listAncestorNodes(selectedNode)].find(
-        node => node.depth <= depth,
+        node => node.depth <= rootDepth + depth,
       );
     dispatch(executeCommand(collapseToDepth(depth)));
     dispatch(
-      selectionActions.setSelection(
+      selectionActions.setElement(
         visibleNode ? { kind: 'node', id: visibleNode.id } : null,
       ),
     );

@@ -1,53 +1,73 @@
+import type { TreeNode } from '@abstract/records/tree';
 import { editorActions } from '@entities/editor/model/editorSlice';
-import { deleteDecorations } from '@entities/map/model/commands/decorationCommands';
-import { deleteNode } from '@entities/map/model/commands/nodeCommands';
-import { deleteRelation } from '@entities/map/model/commands/relationCommands';
+import {
+  selectSelectedIds,
+  selectSelectedNodes,
+  selectTopLevelNodes,
+} from '@entities/editor/model/selectionSelectors';
+import { selectionActions } from '@entities/editor/model/selectionSlice';
+import { deleteElements } from '@entities/map/model/commands/deleteElements';
+import { unwrapNodes } from '@entities/map/model/commands/unwrapNodes';
 import { selectTree } from '@entities/map/model/documentSlice';
-import {
-  executeCommand,
-  reportRejection,
-} from '@entities/map/model/executeCommand';
-import {
-  selectionActions,
-  selectSelectedNode,
-  selectSelection,
-} from '@entities/map/model/selectionSlice';
+import { executeCommand } from '@entities/map/model/executeCommand';
+import { executeRestructuring } from '@entities/map/model/reportDeletions';
 import type { AppThunk } from '@shared/lib/store/types';
 
-/** Deletes a decoration or relation at once; a node needs confirmation. */
-export function requestSelectionDeletion(): AppThunk {
+/** Selects the first of `candidates` that is still live, else `parent`. */
+function selectRemainingNode(
+  parent: TreeNode,
+  candidates: TreeNode[],
+): AppThunk {
   return (dispatch, getState) => {
-    const element = selectSelection(getState());
-    const node = selectSelectedNode(getState());
+    const nodesById = selectTree(getState())?.nodesById;
+    const node = candidates.find(({ id }) => nodesById?.has(id)) ?? parent;
+    dispatch(selectionActions.setNode(node.id));
+    dispatch(
+      editorActions.requestViewport({ kind: 'anchor', nodeId: parent.id }),
+    );
+  };
+}
+
+/** Deletes the selection, and selects an adjacent sibling, else the parent. */
+export function deleteSelection(): AppThunk {
+  return (dispatch, getState) => {
+    const [node] = selectTopLevelNodes(getState());
+    dispatch(editorActions.closeDialog());
+    dispatch(executeCommand(deleteElements(selectSelectedIds(getState()))));
     if (node?.parent) {
+      const siblings = node.parent.children;
       dispatch(
-        editorActions.openDialog({ kind: 'deleteNode', nodeId: node.id }),
+        selectRemainingNode(
+          node.parent,
+          siblings.slice(Math.max(0, siblings.indexOf(node) - 1)),
+        ),
       );
-    } else if (node) {
-      dispatch(reportRejection('rootNode'));
-    } else if (element?.kind === 'decoration') {
-      dispatch(executeCommand(deleteDecorations([element.id])));
-    } else if (element) {
-      dispatch(executeCommand(deleteRelation(element.id)));
     }
   };
 }
 
-/** Deletes the subtree and selects an adjacent sibling, else the parent. */
-export function confirmNodeDeletion(nodeId: string): AppThunk {
+/** Deletes decorations and relations at once; a node needs confirmation. */
+export function requestSelectionDeletion(): AppThunk {
   return (dispatch, getState) => {
-    const node = selectTree(getState())?.nodesById.get(nodeId);
-    dispatch(editorActions.closeDialog());
-    if (!node?.parent) {
-      return;
+    if (selectTopLevelNodes(getState())[0]?.parent) {
+      dispatch(editorActions.openDialog({ kind: 'deleteSelection' }));
+    } else {
+      dispatch(deleteSelection());
     }
-    const siblings = node.parent.children;
-    const index = siblings.indexOf(node);
-    const { id } = siblings[index - 1] ?? siblings[index + 1] ?? node.parent;
-    dispatch(executeCommand(deleteNode(nodeId)));
-    dispatch(selectionActions.setSelection({ kind: 'node', id }));
-    dispatch(
-      editorActions.requestViewport({ kind: 'anchor', nodeId: node.parent.id }),
-    );
+  };
+}
+
+/** Deletes each selected node, and moves its children up into its position. */
+export function unwrapSelection(): AppThunk {
+  return (dispatch, getState) => {
+    const [firstNode] = selectTopLevelNodes(getState());
+    const nodeIds = selectSelectedNodes(getState())
+      .filter(node => node.parent ?? node === firstNode)
+      .map(({ id }) => id);
+    const { isApplied } = dispatch(executeRestructuring(unwrapNodes(nodeIds)));
+    if (isApplied && firstNode?.parent) {
+      dispatch(editorActions.closeTextEdit());
+      dispatch(selectRemainingNode(firstNode.parent, firstNode.children));
+    }
   };
 }

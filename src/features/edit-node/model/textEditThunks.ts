@@ -2,14 +2,19 @@ import {
   editorActions,
   selectTextEdit,
 } from '@entities/editor/model/editorSlice';
+import {
+  selectAddRejection,
+  selectInsertionPoint,
+  selectPrimaryElement,
+} from '@entities/editor/model/selectionSelectors';
 import { selectDocument } from '@entities/map/model/documentSlice';
-import { executeCommand } from '@entities/map/model/executeCommand';
-import { selectSelection } from '@entities/map/model/selectionSlice';
+import { getEditableText } from '@entities/map/model/editableText';
+import { reportRejection } from '@entities/map/model/executeCommand';
+import { typeElementText } from '@entities/map/model/typeElementText';
 import { createId } from '@shared/lib/createId';
 import type { AppThunk, RootState } from '@shared/lib/store/types';
-import { limitInsertedText } from '@shared/lib/text/limitInsertedText';
 
-import { getEditableText, TEXT_FIELDS } from '../lib/editableText';
+import { addNodeAt } from './addNodeThunks';
 
 export function selectInputText(state: RootState): string {
   const textEdit = selectTextEdit(state);
@@ -21,14 +26,14 @@ export function selectInputText(state: RootState): string {
 }
 
 export function selectCanEditSelection(state: RootState): boolean {
-  const element = selectSelection(state);
+  const element = selectPrimaryElement(state);
   return !!element && getEditableText(selectDocument(state), element) !== null;
 }
 
 /** With `draftText` set, the first input replaces the stored text. */
 export function editSelection(draftText: string | null = null): AppThunk {
   return (dispatch, getState) => {
-    const element = selectSelection(getState());
+    const element = selectPrimaryElement(getState());
     if (element && selectCanEditSelection(getState())) {
       dispatch(
         editorActions.openTextEdit({
@@ -41,24 +46,36 @@ export function editSelection(draftText: string | null = null): AppThunk {
   };
 }
 
-/** Stores the input's content. Outside an edit, it starts one on the selection. */
-export function writeInputText(inputText: string): AppThunk {
+/**
+ * Opens the element that receives typing outside an edit. Typing replaces the
+ * selected text only when the user chose that selection.
+ */
+export function startTyping(): AppThunk {
   return (dispatch, getState) => {
-    if (!selectTextEdit(getState())) {
-      dispatch(editSelection(''));
+    const rejection = selectAddRejection(getState());
+    const point = selectInsertionPoint(getState());
+    if (rejection) {
+      dispatch(reportRejection(rejection));
+    } else {
+      dispatch(point ? addNodeAt(point) : editSelection(''));
+    }
+  };
+}
+
+/** Stores the input's content. Outside an edit, visible text starts one. */
+export function writeInputText(text: string): AppThunk {
+  return (dispatch, getState) => {
+    if (!selectTextEdit(getState()) && text.trim()) {
+      dispatch(startTyping());
     }
     const textEdit = selectTextEdit(getState());
     if (!textEdit) {
       return;
     }
     const { element, historyKey } = textEdit;
-    const { maxLength, createCommand } = TEXT_FIELDS[element.kind];
-    const text = limitInsertedText(
-      selectInputText(getState()),
-      inputText,
-      maxLength,
-    );
-    dispatch(editorActions.setDraftText(text));
-    dispatch(executeCommand(createCommand(element.id, text), historyKey));
+    const storedText = dispatch(typeElementText(element, text, historyKey));
+    if (storedText !== null) {
+      dispatch(editorActions.setDraftText(storedText));
+    }
   };
 }

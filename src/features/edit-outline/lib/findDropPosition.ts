@@ -1,9 +1,11 @@
 import { listAncestorNodes, type TreeNode } from '@abstract/records/tree';
 
-import type { NodePosition } from './findMovePosition';
 import { findRow } from './findRow';
 
-export type DropPosition = NodePosition & {
+export type DropPosition = {
+  parentId: string;
+  /** Among the parent's children without the dragged node. */
+  index: number;
   /** Index of the row that the insertion line is drawn above. */
   rowIndex: number;
   depth: number;
@@ -33,21 +35,21 @@ export function findDropPosition(
     return undefined;
   }
   const depth = Math.max(
-    findRow(root, nextIndex)?.depth ?? 1,
+    findRow(root, nextIndex)?.depth ?? root.depth + 1,
     Math.min(requestedDepth, previousRow.depth + 1),
   );
   const nodesByDepth = [
     previousRow,
     ...listAncestorNodes(previousRow),
   ].reverse();
-  const parent = nodesByDepth[depth - 1];
+  const parent = nodesByDepth[depth - root.depth - 1];
   return (
     parent && {
       parentId: parent.id,
       index:
         parent.children
           .filter(child => child !== node)
-          .findIndex(child => child === nodesByDepth[depth]) + 1,
+          .findIndex(child => child === nodesByDepth[depth - root.depth]) + 1,
       rowIndex,
       depth,
     }

@@ -1,44 +1,46 @@
+import type { RecordChange } from '@abstract/records/types';
 import { getTree } from '@entities/map/lib/buildTree';
 import { isUnreferencedLeaf } from '@entities/map/lib/isUnreferencedLeaf';
 import { combineCommands } from '@entities/map/model/commands/combineCommands';
+import { appendNodeContent } from '@entities/map/model/commands/contentCommands';
+import { transferDecorations } from '@entities/map/model/commands/decorationCommands';
+import { dissolveRelations } from '@entities/map/model/commands/dissolveRelations';
+import { getScopeNode } from '@entities/map/model/commands/focusScope';
 import { addChildNode } from '@entities/map/model/commands/insertNodes';
-import { moveNode } from '@entities/map/model/commands/moveCommands';
+import { moveNodes } from '@entities/map/model/commands/moveCommands';
 import {
   deleteNode,
   setNodeText,
 } from '@entities/map/model/commands/nodeCommands';
 import {
-  createDeletion,
   createUpdate,
   getLiveNode,
-  getParentNode,
 } from '@entities/map/model/commands/recordChanges';
-import { createRootChildStyleAllocator } from '@entities/map/model/commands/rootChildStyle';
-import { allocateOrders } from '@entities/map/model/commands/siblingOrder';
 import type { MapCommand } from '@entities/map/model/commands/types';
-
-import { findMovePosition, type MoveDirection } from '../lib/findMovePosition';
+import type { TextRange } from '@shared/lib/text/findInsertedRange';
 
 /**
- * Moves the text after `caretIndex` into a new next sibling, or into a new
- * first child for the root. At index 0 the text stays with `nodeId`, and so
- * with its decorations, and the new node is inserted before it.
+ * Deletes the `selection` of the text, and moves what follows it into a new
+ * next sibling, or into a new first child for the root. When nothing precedes
+ * it, that text stays with `nodeId`, and so with its decorations, and the new
+ * node is inserted before it.
  */
 export function splitNode(
   nodeId: string,
-  caretIndex: number,
+  selection: TextRange,
   newNodeId: string,
 ): MapCommand {
   return context => {
-    const node = getLiveNode(context, nodeId);
-    const { text } = node.record;
-    const isAtStart = caretIndex === 0 && text !== '';
-    const splitIndex = isAtStart ? text.length : caretIndex;
+    const node = getScopeNode(context, nodeId);
+    const head = node.record.text.slice(0, selection.start);
+    const tail = node.record.text.slice(selection.end);
+    const isAtStart = head === '' && tail !== '';
     return combineCommands(
-      setNodeText(nodeId, text.slice(0, splitIndex)),
+      setNodeText(nodeId, isAtStart ? tail : head),
       addChildNode({
         nodeId: newNodeId,
-        text: text.slice(splitIndex),
+        text: isAtStart ? head : tail,
+        precedesSibling: isAtStart,
         parentId: (node.parent ?? node).id,
         index: node.parent
           ? node.parent.children.indexOf(node) + Number(!isAtStart)
@@ -48,66 +50,67 @@ export function splitNode(
   };
 }
 
-/** Concatenates two nodes' texts in the one that other records refer to. */
+/** Moves the ends of relations from one node to another, where they stay valid. */
+function transferRelations(fromId: string, nodeId: string): MapCommand {
+  return context => {
+    const { relations } = getTree(context.document);
+    const usedEnds = new Set(
+      relations.map(record => `${record.fromNodeId}/${record.toNodeId}`),
+    );
+    const getEnd = (id: string) =>
+      getLiveNode(context, id === fromId ? nodeId : id);
+    const changes: RecordChange[] = [];
+    const invalidRelations: Parameters<typeof dissolveRelations>[1] = [];
+    for (const record of relations) {
+      if (record.fromNodeId !== fromId && record.toNodeId !== fromId) {
+        continue;
+      }
+      const from = getEnd(record.fromNodeId);
+      const to = getEnd(record.toNodeId);
+      if (
+        from === to ||
+        from.parent === to ||
+        to.parent === from ||
+        usedEnds.has(`${from.id}/${to.id}`)
+      ) {
+        invalidRelations.push({ record, nodeId });
+      } else {
+        changes.push(
+          ...createUpdate(context, 'relations', record, {
+            fromNodeId: from.id,
+            toNodeId: to.id,
+          }),
+        );
+      }
+    }
+    return [...changes, ...dissolveRelations(context, invalidRelations)];
+  };
+}
+
+/**
+ * Gives the first node the text, children, decorations and relations of the
+ * second. A first node that holds nothing is deleted instead.
+ */
 export function joinNodes(firstId: string, secondId: string): MapCommand {
   return context => {
+    const first = getLiveNode(context, firstId);
     const second = getLiveNode(context, secondId);
-    const text = getLiveNode(context, firstId).record.text + second.record.text;
-    const [keptId, deletedId] = isUnreferencedLeaf(
-      getTree(context.document),
-      second,
-    )
-      ? [firstId, secondId]
-      : [secondId, firstId];
+    if (
+      !first.record.text &&
+      isUnreferencedLeaf(getTree(context.document), first)
+    ) {
+      return deleteNode(firstId)(context);
+    }
     return combineCommands(
-      deleteNode(deletedId),
-      setNodeText(keptId, text),
+      appendNodeContent(firstId, second.record),
+      transferDecorations(secondId, firstId),
+      moveNodes({
+        nodeIds: second.children.map(({ id }) => id),
+        parentId: firstId,
+        index: second.parent === first ? 0 : undefined,
+      }),
+      transferRelations(secondId, firstId),
+      deleteNode(secondId),
     )(context);
-  };
-}
-
-/** Deletes only the node itself. Its parent receives its children and decorations. */
-export function unwrapNode(nodeId: string): MapCommand {
-  return context => {
-    const node = getLiveNode(context, nodeId);
-    const parent = getParentNode(node);
-    const siblings = parent.children.filter(child => child !== node);
-    const { firstOrder, orderStep, renumberChanges } = allocateOrders(
-      context,
-      siblings,
-      parent.children.indexOf(node),
-      node.children.length,
-    );
-    const allocateStyle = createRootChildStyleAllocator(siblings);
-    return [
-      ...renumberChanges,
-      ...createDeletion(context, 'nodes', node.record),
-      ...node.children.flatMap(({ record }, index) =>
-        createUpdate(context, 'nodes', record, {
-          parentId: parent.id,
-          order: firstOrder + index * orderStep,
-          ...(node.depth === 1 &&
-            allocateStyle({ markerColor: record.markerColor ?? undefined })),
-        }),
-      ),
-      ...node.decorations.flatMap(record =>
-        createUpdate(context, 'decorations', record, { nodeId: parent.id }),
-      ),
-      ...getTree(context.document)
-        .relations.filter(record =>
-          [record.fromNodeId, record.toNodeId].includes(nodeId),
-        )
-        .flatMap(record => createDeletion(context, 'relations', record)),
-    ];
-  };
-}
-
-export function moveOutlineNode(
-  nodeId: string,
-  direction: MoveDirection,
-): MapCommand {
-  return context => {
-    const position = findMovePosition(getLiveNode(context, nodeId), direction);
-    return position ? moveNode({ nodeId, ...position })(context) : [];
   };
 }

@@ -1,28 +1,72 @@
+import type { RelationEnd } from '@abstract/records/types';
 import { editorActions, selectTool } from '@entities/editor/model/editorSlice';
-import { addRelation } from '@entities/map/model/commands/relationCommands';
+import { selectSelection } from '@entities/editor/model/selectionSelectors';
+import { selectionActions } from '@entities/editor/model/selectionSlice';
+import {
+  addRelation,
+  reconnectRelation,
+} from '@entities/map/model/commands/relationCommands';
+import { selectDocument } from '@entities/map/model/documentSlice';
 import { executeCommand } from '@entities/map/model/executeCommand';
-import { selectionActions } from '@entities/map/model/selectionSlice';
 import { createId } from '@shared/lib/createId';
 import type { AppThunk, RootState } from '@shared/lib/store/types';
 
-function selectRelationSourceId(state: RootState): string | null {
+export function selectRelationSourceId(state: RootState): string | null {
   const tool = selectTool(state);
   return tool.kind === 'relation' ? tool.fromNodeId : null;
 }
 
-export function setRelationSource(nodeId: string): AppThunk {
-  return dispatch => {
-    dispatch(editorActions.setTool({ kind: 'relation', fromNodeId: nodeId }));
-    dispatch(selectionActions.setSelection({ kind: 'node', id: nodeId }));
+export function setRelationSource(nodeId: string | null) {
+  return editorActions.setTool({ kind: 'relation', fromNodeId: nodeId });
+}
+
+export function selectMovedEnd(state: RootState) {
+  const tool = selectTool(state);
+  return tool.kind === 'relation' ? tool.movedEnd : undefined;
+}
+
+/** Returns `undefined` unless one relation is the whole selection. */
+export function selectSelectedRelation(state: RootState) {
+  const [element, secondElement] = selectSelection(state).elements;
+  return element && !secondElement
+    ? selectDocument(state)?.relations.get(element.id)
+    : undefined;
+}
+
+/** Activates the relation tool, to pick a new node for `end` of the selected relation. */
+export function startEndMove(end: RelationEnd): AppThunk {
+  return (dispatch, getState) => {
+    const record = selectSelectedRelation(getState());
+    if (record) {
+      dispatch(
+        editorActions.setTool({
+          kind: 'relation',
+          fromNodeId: end === 'to' ? record.fromNodeId : record.toNodeId,
+          movedEnd: { relationId: record.id, end },
+        }),
+      );
+    }
   };
 }
 
 /**
  * The first call sets the source. The second adds the relation and opens its
- * label for typing; after a rejection the source stays set.
+ * label for typing; after a rejection the source stays set. After
+ * `startEndMove`, one call moves that end instead.
  */
 export function pickRelationEnd(nodeId: string): AppThunk {
   return (dispatch, getState) => {
+    const movedEnd = selectMovedEnd(getState());
+    if (movedEnd) {
+      const { relationId: id, end } = movedEnd;
+      if (
+        dispatch(executeCommand(reconnectRelation(id, end, nodeId))).isApplied
+      ) {
+        dispatch(editorActions.resetTool());
+        dispatch(selectionActions.setElement({ kind: 'relation', id }));
+      }
+      return;
+    }
     const fromNodeId = selectRelationSourceId(getState());
     if (!fromNodeId) {
       dispatch(setRelationSource(nodeId));
@@ -32,7 +76,7 @@ export function pickRelationEnd(nodeId: string): AppThunk {
     const command = addRelation({ id, fromNodeId, toNodeId: nodeId });
     if (dispatch(executeCommand(command, id)).isApplied) {
       const element = { kind: 'relation', id } as const;
-      dispatch(selectionActions.setSelection(element));
+      dispatch(selectionActions.setElement(element));
       dispatch(
         editorActions.openTextEdit({
           element,

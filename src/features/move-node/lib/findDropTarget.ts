@@ -1,12 +1,14 @@
-import { isInSubtree } from '@abstract/records/tree';
+import { listAncestorNodes } from '@abstract/records/tree';
 import type { NodeSide } from '@abstract/records/types';
 import {
   getDistanceToRect,
   getRectCenter,
   inflateRect,
+  unionRects,
 } from '@entities/scene/lib/geometry/rects';
-import { listNodesInRect } from '@entities/scene/lib/queries/findNodes';
-import type { Point, Scene, SceneNode } from '@entities/scene/model/types';
+import type { Point, Rect } from '@entities/scene/lib/geometry/types';
+import { listNodesInRect } from '@entities/scene/lib/layout/queries/findNodes';
+import type { Scene, SceneNode } from '@entities/scene/lib/layout/types';
 
 /** Distance from another node within which a drop goes onto or beside it. */
 const ADJACENT_DISTANCE = 18;
@@ -14,6 +16,8 @@ const ADJACENT_DISTANCE = 18;
 const REORDER_DISTANCE = 90;
 /** The central part of a node, across the growth direction, that re-parents. */
 const REPARENT_SIZE_RATIO = 0.7;
+/** Distance above or below the root children within which a drop changes the side. */
+const SIDE_CHANGE_DISTANCE = 180;
 const MARKER_GAP = 6;
 
 export type DropTarget = {
@@ -58,8 +62,8 @@ function findClosestNode(
   return closestNode;
 }
 
-function getSideAt({ root, tree }: Scene, point: Point): NodeSide | undefined {
-  if (tree.map.layout !== 'balanced') {
+function getSideAt({ root }: Scene, point: Point): NodeSide | undefined {
+  if (root.metrics.layout !== 'balanced') {
     return undefined;
   }
   return point.x < getRectCenter(root).x ? 'L' : 'R';
@@ -103,21 +107,41 @@ function changesOrder(
     .some(child => column.includes(child));
 }
 
+/** False above and below the root, and far from the height of its children. */
+function isBesideRoot({ root }: Scene, point: Point): boolean {
+  const { y, height } = inflateRect(
+    root.children.reduce<Rect>(unionRects, root),
+    SIDE_CHANGE_DISTANCE,
+  );
+  return (
+    Math.abs(point.x - getRectCenter(root).x) > root.width / 2 &&
+    point.y >= y &&
+    point.y <= y + height
+  );
+}
+
 /**
  * Returns the position in the tree that `node` takes when it is dropped with
  * the pointer at `point`, or `null` when it only keeps its displacement.
+ * `draggedIds` has `node` and the other nodes that move with it.
  */
 export function findDropTarget(
   scene: Scene,
   node: SceneNode,
   point: Point,
+  draggedIds: ReadonlySet<string>,
 ): DropTarget | null {
   const side = getSideAt(scene, point);
   const adjacentNode = findClosestNode(
     listNodesInRect(
       scene,
       inflateRect({ ...point, width: 0, height: 0 }, ADJACENT_DISTANCE),
-    ).filter(({ treeNode }) => !isInSubtree(treeNode, node.treeNode)),
+    ).filter(
+      ({ treeNode }) =>
+        ![treeNode, ...listAncestorNodes(treeNode)].some(({ id }) =>
+          draggedIds.has(id),
+        ),
+    ),
     point,
     ADJACENT_DISTANCE,
   );
@@ -143,9 +167,16 @@ export function findDropTarget(
   const columnSide = node.parent === scene.root ? side : undefined;
   const column = (node.parent?.children ?? []).filter(
     child =>
-      child !== node && (!columnSide || child.treeNode.side === columnSide),
+      !draggedIds.has(child.id) &&
+      (!columnSide || child.treeNode.side === columnSide),
   );
   if (columnSide && columnSide !== node.treeNode.side) {
+    if (
+      !isBesideRoot(scene, point) &&
+      !findClosestNode(column, point, ADJACENT_DISTANCE)
+    ) {
+      return null;
+    }
     const sibling = findClosestNode(column, point, Infinity);
     return sibling
       ? createSiblingTarget(scene, node, sibling, point)

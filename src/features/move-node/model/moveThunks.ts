@@ -1,61 +1,69 @@
 import { editorActions } from '@entities/editor/model/editorSlice';
 import {
-  moveNode,
-  translateNode,
-} from '@entities/map/model/commands/moveCommands';
-import { selectOpenMap } from '@entities/map/model/documentSlice';
+  selectSelectedIds,
+  selectSelection,
+} from '@entities/editor/model/selectionSelectors';
+import type { MoveTarget } from '@entities/map/model/commands/moveCommands';
+import { selectTree } from '@entities/map/model/documentSlice';
 import { executeCommand } from '@entities/map/model/executeCommand';
-import { selectSelectedNode } from '@entities/map/model/selectionSlice';
-import type { Point } from '@entities/scene/model/types';
+import { executeRestructuring } from '@entities/map/model/reportDeletions';
+import type { Point } from '@entities/scene/lib/geometry/types';
+import { getScene } from '@entities/scene/model/getScene';
 import type { AppThunk } from '@shared/lib/store/types';
 
-import type { DropTarget } from '../lib/findDropTarget';
+import { dropElements, type MovedIds } from '../lib/dropElements';
+import { sortNodes } from '../lib/sortNodes';
+import { translateInScene } from '../lib/translateInScene';
 
-function moveAndRevealNode(nodeId: string, target: DropTarget): AppThunk {
-  return dispatch => {
-    dispatch(executeCommand(moveNode({ nodeId, ...target })));
-    dispatch(
-      editorActions.requestViewport({
-        kind: 'reveal',
-        element: { kind: 'node', id: nodeId },
-      }),
-    );
+function translateByIds(ids: MovedIds, offset: Point): AppThunk {
+  return (dispatch, getState, { fontStore }) => {
+    const tree = selectTree(getState());
+    if (tree) {
+      const scene = getScene(tree, fontStore);
+      dispatch(executeCommand(translateInScene(scene, ids, offset)));
+    }
   };
 }
 
-/** Moves the node to `target`, or displaces it by `offset` when there is none. */
+/** Displaces the selected nodes and decorations. */
+export function translateSelection(offset: Point): AppThunk {
+  return (dispatch, getState) =>
+    void dispatch(translateByIds(selectSelectedIds(getState()), offset));
+}
+
+/**
+ * Moves the node to `target`, or displaces it by `offset` when there is none.
+ * A selected node takes the rest of the selection with it.
+ */
 export function dropNode(
   nodeId: string,
-  target: DropTarget | null,
-  offset: Point,
+  target: MoveTarget | null,
+  offset: Point = { x: 0, y: 0 },
 ): AppThunk {
-  return target
-    ? moveAndRevealNode(nodeId, target)
-    : executeCommand(
-        translateNode(nodeId, Math.round(offset.x), Math.round(offset.y)),
-      );
-}
-
-/** Moves the selected node past the adjacent sibling that is drawn on its side. */
-export function reorderSelectedNode(step: -1 | 1): AppThunk {
   return (dispatch, getState) => {
-    const node = selectSelectedNode(getState());
-    if (!node?.parent) {
-      return;
-    }
-    const { id: parentId, children } = node.parent;
-    const column =
-      selectOpenMap(getState())?.layout === 'balanced'
-        ? children.filter(({ side }) => side === node.side)
-        : children;
-    const sibling = column[column.indexOf(node) + step];
-    if (sibling) {
+    const isSelected = selectSelection(getState()).elements.some(
+      ({ id }) => id === nodeId,
+    );
+    const ids = isSelected
+      ? selectSelectedIds(getState())
+      : { nodeIds: [nodeId], decorationIds: [] };
+    if (target) {
+      dispatch(executeRestructuring(dropElements(ids, nodeId, target, offset)));
       dispatch(
-        moveAndRevealNode(node.id, {
-          parentId,
-          index: children.indexOf(sibling),
+        editorActions.requestViewport({
+          kind: 'reveal',
+          element: { kind: 'node', id: nodeId },
         }),
       );
+    } else {
+      dispatch(translateByIds(ids, offset));
     }
   };
+}
+
+export function sortSelection(): AppThunk {
+  return (dispatch, getState) =>
+    void dispatch(
+      executeCommand(sortNodes(selectSelectedIds(getState()).nodeIds)),
+    );
 }

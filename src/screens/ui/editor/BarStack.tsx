@@ -11,6 +11,8 @@ const BAR_GAP = 8;
 type Props = {
   edge: 'top' | 'bottom';
   alignItems?: 'center' | 'flex-end';
+  /** Leaves no margin, so that `children` also fill the bottom safe area. */
+  isDocked?: boolean;
   /** The height includes the safe area but not the soft keyboard. */
   onHeightChange?: (height: number) => void;
   children: ReactNode;
@@ -20,6 +22,7 @@ type Props = {
 export function BarStack({
   edge,
   alignItems = 'center',
+  isDocked = false,
   onHeightChange,
   children,
 }: Props) {
@@ -48,6 +51,7 @@ export function BarStack({
               paddingBottom:
                 keyboardInset > 0 ? BAR_GAP : safeArea.bottom + margin,
             },
+        isDocked && styles.docked,
       ]}
     >
       {children}
@@ -63,4 +67,5 @@ const styles = StyleSheet.create({
     gap: BAR_GAP,
     pointerEvents: 'box-none',
   },
+  docked: { left: 0, right: 0, paddingBottom: 0 },
 });

@@ -2,14 +2,20 @@ import {
   editorActions,
   selectDialog,
 } from '@entities/editor/model/editorSlice';
+import { ContentDialogs } from '@features/edit-content/ui/ContentDialogs';
+import { ImageDialogs } from '@features/edit-image/ui/ImageDialogs';
 import { CollapseDepthDialog } from '@features/edit-node/ui/CollapseDepthDialog';
-import { DeleteNodeDialog } from '@features/edit-node/ui/DeleteNodeDialog';
+import { DeleteSelectionDialog } from '@features/edit-node/ui/DeleteSelectionDialog';
 import { ExportSheet } from '@features/export-map/ui/ExportSheet';
+import { PrintDialog } from '@features/export-map/ui/PrintDialog';
 import { MapStyleSheet } from '@features/style-map/ui/MapStyleSheet';
 import { useAppDispatch, useAppSelector } from '@shared/lib/store/hooks';
 import type { SheetInset } from '@shared/ui/Sheet';
-import { SelectionMenu } from '@widgets/canvas-toolbar/ui/SelectionMenu';
-import { ShortcutSheet } from '@widgets/map-canvas/ui/ShortcutSheet';
+import { ActionMenu } from '@widgets/action-menus/ui/ActionMenu';
+import { CommandSearch } from '@widgets/action-menus/ui/CommandSearch';
+import { ShortcutSheet } from '@widgets/action-menus/ui/ShortcutSheet';
+
+import { VersionDialog } from './versions/VersionDialog';
 
 type Props = { onSheetInsetChange: (inset: SheetInset) => void };
 
@@ -25,16 +31,25 @@ export function EditorDialogs({ onSheetInsetChange }: Props) {
         onClose={closeDialog}
         onInsetChange={onSheetInsetChange}
       />
-      {dialog?.kind === 'export' && (
-        <ExportSheet isOpen onClose={closeDialog} />
+      {dialog?.kind === 'export' && <ExportSheet onClose={closeDialog} />}
+      {dialog?.kind === 'print' && <PrintDialog onClose={closeDialog} />}
+      {dialog?.kind === 'versions' && <VersionDialog onClose={closeDialog} />}
+      {dialog?.kind === 'commandSearch' && (
+        <CommandSearch onClose={closeDialog} />
       )}
       {dialog?.kind === 'shortcuts' && <ShortcutSheet onClose={closeDialog} />}
       {dialog?.kind === 'collapseDepth' && <CollapseDepthDialog />}
-      {dialog?.kind === 'deleteNode' && (
-        <DeleteNodeDialog nodeId={dialog.nodeId} />
+      {dialog?.kind === 'deleteSelection' && <DeleteSelectionDialog />}
+      {(dialog?.kind === 'details' || dialog?.kind === 'link') && (
+        <ContentDialogs nodeId={dialog.nodeId} />
       )}
-      {dialog?.kind === 'contextMenu' && (
-        <SelectionMenu anchor={dialog.anchor} onClose={closeDialog} />
+      {dialog?.kind === 'image' && <ImageDialogs {...dialog} />}
+      {dialog?.kind === 'menu' && (
+        <ActionMenu
+          menuId={dialog.menuId}
+          anchor={dialog.anchor}
+          onClose={closeDialog}
+        />
       )}
     </>
   );

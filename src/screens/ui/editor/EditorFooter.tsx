@@ -1,3 +1,6 @@
+import { selectIsStudying } from '@entities/editor/model/editorSlice';
+import { useAppSelector } from '@shared/lib/store/hooks';
+import { useToolbarLayout } from '@widgets/canvas-toolbar/model/useToolbarLayout';
 import { CanvasToolbar } from '@widgets/canvas-toolbar/ui/CanvasToolbar';
 import type { ViewportController } from '@widgets/map-canvas/model/createViewportController';
 import { ZoomControls } from '@widgets/map-canvas/ui/ZoomControls';
@@ -11,6 +14,8 @@ type Props = {
 };
 
 export function EditorFooter({ controller, onHeightChange }: Props) {
+  const isPhone = useToolbarLayout() === 'phone';
+  const isStudying = useAppSelector(selectIsStudying);
   const hasZoomControls = useHasZoomControls();
 
   return (
@@ -20,8 +25,12 @@ export function EditorFooter({ controller, onHeightChange }: Props) {
           <ZoomControls controller={controller} />
         </BarStack>
       )}
-      <BarStack edge="bottom" onHeightChange={onHeightChange}>
-        <CanvasToolbar />
+      <BarStack
+        edge="bottom"
+        isDocked={isPhone && !isStudying}
+        onHeightChange={onHeightChange}
+      >
+        <CanvasToolbar hasFit={!hasZoomControls} />
       </BarStack>
     </>
   );

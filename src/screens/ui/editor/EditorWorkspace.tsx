@@ -4,30 +4,37 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import {
   selectDialog,
+  selectImmersiveMode,
   selectIsFindOpen,
   selectIsOutlineOpen,
+  selectIsVersionDialogOpen,
 } from '@entities/editor/model/editorSlice';
+import { takeImageFiles } from '@features/edit-image/model/imageThunks';
+import { useImagePaste } from '@features/edit-image/model/useImagePaste';
+import { MapDropTarget } from '@features/import-map/ui/MapDropTarget';
 import { useValueAfterPaint } from '@shared/lib/hooks/useValueAfterPaint';
-import { useAppSelector } from '@shared/lib/store/hooks';
-import type { ViewportController } from '@widgets/map-canvas/model/createViewportController';
+import { useAppDispatch, useAppSelector } from '@shared/lib/store/hooks';
 
 import { EditorContent } from './EditorContent';
 import { EditorDialogs } from './EditorDialogs';
 import { EditorFooter } from './EditorFooter';
 import { EditorHeader } from './EditorHeader';
-import type { CanvasInsets } from './useCanvasArea';
+import { IMMERSIVE_BARS } from './immersiveBars';
+import type { BarsProps } from './types';
 
-type Props = {
-  controller: ViewportController;
-  onInsetsChange: (insets: Partial<CanvasInsets>) => void;
-};
+export { ACTION_TABLE } from '../../config/editor-actions/actionTable';
 
 /** The bars precede the map, so Shift+Tab reaches them with the selection kept. */
 export const EditorWorkspace = memo(function EditorWorkspace({
   controller,
   onInsetsChange,
-}: Props) {
+}: BarsProps) {
+  const immersiveMode = useAppSelector(selectImmersiveMode);
+  const ImmersiveBars = immersiveMode && IMMERSIVE_BARS[immersiveMode];
+  const dispatch = useAppDispatch();
   const isOutlineOpen = useAppSelector(selectIsOutlineOpen);
+  // The preview of a version has a canvas and an accessibility tree of its own.
+  const isContentCovered = useAppSelector(selectIsVersionDialogOpen);
   const [headerHeight, setHeaderHeight] = useState(0);
   // The bars take longer to mount than the map takes to draw. An open find bar
   // or dialog cannot wait, because its keys would go to the map.
@@ -35,10 +42,17 @@ export const EditorWorkspace = memo(function EditorWorkspace({
   const hasBars = useAppSelector(
     state => isPainted ?? (selectIsFindOpen(state) || !!selectDialog(state)),
   );
+  useImagePaste();
 
   return (
     <>
-      {hasBars && (
+      {ImmersiveBars && (
+        <ImmersiveBars
+          controller={controller}
+          onInsetsChange={onInsetsChange}
+        />
+      )}
+      {hasBars && !immersiveMode && (
         <EditorHeader
           onHeightChange={top => {
             setHeaderHeight(top);
@@ -46,19 +60,24 @@ export const EditorWorkspace = memo(function EditorWorkspace({
           }}
         />
       )}
-      {hasBars && !isOutlineOpen && (
+      {hasBars && !immersiveMode && !isOutlineOpen && (
         <EditorFooter
           controller={controller}
           onHeightChange={bottom => onInsetsChange({ bottom })}
         />
       )}
       <GestureHandlerRootView style={StyleSheet.absoluteFill}>
-        <EditorContent controller={controller} topInset={headerHeight} />
+        {!isContentCovered && (
+          <EditorContent controller={controller} topInset={headerHeight} />
+        )}
       </GestureHandlerRootView>
       {hasBars && (
         <EditorDialogs
           onSheetInsetChange={sheet => onInsetsChange({ sheet })}
         />
+      )}
+      {!immersiveMode && (
+        <MapDropTarget filterFiles={files => dispatch(takeImageFiles(files))} />
       )}
     </>
   );

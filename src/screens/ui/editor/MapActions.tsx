@@ -1,53 +1,43 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
-import {
-  editorActions,
-  selectIsStudying,
-} from '@entities/editor/model/editorSlice';
+import { useAction } from '@entities/editor/model/actions/useAction';
+import { editorActions } from '@entities/editor/model/editorSlice';
 import { useIsWideLayout } from '@shared/lib/hooks/useIsWideLayout';
-import { useAppDispatch, useAppSelector } from '@shared/lib/store/hooks';
+import { useAppDispatch } from '@shared/lib/store/hooks';
 import { Button } from '@shared/ui/Button';
 import { IconButton } from '@shared/ui/IconButton';
-import { MenuButton } from '@shared/ui/MenuButton';
+import { MenuTrigger } from '@shared/ui/MenuTrigger';
 
-import { useMapMenuItems } from './useMapMenuItems';
-
-const SHEET_BUTTONS = [
-  { kind: 'style', icon: 'sliders' },
-  { kind: 'export', icon: 'share' },
-] as const;
+/** A narrower bar needs the width for the title. Find is also in the menu. */
+const MIN_WIDTH_WITH_FIND = 375;
 
 export function MapActions() {
-  const { t } = useTranslation(['canvas', 'common']);
+  const { t } = useTranslation('common');
   const dispatch = useAppDispatch();
   const isWide = useIsWideLayout();
-  const isStudying = useAppSelector(selectIsStudying);
-  const menuItems = useMapMenuItems();
+  const { width } = useWindowDimensions();
+  const findProps = useAction('openFind');
+  const sheetButtons = [useAction('openStyle'), useAction('openExport')];
 
   return (
     <>
-      {isWide && (
-        <IconButton
-          icon="search"
-          label={t('menu.find')}
-          isDisabled={isStudying}
-          onPress={() => dispatch(editorActions.setFindOpen(true))}
-        />
-      )}
-      {SHEET_BUTTONS.map(({ kind, icon }) => {
-        const buttonProps = {
-          icon,
-          label: t(`menu.${kind}`),
-          isDisabled: isStudying && kind === 'style',
-          onPress: () => dispatch(editorActions.openDialog({ kind })),
-        };
-        return isWide ? (
-          <Button key={kind} variant="ghost" {...buttonProps} />
+      {width >= MIN_WIDTH_WITH_FIND && <IconButton {...findProps} />}
+      {sheetButtons.map(buttonProps =>
+        isWide ? (
+          <Button key={buttonProps.icon} variant="ghost" {...buttonProps} />
         ) : (
-          <IconButton key={kind} {...buttonProps} />
-        );
-      })}
-      <MenuButton label={t('common:more')} items={menuItems} />
+          <IconButton key={buttonProps.icon} {...buttonProps} />
+        ),
+      )}
+      <MenuTrigger
+        label={t('more')}
+        onOpen={anchor =>
+          dispatch(
+            editorActions.openDialog({ kind: 'menu', menuId: 'map', anchor }),
+          )
+        }
+      />
     </>
   );
 }

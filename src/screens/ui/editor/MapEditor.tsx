@@ -1,21 +1,33 @@
 import { useState } from 'react';
 
+import { ActionTableContext } from '@entities/editor/model/actions/useAction';
 import { createViewportController } from '@widgets/map-canvas/model/createViewportController';
 import { CanvasFrame } from '@widgets/map-canvas/ui/CanvasFrame';
 
-import type { EditorWorkspace } from './EditorWorkspace';
+import { STARTUP_ACTIONS } from '../../config/editor-actions/startupActions';
+import type { useWorkspaceModule } from './loadEditorWorkspace';
 import { useCanvasArea } from './useCanvasArea';
 
-type Props = { Workspace: typeof EditorWorkspace | null };
+type Props = { workspace: ReturnType<typeof useWorkspaceModule> };
 
-export function MapEditor({ Workspace }: Props) {
+export function MapEditor({ workspace }: Props) {
   const [controller] = useState(createViewportController);
   const { area, isSheetOpen, updateInsets } = useCanvasArea();
 
   return (
-    <CanvasFrame controller={controller} area={area} isPreviewing={isSheetOpen}>
-      {Workspace && (
-        <Workspace controller={controller} onInsetsChange={updateInsets} />
+    <CanvasFrame
+      actionTable={workspace?.ACTION_TABLE ?? STARTUP_ACTIONS}
+      controller={controller}
+      area={area}
+      isPreviewing={isSheetOpen}
+    >
+      {workspace && (
+        <ActionTableContext value={workspace.ACTION_TABLE}>
+          <workspace.EditorWorkspace
+            controller={controller}
+            onInsetsChange={updateInsets}
+          />
+        </ActionTableContext>
       )}
     </CanvasFrame>
   );

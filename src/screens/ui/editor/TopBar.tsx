@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsWideLayout } from '@shared/lib/hooks/useIsWideLayout';
@@ -14,8 +15,11 @@ const PANEL_STYLE = {
 } as const;
 
 export const TopBar = memo(function TopBar() {
+  const { t } = useTranslation('canvas');
+  const groupProps = { role: 'group', 'aria-label': t('topBar') } as const;
+
   return useIsWideLayout() ? (
-    <View style={styles.row}>
+    <View {...groupProps} style={styles.row}>
       <Panel {...PANEL_STYLE} flexShrink={1} maxWidth={520} paddingRight={14}>
         <MapTitle />
       </Panel>
@@ -24,7 +28,7 @@ export const TopBar = memo(function TopBar() {
       </Panel>
     </View>
   ) : (
-    <Panel {...PANEL_STYLE} width="100%">
+    <Panel {...PANEL_STYLE} {...groupProps} width="100%">
       <MapTitle />
       <MapActions />
     </Panel>

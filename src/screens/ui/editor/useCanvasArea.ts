@@ -24,7 +24,7 @@ export function useCanvasArea() {
   // The first viewport is computed from estimates, before the bars are measured.
   const [insets, setInsets] = useState<CanvasInsets>({
     top: safeArea.top + (isWide ? 66 : 58),
-    bottom: safeArea.bottom + (isWide ? 79 : 120),
+    bottom: safeArea.bottom + (isWide ? 82 : 117),
     sheet: { right: 0, bottom: 0 },
   });
   const updateInsets = useCallback(

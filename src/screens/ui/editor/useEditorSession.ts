@@ -1,11 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffectEvent, useLayoutEffect } from 'react';
 
 import { editorActions } from '@entities/editor/model/editorSlice';
+import { selectionActions } from '@entities/editor/model/selectionSlice';
+import { selectTree } from '@entities/map/model/documentSlice';
 import { closeMap, openMap } from '@entities/map/model/openMapThunks';
-import { selectionActions } from '@entities/map/model/selectionSlice';
 import { editSelection } from '@features/edit-node/model/textEditThunks';
-import type { RootStackParamList } from '@shared/config/routes';
-import { useAppDispatch, useAppSelector } from '@shared/lib/store/hooks';
+import type { RootStackParamList, ScreenProps } from '@shared/config/routes';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useAppStore,
+} from '@shared/lib/store/hooks';
 import { revealSearchMatch } from '@widgets/map-canvas/model/revealSearchMatch';
 
 /** Keeps map `mapId` open while the screen is mounted, and returns its status. */
@@ -16,6 +22,7 @@ export function useEditorSession({
   query,
 }: RootStackParamList['Editor']) {
   const dispatch = useAppDispatch();
+  const store = useAppStore();
   const status = useAppSelector(({ openMap: state }) =>
     state.mapId === mapId ? state.status : 'loading',
   );
@@ -28,11 +35,20 @@ export function useEditorSession({
     };
   }, [dispatch, mapId]);
 
+  const navigation = useNavigation<ScreenProps<'Editor'>['navigation']>();
+  const requestedMapId = useAppSelector(({ editor }) => editor.requestedMapId);
+  useLayoutEffect(() => {
+    if (requestedMapId) {
+      dispatch(editorActions.requestMap(null));
+      navigation.push('Editor', { mapId: requestedMapId });
+    }
+  }, [dispatch, navigation, requestedMapId]);
+
   const applyParameters = useEffectEvent(() => {
-    if (isNew) {
+    const root = selectTree(store.getState())?.root;
+    if (isNew && root) {
+      dispatch(selectionActions.setNode(root.id));
       dispatch(editSelection());
-    } else {
-      dispatch(selectionActions.setSelection(null));
     }
     if (query) {
       dispatch(editorActions.setFindOpen(true));

@@ -1,67 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import { Theme } from '@tamagui/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StatusBar, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { OfflineBanner } from '@entities/map/ui/OfflineBanner';
-import { StorageWarning } from '@entities/map/ui/StorageWarning';
-import { useBackup } from '@features/export-map/model/useBackup';
-import { useIsWideLayout } from '@shared/lib/hooks/useIsWideLayout';
-import { Heading } from '@shared/ui/Heading';
-import { Box, XStack, YStack } from '@shared/ui/Stacks';
 import {
-  getGridMetrics,
-  GRID_MAX_WIDTH,
-} from '@widgets/map-grid/lib/computeGridLayout';
+  SearchField,
+  type SearchState,
+} from '@features/search-maps/ui/SearchField';
+import { useIsScreenFocused } from '@shared/lib/hooks/useIsScreenFocused';
+import { useIsWideLayout } from '@shared/lib/hooks/useIsWideLayout';
+import { IconButton } from '@shared/ui/IconButton';
+import { Box, XStack } from '@shared/ui/Stacks';
+import { TitleText } from '@shared/ui/TitleText';
 
-import { MapListActions } from './MapListActions';
+import { ListColumn } from './ListColumn';
 
-/** Equal columns on both sides centre the search field when there is space. */
-const SIDE_COLUMN_WIDTH = 290;
+/** In a narrower window the search field is an icon until it is used. */
+const OPEN_SEARCH_MIN_WIDTH = 1000;
 
-type Props = { searchField: ReactNode; onOpenMap: (mapId: string) => void };
+type Props = {
+  /** `null` without maps. */
+  search: SearchState | null;
+  /** A 44 px chip. It is hidden while the search field fills the row. */
+  chip?: ReactNode;
+  actions: ReactNode;
+};
 
-export function MapListHeader({ searchField, onOpenMap }: Props) {
+/** Ink in both themes, so its content has the dark theme. Render overlays outside it. */
+export function MapListHeader({ search, chip, actions }: Props) {
   const { t } = useTranslation('common');
+  const navigation = useNavigation();
+  const safeArea = useSafeAreaInsets();
   const isWide = useIsWideLayout();
-  const { backUpMaps } = useBackup();
+  const isScreenFocused = useIsScreenFocused();
+  const isCompact = useWindowDimensions().width < OPEN_SEARCH_MIN_WIDTH;
+  const isSearchActive = !!search && (search.isFocused || search.query !== '');
 
   return (
-    <YStack
-      width="100%"
-      maxWidth={GRID_MAX_WIDTH}
-      alignSelf="center"
-      gap={10}
-      paddingHorizontal={getGridMetrics(isWide).padding}
-      paddingTop={isWide ? 28 : 16}
-      paddingBottom={isWide ? 16 : 8}
+    <Box
+      marginLeft={-safeArea.left}
+      marginRight={-safeArea.right}
+      paddingTop={safeArea.top}
+      paddingLeft={safeArea.left}
+      paddingRight={safeArea.right}
+      backgroundColor="$callout"
     >
-      <XStack gap={isWide ? 24 : 0}>
-        <Heading
-          level={1}
-          flexGrow={1}
-          maxWidth={SIDE_COLUMN_WIDTH}
-          fontSize={38}
-          lineHeight={50}
-          maxFontSizeMultiplier={1.1}
+      {isScreenFocused && <StatusBar barStyle="light-content" />}
+      <Theme name="dark">
+        <ListColumn
+          flexDirection="row"
+          alignItems="center"
+          minHeight={isWide ? 80 : 64}
         >
-          {t('appName')}
-        </Heading>
-        {isWide && (
-          <Box flexGrow={1} flexShrink={1} flexBasis={360}>
-            {searchField}
-          </Box>
-        )}
-        <XStack
-          justifyContent="flex-end"
-          {...(isWide
-            ? { minWidth: SIDE_COLUMN_WIDTH }
-            : { flexGrow: 1, marginRight: -8 })}
-        >
-          <MapListActions onOpenMap={onOpenMap} />
-        </XStack>
-      </XStack>
-      {!isWide && searchField}
-      <OfflineBanner />
-      <StorageWarning onExport={backUpMaps} />
-    </YStack>
+          <TitleText
+            role="heading"
+            aria-level={1}
+            {...(isSearchActive &&
+              !isWide && { position: 'absolute', opacity: 0 })}
+            marginRight={isWide ? 32 : 8}
+            fontSize={isWide ? 40 : 35}
+            lineHeight={48}
+            boldWidth={0.045}
+            maxFontSizeMultiplier={1.1}
+          >
+            {t('appName')}
+          </TitleText>
+          <XStack flex={1} justifyContent="flex-end" gap={isWide ? 12 : 2}>
+            {isCompact && !isSearchActive && chip}
+            {search && (
+              <Box {...((isSearchActive || !isCompact) && { flex: 1 })}>
+                <SearchField {...search} isCollapsible={isCompact} />
+              </Box>
+            )}
+            {!isCompact && chip}
+            <IconButton
+              icon="settings"
+              label={t('screens.Settings')}
+              marginRight={isWide ? 0 : -10}
+              onPress={() => navigation.navigate('Settings')}
+            />
+            {actions}
+          </XStack>
+        </ListColumn>
+      </Theme>
+    </Box>
   );
 }

@@ -1,4 +1,3 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 
 import type { RootStackParamList } from '@shared/config/routes';
@@ -10,17 +9,19 @@ import { DeletedMapsScreen } from '../DeletedMapsScreen';
 import { EditorScreen } from '../editor/EditorScreen';
 import { MapListScreen } from '../map-list/MapListScreen';
 import { SettingsScreen } from '../SettingsScreen';
+import { createStackNavigator } from './createStackNavigator';
 import {
   AccountScreen,
   FontLicensesScreen,
   LibraryLicensesScreen,
   PaywallScreen,
   PlusScreen,
+  ReviewScreen,
   SyncScreen,
 } from './lazyScreens';
 import { ScreenBoundary } from './ScreenBoundary';
 
-const Stack = createNativeStackNavigator<RootStackParamList>();
+const Stack = createStackNavigator<RootStackParamList>();
 
 export function RootNavigator() {
   const { t } = useTranslation('common');
@@ -42,6 +43,11 @@ export function RootNavigator() {
         name="Editor"
         component={EditorScreen}
         // The back swipe would compete with panning the canvas.
+        options={{ gestureEnabled: false }}
+      />
+      <Stack.Screen
+        name="Review"
+        component={ReviewScreen}
         options={{ gestureEnabled: false }}
       />
       <Stack.Screen name="DeletedMaps" component={DeletedMapsScreen} />

@@ -1,5 +1,8 @@
 import { createLazyScreen } from './createLazyScreen';
 
+export const ReviewScreen = createLazyScreen(
+  async () => (await import('../review/ReviewScreen')).ReviewScreen,
+);
 export const SyncScreen = createLazyScreen(
   async () => (await import('../SyncScreen')).SyncScreen,
 );

@@ -1,50 +1,56 @@
-import { useTranslation } from 'react-i18next';
-
 import {
   selectEditedElement,
   selectIsStudying,
 } from '@entities/editor/model/editorSlice';
 import { StudyBar } from '@features/study-map/ui/StudyBar';
-import { useIsWideLayout } from '@shared/lib/hooks/useIsWideLayout';
 import { useKeyboardInset } from '@shared/lib/hooks/useKeyboardInset';
 import { useSelectorAfterPaint } from '@shared/lib/hooks/useSelectorAfterPaint';
 import { useAppSelector } from '@shared/lib/store/hooks';
 import type { RootState } from '@shared/lib/store/types';
 import { Panel } from '@shared/ui/Panel';
-import { Text } from '@shared/ui/Text';
 
-import { ContextPanel } from './ContextPanel';
-import { MainToolbar } from './MainToolbar';
-import { TypingBar } from './TypingBar';
+import { useToolbarLayout } from '../model/useToolbarLayout';
+import { DockedToolbar } from './bars/DockedToolbar';
+import { ToolbarRow } from './bars/ToolbarRow';
+import { ContextPanel, selectHasContextPanel } from './panels/ContextPanel';
+import { TypingHint } from './panels/TypingHint';
+import { SelectionBar } from './selection/SelectionBar';
 
 const selectEditedKind = (state: RootState) => selectEditedElement(state)?.kind;
 
+type Props = { hasFit: boolean };
+
 /** Renders its bars from the bottom up, for a `column-reverse` parent. */
-export function CanvasToolbar() {
-  const { t } = useTranslation('canvas');
-  const isWide = useIsWideLayout();
+export function CanvasToolbar({ hasFit }: Props) {
+  const layout = useToolbarLayout();
   const hasSoftKeyboard = useKeyboardInset() > 0;
   const isStudying = useAppSelector(selectIsStudying);
   const editedKind = useSelectorAfterPaint(selectEditedKind);
+  const panel = useAppSelector(selectHasContextPanel) && <ContextPanel />;
+  const typedKind =
+    layout === 'desktop' && !hasSoftKeyboard ? undefined : editedKind;
 
   if (isStudying) {
     return <StudyBar />;
   }
-  if (hasSoftKeyboard || (editedKind && !isWide)) {
-    return editedKind && <TypingBar />;
+  if (hasSoftKeyboard && !editedKind) {
+    return null;
+  }
+  if (layout === 'phone') {
+    return <DockedToolbar typedKind={typedKind} panel={panel} />;
   }
   return (
     <>
-      <MainToolbar />
-      {editedKind ? (
-        <Panel paddingHorizontal={14} paddingVertical={5}>
-          <Text variant="secondary">
-            {t(editedKind === 'node' ? 'hints.nodeKeys' : 'hints.textKeys')}
-          </Text>
-        </Panel>
-      ) : (
-        <ContextPanel />
-      )}
+      <Panel width="100%" maxWidth={hasFit ? 680 : 620} borderRadius={20}>
+        <ToolbarRow typedKind={typedKind} hasRedo hasFit={hasFit} />
+      </Panel>
+      {!editedKind && panel}
+      {layout === 'desktop' &&
+        (editedKind ? (
+          <TypingHint isNode={editedKind === 'node'} />
+        ) : (
+          <SelectionBar />
+        ))}
     </>
   );
 }

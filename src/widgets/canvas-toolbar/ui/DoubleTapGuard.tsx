@@ -1,35 +1,31 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type PropsWithChildren, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DOUBLE_TAP_TIMEOUT_MS } from '@entities/editor/config/timing';
-
-type Props = { isVisible: boolean; children: ReactNode };
+import { DOUBLE_TAP_TIMEOUT_MS } from '@shared/config/doubleTap';
 
 /**
  * Lets taps through for a moment after `children` appear. They can appear over
  * the tapped element, and must not receive the second tap of a double tap.
  */
-export function DoubleTapGuard({ isVisible, children }: Props) {
-  const [isInteractive, setIsInteractive] = useState(isVisible);
+export function DoubleTapGuard({ children }: PropsWithChildren) {
+  const [isInteractive, setIsInteractive] = useState(false);
 
   useEffect(() => {
     const timeout = setTimeout(
-      () => setIsInteractive(isVisible),
-      isVisible ? DOUBLE_TAP_TIMEOUT_MS : 0,
+      () => setIsInteractive(true),
+      DOUBLE_TAP_TIMEOUT_MS,
     );
     return () => clearTimeout(timeout);
-  }, [isVisible]);
+  }, []);
 
   return (
-    isVisible && (
-      <View style={[styles.guard, !isInteractive && styles.inert]}>
-        {children}
-      </View>
-    )
+    <View style={[styles.guard, !isInteractive && styles.inert]}>
+      {children}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  guard: { maxWidth: '100%' },
+  guard: { maxWidth: '100%', alignSelf: 'center' },
   inert: { pointerEvents: 'none' },
 });

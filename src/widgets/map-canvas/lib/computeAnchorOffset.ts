@@ -1,11 +1,12 @@
 import { subtractPoints } from '@entities/scene/lib/geometry/points';
 import { getRectCenter } from '@entities/scene/lib/geometry/rects';
+import type { Point } from '@entities/scene/lib/geometry/types';
 import { getInputPort } from '@entities/scene/lib/layout/nodeGeometry';
-import { findVisibleNode } from '@entities/scene/lib/queries/findNodes';
-import type { Point, Scene, SceneNode } from '@entities/scene/model/types';
+import { findVisibleNode } from '@entities/scene/lib/layout/queries/findNodes';
+import type { Scene, SceneNode } from '@entities/scene/lib/layout/types';
 
 function getAnchorPoint(node: SceneNode): Point {
-  return node.parent ? getInputPort(node) : getRectCenter(node);
+  return node.treeNode.depth > 0 ? getInputPort(node) : getRectCenter(node);
 }
 
 /**

@@ -1,5 +1,5 @@
 import { inflateRect } from '@entities/scene/lib/geometry/rects';
-import type { Point, Rect } from '@entities/scene/model/types';
+import type { Point, Rect } from '@entities/scene/lib/geometry/types';
 
 import { clampValue } from './viewportMath';
 

@@ -1,4 +1,5 @@
-import type { LabelFrame, Rect } from '@entities/scene/model/types';
+import type { Rect } from '@entities/scene/lib/geometry/types';
+import type { LabelFrame } from '@entities/scene/lib/layout/types';
 
 /** Absorbs differences between the text metrics of the input and the canvas. */
 const WIDTH_TOLERANCE = 16;

@@ -1,5 +1,7 @@
+import { OUTLINE_LIST_ID } from '@entities/editor/config/elementIds';
+import type { FocusScope } from '@entities/editor/model/actions/handleKeyPress';
+
 import { CANVAS_FRAME_ID, CANVAS_INPUT_ID } from './elementIds';
-import type { FocusScope } from './resolveKeyAction';
 
 export function isModalOpen(): boolean {
   return document.querySelector('[aria-modal="true"]') !== null;
@@ -9,9 +11,9 @@ export function getFocusScope(target: EventTarget | null): FocusScope {
   if (
     !(target instanceof Element) ||
     target === document.body ||
-    target.id === CANVAS_INPUT_ID
+    target.matches(`#${CANVAS_INPUT_ID}, #${OUTLINE_LIST_ID} textarea`)
   ) {
-    return 'canvas';
+    return 'map';
   }
   return target.matches('input, textarea') ? 'field' : 'control';
 }

@@ -1,9 +1,14 @@
 import { rectsIntersect } from '@entities/scene/lib/geometry/rects';
+import type { Rect } from '@entities/scene/lib/geometry/types';
+import {
+  findDecoration,
+  listDecorationsInRect,
+} from '@entities/scene/lib/layout/queries/findElements';
 import {
   listNodesInRect,
   listSceneNodes,
-} from '@entities/scene/lib/queries/findNodes';
-import type { Rect, Scene, SceneNode } from '@entities/scene/model/types';
+} from '@entities/scene/lib/layout/queries/findNodes';
+import type { Scene, SceneNode } from '@entities/scene/lib/layout/types';
 
 /** Up to this count a list is exposed whole; above it, only what is in view. */
 const MAX_COMPLETE_COUNT = 120;
@@ -27,16 +32,16 @@ function listLeadingNodes({ root }: Scene): SceneNode[] {
   return listSceneNodes(root, () => nodeCount++ <= MAX_COMPLETE_COUNT);
 }
 
-function limitElements<Element>(
-  elements: Element[],
+function limitElements<Element extends { id: string }>(
+  completeList: Element[] | null,
   selected: Element | undefined,
   listVisible: () => Element[],
 ): Element[] {
-  if (elements.length <= MAX_COMPLETE_COUNT) {
-    return elements;
+  if (completeList && completeList.length <= MAX_COMPLETE_COUNT) {
+    return completeList;
   }
   const visible = listVisible().slice(0, MAX_VISIBLE_COUNT);
-  return selected && !visible.includes(selected)
+  return selected && !visible.some(({ id }) => id === selected.id)
     ? [...visible, selected]
     : visible;
 }
@@ -47,7 +52,7 @@ export function listAccessibleElements(
   visibleRect: Rect,
   selectedId: string | undefined,
 ) {
-  const { nodesById, decorations, relations } = scene;
+  const { nodesById, tree, relations } = scene;
   const isSelected = ({ id }: { id: string }) => id === selectedId;
   return {
     nodes: limitElements(
@@ -55,8 +60,10 @@ export function listAccessibleElements(
       nodesById.get(selectedId ?? ''),
       () => listNodesWithContext(scene, visibleRect),
     ),
-    decorations: limitElements(decorations, decorations.find(isSelected), () =>
-      decorations.filter(({ bounds }) => rectsIntersect(bounds, visibleRect)),
+    decorations: limitElements(
+      tree.decorations.length <= MAX_COMPLETE_COUNT ? scene.decorations : null,
+      findDecoration(scene, selectedId ?? ''),
+      () => listDecorationsInRect(scene, visibleRect),
     ),
     relations: limitElements(relations, relations.find(isSelected), () =>
       relations.filter(({ maxBounds }) =>

@@ -2,15 +2,14 @@ import {
   getBoundingRect,
   getRectCenter,
 } from '@entities/scene/lib/geometry/rects';
-import type { Point, Rect, Scene, Viewport } from '@entities/scene/model/types';
+import type { Point, Rect, Viewport } from '@entities/scene/lib/geometry/types';
+import type { Scene } from '@entities/scene/lib/layout/types';
 
 const MIN_ZOOM = 0.25;
 const MAX_ZOOM = 4;
 export const MIN_LEGIBLE_ZOOM = 0.8;
 const ZOOM_STEPS = [MIN_ZOOM, 0.35, 0.5, 0.75, 1, 1.25, 1.5, 2, 3, MAX_ZOOM];
 const ZOOM_STEP_TOLERANCE = 0.01;
-
-type SceneExtent = Pick<Scene, 'bounds'> & { root: Rect };
 
 export function clampValue(value: number, min: number, max: number): number {
   return Math.max(min, Math.min(max, value));
@@ -35,14 +34,18 @@ export function convertToMapRect(viewport: Viewport, rect: Rect): Rect {
 export function alignPoints(
   mapPoint: Point,
   screenPoint: Point,
-  requestedZoom: number,
+  zoom: number,
 ): Viewport {
-  const zoom = clampValue(requestedZoom, MIN_ZOOM, MAX_ZOOM);
   return {
     x: screenPoint.x - mapPoint.x * zoom,
     y: screenPoint.y - mapPoint.y * zoom,
     zoom,
   };
+}
+
+/** Only a fit goes below `MIN_ZOOM`. From there, the user can only zoom in. */
+function clampZoom(viewport: Viewport, zoom: number): number {
+  return clampValue(zoom, Math.min(MIN_ZOOM, viewport.zoom), MAX_ZOOM);
 }
 
 export function zoomAtPoint(
@@ -53,7 +56,7 @@ export function zoomAtPoint(
   return alignPoints(
     convertToMapPoint(viewport, screenPoint),
     screenPoint,
-    zoom,
+    clampZoom(viewport, zoom),
   );
 }
 
@@ -70,7 +73,7 @@ export function followPointers(
   return alignPoints(
     convertToMapPoint(viewport, getRectCenter(previous)),
     getRectCenter(next),
-    viewport.zoom * (getSpan(next) / getSpan(previous)),
+    clampZoom(viewport, viewport.zoom * (getSpan(next) / getSpan(previous))),
   );
 }
 
@@ -105,13 +108,12 @@ export function centerWithinBounds(
   );
 }
 
-/** On an axis on which the map cannot fit, the root is kept in view. */
 export function computeFitViewport(
-  { bounds, root }: SceneExtent,
+  { bounds }: Pick<Scene, 'bounds'>,
   area: Rect,
 ): Viewport {
-  const zoom = clampValue(getFitZoom(bounds, area), MIN_ZOOM, 1);
-  return centerWithinBounds(getRectCenter(root), bounds, area, zoom);
+  const zoom = Math.min(getFitZoom(bounds, area), 1);
+  return alignPoints(getRectCenter(bounds), getRectCenter(area), zoom);
 }
 
 /** Prefers the end of a range that is too long, since the caret is there. */
@@ -132,7 +134,7 @@ export function computeRevealViewport(
   viewport: Viewport,
   rect: Rect,
   area: Rect,
-  minZoom = MIN_ZOOM,
+  minZoom = Math.min(MIN_ZOOM, viewport.zoom),
 ): Viewport {
   const { x, y, zoom } = alignPoints(
     rect,

@@ -1,18 +1,17 @@
 import { editorActions } from '@entities/editor/model/editorSlice';
-import { getRectCenter } from '@entities/scene/lib/geometry/rects';
-import { listNodesInRect } from '@entities/scene/lib/queries/findNodes';
+import {
+  containsRect,
+  getRectCenter,
+  inflateRect,
+} from '@entities/scene/lib/geometry/rects';
+import { listNodesInRect } from '@entities/scene/lib/layout/queries/findNodes';
 import { toggleNodeCollapse } from '@features/edit-node/model/collapseThunks';
 import { selectCoveredNodeIds } from '@features/study-map/model/studySelectors';
-import { startStudy } from '@features/study-map/model/studyThunks';
 
 import { alignPoints, convertToMapRect } from '../lib/viewportMath';
 import { createEditorHarness } from '../testing/createEditorHarness';
 import { applyViewportRequest } from './applyViewportRequest';
 import { createViewportController } from './createViewportController';
-
-jest.mock('@entities/scene/model/fontStore', () =>
-  jest.requireActual('../testing/estimatedFontStore'),
-);
 
 const area = { x: 0, y: 0, width: 300, height: 300 };
 
@@ -23,7 +22,7 @@ it('covers a collapsed subtree in study mode, and then returns to its root', asy
   editor.dispatch(toggleNodeCollapse(editor.getId('A')));
   const document = editor.getDocument();
 
-  editor.dispatch(startStudy());
+  editor.dispatch(editorActions.startStudy());
   const studyScene = editor.getScene();
   expect(selectCoveredNodeIds(editor.getState()).size).toBe(6);
   controller.setViewport(
@@ -43,3 +42,29 @@ it('covers a collapsed subtree in study mode, and then returns to its root', asy
   ).toContain(editor.getId('A'));
   expect(editor.getDocument()).toBe(document);
 });
+
+it.each([
+  ['Trip(Temples Food Hotels)', true],
+  ['Trip(Temples(Nara) Food Hotels)', false],
+])(
+  'editing %s on a phone zooms out to the whole map: %s',
+  async (notation, expected) => {
+    const editor = await createEditorHarness(notation);
+    const phoneArea = { ...area, width: 366 };
+    const controller = createViewportController();
+    controller.setEnvironment({ area: phoneArea, isMotionReduced: true });
+    controller.setViewport({ ...getRectCenter(phoneArea), zoom: 1 });
+    const element = { kind: 'node', id: editor.getId('Hotels') };
+
+    applyViewportRequest(
+      controller,
+      { kind: 'focus', element },
+      editor.getScene(),
+    );
+
+    const visibleRect = convertToMapRect(controller.getViewport(), phoneArea);
+    expect(
+      containsRect(inflateRect(visibleRect, 1), editor.getScene().bounds),
+    ).toBe(expected);
+  },
+);

@@ -5,10 +5,11 @@ import {
   getRectCenter,
   inflateRect,
 } from '@entities/scene/lib/geometry/rects';
-import { findNearestNode } from '@entities/scene/lib/queries/findNodes';
-import { getElementBounds } from '@entities/scene/lib/queries/getElementBounds';
-import { getLabelFrame } from '@entities/scene/lib/queries/getLabelFrame';
-import type { Scene } from '@entities/scene/model/types';
+import type { Rect, Viewport } from '@entities/scene/lib/geometry/types';
+import { findNearestNode } from '@entities/scene/lib/layout/queries/findNodes';
+import { getElementBounds } from '@entities/scene/lib/layout/queries/getElementBounds';
+import { getLabelFrame } from '@entities/scene/lib/layout/queries/getLabelFrame';
+import type { Scene } from '@entities/scene/lib/layout/types';
 
 import { computeAnchorOffset } from '../lib/computeAnchorOffset';
 import {
@@ -16,6 +17,7 @@ import {
   computeFitViewport,
   computeRevealViewport,
   convertToMapRect,
+  getFitZoom,
   getNextZoom,
   MIN_LEGIBLE_ZOOM,
   zoomAtPoint,
@@ -24,8 +26,10 @@ import type { ViewportController } from './createViewportController';
 
 // In map pixels.
 const REVEAL_MARGIN = 16;
-/** Leaves room for the adjacent node. */
+/** Leaves space for the adjacent node. */
 const FOLLOW_MARGIN = 32;
+/** Major labels are large enough to edit at this zoom. */
+const MIN_MAJOR_EDIT_ZOOM = 0.55;
 
 function getRevealRect(scene: Scene, element: ElementReference) {
   const rect =
@@ -33,6 +37,38 @@ function getRevealRect(scene: Scene, element: ElementReference) {
       ? getLabelFrame(scene, element)
       : getElementBounds(scene, element);
   return rect && inflateRect(rect, REVEAL_MARGIN);
+}
+
+function hasOnlyMajorLabels(
+  { tree: { root } }: Scene,
+  { kind }: ElementReference,
+) {
+  return (
+    kind === 'node' &&
+    !root.source &&
+    root.descendantCount === root.children.length
+  );
+}
+
+/** Keeps a new map whole on a phone while its first branches are added. */
+function computeMajorEditViewport(
+  viewport: Viewport,
+  scene: Scene,
+  editedRect: Rect,
+  area: Rect,
+): Viewport {
+  const fitZoom = getFitZoom(scene.bounds, area);
+  if (fitZoom < MIN_MAJOR_EDIT_ZOOM) {
+    return computeRevealViewport(
+      viewport,
+      editedRect,
+      area,
+      MIN_MAJOR_EDIT_ZOOM,
+    );
+  }
+  return fitZoom < viewport.zoom
+    ? computeFitViewport(scene, area)
+    : computeRevealViewport(viewport, scene.bounds, area, MIN_MAJOR_EDIT_ZOOM);
 }
 
 export function applyViewportRequest(
@@ -60,7 +96,11 @@ export function applyViewportRequest(
     const node = request.nodeId
       ? previousScene.nodesById.get(request.nodeId)
       : findNearestNode(previousScene, getRectCenter(visibleRect));
-    const offset = node && computeAnchorOffset(node, scene);
+    // `useFocusViewport` anchors a change of the root.
+    const offset =
+      node &&
+      previousScene.root.id === scene.root.id &&
+      computeAnchorOffset(node, scene);
     if (offset && (offset.x !== 0 || offset.y !== 0)) {
       controller.compensateMovement(offset);
     }
@@ -70,13 +110,23 @@ export function applyViewportRequest(
   if (!rect) {
     return;
   }
+  if (
+    request.kind === 'focus' &&
+    viewport.zoom <= 1 &&
+    hasOnlyMajorLabels(scene, request.element)
+  ) {
+    controller.animateViewport(
+      computeMajorEditViewport(viewport, scene, rect, area),
+    );
+    return;
+  }
   const minZoom = request.kind === 'reveal' ? undefined : MIN_LEGIBLE_ZOOM;
   const isCentered =
     request.kind === 'center' ||
     (request.kind === 'follow' &&
-      !containsRect(inflateRect(visibleRect, 1), scene.bounds) &&
-      !containsRect(visibleRect, inflateRect(rect, FOLLOW_MARGIN))) ||
-    viewport.zoom < (minZoom ?? 0);
+      (viewport.zoom < MIN_LEGIBLE_ZOOM ||
+        (!containsRect(inflateRect(visibleRect, 1), scene.bounds) &&
+          !containsRect(visibleRect, inflateRect(rect, FOLLOW_MARGIN)))));
   controller.animateViewport(
     computeRevealViewport(
       isCentered

@@ -1,5 +1,5 @@
 import { addVector, subtractPoints } from '@entities/scene/lib/geometry/points';
-import type { Point, Rect, Viewport } from '@entities/scene/model/types';
+import type { Point, Rect, Viewport } from '@entities/scene/lib/geometry/types';
 
 const TRANSITION_DURATION_MS = 220;
 const INERTIA_DURATION_MS = 700;
@@ -37,7 +37,7 @@ export function createViewportController() {
 
   const animateViewport = (
     target: Viewport,
-    durationMs = TRANSITION_DURATION_MS,
+    { durationMs = TRANSITION_DURATION_MS, hasSlowStart = false } = {},
   ) => {
     if (
       Math.abs(target.x - viewport.x) + Math.abs(target.y - viewport.y) < 0.5 &&
@@ -62,7 +62,9 @@ export function createViewportController() {
         setViewport(end);
         return;
       }
-      const progress = 1 - Math.min(1, remainingRatio) ** EASING_EXPONENT;
+      const timeRatio =
+        Math.max(0, 1 - remainingRatio) ** (hasSlowStart ? EASING_EXPONENT : 1);
+      const progress = 1 - (1 - timeRatio) ** EASING_EXPONENT;
       publishViewport({
         ...addVector(start, subtractPoints(end, start), progress),
         zoom: start.zoom + (end.zoom - start.zoom) * progress,
@@ -98,10 +100,9 @@ export function createViewportController() {
         const factor =
           (Math.min(1, MAX_INERTIA_SPEED / speed) * INERTIA_DURATION_MS) /
           (1000 * EASING_EXPONENT);
-        animateViewport(
-          translateViewport(viewport, velocity, factor),
-          INERTIA_DURATION_MS,
-        );
+        animateViewport(translateViewport(viewport, velocity, factor), {
+          durationMs: INERTIA_DURATION_MS,
+        });
       }
     },
     stopTransition() {

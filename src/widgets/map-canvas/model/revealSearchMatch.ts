@@ -4,7 +4,6 @@ import { expandAncestors } from '@entities/map/model/commands/collapseCommands';
 import { combineCommands } from '@entities/map/model/commands/combineCommands';
 import { selectTree } from '@entities/map/model/documentSlice';
 import { executeCommand } from '@entities/map/model/executeCommand';
-import { selectionActions } from '@entities/map/model/selectionSlice';
 import type { AppThunk } from '@shared/lib/store/types';
 
 import { listOwnerNodeIds } from '../lib/listOwnerNodeIds';
@@ -18,7 +17,6 @@ export function revealSearchMatch(element: ElementReference): AppThunk {
       return;
     }
     dispatch(executeCommand(combineCommands(...nodeIds.map(expandAncestors))));
-    dispatch(selectionActions.setSelection(element));
     dispatch(editorActions.setSearchMatch(element));
     dispatch(editorActions.requestViewport({ kind: 'center', element }));
   };

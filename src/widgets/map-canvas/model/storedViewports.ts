@@ -1,4 +1,4 @@
-import type { Point, Viewport } from '@entities/scene/model/types';
+import type { Point, Viewport } from '@entities/scene/lib/geometry/types';
 import {
   selectSettings,
   settingsActions,

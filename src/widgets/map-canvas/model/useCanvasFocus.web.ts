@@ -2,13 +2,14 @@ import { useEffect } from 'react';
 
 import {
   selectDialog,
+  selectImmersiveMode,
   selectIsFindOpen,
   selectIsOutlineOpen,
   selectIsStudying,
   selectTool,
   selectToolOptions,
 } from '@entities/editor/model/editorSlice';
-import { selectSelection } from '@entities/map/model/selectionSlice';
+import { selectPrimaryElement } from '@entities/editor/model/selectionSelectors';
 import { useAppSelector, useAppStore } from '@shared/lib/store/hooks';
 
 import { focusCanvas, getFocusScope } from '../lib/focusScope.web';
@@ -21,13 +22,14 @@ export function useCanvasFocus(isEnabled: boolean): void {
   const isFindOpen = useAppSelector(selectIsFindOpen);
   const dialog = useAppSelector(selectDialog);
   const isStudying = useAppSelector(selectIsStudying);
+  const immersiveMode = useAppSelector(selectImmersiveMode);
   const tool = useAppSelector(selectTool);
   const toolOptions = useAppSelector(selectToolOptions);
 
   useEffect(() => {
     if (isActive) {
       return listenForFocusChanges(
-        () => selectSelection(store.getState()) !== null,
+        () => selectPrimaryElement(store.getState()) !== null,
       );
     }
   }, [isActive, store]);
@@ -49,5 +51,5 @@ export function useCanvasFocus(isEnabled: boolean): void {
     ) {
       focusCanvas();
     }
-  }, [isActive, isStudying, tool, toolOptions]);
+  }, [isActive, isStudying, immersiveMode, tool, toolOptions]);
 }

@@ -1,22 +1,29 @@
 import { useEffect } from 'react';
 import { BackHandler, Keyboard, Platform } from 'react-native';
 
+import type { ActionTable } from '@entities/editor/model/actions/types';
 import { dismissEditorMode } from '@entities/editor/model/dismissEditorMode';
 import { editorActions } from '@entities/editor/model/editorSlice';
+import { exitFocus } from '@entities/editor/model/focusThunks';
 import { useIsScreenFocused } from '@shared/lib/hooks/useIsScreenFocused';
 import { useAppDispatch } from '@shared/lib/store/hooks';
 
 import { isWindowFocused } from '../lib/isWindowFocused';
 
 /** Android's Back key leaves the active mode before it leaves the screen. */
-export function useCanvasKeyboard(_isPainted: boolean): void {
+export function useCanvasKeyboard(
+  _actionTable: ActionTable,
+  _isPainted: boolean,
+): void {
   const dispatch = useAppDispatch();
   const isScreenFocused = useIsScreenFocused();
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener(
       'hardwareBackPress',
-      () => isScreenFocused && dispatch(dismissEditorMode()),
+      () =>
+        isScreenFocused &&
+        (dispatch(dismissEditorMode()) || dispatch(exitFocus())),
     );
     return () => subscription.remove();
   }, [dispatch, isScreenFocused]);

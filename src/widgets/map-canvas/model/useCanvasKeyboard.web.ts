@@ -1,6 +1,10 @@
 import { useLayoutEffect } from 'react';
 
+import { handleKeyPress } from '@entities/editor/model/actions/handleKeyPress';
+import type { ActionTable } from '@entities/editor/model/actions/types';
 import { useIsScreenFocused } from '@shared/lib/hooks/useIsScreenFocused';
+import { formatKeyPress } from '@shared/lib/keyboard/formatKeyPress';
+import { hasAppleKeyboard } from '@shared/lib/keyboard/hasAppleKeyboard';
 import { isComposingKey } from '@shared/lib/keyboard/isComposingKey';
 import { useAppDispatch } from '@shared/lib/store/hooks';
 
@@ -9,10 +13,23 @@ import {
   getFocusScope,
   isModalOpen,
 } from '../lib/focusScope.web';
-import { handleKeyPress } from './handleKeyPress';
 import { useCanvasFocus } from './useCanvasFocus.web';
 
-export function useCanvasKeyboard(isPainted: boolean): void {
+/** In Apple's text fields, Control with a letter moves the caret or deletes. */
+function isAppleEditingKey({ ctrlKey, target }: KeyboardEvent): boolean {
+  return (
+    ctrlKey &&
+    hasAppleKeyboard() &&
+    target instanceof HTMLTextAreaElement &&
+    target.value !== ''
+  );
+}
+
+/** Runs the actions of the keys that are pressed on the canvas and in the text view. */
+export function useCanvasKeyboard(
+  actionTable: ActionTable,
+  isPainted: boolean,
+): void {
   const dispatch = useAppDispatch();
   const isScreenFocused = useIsScreenFocused();
   useCanvasFocus(isScreenFocused && isPainted);
@@ -24,12 +41,16 @@ export function useCanvasKeyboard(isPainted: boolean): void {
     const handleKeyDown = (event: KeyboardEvent) => {
       if (
         !isComposingKey(event) &&
+        !isAppleEditingKey(event) &&
         !isModalOpen() &&
-        dispatch(handleKeyPress(event, getFocusScope(event.target)))
+        dispatch(
+          handleKeyPress(actionTable, event, getFocusScope(event.target)),
+        )
       ) {
         event.preventDefault();
+        event.stopPropagation();
         // Mod+F returns to a find bar that is already open.
-        if (event.key.toLowerCase() === 'f') {
+        if (formatKeyPress(event) === 'Mod+f') {
           focusSearchField();
         }
       }
@@ -37,5 +58,5 @@ export function useCanvasKeyboard(isPainted: boolean): void {
     // TextInput stops the propagation of key events.
     window.addEventListener('keydown', handleKeyDown, true);
     return () => window.removeEventListener('keydown', handleKeyDown, true);
-  }, [dispatch, isScreenFocused]);
+  }, [actionTable, dispatch, isScreenFocused]);
 }

@@ -5,14 +5,11 @@ import {
   CANVAS_INPUT_ID,
   CANVAS_SURFACE_ID,
 } from '../lib/elementIds';
-import { clampValue, zoomAtPoint } from '../lib/viewportMath';
+import { applyWheelEvent } from './applyWheelEvent.web';
 import type { ViewportController } from './createViewportController';
 import type { GestureTracker } from './pointer/createGestureTracker';
+import { listenForStylus } from './pointer/listenForStylus.web';
 
-const WHEEL_LINE_HEIGHT = 20;
-/** A trackpad pinch reports deltas of a few pixels, a wheel notch about 100. */
-const MAX_ZOOM_DELTA = 25;
-const ZOOM_PER_DELTA = 0.01;
 const MIDDLE_BUTTON_MASK = 4;
 
 const getPoint = (event: MouseEvent) => ({
@@ -20,7 +17,7 @@ const getPoint = (event: MouseEvent) => ({
   y: event.clientY,
 });
 
-/** Handles the wheel, trackpad, hovering, and the middle and right buttons. */
+/** Handles the wheel, trackpad, stylus, hovering, and the middle and right buttons. */
 export function useMouseInput(
   controller: ViewportController,
   tracker: GestureTracker,
@@ -33,25 +30,10 @@ export function useMouseInput(
 
     const handleWheel = (event: WheelEvent) => {
       if (
-        !(event.target instanceof Element) ||
-        !event.target.closest(`#${CANVAS_SURFACE_ID}, #${CANVAS_INPUT_ID}`)
+        event.target instanceof Element &&
+        event.target.closest(`#${CANVAS_SURFACE_ID}, #${CANVAS_INPUT_ID}`)
       ) {
-        return;
-      }
-      event.preventDefault();
-      const unit =
-        event.deltaMode === event.DOM_DELTA_PIXEL ? 1 : WHEEL_LINE_HEIGHT;
-      const x = -event.deltaX * unit;
-      const y = -event.deltaY * unit;
-      if (event.ctrlKey || event.metaKey) {
-        const viewport = controller.getViewport();
-        const delta = clampValue(y, -MAX_ZOOM_DELTA, MAX_ZOOM_DELTA);
-        const zoom = viewport.zoom * Math.exp(delta * ZOOM_PER_DELTA);
-        controller.setViewport(zoomAtPoint(viewport, getPoint(event), zoom));
-      } else {
-        controller.panViewport(
-          event.shiftKey && x === 0 ? { x: y, y: 0 } : { x, y },
-        );
+        applyWheelEvent(controller, event, getPoint(event));
       }
     };
     const handlePointerMove = (event: PointerEvent) => {
@@ -66,6 +48,15 @@ export function useMouseInput(
       tracker.openContextMenu(getPoint(event));
     };
 
+    window.addEventListener(
+      'pointerdown',
+      ({ shiftKey, ctrlKey, metaKey }) =>
+        tracker.setModifierKeys({
+          hasShift: shiftKey,
+          hasMod: ctrlKey || metaKey,
+        }),
+      { ...options, capture: true },
+    );
     frame?.addEventListener('wheel', handleWheel, options);
     surface?.addEventListener('pointermove', handlePointerMove, options);
     surface?.addEventListener(
@@ -74,6 +65,9 @@ export function useMouseInput(
       options,
     );
     surface?.addEventListener('contextmenu', handleContextMenu, options);
+    if (surface) {
+      listenForStylus(surface, tracker, abortController.signal);
+    }
     return () => abortController.abort();
   }, [controller, tracker]);
 }

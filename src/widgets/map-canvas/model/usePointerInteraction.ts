@@ -2,9 +2,12 @@ import { useEffect, useMemo, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import { shallowEqual } from 'react-redux';
 
-import type { ElementReference } from '@abstract/records/tree';
+import type { MapTree } from '@abstract/records/tree';
 import { selectTool } from '@entities/editor/model/editorSlice';
-import type { LiveOverlay, LiveStroke } from '@entities/scene/model/types';
+import type {
+  LiveOverlay,
+  LiveStroke,
+} from '@entities/scene/lib/shapes/overlayTypes';
 import { useAppSelector, useAppStore } from '@shared/lib/store/hooks';
 
 import type { ViewportController } from './createViewportController';
@@ -16,16 +19,16 @@ export function usePointerInteraction(controller: ViewportController) {
   const tool = useAppSelector(selectTool);
   const liveOverlay = useSharedValue<LiveOverlay>({});
   const liveStroke = useSharedValue<LiveStroke | null>(null);
-  const [draggedElement, setDraggedElement] = useState<ElementReference | null>(
-    null,
-  );
+  const [isDraggingSelection, setDraggingSelection] = useState(false);
+  const [previewTree, setPreviewTree] = useState<MapTree | null>(null);
 
   const tracker = useMemo(() => {
     let previousOverlay: LiveOverlay = {};
     return createGestureTracker({
       store,
       controller,
-      setDraggedElement,
+      setDraggingSelection,
+      setPreviewTree,
       setLiveStroke: stroke => liveStroke.set(stroke),
       setLiveOverlay(overlay) {
         if (!shallowEqual(overlay, previousOverlay)) {
@@ -38,5 +41,5 @@ export function usePointerInteraction(controller: ViewportController) {
 
   useEffect(() => tracker.hoverPointer(null), [tracker, tool]);
 
-  return { tracker, liveOverlay, liveStroke, draggedElement };
+  return { tracker, liveOverlay, liveStroke, isDraggingSelection, previewTree };
 }

@@ -1,6 +1,6 @@
 import { startTransition, useEffect, useState } from 'react';
 
-import type { Viewport } from '@entities/scene/model/types';
+import type { Viewport } from '@entities/scene/lib/geometry/types';
 
 import type { ViewportController } from './createViewportController';
 

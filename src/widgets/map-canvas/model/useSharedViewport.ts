@@ -1,7 +1,7 @@
 import { useLayoutEffect } from 'react';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 
-import type { Viewport } from '@entities/scene/model/types';
+import type { Viewport } from '@entities/scene/lib/geometry/types';
 
 import type { ViewportController } from './createViewportController';
 

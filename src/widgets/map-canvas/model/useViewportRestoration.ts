@@ -1,14 +1,18 @@
 import { useEffectEvent, useLayoutEffect, useRef } from 'react';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import { selectViewportRequest } from '@entities/editor/model/editorSlice';
-import { selectSelection } from '@entities/map/model/selectionSlice';
+import {
+  selectImmersiveMode,
+  selectViewportRequest,
+} from '@entities/editor/model/editorSlice';
+import { selectPrimaryElement } from '@entities/editor/model/selectionSelectors';
 import { subtractPoints } from '@entities/scene/lib/geometry/points';
-import type { Scene } from '@entities/scene/model/types';
-import { useAppStore } from '@shared/lib/store/hooks';
+import { containsRect } from '@entities/scene/lib/geometry/rects';
+import type { Scene } from '@entities/scene/lib/layout/types';
+import { useAppSelector, useAppStore } from '@shared/lib/store/hooks';
 
 import { computeInitialViewport } from '../lib/computeInitialViewport';
-import { computeRevealViewport } from '../lib/viewportMath';
+import { computeRevealViewport, convertToMapRect } from '../lib/viewportMath';
 import { applyViewportRequest } from './applyViewportRequest';
 import type { ViewportController } from './createViewportController';
 import { selectStoredViewport, storeViewport } from './storedViewports';
@@ -27,6 +31,8 @@ export function useViewportRestoration(
   const screenCenterRef = useRef(screenCenter);
   const initialViewportRef = useRef(controller.getTargetViewport());
   const mapId = scene.tree.map.id;
+  const isImmersive = useAppSelector(selectImmersiveMode) !== null;
+  const isTemporary = isPreviewing || isImmersive || !!scene.tree.root.source;
 
   const updateViewport = useEffectEvent(() => {
     const state = store.getState();
@@ -35,28 +41,28 @@ export function useViewportRestoration(
     screenCenterRef.current = screenCenter;
     if (controller.getTargetViewport() === initialViewportRef.current) {
       const area = controller.getArea();
-      const node = scene.nodesById.get(selectSelection(state)?.id ?? '');
+      const node = scene.nodesById.get(selectPrimaryElement(state)?.id ?? '');
       const viewport = computeInitialViewport(
         scene,
         area,
         selectStoredViewport(state, mapId, screenCenter),
       );
-      initialViewportRef.current = node?.parent
-        ? computeRevealViewport(viewport, node, area)
-        : viewport;
-      controller.setViewport(initialViewportRef.current);
+      const isRevealed =
+        node?.parent && !containsRect(convertToMapRect(viewport, area), node);
+      initialViewportRef.current = viewport;
+      controller.setViewport(
+        isRevealed ? computeRevealViewport(viewport, node, area) : viewport,
+      );
     } else if (offset.x !== 0) {
       controller.panViewport(offset);
     } else if (request?.kind === 'center') {
       applyViewportRequest(controller, request, scene);
     }
   });
-  // A change of height alone can be the soft keyboard.
-  useLayoutEffect(() => updateViewport(), [scene.isProvisional, width]);
 
   const storeMovedViewport = useEffectEvent(() => {
     const viewport = controller.getTargetViewport();
-    if (!isPreviewing && viewport !== initialViewportRef.current) {
+    if (!isTemporary && viewport !== initialViewportRef.current) {
       store.dispatch(storeViewport(mapId, viewport, screenCenterRef.current));
     }
   });
@@ -70,4 +76,7 @@ export function useViewportRestoration(
       storeMovedViewport();
     };
   }, [controller]);
+
+  // A change of height alone can be the soft keyboard.
+  useLayoutEffect(() => updateViewport(), [scene.isProvisional, width]);
 }

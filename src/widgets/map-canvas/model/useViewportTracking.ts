@@ -5,15 +5,17 @@ import {
   selectTool,
   selectViewportRequest,
 } from '@entities/editor/model/editorSlice';
+import { selectPrimaryElement } from '@entities/editor/model/selectionSelectors';
 import type { ViewportRequest } from '@entities/editor/model/types';
-import { selectSelection } from '@entities/map/model/selectionSlice';
-import type { Rect, Scene, Viewport } from '@entities/scene/model/types';
+import type { Rect, Viewport } from '@entities/scene/lib/geometry/types';
+import type { Scene } from '@entities/scene/lib/layout/types';
 import { useReducedMotion } from '@shared/lib/hooks/useReducedMotion';
 import { useAppSelector } from '@shared/lib/store/hooks';
 
 import { computeInitialViewport } from '../lib/computeInitialViewport';
 import { applyViewportRequest } from './applyViewportRequest';
 import type { ViewportController } from './createViewportController';
+import { useOverviewReturn } from './useOverviewReturn';
 import { useViewportRestoration } from './useViewportRestoration';
 
 type Options = {
@@ -34,12 +36,13 @@ export function useViewportTracking({
   const isMotionReduced = useReducedMotion();
   const request = useAppSelector(selectViewportRequest);
   const textEdit = useAppSelector(selectTextEdit);
-  const selection = useAppSelector(selectSelection);
+  const selection = useAppSelector(selectPrimaryElement);
   const markerTarget =
     useAppSelector(selectTool).kind === 'marker' && selection;
   const previousSceneRef = useRef(scene);
   const previewStartRef = useRef<{ viewport: Viewport; layout: string }>(null);
-  const { layout } = scene.tree.map;
+  // Both of these move every node.
+  const layout = `${scene.tree.map.layout} ${scene.layoutStyle.name}`;
 
   const applyRequest = useEffectEvent((nextRequest: ViewportRequest) =>
     applyViewportRequest(
@@ -55,6 +58,7 @@ export function useViewportTracking({
   }, [controller, area, isMotionReduced]);
 
   useViewportRestoration(controller, scene, isPreviewing);
+  useOverviewReturn(controller, scene, area);
 
   useLayoutEffect(() => {
     if (request) {

@@ -1,7 +1,7 @@
 import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { selectSelection } from '@entities/map/model/selectionSlice';
+import { selectStoredSelection } from '@entities/editor/model/selectionSelectors';
 import { useValueAfterPaint } from '@shared/lib/hooks/useValueAfterPaint';
 import { useAppSelector } from '@shared/lib/store/hooks';
 
@@ -15,10 +15,10 @@ type Props = { controller: ViewportController };
 /** Mirrors the drawn elements for screen readers, after an edit is on screen. */
 export function AccessibilityLayer({ controller }: Props) {
   const currentScene = use(SceneContext);
-  const currentSelectedId = useAppSelector(selectSelection)?.id;
+  const currentSelection = useAppSelector(selectStoredSelection);
   const scene = useValueAfterPaint(currentScene);
-  const selectedId = useValueAfterPaint(currentSelectedId);
-  const isStale = scene !== currentScene || selectedId !== currentSelectedId;
+  const selection = useValueAfterPaint(currentSelection);
+  const isStale = scene !== currentScene || selection !== currentSelection;
 
   return (
     <View
@@ -26,11 +26,11 @@ export function AccessibilityLayer({ controller }: Props) {
       aria-busy={isStale || scene?.isProvisional}
       style={StyleSheet.absoluteFill}
     >
-      {scene && (
+      {scene && selection && (
         <AccessibleElementList
           controller={controller}
           scene={scene}
-          selectedId={selectedId}
+          selection={selection}
         />
       )}
     </View>

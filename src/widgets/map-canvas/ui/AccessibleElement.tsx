@@ -2,9 +2,11 @@ import { memo } from 'react';
 import { Platform, View } from 'react-native';
 
 import type { ElementReference } from '@abstract/records/tree';
-import type { Rect } from '@entities/scene/model/types';
+import type { Rect } from '@entities/scene/lib/geometry/types';
 import { useAppDispatch } from '@shared/lib/store/hooks';
+import { HiddenDescription } from '@shared/ui/HiddenDescription';
 
+import { createActivationProps } from '../lib/createActivationProps';
 import { getAccessibleElementId } from '../lib/elementIds';
 import { activateElement } from '../model/activateElement';
 
@@ -16,6 +18,8 @@ type Props = ElementReference &
     /** Read on iOS and Android, which have no tree role. */
     levelHint?: string;
     isExpanded?: boolean;
+    isChecked?: boolean;
+    description?: string;
   };
 
 export const AccessibleElement = memo(function AccessibleElement({
@@ -30,8 +34,11 @@ export const AccessibleElement = memo(function AccessibleElement({
   level,
   levelHint,
   isExpanded,
+  isChecked,
+  description,
 }: Props) {
   const dispatch = useAppDispatch();
+  const descriptionId = `${getAccessibleElementId(id)}-description`;
   const handleActivation = () => dispatch(activateElement({ kind, id }));
 
   return (
@@ -40,23 +47,23 @@ export const AccessibleElement = memo(function AccessibleElement({
       role={kind === 'node' ? 'treeitem' : 'button'}
       aria-label={label}
       aria-expanded={isExpanded}
+      aria-checked={isChecked}
+      {...createActivationProps(handleActivation)}
       {...Platform.select<object>({
         web: {
           'aria-level': level,
+          'aria-describedby': description ? descriptionId : undefined,
           [kind === 'node' ? 'aria-selected' : 'aria-pressed']: isSelected,
-          // Only a click without a pointer has `detail` 0.
-          onClick: ({ detail }: { detail: number }) =>
-            detail === 0 && handleActivation(),
         },
         default: {
-          accessible: true,
           'aria-selected': isSelected,
           accessibilityHint: levelHint,
-          accessibilityActions: [{ name: 'activate' }],
-          onAccessibilityAction: handleActivation,
+          'aria-valuetext': description,
         },
       })}
       style={{ position: 'absolute', left: x, top: y, width, height }}
-    />
+    >
+      <HiddenDescription id={descriptionId} text={description} />
+    </View>
   );
 });

@@ -2,20 +2,29 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { listMemberIds } from '@abstract/records/drawings';
+import { selectIsEditable } from '@entities/editor/model/editorModes';
+import type { Selection } from '@entities/editor/model/types';
 import { getCurvePoint } from '@entities/scene/lib/geometry/polylines';
 import {
   createCenteredRect,
   getVisibleRect,
   translateRect,
 } from '@entities/scene/lib/geometry/rects';
-import type { Rect, Scene } from '@entities/scene/model/types';
+import type { Rect } from '@entities/scene/lib/geometry/types';
+import { getElementDefinition } from '@entities/scene/lib/layout/elements/elementKinds';
+import { listControlParts } from '@entities/scene/lib/layout/queries/findPartAt';
+import type { Scene, SceneElement } from '@entities/scene/lib/layout/types';
+import { describeContent } from '@features/edit-content/lib/describeContent';
+import { useLabelFade } from '@features/review-map/model/fading';
+import { selectQuestion } from '@features/review-map/model/roundSelectors';
 import { selectCoveredNodeIds } from '@features/study-map/model/studySelectors';
 import { useAppSelector } from '@shared/lib/store/hooks';
 
-import { describeDecoration, describeNode } from '../lib/describeElements';
 import { listAccessibleElements } from '../lib/listAccessibleElements';
 import type { ViewportController } from '../model/createViewportController';
 import { useSettledViewport } from '../model/useSettledViewport';
+import { AccessibleControl } from './AccessibleControl';
 import { AccessibleElement } from './AccessibleElement';
 import { MapSpaceView } from './MapSpaceView';
 
@@ -24,16 +33,19 @@ const RELATION_HANDLE_SIZE = { width: 24, height: 24 };
 type Props = {
   controller: ViewportController;
   scene: Scene;
-  selectedId: string | undefined;
+  selection: Selection;
 };
 
 export const AccessibleElementList = memo(function AccessibleElementList({
   controller,
   scene,
-  selectedId,
+  selection,
 }: Props) {
   const { t } = useTranslation('canvas');
   const coveredNodeIds = useAppSelector(selectCoveredNodeIds);
+  const question = useAppSelector(selectQuestion);
+  const isEditable = useAppSelector(selectIsEditable);
+  const getLabelFade = useLabelFade();
   const visibleRect = getVisibleRect(
     useSettledViewport(controller),
     useWindowDimensions(),
@@ -41,64 +53,81 @@ export const AccessibleElementList = memo(function AccessibleElementList({
   const { nodes, decorations, relations } = listAccessibleElements(
     scene,
     visibleRect,
-    selectedId,
+    (selection.primaryElement ?? question?.node)?.id,
+  );
+  const selectedIds = new Set(
+    selection.elements.flatMap(({ id }) =>
+      listMemberIds(scene.tree.decorations, id),
+    ),
   );
   const levelLabel = t('elements.level');
-  const getNodeLabel = (nodeId: string) =>
-    describeNode(t, scene.tree.nodesById.get(nodeId), coveredNodeIds);
-  const getCommonProps = (id: string, rect: Rect) => ({
-    id,
-    isSelected: id === selectedId,
-    ...translateRect(rect, { x: -visibleRect.x, y: -visibleRect.y }),
+  const context = { t, tree: scene.tree, coveredNodeIds, question };
+  const convertRect = (rect: Rect) =>
+    translateRect(rect, { x: -visibleRect.x, y: -visibleRect.y });
+  const getCommonProps = (element: SceneElement, rect: Rect) => ({
+    id: element.id,
+    kind: element.kind,
+    label: getElementDefinition(element).getAccessibleText(element, context),
+    isSelected: selectedIds.has(element.id),
+    ...convertRect(rect),
   });
 
   return (
     <MapSpaceView controller={controller} rect={visibleRect}>
-      {decorations.map(({ id, record, bounds }) => (
+      {decorations.map(decoration => (
         <AccessibleElement
-          key={id}
-          kind="decoration"
-          label={describeDecoration(t, record)}
-          {...getCommonProps(id, bounds)}
+          key={decoration.id}
+          {...getCommonProps(decoration, decoration.bounds)}
         />
       ))}
-      {relations.map(({ id, record, getRoute }) => (
+      {relations.map(relation => (
         <AccessibleElement
-          key={id}
-          kind="relation"
-          label={t(
-            record.label ? 'elements.labeledRelation' : 'elements.relation',
-            {
-              from: getNodeLabel(record.fromNodeId),
-              to: getNodeLabel(record.toNodeId),
-              label: record.label ?? '',
-            },
-          )}
+          key={relation.id}
           {...getCommonProps(
-            id,
+            relation,
             createCenteredRect(
-              getCurvePoint(getRoute().curve, 0.5),
+              getCurvePoint(relation.getRoute().curve, 0.5),
               RELATION_HANDLE_SIZE,
             ),
           )}
         />
       ))}
-      <View role="tree" aria-label={t('elements.tree')} style={styles.tree}>
+      <View
+        role="tree"
+        aria-multiselectable
+        aria-label={t('elements.tree')}
+        style={styles.tree}
+      >
         {nodes.map(node => {
           const { id, depth, record, children } = node.treeNode;
           return (
             <AccessibleElement
               key={id}
-              kind="node"
-              label={getNodeLabel(id)}
               level={depth + 1}
               levelHint={`${levelLabel} ${depth + 1}`}
               isExpanded={children.length > 0 ? !record.collapsed : undefined}
-              {...getCommonProps(id, node)}
+              isChecked={record.taskState && record.taskState === 'done'}
+              description={describeContent(
+                node.metrics.subtree,
+                node.metrics.ordinal,
+                getLabelFade?.(record),
+              )}
+              {...getCommonProps(node, node)}
             />
           );
         })}
       </View>
+      {isEditable &&
+        nodes.flatMap(node =>
+          listControlParts(node).map(({ kind, rect }) => (
+            <AccessibleControl
+              key={node.id + kind}
+              record={node.treeNode.record}
+              kind={kind}
+              {...convertRect(rect)}
+            />
+          )),
+        )}
     </MapSpaceView>
   );
 });

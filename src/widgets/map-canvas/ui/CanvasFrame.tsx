@@ -1,8 +1,12 @@
 import type { ReactNode } from 'react';
 import { Platform, StatusBar, View } from 'react-native';
 
-import { selectIsOutlineOpen } from '@entities/editor/model/editorSlice';
-import type { Rect } from '@entities/scene/model/types';
+import type { ActionTable } from '@entities/editor/model/actions/types';
+import {
+  selectIsOutlineOpen,
+  selectIsVersionDialogOpen,
+} from '@entities/editor/model/editorSlice';
+import type { Rect } from '@entities/scene/lib/geometry/types';
 import { selectCanvasTree } from '@features/study-map/model/selectCanvasTree';
 import { PAPER_COLOR_VALUES } from '@shared/config/mapColors';
 import { useIsScreenFocused } from '@shared/lib/hooks/useIsScreenFocused';
@@ -11,9 +15,11 @@ import { hasHardwareKeyboard } from '@shared/lib/keyboard/hasHardwareKeyboard';
 import { useAppSelector } from '@shared/lib/store/hooks';
 
 import { CANVAS_FRAME_ID } from '../lib/elementIds';
+import { CanvasAreaContext } from '../model/CanvasAreaContext';
 import type { ViewportController } from '../model/createViewportController';
 import { useCanvasKeyboard } from '../model/useCanvasKeyboard';
 import { CanvasInput } from './CanvasInput';
+import { LoadingLayer } from './loading/LoadingLayer';
 
 // A browser scrolls an `overflow: hidden` element to a focused descendant.
 const frameStyle = Platform.select<object>({
@@ -22,6 +28,7 @@ const frameStyle = Platform.select<object>({
 });
 
 type Props = {
+  actionTable: ActionTable;
   controller: ViewportController;
   /** The part of the frame that no bar, sheet or keyboard covers. */
   area: Rect;
@@ -33,14 +40,15 @@ type Props = {
  * The part of the canvas that needs no Skia: keys, text input and the viewport.
  * A map can be typed while `children` are still loading.
  */
-export function CanvasFrame({ children, ...inputProps }: Props) {
+export function CanvasFrame({ actionTable, children, ...inputProps }: Props) {
   const tree = useAppSelector(state =>
     selectIsOutlineOpen(state) ? null : selectCanvasTree(state),
   );
+  const isCovered = useAppSelector(selectIsVersionDialogOpen);
   const isScreenFocused = useIsScreenFocused();
   // Moving the focus forces a layout, which would delay the first frame.
   const isPainted = useValueAfterPaint(true) ?? false;
-  useCanvasKeyboard(isPainted);
+  useCanvasKeyboard(actionTable, isPainted);
 
   return (
     <View
@@ -52,11 +60,12 @@ export function CanvasFrame({ children, ...inputProps }: Props) {
     >
       {/* The paper is light in both themes. */}
       {tree && isScreenFocused && <StatusBar barStyle="dark-content" />}
-      {children}
+      {tree && <LoadingLayer tree={tree} {...inputProps} />}
+      <CanvasAreaContext value={inputProps.area}>{children}</CanvasAreaContext>
       {tree && (
         <CanvasInput
           tree={tree}
-          hasIdleInput={isPainted && hasHardwareKeyboard()}
+          hasIdleInput={isPainted && !isCovered && hasHardwareKeyboard()}
           {...inputProps}
         />
       )}

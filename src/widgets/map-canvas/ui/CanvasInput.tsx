@@ -1,8 +1,6 @@
 import type { MapTree } from '@abstract/records/tree';
-import type { Rect } from '@entities/scene/model/types';
+import type { Rect } from '@entities/scene/lib/geometry/types';
 import { useScene } from '@entities/scene/model/useScene';
-import { Spinner } from '@shared/ui/Spinner';
-import { Box } from '@shared/ui/Stacks';
 
 import type { ViewportController } from '../model/createViewportController';
 import { useViewportTracking } from '../model/useViewportTracking';
@@ -27,22 +25,10 @@ export function CanvasInput({
   useViewportTracking({ controller, scene, area, isPreviewing });
 
   return (
-    <>
-      {scene.isProvisional && (
-        <Box
-          position="absolute"
-          top={area.y}
-          alignSelf="center"
-          pointerEvents="none"
-        >
-          <Spinner />
-        </Box>
-      )}
-      <InPlaceEditor
-        controller={controller}
-        scene={scene}
-        hasIdleInput={hasIdleInput}
-      />
-    </>
+    <InPlaceEditor
+      controller={controller}
+      scene={scene}
+      hasIdleInput={hasIdleInput}
+    />
   );
 }

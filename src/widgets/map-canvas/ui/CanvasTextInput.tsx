@@ -4,13 +4,19 @@ import { Platform, StyleSheet, TextInput } from 'react-native';
 
 import type { ElementReference } from '@abstract/records/tree';
 import { editorActions } from '@entities/editor/model/editorSlice';
-import { selectSelection } from '@entities/map/model/selectionSlice';
-import type { LabelFrame, Scene } from '@entities/scene/model/types';
-import { writeInputText } from '@features/edit-node/model/textEditThunks';
-import { SELECTION_COLOR } from '@shared/config/mapColors';
+import { selectPrimaryElement } from '@entities/editor/model/selectionSelectors';
+import type { LabelFrame, Scene } from '@entities/scene/lib/layout/types';
+import {
+  INK_COLOR,
+  SELECTION_COLOR,
+  SELECTION_ON_INK_COLOR,
+} from '@shared/config/mapColors';
 import { getMapFontStyle } from '@shared/lib/fonts/getMapFontStyle';
+import { getOutlineStyle } from '@shared/lib/fonts/getOutlineStyle';
 import { useAppDispatch, useAppSelector } from '@shared/lib/store/hooks';
+import { runAfterTextCommit } from '@shared/lib/text/pendingText';
 import { focusAtIndex } from '@shared/lib/text/textCaret';
+import { usePendingTextCommit } from '@shared/lib/text/usePendingTextCommit';
 
 import {
   ACCESSIBILITY_LAYER_ID,
@@ -18,6 +24,7 @@ import {
   getAccessibleElementId,
 } from '../lib/elementIds';
 import { isWindowFocused } from '../lib/isWindowFocused';
+import { handleInputChange } from '../model/handleInputChange';
 
 const PLACEHOLDER_ALPHA = '80';
 
@@ -32,9 +39,15 @@ type Props = {
 export function CanvasTextInput({ scene, element, frame, text }: Props) {
   const { t } = useTranslation('canvas');
   const dispatch = useAppDispatch();
-  const selection = useAppSelector(selectSelection);
+  const selection = useAppSelector(selectPrimaryElement);
   const inputRef = useRef<TextInput>(null);
-  const labelKey = element?.id === scene.root.id ? 'root' : element?.kind;
+  const { isCommitting, relayInput } = usePendingTextCommit(inputRef);
+  const labelKey =
+    element?.id === scene.root.id && !scene.tree.root.source
+      ? 'root'
+      : element?.kind;
+  const { font } = scene.tree.map;
+  const caretColor = frame.isOnInk ? SELECTION_ON_INK_COLOR : SELECTION_COLOR;
   const finishEdit = () => dispatch(editorActions.closeTextEdit());
   // The edit outlasts a switch to another app, and a blur that is undone at once.
   const handleBlur = () =>
@@ -56,44 +69,54 @@ export function CanvasTextInput({ scene, element, frame, text }: Props) {
   }, [element]);
 
   return (
-    <TextInput
-      ref={inputRef}
-      id={CANVAS_INPUT_ID}
-      aria-label={t(`input.${labelKey ?? 'idle'}`)}
-      {...(!element && {
-        'aria-controls': ACCESSIBILITY_LAYER_ID,
-        'aria-activedescendant':
-          selection && getAccessibleElementId(selection.id),
-      })}
-      value={text}
-      placeholder={labelKey && t(`placeholders.${labelKey}`)}
-      placeholderTextColor={frame.color + PLACEHOLDER_ALPHA}
-      selectionColor={SELECTION_COLOR}
-      // A native view ignores `focus()` until its screen is attached to the window.
-      autoFocus={Platform.OS !== 'web'}
-      multiline
-      scrollEnabled={false}
-      allowFontScaling={false}
-      disableFullscreenUI
-      textBreakStrategy="simple"
-      autoComplete="off"
-      enterKeyHint="done"
-      submitBehavior="submit"
-      onChangeText={inputText => dispatch(writeInputText(inputText))}
-      onSubmitEditing={finishEdit}
-      onBlur={handleBlur}
-      style={[
-        styles.input,
-        getMapFontStyle(scene.tree.map.font, frame.fontSize),
-        {
-          color: frame.color,
-          lineHeight: frame.lineHeight,
-          textAlign: frame.textAlign,
-          opacity: element ? 1 : 0,
-          transform: [{ rotate: `${frame.rotation}rad` }],
-        },
-      ]}
-    />
+    <>
+      <TextInput
+        ref={inputRef}
+        id={CANVAS_INPUT_ID}
+        aria-label={t(`input.${labelKey ?? 'idle'}`)}
+        {...(!element && {
+          'aria-controls': ACCESSIBILITY_LAYER_ID,
+          'aria-activedescendant':
+            selection && getAccessibleElementId(selection.id),
+        })}
+        value={text}
+        placeholder={labelKey && t(`placeholders.${labelKey}`)}
+        placeholderTextColor={frame.color + PLACEHOLDER_ALPHA}
+        selectionColor={caretColor}
+        // A native view ignores `focus()` until its screen is attached to the window.
+        autoFocus={Platform.OS !== 'web'}
+        multiline
+        scrollEnabled={false}
+        allowFontScaling={false}
+        disableFullscreenUI
+        textBreakStrategy="simple"
+        autoComplete="off"
+        enterKeyHint="done"
+        submitBehavior="submit"
+        onChangeText={inputText => dispatch(handleInputChange(inputText))}
+        onSubmitEditing={() => runAfterTextCommit(finishEdit)}
+        onBlur={() => !isCommitting() && handleBlur()}
+        style={[
+          styles.input,
+          getMapFontStyle(font, frame.fontSize),
+          getOutlineStyle({ ...frame, font, text }),
+          Platform.select<object>({ web: { caretColor } }),
+          // Typing can start before the renderer has loaded and drawn the root.
+          frame.isOnInk &&
+            scene.textEngine.font === null &&
+            styles.inkBackground,
+          {
+            color: frame.color,
+            letterSpacing: frame.letterSpacing,
+            lineHeight: frame.lineHeight,
+            textAlign: frame.textAlign,
+            opacity: element ? 1 : 0,
+            transform: [{ rotate: `${frame.rotation}rad` }],
+          },
+        ]}
+      />
+      {relayInput}
+    </>
   );
 }
 
@@ -109,9 +132,13 @@ const styles = StyleSheet.create({
       web: {
         textRendering: 'geometricPrecision',
         wordBreak: 'normal',
-        caretColor: SELECTION_COLOR,
       },
       android: { includeFontPadding: false, textAlignVertical: 'top' },
     }),
+  },
+  inkBackground: {
+    backgroundColor: INK_COLOR,
+    borderRadius: 24,
+    boxShadow: `0 0 0 16px ${INK_COLOR}`,
   },
 });

@@ -1,8 +1,7 @@
-import { memo } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { selectIsStudying } from '@entities/editor/model/editorSlice';
 import { gestureTargetProps } from '@shared/lib/gestures/gestureTargetProps';
 import { useAppSelector } from '@shared/lib/store/hooks';
 import { compositedLayerStyle } from '@shared/ui/compositedLayerStyle';
@@ -11,22 +10,26 @@ import { Box } from '@shared/ui/Stacks';
 import { CANVAS_SURFACE_ID } from '../lib/elementIds';
 import type { ViewportController } from '../model/createViewportController';
 import type { GestureTracker } from '../model/pointer/createGestureTracker';
-import { selectIsPointerSelecting } from '../model/pointer/tapThunks';
+import { selectToolHandler } from '../model/tools/selectToolHandler';
 import { useCanvasGesture } from '../model/useCanvasGesture';
 import { useMouseInput } from '../model/useMouseInput';
 import { AccessibilityLayer } from './AccessibilityLayer';
 
-type Props = { controller: ViewportController; tracker: GestureTracker };
+type Props = {
+  controller: ViewportController;
+  tracker: GestureTracker;
+  /** Views whose pointers the gesture receives. */
+  children: ReactNode;
+};
 
 export const GestureSurface = memo(function GestureSurface({
   controller,
   tracker,
+  children,
 }: Props) {
   const gesture = useCanvasGesture(tracker);
   useMouseInput(controller, tracker);
-  const isToolActive = useAppSelector(
-    state => !selectIsPointerSelecting(state) && !selectIsStudying(state),
-  );
+  const { cursor } = useAppSelector(selectToolHandler);
 
   return (
     <GestureDetector gesture={gesture}>
@@ -35,8 +38,9 @@ export const GestureSurface = memo(function GestureSurface({
         {...gestureTargetProps}
         style={[StyleSheet.absoluteFill, compositedLayerStyle]}
       >
-        <Box flex={1} cursor={isToolActive ? 'crosshair' : 'default'}>
+        <Box flex={1} cursor={cursor}>
           <AccessibilityLayer controller={controller} />
+          {children}
         </Box>
       </View>
     </GestureDetector>

@@ -1,11 +1,11 @@
 import { useRef } from 'react';
 
 import { selectEditedElement } from '@entities/editor/model/editorSlice';
-import { selectSelection } from '@entities/map/model/selectionSlice';
+import { selectPrimaryElement } from '@entities/editor/model/selectionSelectors';
+import { TEXT_FIELDS } from '@entities/map/model/editableText';
 import { useDraftProtection } from '@entities/map/model/useDraftProtection';
-import { getLabelFrame } from '@entities/scene/lib/queries/getLabelFrame';
-import type { LabelFrame, Scene } from '@entities/scene/model/types';
-import { TEXT_FIELDS } from '@features/edit-node/lib/editableText';
+import { getLabelFrame } from '@entities/scene/lib/layout/queries/getLabelFrame';
+import type { LabelFrame, Scene } from '@entities/scene/lib/layout/types';
 import { selectInputText } from '@features/edit-node/model/textEditThunks';
 import { useAppSelector } from '@shared/lib/store/hooks';
 import { LengthCounter } from '@shared/ui/LengthCounter';
@@ -15,7 +15,7 @@ import type { ViewportController } from '../model/createViewportController';
 import { CanvasTextInput } from './CanvasTextInput';
 import { MapSpaceView } from './MapSpaceView';
 
-const PLACEHOLDER_WIDTH = 150;
+const PLACEHOLDER_WIDTH = 180;
 
 type Props = {
   controller: ViewportController;
@@ -31,7 +31,7 @@ type Props = {
  */
 export function InPlaceEditor({ controller, scene, hasIdleInput }: Props) {
   const element = useAppSelector(selectEditedElement);
-  const selection = useAppSelector(selectSelection);
+  const selection = useAppSelector(selectPrimaryElement);
   const text = useAppSelector(selectInputText);
   useDraftProtection(element);
 

@@ -1,15 +1,29 @@
-import { useMemo } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import type { MapTree } from '@abstract/records/tree';
 import {
+  selectEditorMode,
+  selectIsEditable,
+} from '@entities/editor/model/editorModes';
+import {
+  selectDialog,
   selectEditedElement,
+  selectIsFindOpen,
   selectSearchMatch,
+  selectTool,
 } from '@entities/editor/model/editorSlice';
-import { selectSelection } from '@entities/map/model/selectionSlice';
+import {
+  selectHasSelection,
+  selectPrimaryElement,
+  selectSelectedIdSet,
+} from '@entities/editor/model/selectionSelectors';
 import { useScene } from '@entities/scene/model/useScene';
 import { SceneView } from '@entities/scene/ui/SceneView';
 import { useNodeClipboardEvents } from '@features/copy-node/model/useNodeClipboardEvents';
+import { useInkProgress } from '@features/present-map/model/useInkProgress';
+import { useLabelFade } from '@features/review-map/model/fading';
+import { selectQuestion } from '@features/review-map/model/roundSelectors';
 import { selectCoveredNodeIds } from '@features/study-map/model/studySelectors';
 import { useValueAfterPaint } from '@shared/lib/hooks/useValueAfterPaint';
 import { useAppSelector } from '@shared/lib/store/hooks';
@@ -18,45 +32,95 @@ import type { RootState } from '@shared/lib/store/types';
 import { CANVAS_INPUT_ID } from '../lib/elementIds';
 import type { ViewportController } from '../model/createViewportController';
 import { SceneContext } from '../model/SceneContext';
+import { selectHandleOwner } from '../model/tools/handles/findHandleAt';
+import { useFocusViewport } from '../model/useFocusViewport';
 import { usePointerInteraction } from '../model/usePointerInteraction';
+import {
+  SLIDE_TRANSITION_MS,
+  usePresentationViewport,
+} from '../model/usePresentationViewport';
+import { useReviewViewport } from '../model/useReviewViewport';
 import { useSharedViewport } from '../model/useSharedViewport';
 import { GestureSurface } from './GestureSurface';
+import { SelectionCallout } from './SelectionCallout';
+import { SelectionHandles } from './SelectionHandles';
 
 const selectOverlayState = (state: RootState) => ({
-  selection: selectSelection(state),
+  selectedIds: selectSelectedIdSet(state),
   editedElement: selectEditedElement(state),
   searchMatch: selectSearchMatch(state),
   coveredNodeIds: selectCoveredNodeIds(state),
+  question: selectQuestion(state),
 });
 
-type Props = { controller: ViewportController; tree: MapTree };
+const selectShowsCallout = (state: RootState) =>
+  selectHasSelection(state) &&
+  selectEditorMode(state) === 'canvas' &&
+  selectTool(state).kind === 'select' &&
+  !selectIsFindOpen(state) &&
+  !selectDialog(state);
 
-export function MapCanvas({ controller, tree }: Props) {
+type Props = {
+  controller: ViewportController;
+  tree: MapTree;
+  /** Shown beside the selection. */
+  selectionMenu: ReactNode;
+};
+
+export function MapCanvas({ controller, tree, selectionMenu }: Props) {
   const scene = useScene(tree);
   const isPainted = useValueAfterPaint(true);
   const viewport = useSharedViewport(controller);
-  const { tracker, draggedElement, ...liveValues } =
+  const { tracker, isDraggingSelection, previewTree, ...liveValues } =
     usePointerInteraction(controller);
-  const overlayState = useAppSelector(selectOverlayState, shallowEqual);
-  const overlay = useMemo(
-    () => ({ ...overlayState, draggedElement }),
-    [overlayState, draggedElement],
+  const drawnScene = useScene(previewTree ?? tree);
+  const handleOwner = useAppSelector(selectHandleOwner);
+  const draggedElement = useAppSelector(state =>
+    isDraggingSelection ? selectPrimaryElement(state) : null,
   );
+  const showsCallout = useAppSelector(
+    state => !!selectionMenu && selectShowsCallout(state),
+  );
+  const overlayState = useAppSelector(selectOverlayState, shallowEqual);
+  const getLabelFade = useLabelFade();
+  const getInkProgress = useInkProgress(tree, SLIDE_TRANSITION_MS);
+  const overlay = useMemo(
+    () => ({ ...overlayState, draggedElement, getLabelFade, getInkProgress }),
+    [overlayState, draggedElement, getLabelFade, getInkProgress],
+  );
+  useFocusViewport(controller, scene);
+  usePresentationViewport(controller, scene);
+  useReviewViewport(controller, scene);
+  const isEditable = useAppSelector(selectIsEditable);
   useNodeClipboardEvents({
-    isEnabled: !overlay.editedElement && !overlay.coveredNodeIds,
+    isEnabled: isEditable,
     fieldScopeId: CANVAS_INPUT_ID,
   });
 
   return (
     <SceneContext value={scene}>
       <SceneView
-        scene={scene}
+        scene={drawnScene}
         viewport={viewport}
         overlay={overlay}
         {...liveValues}
       />
       {isPainted && (
-        <GestureSurface controller={controller} tracker={tracker} />
+        <GestureSurface controller={controller} tracker={tracker}>
+          {handleOwner && (
+            <SelectionHandles
+              controller={controller}
+              owner={handleOwner}
+              drawnScene={drawnScene}
+              isDragging={isDraggingSelection}
+            />
+          )}
+        </GestureSurface>
+      )}
+      {showsCallout && !draggedElement && !previewTree && (
+        <SelectionCallout controller={controller} scene={scene}>
+          {selectionMenu}
+        </SelectionCallout>
       )}
     </SceneContext>
   );

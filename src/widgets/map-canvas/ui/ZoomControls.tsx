@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useAction } from '@entities/editor/model/actions/useAction';
 import { editorActions } from '@entities/editor/model/editorSlice';
 import { useAppDispatch } from '@shared/lib/store/hooks';
 import { IconButton } from '@shared/ui/IconButton';
@@ -13,8 +14,8 @@ type Props = { controller: ViewportController };
 export function ZoomControls({ controller }: Props) {
   const { t } = useTranslation('canvas');
   const dispatch = useAppDispatch();
-  const stepZoom = (direction: -1 | 0 | 1) =>
-    dispatch(editorActions.requestViewport({ kind: 'zoom', direction }));
+  const resetZoom = () =>
+    dispatch(editorActions.requestViewport({ kind: 'zoom', direction: 0 }));
 
   return (
     <Panel
@@ -23,22 +24,10 @@ export function ZoomControls({ controller }: Props) {
       flexDirection="row"
       padding={1}
     >
-      <IconButton
-        icon="minus"
-        label={t('zoom.out')}
-        onPress={() => stepZoom(-1)}
-      />
-      <ZoomLevelButton controller={controller} onPress={() => stepZoom(0)} />
-      <IconButton
-        icon="plus"
-        label={t('zoom.in')}
-        onPress={() => stepZoom(1)}
-      />
-      <IconButton
-        icon="maximize"
-        label={t('zoom.fit')}
-        onPress={() => dispatch(editorActions.requestViewport({ kind: 'fit' }))}
-      />
+      <IconButton {...useAction('zoomOut')} icon="minus" />
+      <ZoomLevelButton controller={controller} onPress={resetZoom} />
+      <IconButton {...useAction('zoomIn')} icon="plus" />
+      <IconButton {...useAction('fit')} />
     </Panel>
   );
 }

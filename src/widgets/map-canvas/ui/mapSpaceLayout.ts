@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { ViewStyle } from 'react-native';
 
-import type { Rect } from '@entities/scene/model/types';
+import type { Rect } from '@entities/scene/lib/geometry/types';
 
 import type { ViewportController } from '../model/createViewportController';
 

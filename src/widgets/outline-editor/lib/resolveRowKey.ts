@@ -1,65 +1,54 @@
-import type { MoveDirection } from '@features/edit-outline/lib/findMovePosition';
-import type { KeyDownEvent } from '@shared/lib/keyboard/createKeyDownProps';
+import {
+  formatKeyPress,
+  type KeyPress,
+} from '@shared/lib/keyboard/formatKeyPress';
 import type { TextRange } from '@shared/lib/text/findInsertedRange';
 
 export type RowAction =
-  | MoveDirection
   | 'split'
-  | 'join'
-  | 'remove'
+  | 'joinPrevious'
+  | 'joinNext'
   | 'focusPrevious'
   | 'focusNext'
-  | 'toggleCollapsed'
-  | 'undo'
-  | 'redo'
-  | 'close';
+  | 'extendPrevious'
+  | 'extendNext'
+  | 'selectAll'
+  | 'dismiss';
 
 type CaretState = {
   selection: TextRange;
   textLength: number;
   isMultiline: boolean;
+  hasSelectedRows: boolean;
 };
 
-/** Returns the action for a key, or `undefined` when the text input handles it. */
+/**
+ * Returns the action for a key whose meaning depends on the caret, or
+ * `undefined` when the text input handles it. The action table has the others.
+ */
 export function resolveRowKey(
-  event: Partial<KeyDownEvent>,
-  { selection, textLength, isMultiline }: CaretState,
+  event: Partial<KeyPress>,
+  {
+    selection: { start, end },
+    textLength,
+    isMultiline,
+    hasSelectedRows,
+  }: CaretState,
 ): RowAction | undefined {
-  const { key = '', altKey, shiftKey } = event;
-  if (event.ctrlKey || event.metaKey) {
-    const actionsByKey: Record<string, RowAction> = {
-      z: shiftKey ? 'redo' : 'undo',
-      y: 'redo',
-      '/': 'toggleCollapsed',
-    };
-    // Windows reports AltGr, which types characters, as Ctrl+Alt.
-    return altKey ? undefined : actionsByKey[key.toLowerCase()];
-  }
-  const leavesRowAt = (edgeIndex: number) =>
-    !shiftKey && (!isMultiline || selection.start === edgeIndex);
-  switch (key) {
-    case 'Enter':
-      return shiftKey ? undefined : 'split';
-    case 'Backspace':
-      if (textLength === 0) {
-        return 'remove';
-      }
-      return selection.end === 0 ? 'join' : undefined;
-    case 'Tab':
-      return shiftKey ? 'outdent' : 'indent';
-    case 'Escape':
-      return 'close';
-    case 'ArrowUp':
-      if (altKey) {
-        return 'up';
-      }
-      return leavesRowAt(0) ? 'focusPrevious' : undefined;
-    case 'ArrowDown':
-      if (altKey) {
-        return 'down';
-      }
-      return leavesRowAt(textLength) ? 'focusNext' : undefined;
-    default:
-      return undefined;
-  }
+  const isAtStart = hasSelectedRows || start === 0;
+  const isAtEnd = hasSelectedRows || end === textLength;
+  const hasCaret = hasSelectedRows || start === end;
+  const actionsByKey: Record<string, RowAction | false> = {
+    Enter: 'split',
+    Escape: 'dismiss',
+    Backspace: hasCaret && isAtStart && 'joinPrevious',
+    Delete: hasCaret && isAtEnd && 'joinNext',
+    ArrowUp: (!isMultiline || isAtStart) && 'focusPrevious',
+    ArrowDown: (!isMultiline || isAtEnd) && 'focusNext',
+    'Shift+ArrowUp': (!isMultiline || isAtStart) && 'extendPrevious',
+    'Shift+ArrowDown': (!isMultiline || isAtEnd) && 'extendNext',
+    // An empty row does not count as selected text, so Mod+A then typing is safe.
+    'Mod+a': isAtStart && isAtEnd && textLength > 0 && 'selectAll',
+  };
+  return actionsByKey[formatKeyPress(event as KeyPress)] || undefined;
 }

@@ -5,7 +5,7 @@ export const LINE_HEIGHT = 28;
 export const INDENT_WIDTH = 22;
 const MAX_INDENT_RATIO = 0.5;
 
-/** Indents past half of the maximum shrink, so that a deep row keeps room for text. */
+/** Indents past half of the maximum shrink, so that a deep row keeps width for text. */
 export function computeIndent(depth: number, listWidth: number): number {
   const indent = depth * INDENT_WIDTH;
   const linearLimit = (listWidth * MAX_INDENT_RATIO) / 2;

@@ -1,65 +1,78 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
+import { OUTLINE_LIST_ID } from '@entities/editor/config/elementIds';
 import {
-  selectionActions,
-  selectSelectedNode,
-} from '@entities/map/model/selectionSlice';
-import { pasteText } from '@features/copy-node/model/clipboardThunks';
+  editorActions,
+  selectIsFindOpen,
+  selectSearchMatch,
+  selectTool,
+} from '@entities/editor/model/editorSlice';
+import { selectSelectedNode } from '@entities/editor/model/selectionSelectors';
+import { selectionActions } from '@entities/editor/model/selectionSlice';
+import { selectTree } from '@entities/map/model/documentSlice';
 import { useNodeClipboardEvents } from '@features/copy-node/model/useNodeClipboardEvents';
-import { useAppDispatch, useAppStore } from '@shared/lib/store/hooks';
+import type { CaretPosition } from '@features/edit-outline/model/rowThunks';
+import { useAppStore } from '@shared/lib/store/hooks';
+import type { RootState } from '@shared/lib/store/types';
+import type { TextRange } from '@shared/lib/text/findInsertedRange';
 
 import type { RowAction } from '../lib/resolveRowKey';
-import { type CaretPosition, performRowAction } from './performRowAction';
-
-export const LIST_ELEMENT_ID = 'outline-list';
+import { performRowAction } from './performRowAction';
 
 export type RowActionHandler = (
   action: RowAction,
-  caret: CaretPosition,
+  nodeId: string,
+  selection?: TextRange,
 ) => void;
 
+/**
+ * The focus follows the selection, except while rows are selected by tapping or
+ * by Find, and returns when Find closes.
+ */
+function findRowToFocus(
+  previousState: RootState,
+  state: RootState,
+): string | undefined {
+  const nodeId = selectSelectedNode(state)?.id;
+  if (selectIsFindOpen(previousState) && !selectIsFindOpen(state)) {
+    return nodeId ?? selectTree(state)?.root.id;
+  }
+  return selectTool(state).kind === 'lasso' ||
+    nodeId === previousState.selection.primaryElement?.id ||
+    nodeId === selectSearchMatch(state)?.id
+    ? undefined
+    : nodeId;
+}
+
 /** `focusRequest` is set until the row that it names has taken the focus. */
-export function useRowActions(
-  initialFocus: CaretPosition | null,
-  onClose: () => void,
-) {
-  const dispatch = useAppDispatch();
+export function useRowActions(initialFocus: CaretPosition | null) {
   const store = useAppStore();
   const [focusRequest, setFocusRequest] = useState(initialFocus);
+  useNodeClipboardEvents({ isEnabled: true, fieldScopeId: OUTLINE_LIST_ID });
+
+  useEffect(() => {
+    let previousState = store.getState();
+    return store.subscribe(() => {
+      const nodeId = findRowToFocus(previousState, store.getState());
+      previousState = store.getState();
+      if (nodeId) {
+        setFocusRequest({ nodeId });
+      }
+    });
+  }, [store]);
 
   const handleAction: RowActionHandler = useCallback(
-    (action, caret) => {
-      if (action === 'close') {
-        onClose();
-        return;
-      }
-      const nextCaret = dispatch(performRowAction(action, caret));
-      if (nextCaret) {
-        dispatch(
-          selectionActions.setSelection({ kind: 'node', id: nextCaret.nodeId }),
-        );
-        setFocusRequest({ ...nextCaret });
+    (...parameters) => {
+      const caret = store.dispatch(performRowAction(...parameters));
+      if (caret) {
+        store.dispatch(editorActions.resetTool());
+        store.dispatch(selectionActions.setNode(caret.nodeId));
+        setFocusRequest(caret);
       }
     },
-    [dispatch, onClose],
+    [store],
   );
   const clearFocusRequest = useCallback(() => setFocusRequest(null), []);
 
-  const focusSelectedRow = useCallback(() => {
-    const node = selectSelectedNode(store.getState());
-    setFocusRequest(node && { nodeId: node.id });
-  }, [store]);
-  const handlePaste = useCallback(
-    (nodeId: string, text: string) =>
-      void dispatch(pasteText(nodeId, text)).then(focusSelectedRow),
-    [dispatch, focusSelectedRow],
-  );
-  useNodeClipboardEvents({
-    isEnabled: true,
-    fieldScopeId: LIST_ELEMENT_ID,
-    isEditingText: true,
-    onEdit: focusSelectedRow,
-  });
-
-  return { focusRequest, clearFocusRequest, handleAction, handlePaste };
+  return { focusRequest, clearFocusRequest, handleAction };
 }

@@ -1,10 +1,9 @@
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 
 import type { MapTree } from '@abstract/records/tree';
-import { moveNode } from '@entities/map/model/commands/moveCommands';
-import { executeCommand } from '@entities/map/model/executeCommand';
 import { findDropPosition } from '@features/edit-outline/lib/findDropPosition';
 import { findRow } from '@features/edit-outline/lib/findRow';
+import { dropNode } from '@features/move-node/model/moveThunks';
 import { useAppDispatch } from '@shared/lib/store/hooks';
 
 import { INDENT_WIDTH, MIN_ROW_HEIGHT } from '../lib/rowMetrics';
@@ -92,9 +91,7 @@ export function useRowDrag(
         draggedNode?.parent?.id !== parentId ||
         draggedNode.parent.children[index] !== draggedNode;
       if (isMoved) {
-        dispatch(
-          executeCommand(moveNode({ nodeId: drag.nodeId, parentId, index })),
-        );
+        dispatch(dropNode(drag.nodeId, { parentId, index }));
       }
     }
     setDrag(null);

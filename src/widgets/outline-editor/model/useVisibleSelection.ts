@@ -1,10 +1,8 @@
 import { useEffect } from 'react';
 
 import { listAncestorNodes, type TreeNode } from '@abstract/records/tree';
-import {
-  selectionActions,
-  selectSelectedNode,
-} from '@entities/map/model/selectionSlice';
+import { selectSelectedNode } from '@entities/editor/model/selectionSelectors';
+import { selectionActions } from '@entities/editor/model/selectionSlice';
 import { useAppDispatch, useAppSelector } from '@shared/lib/store/hooks';
 
 /**
@@ -19,9 +17,7 @@ export function useVisibleSelection(): TreeNode | null {
 
   useEffect(() => {
     if (collapsedId) {
-      dispatch(
-        selectionActions.setSelection({ kind: 'node', id: collapsedId }),
-      );
+      dispatch(selectionActions.setNode(collapsedId));
     }
   }, [collapsedId, dispatch]);
 

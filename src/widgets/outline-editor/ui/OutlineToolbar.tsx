@@ -2,48 +2,31 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 
+import { useAction } from '@entities/editor/model/actions/useAction';
+import { editorActions } from '@entities/editor/model/editorSlice';
+import { selectSelectedNode } from '@entities/editor/model/selectionSelectors';
+import { selectionActions } from '@entities/editor/model/selectionSlice';
 import { selectTree } from '@entities/map/model/documentSlice';
 import {
-  selectCanRedo,
-  selectCanUndo,
-} from '@entities/map/model/history/historyThunks';
-import { selectSelectedNode } from '@entities/map/model/selectionSlice';
-import {
-  findMovePosition,
-  type MoveDirection,
-} from '@features/edit-outline/lib/findMovePosition';
+  selectCanShiftSelection,
+  shiftSelection,
+} from '@features/move-node/model/shiftSelection';
 import { useIsWideLayout } from '@shared/lib/hooks/useIsWideLayout';
 import { useAppSelector, useAppStore } from '@shared/lib/store/hooks';
-import type { RootState } from '@shared/lib/store/types';
 import { Button } from '@shared/ui/Button';
 import { IconButton } from '@shared/ui/IconButton';
+import { MenuTrigger } from '@shared/ui/MenuTrigger';
 import { Panel } from '@shared/ui/Panel';
 import { XStack } from '@shared/ui/Stacks';
 
-import type { RowAction } from '../lib/resolveRowKey';
 import type { RowActionHandler } from '../model/useRowActions';
 
-const MOVE_DIRECTIONS: MoveDirection[] = ['outdent', 'indent', 'up', 'down'];
-const ICONS = {
-  outdent: 'chevrons-left',
-  indent: 'chevrons-right',
-  up: 'arrow-up',
-  down: 'arrow-down',
-  undo: 'rotate-ccw',
-  redo: 'rotate-cw',
-  close: 'share-2',
-} as const;
-
-function selectDisabledActions(state: RootState): RowAction[] {
-  const node = selectSelectedNode(state);
-  return [
-    ...MOVE_DIRECTIONS.filter(
-      direction => !node || !findMovePosition(node, direction),
-    ),
-    ...(selectCanUndo(state) ? [] : (['undo'] as const)),
-    ...(selectCanRedo(state) ? [] : (['redo'] as const)),
-  ];
-}
+const SHIFT_BUTTONS = [
+  { direction: 'outdent', icon: 'chevrons-left' },
+  { direction: 'indent', icon: 'chevrons-right' },
+  { direction: 'up', icon: 'arrow-up' },
+  { direction: 'down', icon: 'arrow-down' },
+] as const;
 
 type Props = { onAction: RowActionHandler };
 
@@ -53,36 +36,71 @@ export const OutlineToolbar = memo(function OutlineToolbar({
   const { t } = useTranslation('outline');
   const store = useAppStore();
   const isWide = useIsWideLayout();
-  const disabledActions = useAppSelector(selectDisabledActions, shallowEqual);
-
-  const performAction = (action: RowAction) => {
-    const node =
-      selectSelectedNode(store.getState()) ??
-      selectTree(store.getState())?.root;
-    if (node) {
-      onAction(action, { nodeId: node.id });
-    }
+  const enabledShifts = useAppSelector(
+    state =>
+      SHIFT_BUTTONS.map(({ direction }) =>
+        selectCanShiftSelection(state, direction),
+      ),
+    shallowEqual,
+  );
+  const buttonProps = {
+    showsLabel: true,
+    keepsFocus: true,
+    paddingHorizontal: isWide ? 10 : 4,
   };
-  const renderButton = (action: keyof typeof ICONS) => (
+
+  /** Selects the root when no row is selected, and returns the selected row. */
+  const ensureSelectedRow = () => {
+    const root = selectTree(store.getState())?.root;
+    if (root && !selectSelectedNode(store.getState())) {
+      store.dispatch(selectionActions.setNode(root.id));
+    }
+    return selectSelectedNode(store.getState());
+  };
+
+  const shiftButtons = SHIFT_BUTTONS.map(({ direction, icon }, index) => (
     <IconButton
-      key={action}
-      showsLabel
-      keepsFocus
-      icon={ICONS[action]}
-      label={t(action)}
-      isDisabled={disabledActions.includes(action)}
-      paddingHorizontal={isWide ? 10 : 6}
-      onPress={() => performAction(action)}
+      key={direction}
+      {...buttonProps}
+      icon={icon}
+      label={t(direction)}
+      isDisabled={!enabledShifts[index]}
+      onPress={() => store.dispatch(shiftSelection(direction))}
+    />
+  ));
+  const menuButton = (
+    <MenuTrigger
+      label={t('rowMenu')}
+      onOpen={anchor => {
+        ensureSelectedRow();
+        store.dispatch(
+          editorActions.openDialog({
+            kind: 'menu',
+            menuId: 'selection',
+            anchor,
+          }),
+        );
+      }}
+    />
+  );
+  const historyButtons = [useAction('undo'), useAction('redo')].map(props => (
+    <IconButton key={props.icon} {...buttonProps} {...props} />
+  ));
+  const closeButton = (
+    <IconButton
+      {...buttonProps}
+      icon="share-2"
+      label={t('close')}
+      onPress={() => store.dispatch(editorActions.setOutlineOpen(false))}
     />
   );
   const addButton = (
     <Button
       keepsFocus
-      variant="primary"
       icon="plus"
       label={t('add')}
       flexGrow={1}
-      onPress={() => performAction('split')}
+      onPress={() => onAction('split', ensureSelectedRow()?.id ?? '')}
     />
   );
 
@@ -96,20 +114,21 @@ export const OutlineToolbar = memo(function OutlineToolbar({
       paddingHorizontal={12}
     >
       {addButton}
-      {[...MOVE_DIRECTIONS, ...(['undo', 'redo', 'close'] as const)].map(
-        renderButton,
-      )}
+      {shiftButtons}
+      {menuButton}
+      {historyButtons}
+      {closeButton}
     </Panel>
   ) : (
     <Panel gap={4} padding={8}>
       <XStack justifyContent="space-around">
-        {MOVE_DIRECTIONS.map(renderButton)}
+        {shiftButtons}
+        {menuButton}
       </XStack>
       <XStack gap={6}>
-        {renderButton('undo')}
-        {renderButton('redo')}
+        {historyButtons}
         {addButton}
-        {renderButton('close')}
+        {closeButton}
       </XStack>
     </Panel>
   );

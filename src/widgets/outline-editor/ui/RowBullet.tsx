@@ -2,13 +2,14 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { MarkerColor, NodeRecord } from '@abstract/records/types';
+import { toggleNodeCollapse } from '@features/edit-node/model/collapseThunks';
 import { MARKER_COLOR_VALUES } from '@shared/config/mapColors';
+import { useAppDispatch } from '@shared/lib/store/hooks';
 import { Icon } from '@shared/ui/Icon';
 import { Box } from '@shared/ui/Stacks';
 import { Touchable } from '@shared/ui/Touchable';
 
 import { MIN_ROW_HEIGHT } from '../lib/rowMetrics';
-import type { RowActionHandler } from '../model/useRowActions';
 
 const CENTERED = { alignItems: 'center', justifyContent: 'center' } as const;
 const FRAME = { ...CENTERED, width: MIN_ROW_HEIGHT, height: MIN_ROW_HEIGHT };
@@ -17,16 +18,15 @@ type Props = {
   record: NodeRecord;
   markerColor: MarkerColor | null;
   hasChildren: boolean;
-  onAction: RowActionHandler;
 };
 
 export const RowBullet = memo(function RowBullet({
   record: { id, text, collapsed },
   markerColor,
   hasChildren,
-  onAction,
 }: Props) {
   const { t } = useTranslation('outline');
+  const dispatch = useAppDispatch();
   const diameter = hasChildren ? 22 : 10;
   const bullet = (
     <Box
@@ -52,7 +52,7 @@ export const RowBullet = memo(function RowBullet({
       keepsFocus
       aria-label={t(collapsed ? 'expand' : 'collapse', { text })}
       aria-expanded={!collapsed}
-      onPress={() => onAction('toggleCollapsed', { nodeId: id })}
+      onPress={() => dispatch(toggleNodeCollapse(id))}
     >
       {bullet}
     </Touchable>

@@ -1,12 +1,15 @@
+import { shallowEqual } from 'react-redux';
+
 import { selectTool } from '@entities/editor/model/editorSlice';
-import { selectSelection } from '@entities/map/model/selectionSlice';
+import { selectStoredSelection } from '@entities/editor/model/selectionSelectors';
 import { addVector, ORIGIN } from '@entities/scene/lib/geometry/points';
 import type { RootState } from '@shared/lib/store/types';
 
 import { computeAutoPanVelocity } from '../../lib/computeAutoPanVelocity';
-import { type PointerInput, samplePointer } from './samplePointer';
-import { startDragOperation } from './startDragOperation';
-import type { DragOperation, PointerContext } from './types';
+import { selectToolHandler } from '../tools/selectToolHandler';
+import type { DragOperation } from '../tools/types';
+import { samplePointer } from './samplePointer';
+import type { PointerContext, PointerInput } from './types';
 
 /** Bounds the auto-pan distance after a stalled frame. */
 const MAX_FRAME_DURATION_MS = 50;
@@ -17,10 +20,9 @@ type Drag = {
   unsubscribe: () => void;
 };
 
-/** A change of this value, as by Escape or a deletion, cancels a running drag. */
-function selectDragKey(state: RootState): string {
-  const { kind } = selectTool(state);
-  return kind === 'stroke' ? kind : `${kind} ${selectSelection(state)?.id}`;
+/** A change of one of these, as by Escape or a deletion, cancels a running drag. */
+function selectDragDependencies(state: RootState) {
+  return [selectTool(state).kind, selectStoredSelection(state)];
 }
 
 /** Runs the edit operation of a drag, with its preview and auto-pan. */
@@ -35,15 +37,20 @@ export function createDragHandlers(context: PointerContext) {
     }
   };
 
-  const cancelDrag = () => {
-    if (drag) {
-      drag.unsubscribe();
-      drag = null;
-      context.setDraggedElement(null);
+  /** Returns the drag that was running. */
+  const stopDrag = () => {
+    const stoppedDrag = drag;
+    drag = null;
+    if (stoppedDrag) {
+      stoppedDrag.unsubscribe();
+      context.setDraggingSelection(false);
       context.setLiveOverlay({});
       context.setLiveStroke(null);
+      context.setPreviewTree(null);
     }
+    return stoppedDrag;
   };
+  const cancelDrag = () => stopDrag()?.operation.cancelDrag?.();
 
   const scheduleAutoPan = (ownDrag: Drag, startTime: number) =>
     requestAnimationFrame(() => {
@@ -64,13 +71,19 @@ export function createDragHandlers(context: PointerContext) {
     /** Returns `false` when a drag from `input` edits nothing. */
     startDrag(input: PointerInput): boolean {
       const sample = samplePointer(context, input);
-      const operation = sample && startDragOperation(context, sample);
-      const dragKey = selectDragKey(store.getState());
+      const { startDrag } = selectToolHandler(store.getState());
+      const operation = (sample && startDrag?.(context, sample)) ?? null;
+      const dependencies = selectDragDependencies(store.getState());
       drag = operation && {
         operation,
         input,
         unsubscribe: store.subscribe(() => {
-          if (selectDragKey(store.getState()) !== dragKey) {
+          if (
+            !shallowEqual(
+              selectDragDependencies(store.getState()),
+              dependencies,
+            )
+          ) {
             cancelDrag();
           }
         }),
@@ -87,8 +100,9 @@ export function createDragHandlers(context: PointerContext) {
       }
     },
     endDrag() {
+      drag?.unsubscribe();
       runOperation('commitDrag');
-      cancelDrag();
+      stopDrag();
     },
     cancelDrag,
   };

@@ -1,54 +1,11 @@
 import { MAX_STROKE_COORDINATE_COUNT } from '@abstract/records/limits';
-import { editorActions } from '@entities/editor/model/editorSlice';
 import { setMapStyle } from '@entities/map/model/commands/mapCommands';
 import { undoEdit } from '@entities/map/model/history/historyThunks';
 
-import { createEditorHarness } from '../../testing/createEditorHarness';
-import { createViewportController } from '../createViewportController';
-import { KEY_ACTION_THUNKS } from '../keyActionThunks';
-import { createGestureTracker } from './createGestureTracker';
-
-jest.mock('@entities/scene/model/fontStore', () =>
-  jest.requireActual('../../testing/estimatedFontStore'),
-);
-
-const NOTATION = 'R(A(A1 A2 A3) B(B1) C(C1))';
-
-/** The viewport starts as the identity, so screen and map points are equal. */
-async function createCanvas(
-  area = { x: -900, y: -900, width: 1800, height: 1800 },
-) {
-  const editor = await createEditorHarness(NOTATION);
-  jest.useFakeTimers();
-  const controller = createViewportController();
-  controller.setEnvironment({ area, isMotionReduced: false });
-  const setLiveOverlay = jest.fn();
-  const tracker = createGestureTracker({
-    store: editor.store,
-    controller,
-    setLiveOverlay,
-    setLiveStroke: jest.fn(),
-    setDraggedElement: jest.fn(),
-  });
-  const holdPointer = (start, ...points) => {
-    tracker.pressPointer({ id: 0, ...start }, true);
-    points.forEach(point => tracker.movePointer({ id: 0, ...point }));
-  };
-  const releasePointer = () => tracker.releasePointer({ id: 0, x: 0, y: 0 });
-  const performGesture = (...points) => {
-    holdPointer(...points);
-    releasePointer();
-  };
-  return {
-    ...editor,
-    controller,
-    tracker,
-    setLiveOverlay,
-    holdPointer,
-    releasePointer,
-    performGesture,
-  };
-}
+import {
+  createCanvasHarness,
+  NOTATION,
+} from '../../testing/createCanvasHarness';
 
 afterEach(() => jest.useRealTimers());
 
@@ -100,7 +57,7 @@ describe('dragging a node', () => {
   ])(
     '%s in the %s layout',
     async (_name, layout, text, target, expectedNotation) => {
-      const canvas = await createCanvas();
+      const canvas = await createCanvasHarness();
       canvas.runCommand(setMapStyle({ layout }));
 
       canvas.performGesture(canvas.getPoint(text), canvas.getPoint(...target));
@@ -113,8 +70,26 @@ describe('dragging a node', () => {
     },
   );
 
+  it.each([
+    [-8, 600],
+    [-8, 130],
+    [-300, 800],
+  ])(
+    'leaves a root child on its side at %d, %d from the root',
+    async (x, y) => {
+      const canvas = await createCanvasHarness();
+      const target = canvas.getPoint('R', x, y);
+
+      canvas.performGesture(canvas.getPoint('C'), target);
+
+      expect(canvas.getTree().nodesById.get(canvas.getId('C')).side).toBe('R');
+      expect(canvas.getPoint('C').x).toBeCloseTo(target.x, -0.5);
+      expect(canvas.getPoint('C').y).toBeCloseTo(target.y, -0.5);
+    },
+  );
+
   it('displaces it when it is dropped on its own descendant', async () => {
-    const canvas = await createCanvas();
+    const canvas = await createCanvasHarness();
     const target = canvas.getPoint('A2');
 
     canvas.performGesture(canvas.getPoint('A'), target);
@@ -126,7 +101,7 @@ describe('dragging a node', () => {
   });
 
   it('previews the target, and changes nothing when a second pointer lands', async () => {
-    const canvas = await createCanvas();
+    const canvas = await createCanvasHarness();
     const document = canvas.getDocument();
 
     canvas.holdPointer(canvas.getPoint('A1'), canvas.getPoint('C'));
@@ -141,7 +116,7 @@ describe('dragging a node', () => {
   });
 
   it('pans at an edge, with the node staying under the pointer', async () => {
-    const canvas = await createCanvas({
+    const canvas = await createCanvasHarness({
       x: -500,
       y: -500,
       width: 1000,
@@ -163,16 +138,16 @@ describe('dragging a node', () => {
 describe('pressing Escape during a drag', () => {
   it.each([
     { kind: 'select' },
-    { kind: 'stroke' },
+    { kind: 'pen' },
     { kind: 'sticker', stickerId: 'star' },
     { kind: 'relation', fromNodeId: null },
   ])('cancels the operation of the $kind tool', async tool => {
-    const canvas = await createCanvas();
+    const canvas = await createCanvasHarness();
     const document = canvas.getDocument();
     canvas.setTool(tool);
 
     canvas.holdPointer(canvas.getPoint('A1'), canvas.getPoint('C'));
-    canvas.dispatch(KEY_ACTION_THUNKS.dismiss);
+    canvas.pressKey('Escape');
     canvas.releasePointer();
 
     expect(canvas.getDocument()).toBe(document);
@@ -185,7 +160,7 @@ describe('tapping', () => {
     [100, true],
     [600, false],
   ])('twice %d ms apart opens the editor: %s', async (delayMs, isOpen) => {
-    const canvas = await createCanvas();
+    const canvas = await createCanvasHarness();
 
     canvas.performGesture(canvas.getPoint('A'));
     jest.advanceTimersByTime(delayMs);
@@ -198,8 +173,8 @@ describe('tapping', () => {
 
 describe('tools', () => {
   it('continues a long stroke in further records, as one undo step', async () => {
-    const canvas = await createCanvas();
-    canvas.setTool({ kind: 'stroke' });
+    const canvas = await createCanvasHarness();
+    canvas.setTool({ kind: 'highlighter' });
 
     canvas.performGesture(
       ...Array.from({ length: 2500 }, (_value, index) => ({
@@ -219,12 +194,12 @@ describe('tools', () => {
   });
 
   it('erases every stroke between two pointer samples, as one undo step', async () => {
-    const canvas = await createCanvas();
-    canvas.setTool({ kind: 'stroke' });
+    const canvas = await createCanvasHarness();
+    canvas.setTool({ kind: 'highlighter' });
     [400, 500, 600].forEach(y =>
       canvas.performGesture({ x: 0, y }, { x: 100, y }),
     );
-    canvas.dispatch(editorActions.setToolOptions({ strokeMode: 'eraser' }));
+    canvas.setTool({ kind: 'eraser' });
 
     canvas.performGesture(
       { x: 50, y: 350 },
@@ -238,9 +213,9 @@ describe('tools', () => {
   });
 
   it('moves a selected stroke and attaches it to the nearest node', async () => {
-    const canvas = await createCanvas();
+    const canvas = await createCanvasHarness();
     const start = canvas.getPoint('B1', 0, 80);
-    canvas.setTool({ kind: 'stroke' });
+    canvas.setTool({ kind: 'highlighter' });
     canvas.performGesture(start, canvas.getPoint('B1', 10, 80));
     canvas.setTool({ kind: 'select' });
 
@@ -251,7 +226,7 @@ describe('tools', () => {
   });
 
   it('adds a relation for a drag from one node to another', async () => {
-    const canvas = await createCanvas();
+    const canvas = await createCanvasHarness();
     canvas.setTool({ kind: 'relation', fromNodeId: null });
 
     canvas.performGesture(canvas.getPoint('A1'), canvas.getPoint('B1'));

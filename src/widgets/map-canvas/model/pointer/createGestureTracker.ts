@@ -1,123 +1,63 @@
-import { selectTool } from '@entities/editor/model/editorSlice';
-import { getDistance, ORIGIN } from '@entities/scene/lib/geometry/points';
-import type { Point } from '@entities/scene/model/types';
+import {
+  editorActions,
+  selectToolOptions,
+} from '@entities/editor/model/editorSlice';
+import type { Point } from '@entities/scene/lib/geometry/types';
 
-import { getEventTime } from '../../lib/getEventTime';
-import { followPointers } from '../../lib/viewportMath';
-import { createDragHandlers } from './createDragHandlers';
-import { createPressHandlers } from './createPressHandlers';
-import type { PointerInput } from './samplePointer';
-import type { PointerContext } from './types';
+import { createGestureRecognizer } from './createGestureRecognizer';
+import type { PointerContext, PointerPosition } from './types';
 
-// In screen pixels.
-const DRAG_THRESHOLDS = { touch: 9, mouse: 5, stroke: 2 };
-const LONG_PRESS_TIMEOUT_MS = 500;
+/** Gesture Handler numbers its pointers from 0. */
+const STYLUS_POINTER_ID = -1;
 
-type Pointer = Point & { id: number };
-type GesturePhase = 'idle' | 'press' | 'longPress' | 'drag' | 'pan' | 'pinch';
+type StylusPosition = Required<PointerPosition>;
 
 export type GestureTracker = ReturnType<typeof createGestureTracker>;
 
-/** Decides from the tool and the hit element what a pointer sequence does. */
+/**
+ * Recognizes gestures, and gives a stylus exclusive use of the canvas: a touch
+ * that overlaps its contact in time is ignored until that touch ends.
+ */
 export function createGestureTracker(context: PointerContext) {
-  const { store, controller } = context;
-  const dragHandlers = createDragHandlers(context);
-  const pressHandlers = createPressHandlers(context);
-  const pointers = new Map<number, Point>();
-  let phase: GesturePhase = 'idle';
-  let start: PointerInput = { ...ORIGIN, isTouch: false };
-  let startTime = 0;
-  let longPressTimeout: ReturnType<typeof setTimeout> | undefined;
-
-  const isPressed = () => phase === 'press' || phase === 'longPress';
-  const getDragThreshold = () =>
-    selectTool(store.getState()).kind === 'stroke'
-      ? DRAG_THRESHOLDS.stroke
-      : DRAG_THRESHOLDS[start.isTouch ? 'touch' : 'mouse'];
-  const startLongPress = () => {
-    if (
-      phase === 'press' &&
-      start.isTouch &&
-      pressHandlers.selectElement(start)
-    ) {
-      phase = 'longPress';
-    }
-  };
+  const { store } = context;
+  const recognizer = createGestureRecognizer(context);
+  let isStylusDown = false;
 
   return {
-    pressPointer({ id, x, y }: Pointer, isTouch: boolean) {
-      pointers.set(id, { x, y });
-      controller.stopTransition();
-      clearTimeout(longPressTimeout);
-      dragHandlers.cancelDrag();
-      phase = pointers.size > 1 ? 'pinch' : 'press';
-      start = { x, y, isTouch };
-      startTime = getEventTime();
-      longPressTimeout = setTimeout(startLongPress, LONG_PRESS_TIMEOUT_MS);
-    },
-    movePointer({ id, x, y }: Pointer) {
-      const input = { x, y, isTouch: start.isTouch };
-      if (
-        !pointers.has(id) ||
-        (isPressed() && getDistance(start, input) < getDragThreshold())
-      ) {
-        return;
-      }
-      if (isPressed()) {
-        phase = dragHandlers.startDrag(start) ? 'drag' : 'pan';
-      }
-      const previousPoints = [...pointers.values()];
-      pointers.set(id, input);
-      if (phase === 'drag') {
-        dragHandlers.moveDrag(input);
-      } else {
-        controller.setViewport(
-          followPointers(controller.getViewport(), previousPoints, [
-            ...pointers.values(),
-          ]),
-        );
+    ...recognizer,
+    pressPointer(pointer: Point & { id: number }, isTouch: boolean) {
+      if (!isStylusDown) {
+        recognizer.pressPointer(pointer, isTouch);
       }
     },
-    releasePointer({ id }: Pointer) {
-      if (!pointers.delete(id)) {
-        return;
-      }
-      clearTimeout(longPressTimeout);
-      // On a busy thread the timeout can fire before a short tap's release.
-      if (
-        phase === 'longPress' &&
-        getEventTime() - startTime >= LONG_PRESS_TIMEOUT_MS
-      ) {
-        pressHandlers.openContextMenu(start);
-      } else if (isPressed()) {
-        pressHandlers.handleTap(start);
-      } else if (phase === 'drag') {
-        dragHandlers.endDrag();
-      }
-    },
-    /** `velocity` is that of the released pointer, in pixels per second. */
     continuePan(velocity: Point) {
-      if (phase === 'pan' && start.isTouch) {
-        controller.startInertia(velocity);
+      if (!isStylusDown) {
+        recognizer.continuePan(velocity);
+      }
+    },
+    /** Cancels the gesture of the fingers or the mouse. */
+    cancelPointers() {
+      if (!isStylusDown) {
+        recognizer.cancelGesture();
       }
     },
     cancelGesture() {
-      phase = 'idle';
-      pointers.clear();
-      clearTimeout(longPressTimeout);
-      dragHandlers.cancelDrag();
+      isStylusDown = false;
+      recognizer.cancelGesture();
     },
-    hoverPointer(point: Point | null) {
-      if (pointers.size === 0) {
-        pressHandlers.handleHover(point && { ...point, isTouch: false });
+    pressStylus(position: StylusPosition) {
+      recognizer.cancelGesture();
+      isStylusDown = true;
+      if (selectToolOptions(store.getState()).touchMode === 'auto') {
+        store.dispatch(editorActions.setToolOptions({ touchMode: 'pan' }));
       }
+      recognizer.pressPointer({ ...position, id: STYLUS_POINTER_ID }, true);
     },
-    openContextMenu(point: Point) {
-      if (pointers.size === 0 || !start.isTouch) {
-        phase = 'idle';
-        pointers.clear();
-        pressHandlers.openContextMenu({ ...point, isTouch: false });
-      }
+    moveStylus: (position: StylusPosition) =>
+      recognizer.movePointer({ ...position, id: STYLUS_POINTER_ID }),
+    releaseStylus(position: Point) {
+      isStylusDown = false;
+      recognizer.releasePointer({ ...position, id: STYLUS_POINTER_ID });
     },
   };
 }

@@ -1,87 +1,61 @@
-import { DOUBLE_TAP_TIMEOUT_MS } from '@entities/editor/config/timing';
 import { editorActions } from '@entities/editor/model/editorSlice';
-import { selectSelection } from '@entities/map/model/selectionSlice';
 import { getDistance } from '@entities/scene/lib/geometry/points';
-import { editSelection } from '@features/edit-node/model/textEditThunks';
+import {
+  DOUBLE_TAP_DISTANCE,
+  DOUBLE_TAP_TIMEOUT_MS,
+} from '@shared/config/doubleTap';
 
 import { getEventTime } from '../../lib/getEventTime';
-import { MIN_LEGIBLE_ZOOM, zoomAtPoint } from '../../lib/viewportMath';
-import { computeHoverOverlay } from './computeHoverOverlay';
-import { type PointerInput, samplePointer } from './samplePointer';
-import {
-  applySelectionTap,
-  applyToolAt,
-  selectElementAt,
-  selectIsPointerSelecting,
-} from './tapThunks';
-import type { PointerContext } from './types';
+import { selectToolHandler } from '../tools/selectToolHandler';
+import { samplePointer } from './samplePointer';
+import type { PointerContext, PointerInput } from './types';
 
-const DOUBLE_TAP_DISTANCE = 24;
-
-/** Handles pointers that do not drag: taps, long presses and hovering. */
+/** Passes the pointers that do not drag to the tool: taps, long presses and hovering. */
 export function createPressHandlers(context: PointerContext) {
-  const { store, controller, setLiveOverlay } = context;
+  const { store, setLiveOverlay } = context;
+  const getHandler = () => selectToolHandler(store.getState());
   let previousTap: { input: PointerInput; time: number } | null = null;
 
-  const selectElement = (input: PointerInput) => {
+  const handlePress = (input: PointerInput) => {
     const sample = samplePointer(context, input);
-    return (
-      sample !== null &&
-      selectIsPointerSelecting(store.getState()) &&
-      store.dispatch(selectElementAt(sample))
-    );
-  };
-
-  const toggleOverview = (input: PointerInput) => {
-    const viewport = controller.getViewport();
-    if (viewport.zoom < MIN_LEGIBLE_ZOOM) {
-      controller.animateViewport(zoomAtPoint(viewport, input, 1));
-    } else {
-      store.dispatch(editorActions.requestViewport({ kind: 'fit' }));
-    }
+    return Boolean(sample && getHandler().handlePress?.(context, sample));
   };
 
   return {
-    selectElement,
-    /** The first tap of a double tap acts at once, so selecting has no delay. */
+    handlePress,
     handleTap(input: PointerInput) {
       const sample = samplePointer(context, input);
-      if (!sample) {
-        return;
-      }
-      setLiveOverlay({});
-      if (!selectIsPointerSelecting(store.getState())) {
-        previousTap = null;
-        store.dispatch(applyToolAt(sample));
-        return;
-      }
-      const previousSelection = selectSelection(store.getState());
-      store.dispatch(applySelectionTap(sample));
-      const selection = selectSelection(store.getState());
+      const { handleTap, handleDoubleTap } = getHandler();
       const isDoubleTap =
+        handleDoubleTap &&
         previousTap !== null &&
-        selection?.id === previousSelection?.id &&
         getEventTime() - previousTap.time < DOUBLE_TAP_TIMEOUT_MS &&
         getDistance(input, previousTap.input) < DOUBLE_TAP_DISTANCE;
-      previousTap = isDoubleTap ? null : { input, time: getEventTime() };
-      if (isDoubleTap && selection) {
-        store.dispatch(editSelection());
-      } else if (isDoubleTap) {
-        toggleOverview(input);
+      previousTap =
+        handleDoubleTap && !isDoubleTap
+          ? { input, time: getEventTime() }
+          : null;
+      setLiveOverlay({});
+      if (sample) {
+        (isDoubleTap ? handleDoubleTap : handleTap)(context, sample);
       }
     },
     openContextMenu(input: PointerInput) {
-      if (selectElement(input)) {
-        const anchor = { x: input.x, y: input.y };
+      if (handlePress(input)) {
         store.dispatch(
-          editorActions.openDialog({ kind: 'contextMenu', anchor }),
+          editorActions.openDialog({
+            kind: 'menu',
+            menuId: 'selection',
+            anchor: { x: input.x, y: input.y },
+          }),
         );
       }
     },
     handleHover(input: PointerInput | null) {
       const sample = input && samplePointer(context, input);
       setLiveOverlay(
-        sample ? computeHoverOverlay(store.getState(), sample) : {},
+        (sample && getHandler().getHoverOverlay?.(store.getState(), sample)) ??
+          {},
       );
     },
   };

@@ -1,26 +1,23 @@
-import type { Point } from '@entities/scene/model/types';
-
 import { convertToMapPoint } from '../../lib/viewportMath';
-import { selectScene } from '../selectScene';
-import type { PointerContext, PointerSample } from './types';
+import { readScene } from '../readScene';
+import type { PointerContext, PointerInput, PointerSample } from './types';
 
 // In screen pixels.
 const TOUCH_TOLERANCE = 14;
 const MOUSE_TOLERANCE = 5;
 
-/** A pointer position in screen space. */
-export type PointerInput = Point & { isTouch: boolean };
-
 export function samplePointer(
   { store, controller }: PointerContext,
   input: PointerInput,
 ): PointerSample | null {
-  const scene = selectScene(store.getState());
+  const scene = store.dispatch(readScene());
   const viewport = controller.getViewport();
   return (
     scene && {
+      input,
       scene,
       point: convertToMapPoint(viewport, input),
+      zoom: viewport.zoom,
       tolerance:
         (input.isTouch ? TOUCH_TOLERANCE : MOUSE_TOLERANCE) / viewport.zoom,
     }

@@ -1,10 +1,10 @@
-import type { ElementReference } from '@abstract/records/tree';
+import type { MapTree } from '@abstract/records/tree';
+import type { Point } from '@entities/scene/lib/geometry/types';
+import type { Scene } from '@entities/scene/lib/layout/types';
 import type {
   LiveOverlay,
   LiveStroke,
-  Point,
-  Scene,
-} from '@entities/scene/model/types';
+} from '@entities/scene/lib/shapes/overlayTypes';
 import type { AppStore } from '@shared/lib/store/types';
 
 import type { ViewportController } from '../createViewportController';
@@ -14,21 +14,27 @@ export type PointerContext = {
   controller: ViewportController;
   setLiveOverlay: (overlay: LiveOverlay) => void;
   setLiveStroke: (stroke: LiveStroke | null) => void;
-  setDraggedElement: (element: ElementReference | null) => void;
+  /** Draws `tree` in place of the stored map. */
+  setPreviewTree: (tree: MapTree | null) => void;
+  setDraggingSelection: (isDragging: boolean) => void;
 };
+
+/** The keys held when the pointer went down. Mod is Ctrl or Command. */
+export type ModifierKeys = { hasShift?: boolean; hasMod?: boolean };
+
+/** A position in screen space. Only a stylus has `pressure`, from 0 to 1. */
+export type PointerPosition = Point & { pressure?: number };
+
+/** `isTouch` is true for a finger and for a stylus. */
+export type PointerInput = PointerPosition &
+  ModifierKeys & { isTouch: boolean };
 
 /** A pointer position in map space, with the scene at that moment. */
 export type PointerSample = {
+  input: PointerInput;
   scene: Scene;
   point: Point;
   /** The hit radius of the pointer, in map pixels. */
   tolerance: number;
-};
-
-/** A one-pointer drag. A cancelled one never reaches `commitDrag`. */
-export type DragOperation = {
-  /** Pans the map while the pointer is near an edge. */
-  hasAutoPan: boolean;
-  updateDrag: (sample: PointerSample) => void;
-  commitDrag: (sample: PointerSample) => void;
+  zoom: number;
 };

@@ -1,0 +1,1 @@
+export const OUTLINE_LIST_ID = 'outline-list';

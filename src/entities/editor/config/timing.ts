@@ -1,1 +1,0 @@
-export const DOUBLE_TAP_TIMEOUT_MS = 450;

@@ -1,0 +1,4 @@
+export const CHECKED_STYLE = {
+  backgroundColor: '$accentSurface',
+  hoverStyle: { backgroundColor: '$accentSurface' },
+} as const;
