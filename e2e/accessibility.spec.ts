@@ -170,10 +170,16 @@ test('the editor and its sheets pass axe in both themes', async ({ page }) => {
   await getButton(page, 'Delete').click();
   await auditAndCloseDialog(page, 'Delete');
   for (const name of ['Style', 'Export', 'More']) {
-    await getButton(page, name).click();
+    await getButton(page, name).first().click();
     await auditAndCloseDialog(page, name);
   }
-  for (const name of ['Fold to level…', 'Keyboard shortcuts']) {
+  await getButton(page, 'More').last().click();
+  await auditAndCloseDialog(page, 'Selection');
+  for (const name of [
+    'Fold to level…',
+    'Command search',
+    'Keyboard shortcuts',
+  ]) {
     await chooseMenuItem(page, name);
     await auditAndCloseDialog(page, name.replace('…', ''));
   }

@@ -1,6 +1,6 @@
 import { createNode } from '@shared/lib/outline/testing/outlineHelpers';
 
-import { getNode, selectNode } from './support/canvas';
+import { chooseSelectionItem, getNode, selectNode } from './support/canvas';
 import { seedMaps } from './support/seed';
 import { expect, test } from './support/test';
 
@@ -70,10 +70,10 @@ test('the node menu copies and pastes a branch with its sticker @phone', async (
   await page.goto(`/?screen=map&mapId=${mapId}`);
 
   await selectNode(page, 'Rice');
-  await page.getByRole('button', { name: 'Copy', exact: true }).tap();
+  await chooseSelectionItem(page, 'Copy');
   await expect(page.getByText('Branch copied').first()).toBeVisible();
   await selectNode(page, 'Trip');
-  await page.getByRole('button', { name: 'Paste', exact: true }).tap();
+  await chooseSelectionItem(page, 'Paste');
 
   await expect(page.getByRole('button', { name: 'Sticker: Star' })).toHaveCount(
     2,

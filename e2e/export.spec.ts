@@ -122,7 +122,7 @@ test('a transparent background needs Plus, and 4× gives four times the size', a
   await expect(getPaywall(page)).toBeVisible();
 
   await buyOnPaywall(page, 'Lifetime');
-  await transparencySwitch.click();
+  await expect(transparencySwitch).toBeChecked();
   await sheet.getByRole('radio', { name: '4×' }).click();
   const image = await rasterizeImage(page, await exportMap(page, 'PNG'));
 

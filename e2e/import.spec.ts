@@ -2,10 +2,11 @@ import {
   describeContent,
   readFixture,
 } from '@features/import-map/testing/documentContent';
+import { XMIND_JSON } from '@features/import-map/testing/xmindContents';
 import { createZip } from '@shared/lib/outline/testing/outlineHelpers';
-import { XMIND_JSON } from '@shared/lib/outline/testing/xmindContents';
 
-import { getNode } from './support/canvas';
+import { expectOutline, getNode, selectNode } from './support/canvas';
+import { openSeededMap } from './support/openSeededMap';
 import { readStoredMaps, seedMaps } from './support/seed';
 import { expect, test } from './support/test';
 import { downloadFile, exportMap, importFiles } from './support/transfer';
@@ -68,7 +69,46 @@ test('Import restores the file of "Back up all maps"', async ({ page }) => {
   await expect(
     page.getByRole('dialog', { name: '2 maps imported' }),
   ).toBeVisible();
+  await page.getByRole('button', { name: 'OK' }).click();
+  await importFiles(page, [file]);
+  await expect(
+    page.getByRole('dialog', { name: 'Nothing to restore' }),
+  ).toContainText('2 maps are already here');
   expect(await readStoredContent(page)).toEqual(expectedContent);
+});
+
+test('a file dropped on a map can be cancelled, or goes under the selection', async ({
+  page,
+}) => {
+  await openSeededMap(page, 'Year(July)');
+  await selectNode(page, 'July');
+  const dataTransfer = await page.evaluateHandle(() => {
+    const transfer = new DataTransfer();
+    transfer.items.add(new File(['mindmap\n  ((Camp))\n    Tent'], 'Camp.mmd'));
+    return transfer;
+  });
+  // The first read of a file stays pending until the test resumes it.
+  const pendingRead = await page.evaluateHandle(() => {
+    const { arrayBuffer } = Blob.prototype;
+    const { promise, resolve } = Promise.withResolvers();
+    Blob.prototype.arrayBuffer = function () {
+      return promise.then(() => arrayBuffer.call(this));
+    };
+    return { resume: resolve };
+  });
+
+  await page.dispatchEvent('body', 'drop', { dataTransfer });
+  const dialog = page.getByRole('dialog', { name: 'Importing…' });
+  await dialog.getByRole('button', { name: 'Cancel' }).click();
+  await expect(dialog).toBeHidden();
+  await pendingRead.evaluate(read => read.resume(null));
+
+  await page.dispatchEvent('body', 'dragenter', { dataTransfer });
+  await expect(page.getByText('Drop to add to this map')).toBeVisible();
+  await page.dispatchEvent('body', 'drop', { dataTransfer });
+  await expectOutline(page, ['Year', '  July', '    Camp', '      Tent']);
+  await page.keyboard.press('ControlOrMeta+z');
+  await expectOutline(page, ['Year', '  July']);
 });
 
 test('dropped files give a summary of maps, omissions and failures', async ({

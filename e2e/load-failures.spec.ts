@@ -64,3 +64,17 @@ test('a PNG export whose worker fails to download says so, and can be repeated',
   await context.unrouteAll();
   expect((await exportMap(page, 'PNG')).name).toBe('Trip.png');
 });
+
+test.describe('on a Japanese device', () => {
+  test.use({ locale: 'ja-JP' });
+
+  test('the app starts in English and says so when Japanese fails to download', async ({
+    page,
+  }) => {
+    await page.route('**/japaneseResources*.js', route => route.abort());
+    await page.goto('/');
+
+    await expect(page.getByText('could not be downloaded')).toBeVisible();
+    await expect(getButton(page, 'New map')).toBeVisible();
+  });
+});

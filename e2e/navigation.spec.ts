@@ -1,5 +1,6 @@
 import { expectOutline, getNode, submitText } from './support/canvas';
 import { createOutline, getButton, getHeading } from './support/library';
+import { openSeededMap } from './support/openSeededMap';
 import { accessStorage, readStoredMaps, seedMaps } from './support/seed';
 import { expect, test } from './support/test';
 
@@ -52,8 +53,40 @@ test('the Back of the browser keeps the state of the screens beneath', async ({
   await page.goBack();
   await expect(page.getByRole('radio', { name: 'Grid' })).toBeChecked();
   await page.goBack();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(getNode(page, 'Trip')).toBeVisible();
+  await page.goBack();
 
   await expect(searchField).toHaveValue('trip');
+});
+
+test('Back closes a sheet, then the text view, and adds no step after they are closed', async ({
+  page,
+}) => {
+  const rootRow = page.getByRole('textbox', { name: 'Central topic' });
+  await openSeededMap(page, 'Trip(Food)');
+  await getButton(page, 'Text view').click();
+  await getButton(page, 'Export').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(rootRow).toBeVisible();
+  await page.goBack();
+  await expect(getNode(page, 'Food')).toBeVisible();
+
+  await getButton(page, 'Back').click();
+  for (const leaveMap of [
+    () => page.goBack(),
+    () => getButton(page, 'Back').click(),
+  ]) {
+    await getButton(page, 'Trip').click();
+    await getButton(page, 'Style').click();
+    await getButton(page, 'Close').click();
+    await leaveMap();
+    await expect(getButton(page, 'New map')).toBeVisible();
+    await expect(page).toHaveURL('/?screen=maps');
+  }
 });
 
 test('a later launch returns to the map that was open', async ({ page }) => {

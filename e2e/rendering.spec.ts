@@ -50,7 +50,8 @@ test('the canvas and the editor draw the same glyphs in every script', async ({
   await page.goto(`/?screen=map&mapId=${mapId}`);
   await waitForCanvas(page);
 
-  for (const text of texts) {
+  // A major label is bold, coloured and spaced.
+  for (const text of ['Scripts', ...texts]) {
     await selectNode(page, text);
     // Fallback fonts load on demand, so the comparison repeats until they have.
     await expect(async () => {

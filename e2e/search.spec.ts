@@ -43,6 +43,14 @@ test('a search result opens its map and reveals the match @responsive', async ({
   await expect(page.getByText('3 of 3')).toBeVisible();
   await getButton(page, 'Next match').click();
   await expect(page.getByText('1 of 3')).toBeVisible();
+
+  await getButton(page, 'Text view').click();
+  for (const text of ['Cafe opens at 8', 'to the cafe']) {
+    await getButton(page, 'Next match').click();
+    await expect(page.getByRole('listitem').getByRole('note')).toContainText(
+      text,
+    );
+  }
 });
 
 test('the find bar works by keyboard, and search sees a later edit', async ({

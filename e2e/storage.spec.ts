@@ -89,13 +89,40 @@ test('a rejected write shows a warning with Export until it is stored', async ({
     'Visa',
   );
 
+  const dialogEvent = page.waitForEvent('dialog');
+  await page.close({ runBeforeUnload: true });
+  const dialog = await dialogEvent;
+  expect(dialog.type()).toBe('beforeunload');
+  await dialog.dismiss();
+
   await restoreWrites.evaluate(restore => restore());
   await expect(warning).toBeHidden();
   const [{ nodes }] = await readStoredMaps(page);
   expect([...nodes.values()].map(node => node.text)).toEqual(['Trip', 'Visa']);
 });
 
-test('a damaged map is kept, and the other maps still open', async ({
+test('a map with a damaged segment opens with a notice @responsive', async ({
+  page,
+}) => {
+  await openSeededMap(page, 'Trip');
+  await addNode(page, 'Trip', 'Visa');
+  await addNode(page, 'Trip', 'Hotel');
+  await waitUntilSaved(page);
+  const [key, value] = (await accessStorage(page)).find(([storedKey]) =>
+    storedKey.startsWith('map/'),
+  );
+  const damagedEntry = [key, value.replace('"Trip"', '"Trip')];
+  await accessStorage(page, [damagedEntry]);
+  await page.reload();
+
+  await expectOutline(page, ['Trip', '  Visa', '  Hotel']);
+  const notice = page.getByRole('status').filter({ hasText: 'was damaged' });
+  await getButton(notice, 'Dismiss').click();
+  await expect(notice).toBeHidden();
+  expect(await accessStorage(page)).toContainEqual(damagedEntry);
+});
+
+test('an unrecoverable map is kept, and the other maps still open', async ({
   page,
 }) => {
   const [damagedId] = await seedMaps(page, [

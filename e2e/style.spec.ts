@@ -1,6 +1,9 @@
 import {
   countPixels,
+  getElementBox,
+  getNode,
   getNodeCenter,
+  isInkPixel,
   waitForCanvas,
   waitUntilSaved,
 } from './support/canvas';
@@ -62,6 +65,23 @@ test('the Style sheet previews and stores layout, wobble and typeface @responsiv
     .toMatchObject({ font: 'caveat', wobble: 50 });
 });
 
+test('a new map has the ink root of Felt tip, until Fine pen is chosen', async ({
+  page,
+}) => {
+  const getRootInkRatio = async () => {
+    const box = await getElementBox(page, getNode(page, 'Trip'));
+    return (await countPixels(page, box, isInkPixel)) / box.width / box.height;
+  };
+  await expect(getOption(page, 'Felt tip')).toBeChecked();
+  await expect.poll(getRootInkRatio).toBeGreaterThan(0.5);
+
+  await getOption(page, 'Fine pen').click();
+
+  await expect.poll(getRootInkRatio).toBeLessThan(0.2);
+  await waitUntilSaved(page);
+  expect((await readStoredMaps(page))[0].map).not.toHaveProperty('branchStyle');
+});
+
 test('paper opens the paywall, and is usable after a purchase', async ({
   page,
 }) => {
@@ -77,6 +97,13 @@ test('paper opens the paywall, and is usable after a purchase', async ({
   await expect
     .poll(() => countPixels(page, clip, isKraftPixel))
     .toBe(clip.width * clip.height);
+
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Text view').click();
+  await expect(getButton(page, 'Map view')).toBeVisible();
+  expect(
+    await countPixels(page, { ...clip, x: 600, y: 400 }, isKraftPixel),
+  ).toBe(clip.width * clip.height);
 });
 
 test('a swipe down on its title closes a sheet @phone', async ({ page }) => {

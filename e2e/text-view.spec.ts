@@ -6,7 +6,7 @@ import {
   waitUntilSaved,
 } from './support/canvas';
 import { openSeededMap } from './support/openSeededMap';
-import { dragPointer, offsetPoint } from './support/pointer';
+import { dragPointer, offsetPoint, tapControl } from './support/pointer';
 import { expect, test } from './support/test';
 
 const getList = page => page.getByRole('list', { name: 'Outline' });
@@ -164,6 +164,13 @@ test('restructures rows with the toolbar and the drag handle @responsive', async
   await expectRows(page, ['Root', '  D', '    A', '      C', '      B', '  E']);
   await tapButton(page, 'Undo');
   await expectRows(page, expectedRows);
+
+  await getRow(page, 'D').getByRole('textbox').click();
+  await tapButton(page, 'Row actions');
+  await tapControl(page, 'menuitem', 'Select');
+  await tapControl(page, 'checkbox', 'E');
+  await tapButton(page, 'Indent');
+  await expectRows(page, ['Root', '  A', '    C', '    B', '    D', '    E']);
 });
 
 test('renders a window of a long outline and scrolls it during a drag', async ({

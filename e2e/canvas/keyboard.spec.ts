@@ -92,7 +92,8 @@ test('adds, moves and deletes decorations and arrows with the keyboard alone', a
 
   await activateTool('Sticker');
   await activateByKeyboard(page, 'Tab', 'radio', 'Star');
-  await pressKeys(page, 'Enter');
+  // The sticker starts inside the label.
+  await pressKeys(page, `Enter${' ArrowUp'.repeat(6)}`);
   const { x } = await getElementCenter(page, sticker);
   await pressKeys(page, 'ArrowRight ArrowRight');
   expect((await getElementCenter(page, sticker)).x).toBeCloseTo(x + 24, 0);

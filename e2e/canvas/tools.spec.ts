@@ -1,6 +1,7 @@
 import {
   addNote,
   addSticker,
+  chooseSelectionItem,
   countPixels,
   getElementCenter,
   getNodeCenter,
@@ -86,7 +87,7 @@ test('links nodes, re-attaches a sticker, and deletes them with their node @resp
   ).toBeAttached();
 
   await selectNode(page, 'A');
-  await tapButton(page, 'Delete');
+  await chooseSelectionItem(page, 'Delete');
   const dialog = page.getByRole('dialog', { name: 'Delete “A”?' });
   await expect(dialog).toContainText('1 note, 1 sticker, 1 arrow');
   await dialog.getByRole('button', { name: 'Delete' }).click();

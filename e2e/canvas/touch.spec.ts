@@ -1,5 +1,4 @@
 import {
-  chooseMenuItem,
   expectOutline,
   getElementBox,
   getNode,
@@ -39,7 +38,7 @@ test('builds and restructures a three-level map by touch alone @phone', async ({
   await tapButton(page, 'Done');
   await expectOutline(page, ['R', '  A', '    a', '    b', '  B', '  C']);
   const { height } = await getElementBox(page, getNode(page, 'A'));
-  await chooseMenuItem(page, 'Fit');
+  await tapButton(page, 'Fit');
   await expect
     .poll(async () => (await getElementBox(page, getNode(page, 'A'))).height)
     .toBeLessThan(height);

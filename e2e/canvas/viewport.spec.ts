@@ -6,6 +6,7 @@ import {
   getNode,
   getNodeCenter,
   isInkPixel,
+  pressKeys,
   revealNode,
   tapButton,
 } from '../support/canvas';
@@ -65,6 +66,8 @@ test('keeps a folded node with 200 children in place, and folds to a level', asy
 }) => {
   const children = Array.from({ length: 200 }, (_value, index) => `n${index}`);
   await openSeededMap(page, `Plan(Big(${children.join(' ')}) B(b(deep)) C)`);
+  await page.getByText(/^\d+%$/).click();
+  await expect(page.getByText('100%')).toBeVisible();
   const center = await revealNode(page, 'Big');
 
   await page.mouse.click(center.x, center.y, { button: 'right' });
@@ -80,7 +83,11 @@ test('keeps a folded node with 200 children in place, and folds to a level', asy
   await expectNodeAt(page, 'Big', center);
 
   const box = await getElementBox(page, getNode(page, 'Big'));
-  await page.mouse.click(box.x + box.width + 16, box.y + box.height - 3);
+  // The badge's position is in proportion to the box, at any zoom.
+  await page.mouse.click(
+    box.x + box.width + 0.29 * box.height,
+    box.y + 0.85 * box.height,
+  );
   await expect(getNode(page, 'Big')).toHaveAttribute('aria-expanded', 'true');
   await expectNodeAt(page, 'Big', center);
   expect(await page.getByRole('treeitem').count()).toBeLessThan(40);
@@ -90,4 +97,26 @@ test('keeps a folded node with 200 children in place, and folds to a level', asy
   await expectOutline(page, ['Plan', '  Big', '  B', '  C']);
   await chooseMenuItem(page, 'Unfold all');
   await expect(getNode(page, 'Big')).toHaveAttribute('aria-expanded', 'true');
+});
+
+test('stores the viewport that leaving the text view reveals', async ({
+  page,
+}) => {
+  const children = Array.from({ length: 60 }, (_value, index) => `n${index}`);
+  await openSeededMap(page, `Plan(A(${children.join(' ')}))`);
+  await expect(getNode(page, 'n0')).not.toBeInViewport();
+
+  await tapButton(page, 'Text view');
+  await expect(
+    page.getByRole('textbox', { name: 'Central topic' }),
+  ).toBeFocused();
+  await pressKeys(page, 'ArrowDown ArrowDown Escape');
+  await expect
+    .poll(async () =>
+      new Map(await accessStorage(page)).get('persist:settings'),
+    )
+    .toContain('zoom');
+  await page.reload();
+
+  await expect(getNode(page, 'n0')).toBeInViewport();
 });

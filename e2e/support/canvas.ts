@@ -1,4 +1,4 @@
-import { dragPointer, tapControl, tapPoint } from './pointer';
+import { dragPointer, tapControl, tapLocator, tapPoint } from './pointer';
 import { expect } from './test';
 
 export function getNode(page, text) {
@@ -23,10 +23,38 @@ export async function pressKeys(page, keys) {
   }
 }
 
-export async function chooseMenuItem(page, name) {
-  await tapButton(page, 'More');
-  await tapControl(page, 'menuitem', name);
+/** The bar of the selection's actions; on a touch screen, the menu beside it. */
+export function getSelectionBar(page) {
+  return page.getByRole('group', { name: 'Selection' });
+}
+
+async function chooseItemOf(page, moreButton, name) {
+  const itemOptions = { name, exact: true };
+  await tapLocator(page, moreButton);
+  await tapLocator(
+    page,
+    page
+      .getByRole('menuitem', itemOptions)
+      .or(page.getByRole('menuitemcheckbox', itemOptions)),
+  );
   await expect(page.getByRole('menu')).toBeHidden();
+}
+
+/** Chooses from the top bar's menu. */
+export function chooseMenuItem(page, name) {
+  return chooseItemOf(
+    page,
+    page.getByRole('button', { name: 'More', exact: true }).first(),
+    name,
+  );
+}
+
+export function chooseSelectionItem(page, name) {
+  return chooseItemOf(
+    page,
+    getSelectionBar(page).getByRole('button', { name: 'More' }),
+    name,
+  );
 }
 
 export async function waitUntilSaved(page) {
@@ -81,15 +109,22 @@ export async function panNodeTo(page, text, target) {
   return getNodeCenter(page, text);
 }
 
-/** Returns the node's centre, after panning if it is off screen or under a bar. */
+/**
+ * Returns the node's centre. Closes the menu beside the selection if it covers
+ * the node, and pans if the node is off screen or under a bar.
+ */
 export async function revealNode(page, text) {
   const center = await getNodeCenter(page, text);
   const { width, height } = page.viewportSize();
-  const isReachable = await page.evaluate(
-    ({ x, y }) => !!document.elementFromPoint(x, y)?.closest('[role="tree"]'),
-    center,
-  );
-  return isReachable
+  const isUnder = selector =>
+    page.evaluate(
+      ([{ x, y }, query]) => !!document.elementFromPoint(x, y)?.closest(query),
+      [center, selector],
+    );
+  if (await isUnder('[data-testid="selection-callout"]')) {
+    await page.keyboard.press('Escape');
+  }
+  return (await isUnder('[role="tree"]'))
     ? center
     : panNodeTo(page, text, { x: width / 2, y: height * 0.4 });
 }

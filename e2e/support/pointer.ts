@@ -48,9 +48,12 @@ export async function doubleTapPoint(page, point) {
   ]);
 }
 
-export async function tapControl(page, role, name) {
-  const control = page.getByRole(role, { name, exact: true });
-  await ((await hasTouchScreen(page)) ? control.tap() : control.click());
+export async function tapLocator(page, locator) {
+  await ((await hasTouchScreen(page)) ? locator.tap() : locator.click());
+}
+
+export function tapControl(page, role, name) {
+  return tapLocator(page, page.getByRole(role, { name, exact: true }));
 }
 
 /** Drags with a finger or the mouse, and awaits `beforeRelease` at `to`. */

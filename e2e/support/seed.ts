@@ -56,7 +56,7 @@ export function accessStorage(
   );
 }
 
-async function openRepository(entries: StorageEntries) {
+export async function openRepository(entries: StorageEntries) {
   const storage = createMemoryStorage(new Map(entries));
   const { mapRepository } = await createMapDependencies({
     storage,

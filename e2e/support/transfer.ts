@@ -41,13 +41,8 @@ export async function openExportSheet(page: Page) {
 }
 
 /** Exports the open map. The sheet stays open. */
-export async function exportMap(
-  page: Page,
-  format: 'PNG' | 'SVG' | 'Markdown' | 'JSON',
-) {
+export async function exportMap(page: Page, format: string) {
   const sheet = await openExportSheet(page);
-  await sheet
-    .getByRole('radio', { name: format.replace('Markdown', 'MD') })
-    .click();
+  await sheet.getByRole('radio', { name: format }).click();
   return downloadFile(sheet.getByRole('button', { name: `Export ${format}` }));
 }

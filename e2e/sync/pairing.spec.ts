@@ -13,6 +13,7 @@ import {
   pressButton,
   renameMap,
   test,
+  waitForUnlinkToast,
 } from '../support/sync';
 import { expect } from '../support/test';
 
@@ -30,7 +31,10 @@ test('merges, unlinks, refuses wrong codes, and pairs again with Replace', async
   await test.step('an unlinked device is told, and keeps its maps', async () => {
     await openSettingsScreen(laptop, 'Sync');
     await pressButton(laptop, 'Unlink Chrome (Android)');
-    await answerDialog(laptop, 'Unlink Chrome (Android)?', 'Unlink');
+    await Promise.all([
+      waitForUnlinkToast(phone),
+      answerDialog(laptop, 'Unlink Chrome (Android)?', 'Unlink'),
+    ]);
     await openSettingsScreen(phone, 'Sync');
     await expect(phone.getByText('This device was unlinked')).toBeVisible();
     await renameMap(phone, 'Garden', 'Private garden');

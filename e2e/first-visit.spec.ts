@@ -1,0 +1,40 @@
+import {
+  expectOutline,
+  getTextEditor,
+  pressKeys,
+  tapButton,
+  waitForCanvas,
+} from './support/canvas';
+import { expect, test } from './support/test';
+
+test('topics show and can be edited until CanvasKit arrives, and the caret stays @responsive', async ({
+  page,
+}) => {
+  let releaseDownload;
+  const downloadGate = new Promise(resolve => (releaseDownload = resolve));
+  await page.route(/\.wasm$/, async route => {
+    await downloadGate;
+    await route.continue();
+  });
+  const plainMap = page.getByTestId('plain-map');
+  const progressBar = page.getByRole('progressbar', { name: 'hand-drawn' });
+  await page.goto('/');
+  await tapButton(page, 'New map');
+  await pressKeys(page, 'T r i p Tab V s a Enter Enter F o o d Enter');
+
+  await expect(plainMap).toHaveText('TripVsaFood');
+  await expect(progressBar).toBeVisible();
+
+  // The gesture surface covers the label.
+  await page.getByRole('tree').waitFor({ state: 'attached' });
+  await plainMap.getByText('Vsa').dblclick({ force: true });
+  await expect(getTextEditor(page)).toHaveValue('Vsa');
+  await pressKeys(page, 'Home ArrowRight');
+  releaseDownload();
+  await waitForCanvas(page);
+  await pressKeys(page, 'i Enter');
+
+  await expect(plainMap).not.toBeAttached();
+  await expect(progressBar).not.toBeAttached();
+  await expectOutline(page, ['Trip', '  Visa', '  Food']);
+});

@@ -1,0 +1,2 @@
+/** The double of a native method whose effect no test observes. */
+export function ignoreCall() {}
