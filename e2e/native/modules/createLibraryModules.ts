@@ -42,7 +42,8 @@ export function createLibraryModules(device) {
       flushOperations: ignoreCall,
       getModuleId: () => 1,
       installUIRuntimeBindings: () => true,
-      setGestureHandlerConfig: ignoreCall,
+      setGestureHandlerConfig: (handlerTag, config) =>
+        void device.gestureConfigs.set(handlerTag, config),
       updateGestureHandlerConfig: ignoreCall,
     },
     RNGetRandomValues: {

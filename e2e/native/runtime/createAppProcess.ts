@@ -27,9 +27,15 @@ export function createAppProcess(device, canvasKit) {
   const reportError = message => device.errors.push(message);
   const global = createHermesGlobal();
   const eventLoop = createEventLoop(reportError);
+  const uiEventLoop = createEventLoop(reportError);
   const viewTree = createViewTree(device, global, eventLoop);
   const skia = createSkiaBindings(canvasKit);
-  const worklets = installWorklets(global, eventLoop, viewTree);
+  const worklets = installWorklets(
+    global,
+    { eventLoop, uiEventLoop },
+    viewTree,
+    reportError,
+  );
   const callableModules = {};
   const termination = new AbortController();
 
@@ -72,10 +78,14 @@ export function createAppProcess(device, canvasKit) {
     viewTree,
     emitWorkletEvent: worklets.emitWorkletEvent,
     captureView: skia.captureView,
+    readViewTransform: skia.readViewTransform,
+    blockJavaScriptThread: eventLoop.blockThread,
+    touchSequence: { touchesById: new Map(), state: 0 },
     scheduleTask: eventLoop.scheduleTask,
     terminationSignal: termination.signal,
     terminateProcess() {
       eventLoop.stopLoop();
+      uiEventLoop.stopLoop();
       termination.abort();
     },
     runBundle() {

@@ -1,18 +1,21 @@
 const FRAME_INTERVAL_MS = 16;
 
-/** The timers of one app process. After `stopLoop`, no callback runs. */
+/** The tasks and timers of one thread. After `stopLoop`, no callback runs. */
 export function createEventLoop(reportError) {
   const timers = new Map();
   let nextTimerId = 1;
   let isRunning = true;
+  let heldTasks = null;
 
-  const runTask = (callback, ...args) => {
+  const invokeTask = (callback, ...args) => {
     try {
       return isRunning && callback(...args);
     } catch (error) {
       reportError(error.stack ?? String(error));
     }
   };
+  const runTask = (...task) =>
+    heldTasks ? heldTasks.push(task) : invokeTask(...task);
   const clearTimer = timerId => {
     clearTimeout(timers.get(timerId));
     timers.delete(timerId);
@@ -20,9 +23,11 @@ export function createEventLoop(reportError) {
   const wrapTimer =
     startTimer =>
     (callback, delay, ...args) => {
-      const timer = startTimer(runTask, delay, callback, ...args);
-      timers.set(nextTimerId, timer.unref());
-      return nextTimerId++;
+      const timerId = nextTimerId++;
+      // A timer can be cleared while its task is held.
+      const runCallback = () => timers.has(timerId) && callback(...args);
+      timers.set(timerId, startTimer(runTask, delay, runCallback).unref());
+      return timerId;
     };
   const scheduleTask = callback => setImmediate(runTask, callback);
 
@@ -64,6 +69,18 @@ export function createEventLoop(reportError) {
         unstable_requestPaint: () => {},
         unstable_now: () => performance.now(),
       },
+    },
+    /** Queues every task, as a long one does, until the returned function is called. */
+    blockThread() {
+      heldTasks = [];
+      return async () => {
+        // Microtasks run after each task, and the tasks that arrive meanwhile wait.
+        for (const task of heldTasks) {
+          invokeTask(...task);
+          await new Promise(resolve => process.nextTick(resolve));
+        }
+        heldTasks = null;
+      };
     },
     stopLoop() {
       isRunning = false;

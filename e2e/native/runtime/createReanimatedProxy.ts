@@ -6,10 +6,13 @@ export function createReanimatedProxy(runOnUi) {
   let nextHandlerId = 1;
 
   return {
-    /** Sends a view's event to the worklets that handle `eventName`. */
-    emitWorkletEvent(eventName, payload) {
+    /** Sends an event to the worklets that handle `eventName`, on `viewTag` if it is given. */
+    emitWorkletEvent(eventName, payload, viewTag) {
       for (const handler of handlers.values()) {
-        if (handler.eventName === eventName) {
+        if (
+          handler.eventName === eventName &&
+          (viewTag ?? handler.viewTag) === handler.viewTag
+        ) {
           runOnUi(handler.worklet, performance.now(), {
             ...payload,
             eventName,
@@ -18,8 +21,8 @@ export function createReanimatedProxy(runOnUi) {
       }
     },
     proxy: {
-      registerEventHandler(worklet, eventName) {
-        handlers.set(nextHandlerId, { worklet, eventName });
+      registerEventHandler(worklet, eventName, viewTag) {
+        handlers.set(nextHandlerId, { worklet, eventName, viewTag });
         return nextHandlerId++;
       },
       unregisterEventHandler: handlerId => handlers.delete(handlerId),

@@ -1,9 +1,13 @@
+import { guardCopiedObject } from './guardCopiedObject';
+
 /**
  * The values that react-native-worklets passes between runtimes. As in its C++
  * code, each reference has a function that builds the value in a given realm.
  */
-export function createSerializables(mainGlobal, uiGlobal) {
+export function createSerializables(mainGlobal, uiGlobal, reportError) {
   const builders = new WeakMap();
+  /** Objects of which each worklet gets a copy of its own. */
+  const unretainedCopies = new WeakSet();
   const readValue = (reference, global) => builders.get(reference)(global);
   const createReference = (build, reference = { __serializableRef: true }) => {
     builders.set(reference, build);
@@ -29,7 +33,13 @@ export function createSerializables(mainGlobal, uiGlobal) {
   const createConstant = value => createReference(() => value);
   const createObject = (properties, isRetained) =>
     createReference(
-      retainOnUi(global => readObject(properties, global), isRetained === true),
+      retainOnUi(global => {
+        const copy = readObject(properties, global);
+        if (isRetained !== true) {
+          unretainedCopies.add(copy);
+        }
+        return copy;
+      }, isRetained === true),
     );
   /** A value whose unpacked form is again a reference to it. */
   const createHandle = (unpack, state = {}) => {
@@ -48,7 +58,12 @@ export function createSerializables(mainGlobal, uiGlobal) {
     createSerializableNull: () => createConstant(null),
     createSerializableTurboModuleLike: (_properties, prototype) =>
       createConstant(prototype),
-    createSerializableObject: createObject,
+    createSerializableObject(properties, isRetained, source) {
+      if (source) {
+        guardCopiedObject(source, reportError);
+      }
+      return createObject(properties, isRetained);
+    },
     createSerializableLEGACY: createObject,
     createSerializableArray: (references, isRetained = false) =>
       createReference(
@@ -67,9 +82,13 @@ export function createSerializables(mainGlobal, uiGlobal) {
       createReference(global => new global.RegExp(pattern, flags)),
     createSerializableWorklet: properties =>
       createReference(
-        retainOnUi(global =>
-          global.__valueUnpacker(readObject(properties, global)),
-        ),
+        retainOnUi(global => {
+          const worklet = readObject(properties, global);
+          Object.values(worklet.__closure ?? {})
+            .filter(value => unretainedCopies.has(value))
+            .forEach(value => guardCopiedObject(value, reportError));
+          return global.__valueUnpacker(worklet);
+        }),
       ),
     createSerializableNonWorkletFunction: callback =>
       createHandle((global, _reference, build) =>

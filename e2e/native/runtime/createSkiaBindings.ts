@@ -36,6 +36,7 @@ JsiSkParagraph.prototype.extendedVisit = function (visitRun) {
 /** Replaces the C++ half of React Native Skia with CanvasKit. */
 export function createSkiaBindings(canvasKit) {
   const recorders = new Map();
+  const appliedValues = new Map();
   const SkiaApi = {
     ...JsiSkApi(canvasKit),
     __box: boxForWorklets,
@@ -45,11 +46,21 @@ export function createSkiaBindings(canvasKit) {
   const SkiaViewApi = createHostObject({
     setJsiProperty: (nativeId, _name, recorder) =>
       recorders.set(String(nativeId), recorder),
-    applyUpdates: ignoreCall,
+    applyUpdates: (nativeId, _recorderId, sharedValues) =>
+      appliedValues.set(
+        String(nativeId),
+        sharedValues.map(({ value }) => value),
+      ),
   });
 
   return {
     globals: { SkiaApi, SkiaViewApi },
+    /** Returns the outermost transform that the UI thread last sent to the Skia `view`. */
+    readViewTransform: ({ props }) =>
+      Object.assign(
+        {},
+        ...appliedValues.get(props.nativeID).find(Array.isArray),
+      ),
     /** Returns the PNG of the frame that the Skia `view` shows now. */
     captureView({ props, frame }) {
       const surface = SkiaApi.Surface.Make(frame.width, frame.height);

@@ -1,17 +1,27 @@
 import vm from 'node:vm';
 
 import { ignoreCall } from '../modules/ignoreCall';
-import { createHermesGlobal } from './createHermesGlobal';
+import { copyToRealm, createHermesGlobal } from './createHermesGlobal';
 import { createReanimatedProxy } from './createReanimatedProxy';
 import { createSerializables } from './createSerializables';
 
 /**
  * Replaces the C++ halves of Worklets and Reanimated. Worklets run in a second
- * realm, so one that calls a plain function throws, as it does on a phone.
+ * realm with its own event loop, so one that calls a plain function throws, as
+ * it does on a phone.
  */
-export function installWorklets(mainGlobal, eventLoop, viewTree) {
+export function installWorklets(
+  mainGlobal,
+  { eventLoop, uiEventLoop },
+  viewTree,
+  reportError,
+) {
   const uiGlobal = createHermesGlobal();
-  const { factories, readValue } = createSerializables(mainGlobal, uiGlobal);
+  const { factories, readValue } = createSerializables(
+    mainGlobal,
+    uiGlobal,
+    reportError,
+  );
   const readOnUi = reference => readValue(reference, uiGlobal);
 
   const createModuleProxy = global => {
@@ -36,7 +46,7 @@ export function installWorklets(mainGlobal, eventLoop, viewTree) {
       getUIRuntimeHolder: ignoreCall,
       runOnRuntimeSyncWithId: (_runtimeId, worklet) => runOnUISync(worklet),
       scheduleOnUI: (worklets, argumentLists) =>
-        eventLoop.scheduleTask(() => {
+        uiEventLoop.scheduleTask(() => {
           const args = readOnUi(argumentLists);
           readOnUi(worklets).forEach((run, index) => run(...args[index]));
         }),
@@ -65,7 +75,7 @@ export function installWorklets(mainGlobal, eventLoop, viewTree) {
     __RUNTIME_NAME: 'UI',
     _WORKLET: true,
     __workletsModuleProxy: createModuleProxy(uiGlobal),
-    __nativeRequestAnimationFrame: eventLoop.globals.requestAnimationFrame,
+    __nativeRequestAnimationFrame: uiEventLoop.globals.requestAnimationFrame,
     __drainMicrotasks: ignoreCall,
     performance: { now: () => performance.now() },
     _getAnimationTimestamp: () => performance.now(),
@@ -77,7 +87,10 @@ export function installWorklets(mainGlobal, eventLoop, viewTree) {
   });
   uiGlobal.HermesInternal.enqueueJob = queueMicrotask;
   const { proxy, emitWorkletEvent } = createReanimatedProxy(
-    (worklet, ...args) => readOnUi(worklet)(...args),
+    (worklet, time, event) =>
+      uiEventLoop.scheduleTask(() =>
+        readOnUi(worklet)(time, copyToRealm(uiGlobal, event)),
+      ),
   );
   mainGlobal.__reanimatedModuleProxy = proxy;
   return { moduleProxy: createModuleProxy(mainGlobal), emitWorkletEvent };

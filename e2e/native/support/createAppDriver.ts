@@ -121,6 +121,7 @@ export function createAppDriver(device) {
   const app = {
     waitUntil,
     waitForKeyboard,
+    getView,
     findView: (role, name) => waitUntil(() => getView(role, name)),
     findCenter: async (role, name) =>
       getViewCenter(await app.findView(role, name)),
@@ -132,6 +133,12 @@ export function createAppDriver(device) {
       waitUntil(() => expect(app.getRouteName()).toBe(expectedName)),
     captureCanvas: () =>
       device.appProcess.captureView(findLastView('SkiaPictureView')),
+    /** Returns the viewport with which the Skia view draws the map. */
+    getCanvasViewport() {
+      const { translateX, translateY, scale } =
+        device.appProcess.readViewTransform(findLastView('SkiaPictureView'));
+      return { x: translateX, y: translateY, zoom: scale };
+    },
     /** Resolves when React has committed nothing for several timer turns. */
     async waitUntilIdle() {
       for (let idleCount = 0; idleCount < IDLE_INTERVAL_COUNT;) {
@@ -155,7 +162,7 @@ export function createAppDriver(device) {
         .map(element => element.name),
     expectNames: (role, expectedNames) =>
       waitUntil(() => expect(app.listNames(role)).toEqual(expectedNames)),
-    startTouch: point => startTouch(getViewTree(), point),
+    startTouch: point => startTouch(device, point),
     /** Fails if another view or the keyboard stays over the element. */
     async tapElement(role, name) {
       await waitUntil(() =>

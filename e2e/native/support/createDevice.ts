@@ -27,6 +27,7 @@ export function createDevice(platform, { canvasKit, yoga }) {
     /** Added to `Date.now()` in the app. */
     clockOffset: 0,
     storage: new Map(),
+    gestureConfigs: new Map(),
     sharedFiles: [],
     pickedFiles: [],
     errors: [],

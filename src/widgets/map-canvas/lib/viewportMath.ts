@@ -12,6 +12,7 @@ const ZOOM_STEPS = [MIN_ZOOM, 0.35, 0.5, 0.75, 1, 1.25, 1.5, 2, 3, MAX_ZOOM];
 const ZOOM_STEP_TOLERANCE = 0.01;
 
 export function clampValue(value: number, min: number, max: number): number {
+  'worklet';
   return Math.max(min, Math.min(max, value));
 }
 
@@ -19,6 +20,7 @@ export function convertToMapPoint(
   { x, y, zoom }: Viewport,
   point: Point,
 ): Point {
+  'worklet';
   return { x: (point.x - x) / zoom, y: (point.y - y) / zoom };
 }
 
@@ -36,6 +38,7 @@ export function alignPoints(
   screenPoint: Point,
   zoom: number,
 ): Viewport {
+  'worklet';
   return {
     x: screenPoint.x - mapPoint.x * zoom,
     y: screenPoint.y - mapPoint.y * zoom,
@@ -45,6 +48,7 @@ export function alignPoints(
 
 /** Only a fit goes below `MIN_ZOOM`. From there, the user can only zoom in. */
 function clampZoom(viewport: Viewport, zoom: number): number {
+  'worklet';
   return clampValue(zoom, Math.min(MIN_ZOOM, viewport.zoom), MAX_ZOOM);
 }
 
@@ -66,6 +70,7 @@ export function followPointers(
   previousPoints: Point[],
   nextPoints: Point[],
 ): Viewport {
+  'worklet';
   const previous = getBoundingRect(previousPoints);
   const next = getBoundingRect(nextPoints);
   const getSpan = ({ width, height }: Rect) =>

@@ -12,9 +12,9 @@ describe('createViewportController', () => {
       return controller.getViewport().x - x;
     };
 
-    controller.startInertia({ x: 1500, y: 0 });
+    controller.dispatch({ kind: 'startInertia', velocity: { x: 1500, y: 0 } });
     const distances = [advanceTime(), advanceTime()];
-    controller.stopTransition();
+    controller.dispatch({ kind: 'stop' });
 
     expect(distances[1]).toBeGreaterThan(0);
     expect(distances[1]).toBeLessThan(distances[0]);
@@ -31,7 +31,7 @@ describe('createViewportController', () => {
 
     controller.animateViewport(target);
     expect(controller.getViewport()).toBe(target);
-    controller.startInertia({ x: 1500, y: 0 });
+    controller.dispatch({ kind: 'startInertia', velocity: { x: 1500, y: 0 } });
     jest.advanceTimersByTime(1000);
 
     expect(controller.getViewport()).toBe(target);

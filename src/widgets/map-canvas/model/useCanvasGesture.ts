@@ -1,22 +1,36 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 import { usePanGesture } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
 
-import { createGestureCallbacks } from './pointer/createGestureCallbacks';
-import type { GestureTracker } from './pointer/createGestureTracker';
+import type { ViewportController } from './createViewportController';
+import { createUiGesture } from './pointer/createUiGesture';
+import type {
+  GestureEvent,
+  GestureListener,
+  GesturePolicy,
+} from './pointer/types';
 
-/** The callbacks run on the JavaScript thread, since hit testing reads the scene. */
-export function useCanvasGesture(tracker: GestureTracker) {
-  // The Worklets plugin rejects a spread in the argument of `usePanGesture`.
-  const config = useMemo(
-    () => ({
-      disableReanimated: true,
-      // Pressure is reported only once the gesture is active.
-      minDistance: 1,
-      ...createGestureCallbacks(tracker),
-    }),
-    [tracker],
+/** Returns a gesture that pans and zooms on the UI thread, and passes the rest to `onEvent`. */
+export function useCanvasGesture(
+  controller: ViewportController,
+  policy: GesturePolicy,
+  onEvent: GestureListener,
+) {
+  const sharedPolicy = useSharedValue(policy);
+  const [uiGesture] = useState(() => createUiGesture(controller, sharedPolicy));
+  const handleEvent = useEffectEvent((event: GestureEvent) =>
+    onEvent(event, uiGesture.resolveDrag),
   );
-  useEffect(() => () => tracker.cancelGesture(), [tracker]);
 
-  return usePanGesture(config);
+  useLayoutEffect(() => sharedPolicy.set(policy), [sharedPolicy, policy]);
+  useEffect(() => {
+    const unsubscribe = uiGesture.subscribe(handleEvent);
+    return () => {
+      unsubscribe();
+      uiGesture.cancelGesture();
+      handleEvent({ kind: 'cancel' });
+    };
+  }, [uiGesture]);
+
+  return usePanGesture(uiGesture.config);
 }

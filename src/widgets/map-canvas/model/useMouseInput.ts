@@ -1,8 +1,4 @@
 import type { ViewportController } from './createViewportController';
-import type { GestureTracker } from './pointer/createGestureTracker';
 
 /** iOS and Android deliver a mouse as touches, which `useCanvasGesture` handles. */
-export function useMouseInput(
-  _controller: ViewportController,
-  _tracker: GestureTracker,
-): void {}
+export function useMouseInput(_controller: ViewportController): void {}

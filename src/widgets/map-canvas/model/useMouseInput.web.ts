@@ -7,21 +7,11 @@ import {
 } from '../lib/elementIds';
 import { applyWheelEvent } from './applyWheelEvent.web';
 import type { ViewportController } from './createViewportController';
-import type { GestureTracker } from './pointer/createGestureTracker';
-import { listenForStylus } from './pointer/listenForStylus.web';
 
 const MIDDLE_BUTTON_MASK = 4;
 
-const getPoint = (event: MouseEvent) => ({
-  x: event.clientX,
-  y: event.clientY,
-});
-
-/** Handles the wheel, trackpad, stylus, hovering, and the middle and right buttons. */
-export function useMouseInput(
-  controller: ViewportController,
-  tracker: GestureTracker,
-): void {
+/** Pans and zooms with the wheel, the trackpad and the middle button. */
+export function useMouseInput(controller: ViewportController): void {
   useEffect(() => {
     const frame = document.getElementById(CANVAS_FRAME_ID);
     const surface = document.getElementById(CANVAS_SURFACE_ID);
@@ -33,41 +23,20 @@ export function useMouseInput(
         event.target instanceof Element &&
         event.target.closest(`#${CANVAS_SURFACE_ID}, #${CANVAS_INPUT_ID}`)
       ) {
-        applyWheelEvent(controller, event, getPoint(event));
+        applyWheelEvent(controller, event, {
+          x: event.clientX,
+          y: event.clientY,
+        });
       }
     };
     const handlePointerMove = (event: PointerEvent) => {
       if (event.buttons === MIDDLE_BUTTON_MASK) {
         controller.panViewport({ x: event.movementX, y: event.movementY });
-      } else if (event.buttons === 0) {
-        tracker.hoverPointer(getPoint(event));
       }
     };
-    const handleContextMenu = (event: MouseEvent) => {
-      event.preventDefault();
-      tracker.openContextMenu(getPoint(event));
-    };
 
-    window.addEventListener(
-      'pointerdown',
-      ({ shiftKey, ctrlKey, metaKey }) =>
-        tracker.setModifierKeys({
-          hasShift: shiftKey,
-          hasMod: ctrlKey || metaKey,
-        }),
-      { ...options, capture: true },
-    );
     frame?.addEventListener('wheel', handleWheel, options);
     surface?.addEventListener('pointermove', handlePointerMove, options);
-    surface?.addEventListener(
-      'pointerleave',
-      () => tracker.hoverPointer(null),
-      options,
-    );
-    surface?.addEventListener('contextmenu', handleContextMenu, options);
-    if (surface) {
-      listenForStylus(surface, tracker, abortController.signal);
-    }
     return () => abortController.abort();
-  }, [controller, tracker]);
+  }, [controller]);
 }

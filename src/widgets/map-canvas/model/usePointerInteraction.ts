@@ -11,9 +11,9 @@ import type {
 import { useAppSelector, useAppStore } from '@shared/lib/store/hooks';
 
 import type { ViewportController } from './createViewportController';
-import { createGestureTracker } from './pointer/createGestureTracker';
+import { createGestureHandlers } from './pointer/createGestureHandlers';
 
-/** Returns the gesture tracker and the preview state that it writes. */
+/** Returns the gesture listener and the preview state that it writes. */
 export function usePointerInteraction(controller: ViewportController) {
   const store = useAppStore();
   const tool = useAppSelector(selectTool);
@@ -22,9 +22,9 @@ export function usePointerInteraction(controller: ViewportController) {
   const [isDraggingSelection, setDraggingSelection] = useState(false);
   const [previewTree, setPreviewTree] = useState<MapTree | null>(null);
 
-  const tracker = useMemo(() => {
+  const { handleGesture, clearHover } = useMemo(() => {
     let previousOverlay: LiveOverlay = {};
-    return createGestureTracker({
+    return createGestureHandlers({
       store,
       controller,
       setDraggingSelection,
@@ -39,7 +39,13 @@ export function usePointerInteraction(controller: ViewportController) {
     });
   }, [store, controller, liveOverlay, liveStroke]);
 
-  useEffect(() => tracker.hoverPointer(null), [tracker, tool]);
+  useEffect(() => clearHover(), [clearHover, tool]);
 
-  return { tracker, liveOverlay, liveStroke, isDraggingSelection, previewTree };
+  return {
+    handleGesture,
+    liveOverlay,
+    liveStroke,
+    isDraggingSelection,
+    previewTree,
+  };
 }

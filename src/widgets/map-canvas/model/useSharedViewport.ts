@@ -1,20 +1,13 @@
-import { useLayoutEffect } from 'react';
-import { type SharedValue, useSharedValue } from 'react-native-reanimated';
+import type { SharedValue } from 'react-native-reanimated';
 
 import type { Viewport } from '@entities/scene/lib/geometry/types';
 
 import type { ViewportController } from './createViewportController';
+import { getUiViewport } from './viewport/getUiViewport';
 
+/** The value follows gestures and transitions without the JavaScript thread. */
 export function useSharedViewport(
   controller: ViewportController,
 ): SharedValue<Viewport> {
-  const viewport = useSharedValue(controller.getViewport());
-
-  useLayoutEffect(() => {
-    const copyViewport = () => viewport.set(controller.getViewport());
-    copyViewport();
-    return controller.subscribe(copyViewport);
-  }, [controller, viewport]);
-
-  return viewport;
+  return getUiViewport(controller).sharedViewport;
 }

@@ -1,5 +1,7 @@
 import { createViewportController } from '../model/createViewportController';
+import { createGestureHandlers } from '../model/pointer/createGestureHandlers';
 import { createGestureTracker } from '../model/pointer/createGestureTracker';
+import { selectGesturePolicy } from '../model/pointer/selectGesturePolicy';
 import { createEditorHarness } from './createEditorHarness';
 
 export const NOTATION = 'R(A(A1 A2 A3) B(B1) C(C1))';
@@ -15,13 +17,18 @@ export async function createCanvasHarness(
   const setLiveOverlay = jest.fn();
   const setLiveStroke = jest.fn();
   const setPreviewTree = jest.fn();
-  const tracker = createGestureTracker({
+  const { handleGesture } = createGestureHandlers({
     store: editor.store,
     controller,
     setLiveOverlay,
     setLiveStroke,
     setPreviewTree,
     setDraggingSelection: jest.fn(),
+  });
+  const tracker = createGestureTracker({
+    viewportStore: controller,
+    getPolicy: () => selectGesturePolicy(editor.getState()),
+    emitEvent: event => handleGesture(event, tracker.resolveDrag),
   });
   const holdPointer = (start, ...points) => {
     tracker.pressPointer({ id: 0, ...start }, true);

@@ -1,48 +1,48 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { StyleSheet } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
-import { gestureTargetProps } from '@shared/lib/gestures/gestureTargetProps';
 import { useAppSelector } from '@shared/lib/store/hooks';
 import { compositedLayerStyle } from '@shared/ui/compositedLayerStyle';
 import { Box } from '@shared/ui/Stacks';
 
 import { CANVAS_SURFACE_ID } from '../lib/elementIds';
 import type { ViewportController } from '../model/createViewportController';
-import type { GestureTracker } from '../model/pointer/createGestureTracker';
+import { selectGesturePolicy } from '../model/pointer/selectGesturePolicy';
+import type { GestureListener } from '../model/pointer/types';
 import { selectToolHandler } from '../model/tools/selectToolHandler';
-import { useCanvasGesture } from '../model/useCanvasGesture';
 import { useMouseInput } from '../model/useMouseInput';
 import { AccessibilityLayer } from './AccessibilityLayer';
+import { GestureTarget } from './GestureTarget';
 
 type Props = {
   controller: ViewportController;
-  tracker: GestureTracker;
+  onEvent: GestureListener;
   /** Views whose pointers the gesture receives. */
   children: ReactNode;
 };
 
 export const GestureSurface = memo(function GestureSurface({
   controller,
-  tracker,
+  onEvent,
   children,
 }: Props) {
-  const gesture = useCanvasGesture(tracker);
-  useMouseInput(controller, tracker);
+  const policy = useAppSelector(selectGesturePolicy, shallowEqual);
+  useMouseInput(controller);
   const { cursor } = useAppSelector(selectToolHandler);
 
   return (
-    <GestureDetector gesture={gesture}>
-      <View
-        id={CANVAS_SURFACE_ID}
-        {...gestureTargetProps}
-        style={[StyleSheet.absoluteFill, compositedLayerStyle]}
-      >
-        <Box flex={1} cursor={cursor}>
-          <AccessibilityLayer controller={controller} />
-          {children}
-        </Box>
-      </View>
-    </GestureDetector>
+    <GestureTarget
+      id={CANVAS_SURFACE_ID}
+      controller={controller}
+      policy={policy}
+      onEvent={onEvent}
+      style={[StyleSheet.absoluteFill, compositedLayerStyle]}
+    >
+      <Box flex={1} cursor={cursor}>
+        <AccessibilityLayer controller={controller} />
+        {children}
+      </Box>
+    </GestureTarget>
   );
 });

@@ -71,7 +71,7 @@ export function MapCanvas({ controller, tree, selectionMenu }: Props) {
   const scene = useScene(tree);
   const isPainted = useValueAfterPaint(true);
   const viewport = useSharedViewport(controller);
-  const { tracker, isDraggingSelection, previewTree, ...liveValues } =
+  const { handleGesture, isDraggingSelection, previewTree, ...liveValues } =
     usePointerInteraction(controller);
   const drawnScene = useScene(previewTree ?? tree);
   const handleOwner = useAppSelector(selectHandleOwner);
@@ -106,7 +106,7 @@ export function MapCanvas({ controller, tree, selectionMenu }: Props) {
         {...liveValues}
       />
       {isPainted && (
-        <GestureSurface controller={controller} tracker={tracker}>
+        <GestureSurface controller={controller} onEvent={handleGesture}>
           {handleOwner && (
             <SelectionHandles
               controller={controller}

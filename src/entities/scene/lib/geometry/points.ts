@@ -4,14 +4,17 @@ export const ORIGIN: Point = { x: 0, y: 0 };
 
 /** Returns `point + vector * factor`. */
 export function addVector(point: Point, vector: Point, factor = 1): Point {
+  'worklet';
   return { x: point.x + vector.x * factor, y: point.y + vector.y * factor };
 }
 
 export function subtractPoints(first: Point, second: Point): Point {
+  'worklet';
   return { x: first.x - second.x, y: first.y - second.y };
 }
 
 export function getDistance(first: Point, second: Point): number {
+  'worklet';
   const dx = first.x - second.x;
   const dy = first.y - second.y;
   return Math.sqrt(dx * dx + dy * dy);

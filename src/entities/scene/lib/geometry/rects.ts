@@ -1,6 +1,7 @@
 import type { Point, Rect, Size, Viewport } from './types';
 
 export function getRectCenter(rect: Rect): Point {
+  'worklet';
   return { x: rect.x + rect.width / 2, y: rect.y + rect.height / 2 };
 }
 
@@ -67,6 +68,7 @@ export function unionRects({ x, y, width, height }: Rect, second: Rect): Rect {
 }
 
 export function getBoundingRect(points: readonly Point[]): Rect {
+  'worklet';
   let left = Infinity;
   let top = Infinity;
   let right = -Infinity;

@@ -68,6 +68,7 @@ export function createDragHandlers(context: PointerContext) {
     });
 
   return {
+    isDragging: () => drag !== null,
     /** Returns `false` when a drag from `input` edits nothing. */
     startDrag(input: PointerInput): boolean {
       const sample = samplePointer(context, input);

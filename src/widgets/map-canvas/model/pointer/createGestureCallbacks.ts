@@ -13,6 +13,7 @@ type Touch = GestureTouchEvent['changedTouches'][number];
  * So the first touch becomes the stylus when a pan event carries `stylusData`.
  */
 export function createGestureCallbacks(tracker: GestureTracker) {
+  'worklet';
   let firstTouch: Touch | undefined;
   /** Defined while `firstTouch` is a stylus. */
   let pressure: number | undefined;

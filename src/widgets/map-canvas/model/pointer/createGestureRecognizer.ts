@@ -1,17 +1,13 @@
-import { selectToolOptions } from '@entities/editor/model/editorSlice';
-import { getDistance, ORIGIN } from '@entities/scene/lib/geometry/points';
+import { getDistance } from '@entities/scene/lib/geometry/points';
 import type { Point } from '@entities/scene/lib/geometry/types';
 
 import { getEventTime } from '../../lib/getEventTime';
-import { followPointers } from '../../lib/viewportMath';
-import { selectToolHandler } from '../tools/selectToolHandler';
-import { createDragHandlers } from './createDragHandlers';
-import { createPressHandlers } from './createPressHandlers';
+import { isPalm } from './isPalm';
 import type {
   ModifierKeys,
-  PointerContext,
   PointerInput,
   PointerPosition,
+  RecognizerOptions,
 } from './types';
 
 // In screen pixels.
@@ -20,124 +16,173 @@ const PALM_SLOP = 24;
 const LONG_PRESS_TIMEOUT_MS = 500;
 
 type Pointer = PointerPosition & { id: number };
-/** In `rest`, the touches may be a palm: they do nothing until one moves far enough to pan. */
 type GesturePhase =
-  'idle' | 'rest' | 'press' | 'longPress' | 'drag' | 'pan' | 'pinch';
+  | 'idle'
+  /** The touches may be a palm: they do nothing until one moves far enough to pan. */
+  | 'rest'
+  | 'press'
+  /** `dragStart` has no answer yet, and the map stands still. */
+  | 'pendingDrag'
+  /** The answer is overdue, and the map follows the pointer until it comes. */
+  | 'provisionalPan'
+  | 'drag'
+  | 'pan'
+  | 'pinch';
 
-/** Decides from the tool and the hit element what a pointer sequence does. */
-export function createGestureRecognizer(context: PointerContext) {
-  const { store, controller } = context;
-  const dragHandlers = createDragHandlers(context);
-  const pressHandlers = createPressHandlers(context);
+/**
+ * Pans and zooms the viewport, and emits the other gestures as events. It reads
+ * neither the scene nor the Redux store, so that it can run on the UI thread.
+ */
+export function createGestureRecognizer({
+  viewportStore,
+  getPolicy,
+  emitEvent,
+}: RecognizerOptions) {
+  'worklet';
+  const { dispatch } = viewportStore;
   const pointers = new Map<number, Point>();
   let phase: GesturePhase = 'idle';
-  let start: PointerInput = { ...ORIGIN, isTouch: false };
+  let start: PointerInput = { x: 0, y: 0, isTouch: false };
+  let latestInput = start;
   let modifierKeys: ModifierKeys = {};
   let startTime = 0;
-  let longPressTimeout: ReturnType<typeof setTimeout> | undefined;
+  let dragId = 0;
+  let releaseVelocity: Point | null = null;
+  let timeout: ReturnType<typeof setTimeout> | undefined;
 
-  const isPressed = () => phase === 'press' || phase === 'longPress';
+  const isUnresolved = () =>
+    phase === 'pendingDrag' || phase === 'provisionalPan';
+  const isPanning = () => phase === 'pan' || phase === 'provisionalPan';
   const getDragThreshold = () =>
-    selectToolHandler(store.getState()).dragThreshold ??
+    getPolicy().dragThreshold ??
     DRAG_THRESHOLDS[start.isTouch ? 'touch' : 'mouse'];
-  const rejectsPalm = () =>
-    selectToolHandler(store.getState()).hasPalmRejection &&
-    selectToolOptions(store.getState()).touchMode === 'pan';
-  const startLongPress = () => {
-    if (
-      phase === 'press' &&
-      start.isTouch &&
-      pressHandlers.handlePress(start)
-    ) {
-      phase = 'longPress';
+  const followPoints = (previousPoints: Point[], nextPoints: Point[]) =>
+    dispatch({ kind: 'followPointers', previousPoints, nextPoints });
+  const startInertia = () => {
+    if (releaseVelocity && start.isTouch && isPanning()) {
+      dispatch({ kind: 'startInertia', velocity: releaseVelocity });
     }
+  };
+  /** Applies what the pointer did while the drag was pending. */
+  const startPan = (nextPhase: GesturePhase) => {
+    phase = nextPhase;
+    followPoints([start], [latestInput]);
+    startInertia();
+  };
+  const startDrag = () => {
+    const { panTimeoutMs } = getPolicy();
+    clearTimeout(timeout);
+    if (panTimeoutMs === 0) {
+      startPan('pan');
+      return;
+    }
+    phase = 'pendingDrag';
+    dragId += 1;
+    if (panTimeoutMs !== null) {
+      timeout = setTimeout(() => {
+        dispatch({ kind: 'saveCheckpoint', dragId });
+        startPan('provisionalPan');
+      }, panTimeoutMs);
+    }
+    emitEvent({ kind: 'dragStart', input: start, dragId });
+  };
+  const cancelGesture = () => {
+    phase = 'idle';
+    pointers.clear();
+    clearTimeout(timeout);
+    emitEvent({ kind: 'cancel' });
   };
 
   return {
-    /** Gesture events carry no keys, so they are reported before each press. */
-    setModifierKeys(keys: ModifierKeys) {
+    setModifierKeys: (keys: ModifierKeys) => {
       modifierKeys = keys;
     },
-    pressPointer({ id, x, y, pressure }: Pointer, isTouch: boolean) {
+    pressPointer: ({ id, x, y, pressure }: Pointer, isTouch: boolean) => {
       pointers.set(id, { x, y });
-      controller.stopTransition();
-      clearTimeout(longPressTimeout);
-      dragHandlers.cancelDrag();
-      if (isTouch && pressure === undefined && rejectsPalm()) {
+      start = { x, y, pressure, isTouch, ...modifierKeys };
+      startTime = getEventTime();
+      releaseVelocity = null;
+      clearTimeout(timeout);
+      dispatch({ kind: 'stop' });
+      emitEvent({ kind: 'cancel' });
+      if (isPalm(start, getPolicy())) {
         phase = 'rest';
       } else {
         phase = pointers.size > 1 ? 'pinch' : 'press';
       }
-      start = { x, y, pressure, isTouch, ...modifierKeys };
-      startTime = getEventTime();
-      longPressTimeout = setTimeout(startLongPress, LONG_PRESS_TIMEOUT_MS);
+      if (phase === 'press' && isTouch) {
+        timeout = setTimeout(
+          () => emitEvent({ kind: 'longPress', input: start }),
+          LONG_PRESS_TIMEOUT_MS,
+        );
+      }
     },
-    movePointer({ id, x, y, pressure }: Pointer) {
+    movePointer: ({ id, x, y, pressure }: Pointer) => {
       const input = { ...start, x, y, pressure };
       const previous = pointers.get(id);
       if (
         !previous ||
         (phase === 'rest' && getDistance(previous, input) < PALM_SLOP) ||
-        (isPressed() && getDistance(start, input) < getDragThreshold())
+        (phase === 'press' && getDistance(start, input) < getDragThreshold())
       ) {
         return;
       }
+      const previousPoints = Array.from(pointers.values());
+      pointers.set(id, input);
+      latestInput = input;
       if (phase === 'rest') {
         phase = pointers.size > 1 ? 'pinch' : 'pan';
-      } else if (isPressed()) {
-        phase = dragHandlers.startDrag(start) ? 'drag' : 'pan';
       }
-      const previousPoints = [...pointers.values()];
-      pointers.set(id, input);
-      if (phase === 'drag') {
-        dragHandlers.moveDrag(input);
-      } else {
-        controller.setViewport(
-          followPointers(controller.getViewport(), previousPoints, [
-            ...pointers.values(),
-          ]),
-        );
+      if (phase === 'press') {
+        startDrag();
+      } else if (phase === 'pinch' || isPanning()) {
+        followPoints(previousPoints, Array.from(pointers.values()));
+      }
+      if (phase === 'drag' || isUnresolved()) {
+        emitEvent({ kind: 'dragMove', input });
       }
     },
-    releasePointer({ id }: Pointer) {
+    releasePointer: ({ id }: Pointer) => {
       if (!pointers.delete(id)) {
         return;
       }
-      clearTimeout(longPressTimeout);
-      // On a busy thread the timeout can fire before a short tap's release.
-      if (
-        phase === 'longPress' &&
-        getEventTime() - startTime >= LONG_PRESS_TIMEOUT_MS
-      ) {
-        pressHandlers.openContextMenu(start);
-      } else if (isPressed()) {
-        pressHandlers.handleTap(start);
-      } else if (phase === 'drag') {
-        dragHandlers.endDrag();
+      if (phase === 'press') {
+        const time = getEventTime();
+        const isLong = time - startTime >= LONG_PRESS_TIMEOUT_MS;
+        clearTimeout(timeout);
+        emitEvent({ kind: 'tap', input: start, time, isLong });
+      } else if (phase === 'drag' || isUnresolved()) {
+        emitEvent({ kind: 'dragEnd' });
       }
     },
     /** `velocity` is that of the released pointer, in pixels per second. */
-    continuePan(velocity: Point) {
-      if (phase === 'pan' && start.isTouch) {
-        controller.startInertia(velocity);
+    continuePan: (velocity: Point) => {
+      releaseVelocity = velocity;
+      startInertia();
+    },
+    /** Can be called after the release. It is ignored once the next gesture has started. */
+    resolveDrag: (resolvedDragId: number, isEdit: boolean) => {
+      if (resolvedDragId !== dragId || !isUnresolved()) {
+        return;
+      }
+      clearTimeout(timeout);
+      if (phase === 'pendingDrag' && !isEdit) {
+        startPan('pan');
+      } else {
+        phase = isEdit ? 'drag' : 'pan';
       }
     },
-    cancelGesture() {
-      phase = 'idle';
-      pointers.clear();
-      clearTimeout(longPressTimeout);
-      dragHandlers.cancelDrag();
-    },
-    hoverPointer(point: Point | null) {
+    cancelGesture,
+    hoverPointer: (point: Point | null) => {
       if (pointers.size === 0) {
-        pressHandlers.handleHover(point && { ...point, isTouch: false });
+        const input = point && { ...point, isTouch: false };
+        emitEvent({ kind: 'hover', input });
       }
     },
-    openContextMenu(point: Point) {
+    openContextMenu: (point: Point) => {
       if (pointers.size === 0 || !start.isTouch) {
-        phase = 'idle';
-        pointers.clear();
-        pressHandlers.openContextMenu({ ...point, isTouch: false });
+        cancelGesture();
+        emitEvent({ kind: 'contextMenu', input: { ...point, isTouch: false } });
       }
     },
   };

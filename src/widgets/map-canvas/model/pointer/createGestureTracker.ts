@@ -1,11 +1,7 @@
-import {
-  editorActions,
-  selectToolOptions,
-} from '@entities/editor/model/editorSlice';
 import type { Point } from '@entities/scene/lib/geometry/types';
 
 import { createGestureRecognizer } from './createGestureRecognizer';
-import type { PointerContext, PointerPosition } from './types';
+import type { PointerPosition, RecognizerOptions } from './types';
 
 /** Gesture Handler numbers its pointers from 0. */
 const STYLUS_POINTER_ID = -1;
@@ -18,9 +14,9 @@ export type GestureTracker = ReturnType<typeof createGestureTracker>;
  * Recognizes gestures, and gives a stylus exclusive use of the canvas: a touch
  * that overlaps its contact in time is ignored until that touch ends.
  */
-export function createGestureTracker(context: PointerContext) {
-  const { store } = context;
-  const recognizer = createGestureRecognizer(context);
+export function createGestureTracker(options: RecognizerOptions) {
+  'worklet';
+  const recognizer = createGestureRecognizer(options);
   let isStylusDown = false;
 
   return {
@@ -48,9 +44,7 @@ export function createGestureTracker(context: PointerContext) {
     pressStylus(position: StylusPosition) {
       recognizer.cancelGesture();
       isStylusDown = true;
-      if (selectToolOptions(store.getState()).touchMode === 'auto') {
-        store.dispatch(editorActions.setToolOptions({ touchMode: 'pan' }));
-      }
+      options.emitEvent({ kind: 'stylusDown' });
       recognizer.pressPointer({ ...position, id: STYLUS_POINTER_ID }, true);
     },
     moveStylus: (position: StylusPosition) =>

@@ -5,7 +5,6 @@ import {
   DOUBLE_TAP_TIMEOUT_MS,
 } from '@shared/config/doubleTap';
 
-import { getEventTime } from '../../lib/getEventTime';
 import { selectToolHandler } from '../tools/selectToolHandler';
 import { samplePointer } from './samplePointer';
 import type { PointerContext, PointerInput } from './types';
@@ -23,18 +22,15 @@ export function createPressHandlers(context: PointerContext) {
 
   return {
     handlePress,
-    handleTap(input: PointerInput) {
+    handleTap(input: PointerInput, time: number) {
       const sample = samplePointer(context, input);
       const { handleTap, handleDoubleTap } = getHandler();
       const isDoubleTap =
         handleDoubleTap &&
         previousTap !== null &&
-        getEventTime() - previousTap.time < DOUBLE_TAP_TIMEOUT_MS &&
+        time - previousTap.time < DOUBLE_TAP_TIMEOUT_MS &&
         getDistance(input, previousTap.input) < DOUBLE_TAP_DISTANCE;
-      previousTap =
-        handleDoubleTap && !isDoubleTap
-          ? { input, time: getEventTime() }
-          : null;
+      previousTap = handleDoubleTap && !isDoubleTap ? { input, time } : null;
       setLiveOverlay({});
       if (sample) {
         (isDoubleTap ? handleDoubleTap : handleTap)(context, sample);

@@ -26,6 +26,8 @@ export type ToolHandler = {
   dragThreshold?: number;
   /** While `touchMode` is `pan`, a finger only pans and zooms. */
   hasPalmRejection?: boolean;
+  /** `startDrag` returns `null` on empty paper, so a drag may pan before it has run. */
+  pansOnPaper?: boolean;
   /** A long press or secondary click. Returns whether the selection's menu opens. */
   handlePress?: PointerHandler<boolean>;
   /** Returns `null` for a drag that pans. */

@@ -1,18 +1,16 @@
-import { type ReactNode, useEffect, useId, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import {
-  GestureDetector,
-  GestureHandlerRootView,
-  usePanGesture,
-} from 'react-native-gesture-handler';
+import { type ReactNode, useId } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import type { Point } from '@entities/scene/lib/geometry/types';
-import { createEmitter } from '@shared/lib/createEmitter';
-import { gestureTargetProps } from '@shared/lib/gestures/gestureTargetProps';
 
 import type { ViewportController } from '../../model/createViewportController';
-import { createPreviewGesture } from '../../model/preview/createPreviewGesture';
+import type { GesturePolicy } from '../../model/pointer/types';
 import { usePreviewWheel } from '../../model/preview/usePreviewWheel';
+import { GestureTarget } from '../GestureTarget';
+
+/** Every drag pans. */
+const POLICY: GesturePolicy = { rejectsPalm: false, panTimeoutMs: 0 };
 
 type Props = {
   controller: ViewportController;
@@ -22,22 +20,19 @@ type Props = {
 
 export function PreviewSurface({ controller, onTap, children }: Props) {
   const id = useId();
-  // The gesture holds its pointers, so it must outlast a change of `onTap`.
-  const [tapEmitter] = useState(createEmitter<Point>);
-  const [config] = useState(() =>
-    createPreviewGesture(controller, tapEmitter.emit),
-  );
-  const gesture = usePanGesture(config);
-  useEffect(() => tapEmitter.subscribe(onTap), [tapEmitter, onTap]);
   usePreviewWheel(controller, id);
 
   return (
     <GestureHandlerRootView style={StyleSheet.absoluteFill}>
-      <GestureDetector gesture={gesture}>
-        <View id={id} {...gestureTargetProps} style={StyleSheet.absoluteFill}>
-          {children}
-        </View>
-      </GestureDetector>
+      <GestureTarget
+        id={id}
+        controller={controller}
+        policy={POLICY}
+        onEvent={event => event.kind === 'tap' && onTap(event.input)}
+        style={StyleSheet.absoluteFill}
+      >
+        {children}
+      </GestureTarget>
     </GestureHandlerRootView>
   );
 }

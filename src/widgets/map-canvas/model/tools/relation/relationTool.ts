@@ -12,6 +12,7 @@ import type { ToolHandler } from '../types';
 
 export const relationTool: ToolHandler = {
   cursor: 'crosshair',
+  pansOnPaper: true,
   startDrag(context, { scene, point, tolerance }) {
     const { store } = context;
     const node = findNodeAt(scene, point, tolerance);

@@ -44,6 +44,7 @@ function applyTap(
 
 export const selectionTool: ToolHandler = {
   cursor: 'default',
+  pansOnPaper: true,
   handlePress(context, sample) {
     const element =
       findSelectedElementAt(context, sample) ?? listElementsAt(sample)[0];
