@@ -34,7 +34,7 @@ function getDetailZoom(area: Rect): number {
 }
 
 /** On a narrow screen the root moves aside to show its first branches. */
-function computeDetailViewport({ root, bounds }: Scene, area: Rect): Viewport {
+function computeDetailViewport({ root }: Scene, area: Rect): Viewport {
   const zoom = getDetailZoom(area);
   const shift = Math.max(
     0,
@@ -42,7 +42,12 @@ function computeDetailViewport({ root, bounds }: Scene, area: Rect): Viewport {
   );
   const sign = HORIZONTAL_SIGNS[(root.children[0] ?? root).direction];
   const { x, y } = getRectCenter(root);
-  return centerWithinBounds({ x: x + sign * shift, y }, bounds, area, zoom);
+  return centerWithinBounds(
+    { x: x + sign * shift, y },
+    root.subtreeBounds,
+    area,
+    zoom,
+  );
 }
 
 /** Shows the root and every major branch, with their enlarged labels, if they fit. */
@@ -61,7 +66,11 @@ function computeMajorViewport(scene: Scene, area: Rect): Viewport | null {
   return zoom === minZoom
     ? alignPoints(getRectCenter(bounds), getRectCenter(area), zoom)
     : computeRevealViewport(
-        alignPoints(getRectCenter(scene.bounds), getRectCenter(area), zoom),
+        alignPoints(
+          getRectCenter(scene.root.subtreeBounds),
+          getRectCenter(area),
+          zoom,
+        ),
         bounds,
         area,
         zoom,
@@ -83,7 +92,10 @@ export function computeInitialViewport(
   ) {
     return storedViewport;
   }
-  return getFitZoom(scene.bounds, area) >= MIN_OVERVIEW_ZOOM
+  const isLegible = (bounds: Rect) =>
+    getFitZoom(bounds, area) >= MIN_OVERVIEW_ZOOM;
+  // Reading `scene.bounds` routes most relations.
+  return isLegible(scene.root.subtreeBounds) && isLegible(scene.bounds)
     ? computeFitViewport(scene, area)
     : (computeMajorViewport(scene, area) ?? computeDetailViewport(scene, area));
 }

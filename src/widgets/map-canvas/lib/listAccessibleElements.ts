@@ -1,8 +1,8 @@
-import { rectsIntersect } from '@entities/scene/lib/geometry/rects';
 import type { Rect } from '@entities/scene/lib/geometry/types';
 import {
   findDecoration,
   listDecorationsInRect,
+  listRelationsInRect,
 } from '@entities/scene/lib/layout/queries/findElements';
 import {
   listNodesInRect,
@@ -66,9 +66,7 @@ export function listAccessibleElements(
       () => listDecorationsInRect(scene, visibleRect),
     ),
     relations: limitElements(relations, relations.find(isSelected), () =>
-      relations.filter(({ maxBounds }) =>
-        rectsIntersect(maxBounds, visibleRect),
-      ),
+      listRelationsInRect(scene, visibleRect),
     ),
   };
 }

@@ -125,8 +125,8 @@ export function applyViewportRequest(
     request.kind === 'center' ||
     (request.kind === 'follow' &&
       (viewport.zoom < MIN_LEGIBLE_ZOOM ||
-        (!containsRect(inflateRect(visibleRect, 1), scene.bounds) &&
-          !containsRect(visibleRect, inflateRect(rect, FOLLOW_MARGIN)))));
+        (!containsRect(visibleRect, inflateRect(rect, FOLLOW_MARGIN)) &&
+          !containsRect(inflateRect(visibleRect, 1), scene.bounds))));
   controller.animateViewport(
     computeRevealViewport(
       isCentered

@@ -8,13 +8,19 @@ import type { Selection } from '@entities/editor/model/types';
 import { getCurvePoint } from '@entities/scene/lib/geometry/polylines';
 import {
   createCenteredRect,
+  getRectCenter,
   getVisibleRect,
+  rectsIntersect,
   translateRect,
 } from '@entities/scene/lib/geometry/rects';
 import type { Rect } from '@entities/scene/lib/geometry/types';
 import { getElementDefinition } from '@entities/scene/lib/layout/elements/elementKinds';
 import { listControlParts } from '@entities/scene/lib/layout/queries/findPartAt';
-import type { Scene, SceneElement } from '@entities/scene/lib/layout/types';
+import type {
+  Scene,
+  SceneElement,
+  SceneRelation,
+} from '@entities/scene/lib/layout/types';
 import { describeContent } from '@features/edit-content/lib/describeContent';
 import { useLabelFade } from '@features/review-map/model/fading';
 import { selectQuestion } from '@features/review-map/model/roundSelectors';
@@ -29,6 +35,16 @@ import { AccessibleElement } from './AccessibleElement';
 import { MapSpaceView } from './MapSpaceView';
 
 const RELATION_HANDLE_SIZE = { width: 24, height: 24 };
+
+/** A relation that cannot be in view is not routed. */
+function getHandleCenter(
+  { maxBounds, getRoute }: SceneRelation,
+  visibleRect: Rect,
+) {
+  return rectsIntersect(maxBounds, visibleRect)
+    ? getCurvePoint(getRoute().curve, 0.5)
+    : getRectCenter(maxBounds);
+}
 
 type Props = {
   controller: ViewportController;
@@ -86,7 +102,7 @@ export const AccessibleElementList = memo(function AccessibleElementList({
           {...getCommonProps(
             relation,
             createCenteredRect(
-              getCurvePoint(relation.getRoute().curve, 0.5),
+              getHandleCenter(relation, visibleRect),
               RELATION_HANDLE_SIZE,
             ),
           )}

@@ -3,6 +3,7 @@ import {
   getDirection,
   getDistance,
   getDotProduct,
+  getMidpoint,
   ORIGIN,
   subtractPoints,
 } from './points';
@@ -14,17 +15,17 @@ const CORNER_LENGTH = 8;
 /** Bounds the cost of a very long line. */
 const MAX_SEGMENT_COUNT = 64;
 
+function countSegments(length: number, spacing: number): number {
+  return Math.max(2, Math.min(MAX_SEGMENT_COUNT, Math.round(length / spacing)));
+}
+
 function samplePoints(
   segmentCount: number,
   getPoint: (progress: number) => Point,
 ): Point[] {
-  const lastIndex = Math.max(
-    2,
-    Math.min(MAX_SEGMENT_COUNT, Math.round(segmentCount)),
-  );
   const points: Point[] = [];
-  for (let index = 0; index <= lastIndex; index++) {
-    points.push(getPoint(index / lastIndex));
+  for (let index = 0; index <= segmentCount; index++) {
+    points.push(getPoint(index / segmentCount));
   }
   return points;
 }
@@ -68,18 +69,41 @@ export function getPolylineLength(points: readonly Point[]): number {
   return length;
 }
 
-export function sampleCurve(curve: CubicCurve): Point[] {
-  return samplePoints(
-    getPolylineLength(curve) / CURVE_SAMPLE_SPACING,
-    progress => getCurvePoint(curve, progress),
-  );
+export function countCurveSegments(curve: CubicCurve): number {
+  return countSegments(getPolylineLength(curve), CURVE_SAMPLE_SPACING);
+}
+
+export function sampleCurve(
+  curve: CubicCurve,
+  segmentCount = countCurveSegments(curve),
+): Point[] {
+  return samplePoints(segmentCount, progress => getCurvePoint(curve, progress));
 }
 
 export function sampleLine(start: Point, end: Point): Point[] {
   const vector = subtractPoints(end, start);
-  return samplePoints(getDistance(start, end) / LINE_SAMPLE_SPACING, progress =>
-    addVector(start, vector, progress),
+  return samplePoints(
+    countSegments(getDistance(start, end), LINE_SAMPLE_SPACING),
+    progress => addVector(start, vector, progress),
   );
+}
+
+/** Returns up to `maxCount` sections. They meet in the middle of a segment, as a spline's curves do. */
+export function splitPolyline(
+  points: readonly Point[],
+  maxCount: number,
+): Point[][] {
+  const count = Math.max(1, Math.min(maxCount, points.length - 1));
+  const sections: Point[][] = [[]];
+  points.forEach((point, index) => {
+    if (index * count >= sections.length * points.length) {
+      const joint = getMidpoint(points[index - 1] as Point, point);
+      sections.at(-1)?.push(joint);
+      sections.push([joint]);
+    }
+    sections.at(-1)?.push(point);
+  });
+  return sections;
 }
 
 /** Concatenates polylines, each of which starts where the preceding one ends. */

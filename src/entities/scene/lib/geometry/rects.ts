@@ -91,6 +91,15 @@ export function rectsIntersect(first: Rect, second: Rect): boolean {
   );
 }
 
+export function areRectsEqual(first: Rect, second: Rect): boolean {
+  return (
+    first.x === second.x &&
+    first.y === second.y &&
+    first.width === second.width &&
+    first.height === second.height
+  );
+}
+
 export function containsRect(outer: Rect, inner: Rect): boolean {
   'worklet';
   return (

@@ -95,8 +95,6 @@ export type SceneDecoration<Kind extends DecorationKind = DecorationKind> =
 
 export type RelationRoute = {
   curve: CubicCurve;
-  /** The labels that no route avoids. The line is interrupted there. */
-  crossedLabels: Rect[];
   /** For an empty label, the position at which its editor opens. */
   labelBounds: Rect;
   bounds: Rect;

@@ -18,6 +18,8 @@ type PenOptions = {
   /** Lengths over which the line narrows towards each end. */
   startTaper?: number;
   endTaper?: number;
+  /** The length of line before `points`, whose pressure they continue. */
+  startDistance?: number;
 };
 
 const PRESSURE_WAVELENGTH = 44;
@@ -40,6 +42,7 @@ export function createPenLine(
     color = INK_COLOR,
     startTaper = 0,
     endTaper = 0,
+    startDistance = 0,
   }: PenOptions,
 ): Shape {
   const variation = MAX_PRESSURE_VARIATION * Math.sqrt(wobble.strength);
@@ -51,7 +54,10 @@ export function createPenLine(
         width *
         (1 +
           variation *
-            sampleNoise(wobble.seed + 1, distance / PRESSURE_WAVELENGTH)) *
+            sampleNoise(
+              wobble.seed + 1,
+              (startDistance + distance) / PRESSURE_WAVELENGTH,
+            )) *
         getTaperRatio(distance, startTaper) *
         getTaperRatio(length - distance, endTaper),
     ),

@@ -2,8 +2,8 @@ import { ORIGIN } from '@entities/scene/lib/geometry/points';
 import type { Scene, SceneNode } from '@entities/scene/lib/layout/types';
 import { createDecorationDrawable } from '@entities/scene/lib/shapes/drawables/createDecorationDrawable';
 import { createNodeDrawable } from '@entities/scene/lib/shapes/drawables/createNodeDrawable';
-import { createRelationDrawable } from '@entities/scene/lib/shapes/drawables/createRelationDrawable';
 import { prepareLabels } from '@entities/scene/lib/shapes/drawables/prepareLabels';
+import { createRelationLabelDrawable } from '@entities/scene/lib/shapes/drawables/relationDrawables';
 
 import { listTextLines } from './listTextLines';
 
@@ -27,7 +27,7 @@ export function findMinFontSize(scene: Scene): number {
     ...scene.decorations
       .filter(({ record }) => record.kind === 'note')
       .map(note => createDecorationDrawable(scene, note)),
-    ...(relation ? [createRelationDrawable(scene, relation, false)] : []),
+    ...(relation ? [createRelationLabelDrawable(scene, relation)] : []),
   ];
   prepareLabels(drawables);
   return drawables

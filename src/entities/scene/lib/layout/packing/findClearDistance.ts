@@ -7,26 +7,19 @@ import {
   isWithinGap,
   lacksClearance,
 } from './bodies';
-import type { Block } from './types';
-
-/** A node of the bounding volume hierarchy that blocks form. */
-type BodyTree = Pick<
-  Block,
-  'bounds' | 'ownBounds' | 'bodies' | 'childPositions'
->;
-
-export type Volume = Point & { block: BodyTree };
+import {
+  type BodyTree,
+  isSplittable,
+  splitBodyTree,
+  type Volume,
+} from './bodyTrees';
 
 /** (`x`, `y`) is the initial origin of `moving` relative to that of `fixed`. */
 type TreePair = Point & { moving: BodyTree; fixed: BodyTree };
 
-export function omitChildren({ ownBounds, bodies }: BodyTree): BodyTree {
-  return { bounds: ownBounds, ownBounds, bodies, childPositions: [] };
-}
-
 /** Returns -1 for a tree that cannot be split. */
-function getSplitPriority({ bounds, childPositions }: BodyTree): number {
-  return childPositions.length > 0 ? bounds.width * bounds.height : -1;
+function getSplitPriority(tree: BodyTree): number {
+  return isSplittable(tree) ? tree.bounds.width * tree.bounds.height : -1;
 }
 
 /** Returns `distance`, increased at each collision between the own bodies of `pair`. */
@@ -75,8 +68,7 @@ function resolveTreeCollisions(
       continue;
     }
     if (getSplitPriority(moving) > getSplitPriority(fixed)) {
-      stack.push({ moving: omitChildren(moving), fixed, x, y });
-      for (const child of moving.childPositions) {
+      for (const child of splitBodyTree(moving)) {
         stack.push({
           moving: child.block,
           fixed,
@@ -84,9 +76,8 @@ function resolveTreeCollisions(
           y: y + child.y,
         });
       }
-    } else if (fixed.childPositions.length > 0) {
-      stack.push({ moving, fixed: omitChildren(fixed), x, y });
-      for (const child of fixed.childPositions) {
+    } else if (isSplittable(fixed)) {
+      for (const child of splitBodyTree(fixed)) {
         stack.push({
           moving,
           fixed: child.block,

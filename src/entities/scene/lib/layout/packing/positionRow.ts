@@ -1,4 +1,4 @@
-import { getDistance, ORIGIN } from '../../geometry/points';
+import { getDistance } from '../../geometry/points';
 import {
   getOutputPortOffset,
   orientVector,
@@ -9,13 +9,13 @@ import { MAX_ROOT_FAN_COUNT } from '../trunks';
 import type { GrowthDirection, SubtreeMetrics } from '../types';
 import { arrangeOnArc } from './arrangeOnArc';
 import { encloseBlocks, hasManualPositions, stackBlocks } from './blocks';
+import { omitChildren } from './bodyTrees';
 import {
   EMPTY_CONTOUR,
   limitContour,
   mergeContours,
   shiftContour,
 } from './contours';
-import { omitChildren } from './findClearDistance';
 import { separateRow } from './separateRow';
 import type { BlockPosition } from './types';
 
@@ -57,10 +57,7 @@ function resolveCollisions({
   direction,
   oppositePositions = [],
 }: Row): void {
-  const obstacles = [
-    { ...ORIGIN, block: omitChildren(parent) },
-    ...oppositePositions,
-  ];
+  const obstacles = [omitChildren(parent), ...oppositePositions];
   separateRow(positions, obstacles, orientVector({ x: 0, y: 1 }, direction));
 }
 

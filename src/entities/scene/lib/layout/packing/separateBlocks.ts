@@ -1,7 +1,8 @@
 import { addVector, ORIGIN } from '../../geometry/points';
 import type { Point } from '../../geometry/types';
 import { BODY_CLEARANCE } from './bodies';
-import { findClearDistance, type Volume } from './findClearDistance';
+import type { Volume } from './bodyTrees';
+import { findClearDistance } from './findClearDistance';
 import type { BlockPosition } from './types';
 
 /** Returns the interval of `volume` along the axis-parallel unit vector `direction`. */

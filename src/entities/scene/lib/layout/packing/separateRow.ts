@@ -1,6 +1,7 @@
 import { addVector, ORIGIN } from '../../geometry/points';
 import type { Point } from '../../geometry/types';
-import { findClearDistance, type Volume } from './findClearDistance';
+import type { Volume } from './bodyTrees';
+import { findClearDistance } from './findClearDistance';
 import { separateBlocks } from './separateBlocks';
 import type { BlockPosition } from './types';
 

@@ -75,6 +75,18 @@ export function findDecoration(
   return node && layout && createDecoration(node, layout);
 }
 
+/** Routes only the relations that could intersect `rect`. */
+export function listRelationsInRect(
+  { relations }: Scene,
+  rect: Rect,
+): SceneRelation[] {
+  return relations.filter(
+    ({ maxBounds, getRoute }) =>
+      rectsIntersect(maxBounds, rect) &&
+      rectsIntersect(getRoute().bounds, rect),
+  );
+}
+
 function findRelation(
   scene: Scene,
   relationId: string,

@@ -1,15 +1,25 @@
-import { sampleCurve } from '../../geometry/polylines';
-import { getBoundingRect, inflateRect, unionRects } from '../../geometry/rects';
+import { getDistance, ORIGIN, subtractPoints } from '../../geometry/points';
+import {
+  getPolylineLength,
+  sampleCurve,
+  splitPolyline,
+} from '../../geometry/polylines';
+import {
+  extendRect,
+  getBoundingRect,
+  inflateRect,
+  unionRects,
+} from '../../geometry/rects';
 import type { CubicCurve, Point, Rect, Size } from '../../geometry/types';
 import type { TextStyle } from '../../text/types';
 import type { RelationRoute, Scene, SceneNode } from '../types';
 import {
   createObstacleProbe,
-  NODE_COST,
   type ObstacleProbe,
-  splitIntoBatches,
+  sampleProbedLine,
 } from './createObstacleProbe';
 import { listDetours } from './listDetours';
+import { NODE_COST } from './obstacles';
 import {
   FALLBACK_LABEL_ANCHORS,
   positionRelationLabel,
@@ -28,28 +38,94 @@ const TYPICAL_LABEL_SIZE: Size = { width: 90, height: 22 };
 const LABEL_COST_FACTOR = 2;
 const ARROWHEAD_MARGIN = 10;
 const MIN_DETOUR_RADIUS = 16;
+/** Between more distant nodes a free curve is rare, so only its ends avoid obstacles. */
+const MAX_NEAR_DISTANCE = 1600;
+const END_RATIO = 1 / 8;
+const CORRIDOR_SECTION_LENGTH = 70;
 
+/** All coordinates are relative to the corner of the relation's first node. */
 export type RouteResult = {
   route: RelationRoute;
-  /** The areas that determine the cost of `route`. */
+  /** The areas that determine the cost of `route`, and its two nodes. */
   corridorRects: Rect[];
   /** The obstacles that made other routes more expensive. */
   obstacleRects: Rect[];
+  /** Contains `corridorRects` and `obstacleRects`. */
+  dependencyBounds: Rect;
 };
 
-function findCheapestCurve(
+type CurveResult = { curve: CubicCurve; corridorRects: Rect[] };
+
+function listCorridorRects(curve: CubicCurve): Rect[] {
+  const points = sampleProbedLine(curve);
+  return splitPolyline(
+    points,
+    Math.ceil(getPolylineLength(points) / CORRIDOR_SECTION_LENGTH),
+  ).map(getBoundingRect);
+}
+
+function findNearCurve(
   probe: ObstacleProbe,
   fromNode: SceneNode,
   toNode: SceneNode,
-): CubicCurve {
-  return routeRelation(fromNode, toNode, (curve, costLimit) => {
-    const cost = probe.getLineCost(sampleCurve(curve), costLimit);
+): CurveResult {
+  const positionLabel = (curve: CubicCurve) =>
+    positionRelationLabel(probe, curve, TYPICAL_LABEL_SIZE);
+  const cheapestCurve = routeRelation(fromNode, toNode, (curve, costLimit) => {
+    const cost = probe.getCurveCost(curve, costLimit);
     return cost > costLimit
       ? cost
-      : cost +
-          LABEL_COST_FACTOR *
-            positionRelationLabel(probe, curve, TYPICAL_LABEL_SIZE).cost;
+      : cost + LABEL_COST_FACTOR * positionLabel(curve).cost;
   });
+  const detour = probe.isCurveFree(cheapestCurve)
+    ? undefined
+    : listDetours(fromNode, toNode, probe.isSegmentFree).find(
+        curve =>
+          probe.isCurveFree(curve) &&
+          getMinCurvatureRadius(curve) >= MIN_DETOUR_RADIUS,
+      );
+  return {
+    curve: detour ?? cheapestCurve,
+    corridorRects: [
+      positionLabel(cheapestCurve).rect,
+      ...listCorridorRects(cheapestCurve),
+      ...(detour ? listCorridorRects(detour) : []),
+    ],
+  };
+}
+
+function findDistantCurve(
+  probe: ObstacleProbe,
+  fromNode: SceneNode,
+  toNode: SceneNode,
+): CurveResult {
+  const curve = routeRelation(fromNode, toNode, (candidate, costLimit) =>
+    probe.getCurveCost(candidate, costLimit, END_RATIO),
+  );
+  const points = sampleProbedLine(curve);
+  const endPointCount = Math.ceil((points.length - 1) * END_RATIO) + 1;
+  return {
+    curve,
+    corridorRects: [
+      getBoundingRect(points.slice(0, endPointCount)),
+      getBoundingRect(points.slice(-endPointCount)),
+    ],
+  };
+}
+
+function findCurve(
+  probe: ObstacleProbe,
+  fromNode: SceneNode,
+  toNode: SceneNode,
+  controlOffset: Point | null,
+): CurveResult {
+  if (controlOffset) {
+    const curve = routeBentRelation(fromNode, toNode, controlOffset);
+    return { curve, corridorRects: [] };
+  }
+  return getDistance(fromNode, toNode) > MAX_NEAR_DISTANCE
+    ? findDistantCurve(probe, fromNode, toNode)
+    : findNearCurve(probe, fromNode, toNode);
 }
 
 export function computeRoute(
@@ -63,23 +139,20 @@ export function computeRoute(
   label = '',
   controlOffset: Point | null = null,
 ): RouteResult {
-  const probe = createObstacleProbe(root, layoutStyle.relationClearance);
-  const isFree = (points: Point[]) =>
-    probe.listCrossedLabels(points, 1).length === 0;
-  const preferredCurve = controlOffset
-    ? routeBentRelation(fromNode, toNode, controlOffset)
-    : findCheapestCurve(probe, fromNode, toNode);
-  const detour =
-    controlOffset !== null || isFree(sampleCurve(preferredCurve))
-      ? undefined
-      : listDetours(fromNode, toNode, isFree).find(
-          candidate =>
-            isFree(sampleCurve(candidate)) &&
-            getMinCurvatureRadius(candidate) >= MIN_DETOUR_RADIUS,
-        );
-  const curve = detour ?? preferredCurve;
+  const probe = createObstacleProbe(
+    root,
+    layoutStyle.relationClearance,
+    fromNode,
+  );
+  const localFromNode = { ...fromNode, ...ORIGIN };
+  const localToNode = { ...toNode, ...subtractPoints(toNode, fromNode) };
+  const { curve, corridorRects } = findCurve(
+    probe,
+    localFromNode,
+    localToNode,
+    controlOffset,
+  );
   const points = sampleCurve(curve);
-  const crossedLabels = probe.listCrossedLabels(points);
 
   const labelSize = textEngine.measureText(label, RELATION_TEXT_STYLE);
   const preferredLabel = positionRelationLabel(probe, curve, labelSize);
@@ -92,16 +165,18 @@ export function computeRoute(
     inflateRect(getBoundingRect(points), ARROWHEAD_MARGIN),
     labelBounds,
   );
+  corridorRects.push(
+    inflateRect(localFromNode, 0),
+    inflateRect(localToNode, 0),
+    labelBounds,
+  );
+  const obstacleRects = probe.listHitRects();
   return {
-    route: { curve, crossedLabels, labelBounds, bounds },
-    obstacleRects: [...probe.hitRects],
-    corridorRects: [
-      labelBounds,
-      positionRelationLabel(probe, preferredCurve, TYPICAL_LABEL_SIZE).rect,
-      ...[...new Set([preferredCurve, curve])]
-        .map(sampleCurve)
-        .flatMap(splitIntoBatches)
-        .map(getBoundingRect),
-    ],
+    route: { curve, labelBounds, bounds },
+    corridorRects,
+    obstacleRects,
+    dependencyBounds: [...corridorRects, ...obstacleRects].reduce(extendRect, {
+      ...labelBounds,
+    }),
   };
 }

@@ -1,154 +1,136 @@
-import { clipSegment } from '../../geometry/clipping';
+import { addVector, ORIGIN, subtractPoints } from '../../geometry/points';
 import {
-  getBoundingRect,
-  inflateRect,
+  countCurveSegments,
+  getCurvePoint,
+  sampleCurve,
+} from '../../geometry/polylines';
+import {
+  getRectCenter,
   rectsIntersect,
   translateRect,
 } from '../../geometry/rects';
-import type { Point, Rect } from '../../geometry/types';
-import { getConnectorBounds } from '../connectors';
-import { listSubtreesInRect } from '../queries/findNodes';
+import type { CubicCurve, Point, Rect } from '../../geometry/types';
 import type { SceneNode } from '../types';
+import type { Obstacle, ObstacleIndex } from './createObstacleIndex';
+import { getObstacleIndexes } from './obstacles';
 
-type Obstacle = { rect: Rect; cost: number };
+/** A probed segment spans this many drawn ones. */
+const SEGMENT_STRIDE = 2;
 
-// Costs are in pixels of curve length.
-export const NODE_COST = 400;
-const DECORATION_COST = 90;
-const NODE_PROXIMITY_COST = 20;
-const CONNECTOR_COST = 16;
-const MIN_CLEARANCE = 5;
-/** Covers the width and wobble of the line. */
-const LABEL_MARGIN = 3;
-/** The number of line segments that share one search of the tree. */
-const BATCH_SEGMENT_COUNT = 6;
-
-const obstacleCache = new WeakMap<SceneNode, Obstacle[]>();
-const protectedRectCache = new WeakMap<SceneNode, Rect[]>();
-
-function listNodeObstacles(node: SceneNode, clearance: number): Obstacle[] {
-  const createObstacle = (
-    rect: Rect,
-    cost: number,
-    margin = MIN_CLEARANCE,
-  ) => ({
-    rect: inflateRect(rect, margin),
-    cost,
-  });
-  const obstacles = obstacleCache.get(node) ?? [
-    createObstacle(node, NODE_COST),
-    createObstacle(node, NODE_PROXIMITY_COST, clearance),
-    ...node.metrics.bodies
-      .slice(1)
-      .map(({ cover }) =>
-        createObstacle(translateRect(cover, node), DECORATION_COST),
-      ),
-    ...(node.parent
-      ? [createObstacle(getConnectorBounds(node.parent, node), CONNECTOR_COST)]
-      : []),
-  ];
-  obstacleCache.set(node, obstacles);
-  return obstacles;
+function countProbedSegments(curve: CubicCurve): number {
+  return Math.ceil(countCurveSegments(curve) / SEGMENT_STRIDE);
 }
 
-/** Returns the areas of the label, badge and notes of `node` that no line may cross. */
-function listProtectedRects(node: SceneNode): Rect[] {
-  const { box, bodies } = node.metrics;
-  const rects =
-    protectedRectCache.get(node) ??
-    bodies
-      .flatMap(({ cover, text }, index) => {
-        const labelRect = node.parent ? box.contentRect : cover;
-        return index === 0 ? labelRect : (text ?? []);
-      })
-      .map(rect => inflateRect(translateRect(rect, node), LABEL_MARGIN));
-  protectedRectCache.set(node, rects);
-  return rects;
-}
-
-export function splitIntoBatches(points: Point[]): Point[][] {
-  return Array.from(
-    { length: Math.ceil((points.length - 1) / BATCH_SEGMENT_COUNT) },
-    (_, index) =>
-      points.slice(
-        index * BATCH_SEGMENT_COUNT,
-        (index + 1) * BATCH_SEGMENT_COUNT + 1,
-      ),
-  );
+/** Returns the polyline that a probe tests in place of `curve`. */
+export function sampleProbedLine(curve: CubicCurve): Point[] {
+  return sampleCurve(curve, countProbedSegments(curve));
 }
 
 export type ObstacleProbe = ReturnType<typeof createObstacleProbe>;
 
-/** Prices what lines and areas would cover, and records the obstacles that it finds. */
-export function createObstacleProbe(root: SceneNode, clearance: number) {
-  const hitRects = new Set<Rect>();
+/**
+ * Prices what lines and areas would cover, and records the obstacles that it
+ * finds. All coordinates are relative to `origin`, so the results do not change
+ * when the origin and the obstacles move together.
+ */
+export function createObstacleProbe(
+  root: SceneNode,
+  clearance: number,
+  origin: Point,
+) {
+  const { obstacleIndex, labelIndex } = getObstacleIndexes(root, clearance);
+  const offset = subtractPoints(ORIGIN, origin);
+  const hitObstacles = new Set<Obstacle>();
 
-  const listObstacles = (area: Rect) => {
-    const obstacles: Obstacle[] = [];
-    for (const node of listSubtreesInRect(root, inflateRect(area, clearance))) {
-      for (const obstacle of listNodeObstacles(node, clearance)) {
-        if (rectsIntersect(obstacle.rect, area)) {
-          obstacles.push(obstacle);
-        }
+  const getLocalRect = (obstacle: Obstacle) => translateRect(obstacle, offset);
+
+  /** Returns the highest cost on a segment. It runs too often to allocate points. */
+  const probeSegment = (
+    listObstacles: ObstacleIndex,
+    startX: number,
+    startY: number,
+    endX: number,
+    endY: number,
+  ): number => {
+    const dx = endX - startX;
+    const dy = endY - startY;
+    const centerX = startX + dx / 2;
+    const centerY = startY + dy / 2;
+    const spanX = Math.abs(dx);
+    const spanY = Math.abs(dy);
+    const obstacles = listObstacles(
+      centerX - offset.x,
+      centerY - offset.y,
+      Math.max(spanX, spanY),
+    );
+    for (let index = 0; index < obstacles.length; index++) {
+      const obstacle = obstacles[index] as Obstacle;
+      const { x, y, width, height } = obstacle;
+      const distanceX = x + offset.x + width / 2 - centerX;
+      const distanceY = y + offset.y + height / 2 - centerY;
+      // No axis separates the two: neither x, nor y, nor the segment's normal.
+      if (
+        2 * Math.abs(distanceY) < height + spanY &&
+        2 * Math.abs(distanceX) < width + spanX &&
+        2 * Math.abs(dx * distanceY - dy * distanceX) <
+          spanX * height + spanY * width
+      ) {
+        hitObstacles.add(obstacle);
+        return obstacle.cost;
       }
     }
-    return obstacles.sort((first, second) => second.cost - first.cost);
+    return 0;
   };
-  const recordHit = (obstacle: Obstacle | undefined) => {
-    if (obstacle) {
-      hitRects.add(obstacle.rect);
+
+  /** Samples `curve` only until the cost exceeds `costLimit`. */
+  const probeCurve = (
+    listObstacles: ObstacleIndex,
+    curve: CubicCurve,
+    costLimit: number,
+    endRatio = 0.5,
+  ): number => {
+    const segmentCount = countProbedSegments(curve);
+    const endSegmentCount = Math.ceil(segmentCount * endRatio);
+    let cost = 0;
+    let { x: startX, y: startY } = curve[0];
+    for (let step = 1; step <= segmentCount && cost <= costLimit; step++) {
+      const { x, y } = getCurvePoint(curve, step / segmentCount);
+      if (step <= endSegmentCount || step > segmentCount - endSegmentCount) {
+        cost +=
+          SEGMENT_STRIDE * probeSegment(listObstacles, startX, startY, x, y);
+      }
+      startX = x;
+      startY = y;
     }
-    return obstacle?.cost ?? 0;
+    return cost;
   };
 
   return {
-    hitRects,
-    getAreaCost: (area: Rect) => recordHit(listObstacles(area)[0]),
+    listHitRects: () => [...hitObstacles].map(getLocalRect),
 
-    /** Sums the highest cost of each segment, and stops above `costLimit`. */
-    getLineCost(points: Point[], costLimit: number): number {
-      let cost = 0;
-      for (const batch of splitIntoBatches(points)) {
-        const obstacles = listObstacles(getBoundingRect(batch));
-        batch.slice(1).forEach((end, index) => {
-          cost += recordHit(
-            obstacles.find(({ rect }) =>
-              clipSegment(batch[index] as Point, end, rect),
-            ),
-          );
-        });
-        if (cost > costLimit) {
-          break;
-        }
+    getAreaCost(area: Rect): number {
+      const { x, y } = addVector(origin, getRectCenter(area));
+      const obstacle = obstacleIndex(
+        x,
+        y,
+        Math.max(area.width, area.height),
+      ).find(candidate => rectsIntersect(getLocalRect(candidate), area));
+      if (obstacle) {
+        hitObstacles.add(obstacle);
       }
-      return cost;
+      return obstacle?.cost ?? 0;
     },
 
-    /** Returns the protected areas that the line crosses, and stops at `maxCount`. */
-    listCrossedLabels(points: Point[], maxCount = Infinity): Rect[] {
-      const labels = new Set<Rect>();
-      for (const batch of splitIntoBatches(points)) {
-        const area = inflateRect(getBoundingRect(batch), LABEL_MARGIN);
-        for (const rect of listSubtreesInRect(root, area).flatMap(
-          listProtectedRects,
-        )) {
-          if (
-            rectsIntersect(rect, area) &&
-            batch
-              .slice(1)
-              .some((end, index) =>
-                clipSegment(batch[index] as Point, end, rect),
-              )
-          ) {
-            labels.add(rect);
-            hitRects.add(rect);
-          }
-        }
-        if (labels.size >= maxCount) {
-          break;
-        }
-      }
-      return [...labels];
-    },
+    /**
+     * Sums the highest cost of each segment, and stops above `costLimit`. Tests
+     * only the fraction `endRatio` of the segments at each end, if given.
+     */
+    getCurveCost: (curve: CubicCurve, costLimit: number, endRatio?: number) =>
+      probeCurve(obstacleIndex, curve, costLimit, endRatio),
+
+    isSegmentFree: (start: Point, end: Point) =>
+      probeSegment(labelIndex, start.x, start.y, end.x, end.y) === 0,
+
+    isCurveFree: (curve: CubicCurve) => probeCurve(labelIndex, curve, 0) === 0,
   };
 }

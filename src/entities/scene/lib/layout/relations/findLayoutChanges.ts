@@ -1,5 +1,5 @@
 import {
-  containsRect,
+  areRectsEqual,
   inflateRect,
   translateRect,
   unionRects,
@@ -8,23 +8,20 @@ import type { Rect } from '../../geometry/types';
 import { getConnectorBounds, getConnectorDirection } from '../connectors';
 import type { SceneNode } from '../types';
 
+/**
+ * The area of something in two layouts, or `null` where it does not exist. Two
+ * areas of equal size have equal contents.
+ */
+export type AreaPair = { previousRect: Rect | null; rect: Rect | null };
+
+/** Together, the two lists cover everything in both layouts. */
 export type LayoutChanges = {
-  changedRects: Rect[];
-  /** The changed areas that something no longer fills. */
-  vacatedRects: Rect[];
+  changedAreas: AreaPair[];
+  unchangedAreas: AreaPair[];
 };
 
-/** More areas than this are replaced by their union. */
-const MAX_RECT_COUNT = 64;
-
-function areRectsEqual(first: Rect, second: Rect | undefined): boolean {
-  return (
-    first.x === second?.x &&
-    first.y === second.y &&
-    first.width === second.width &&
-    first.height === second.height
-  );
-}
+/** A longer list is replaced by its union. */
+const MAX_AREA_COUNT = 256;
 
 function listOwnRects(node: SceneNode): Rect[] {
   const bodyRects = node.metrics.bodies.flatMap(({ cover, text }) =>
@@ -43,65 +40,96 @@ function describePorts({ direction, children }: SceneNode): string {
   return [direction, ...new Set(children.map(getConnectorDirection))].join();
 }
 
-/** Compares two layouts, with a `margin` round each area. It skips the subtrees that they share. */
+function limitAreas(areas: AreaPair[], isChanged: boolean): AreaPair[] {
+  if (areas.length <= MAX_AREA_COUNT) {
+    return areas;
+  }
+  const union = areas
+    .flatMap(({ previousRect, rect }) => [previousRect, rect])
+    .filter(rect => rect !== null)
+    .reduce(unionRects);
+  return isChanged
+    ? [
+        { previousRect: union, rect: null },
+        { previousRect: null, rect: union },
+      ]
+    : [{ previousRect: union, rect: union }];
+}
+
+/** Compares two layouts, with a `margin` round each area. A shared subtree is one area. */
 export function findLayoutChanges(
   previousRoot: SceneNode,
   root: SceneNode,
   margin: number,
 ): LayoutChanges {
-  const occupiedRects: Rect[] = [];
-  const vacatedRects: Rect[] = [];
-  const addDifferences = (previousRects: Rect[], rects: Rect[]) => {
-    previousRects
-      .filter(
-        (rect, index) => !rects[index] || !containsRect(rects[index], rect),
-      )
-      .forEach(rect => vacatedRects.push(rect));
-    rects
-      .filter((rect, index) => !areRectsEqual(rect, previousRects[index]))
-      .forEach(rect => occupiedRects.push(rect));
-  };
-  const pairs: (SceneNode | undefined)[][] = [[previousRoot, root]];
-  // The iteration also visits the pairs that it adds.
-  for (const [previous, node] of pairs) {
-    if (
-      !node ||
-      previous?.id !== node.id ||
-      previous.x !== node.x ||
-      previous.y !== node.y
-    ) {
-      addDifferences(previous ? [previous.subtreeBounds] : [], []);
-      addDifferences([], node ? [node.subtreeBounds] : []);
-      continue;
-    }
-    if (previous.parent && node.parent) {
-      addDifferences(
-        [getConnectorBounds(previous.parent, previous)],
-        [getConnectorBounds(node.parent, node)],
+  const changedAreas: AreaPair[] = [];
+  const unchangedAreas: AreaPair[] = [];
+  const addArea = (previousRect?: Rect, rect?: Rect) =>
+    (previousRect && rect && areRectsEqual(previousRect, rect)
+      ? unchangedAreas
+      : changedAreas
+    ).push({
+      previousRect: previousRect ? inflateRect(previousRect, margin) : null,
+      rect: rect ? inflateRect(rect, margin) : null,
+    });
+
+  const compareOwnAreas = (previous: SceneNode, node: SceneNode) => {
+    if (previous.metrics.bodies === node.metrics.bodies) {
+      addArea(
+        translateRect(previous.metrics.ownBounds, previous),
+        translateRect(node.metrics.ownBounds, node),
       );
+    } else {
+      const previousRects = listOwnRects(previous);
+      const rects = listOwnRects(node);
+      rects.forEach((rect, index) => addArea(previousRects[index], rect));
+      previousRects.slice(rects.length).forEach(rect => addArea(rect));
     }
-    if (previous.metrics === node.metrics) {
-      continue;
-    }
-    addDifferences(listOwnRects(previous), listOwnRects(node));
     // A collapsed node is the end of relations to its descendants.
     if (
       previous.treeNode.record.collapsed ||
       describePorts(previous) !== describePorts(node)
     ) {
-      occupiedRects.push(node);
+      addArea(previous);
     }
-    const childCount = Math.max(previous.children.length, node.children.length);
-    for (let index = 0; index < childCount; index++) {
-      pairs.push([previous.children[index], node.children[index]]);
+  };
+
+  const pairs: [SceneNode, SceneNode][] = [];
+  const addPairs = (previousNodes: SceneNode[], nodes: SceneNode[]) => {
+    const previousById = new Map(previousNodes.map(node => [node.id, node]));
+    for (const node of nodes) {
+      const previous = previousById.get(node.id);
+      if (previous) {
+        previousById.delete(node.id);
+        pairs.push([previous, node]);
+      } else {
+        addArea(undefined, node.subtreeBounds);
+      }
+    }
+    previousById.forEach(({ subtreeBounds }) => addArea(subtreeBounds));
+  };
+
+  addPairs([previousRoot], [root]);
+  // The iteration also visits the pairs that it adds.
+  for (const [previous, node] of pairs) {
+    if (previous.parent && node.parent) {
+      addArea(
+        getConnectorBounds(previous.parent, previous),
+        getConnectorBounds(node.parent, node),
+      );
+    }
+    if (previous.metrics === node.metrics) {
+      addArea(
+        translateRect(previous.metrics.bounds, previous),
+        translateRect(node.metrics.bounds, node),
+      );
+    } else {
+      compareOwnAreas(previous, node);
+      addPairs(previous.children, node.children);
     }
   }
-  const summarizeRects = (rects: Rect[]) =>
-    (rects.length > MAX_RECT_COUNT ? [rects.reduce(unionRects)] : rects).map(
-      rect => inflateRect(rect, margin),
-    );
   return {
-    changedRects: summarizeRects([...occupiedRects, ...vacatedRects]),
-    vacatedRects: summarizeRects(vacatedRects),
+    changedAreas: limitAreas(changedAreas, true),
+    unchangedAreas: limitAreas(unchangedAreas, false),
   };
 }

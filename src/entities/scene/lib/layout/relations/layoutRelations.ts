@@ -1,16 +1,29 @@
 import type { RelationRecord } from '@abstract/records/types';
 
-import { getDistance, ORIGIN } from '../../geometry/points';
-import { inflateRect, rectsIntersect, unionRects } from '../../geometry/rects';
-import type { Rect } from '../../geometry/types';
+import { addVector, getDistance, ORIGIN } from '../../geometry/points';
+import {
+  areRectsEqual,
+  inflateRect,
+  rectsIntersect,
+  translateRect,
+  unionRects,
+} from '../../geometry/rects';
+import type { CubicCurve, Point, Rect } from '../../geometry/types';
 import { findVisibleNode } from '../queries/findNodes';
-import type { MeasureContext, Scene, SceneNode, SceneRelation } from '../types';
+import type {
+  MeasureContext,
+  RelationRoute,
+  Scene,
+  SceneNode,
+  SceneRelation,
+} from '../types';
 import {
   computeRoute,
   RELATION_TEXT_STYLE,
   type RouteResult,
 } from './computeRoute';
 import { findLayoutChanges, type LayoutChanges } from './findLayoutChanges';
+import { isRouteValid } from './isRouteValid';
 import { MAX_CONTROL_REACH } from './listDetours';
 import { MAX_LABEL_GAP } from './positionRelationLabel';
 import { CONTROL_FACTOR, getControlOffset } from './routeBentRelation';
@@ -18,20 +31,22 @@ import { CONTROL_FACTOR, getControlOffset } from './routeBentRelation';
 type NodeLayout = MeasureContext & Pick<Scene, 'tree' | 'root' | 'nodesById'>;
 
 type RelationLayout = {
-  endBoxes: Rect[];
+  /** The scene for which the other fields hold. */
+  source: MeasureContext & { root: SceneNode };
+  fromBox: Rect;
+  toBox: Rect;
   /** `null` when both ends are hidden in the same node. */
   maxBounds: Rect | null;
-  result?: RouteResult;
+  result: RouteResult | null;
+  /** `result.route` in map space. */
+  route: RelationRoute | null;
 };
 
 /** A cubic curve reaches three quarters of the way to its control points. */
 const MAX_ROUTE_REACH =
   0.75 * MAX_CONTROL_REACH + RELATION_TEXT_STYLE.maxWidth + MAX_LABEL_GAP;
 
-const layoutCache = new WeakMap<
-  RelationRecord,
-  RelationLayout & { source: MeasureContext & { root: SceneNode } }
->();
+const layoutCache = new WeakMap<RelationRecord, RelationLayout>();
 
 /** A relation to a hidden node ends at that node's nearest visible ancestor. */
 export function findEndNodes(scene: NodeLayout, record: RelationRecord) {
@@ -46,12 +61,15 @@ export function findEndNodes(scene: NodeLayout, record: RelationRecord) {
 function createLayout(
   scene: NodeLayout,
   record: RelationRecord,
+  source: RelationLayout['source'],
 ): RelationLayout {
   const [fromNode, toNode] = findEndNodes(scene, record);
   const bendReach =
     CONTROL_FACTOR * getDistance(getControlOffset(record) ?? ORIGIN, ORIGIN);
   return {
-    endBoxes: [inflateRect(fromNode, 0), inflateRect(toNode, 0)],
+    source,
+    fromBox: inflateRect(fromNode, 0),
+    toBox: inflateRect(toNode, 0),
     maxBounds:
       fromNode === toNode
         ? null
@@ -59,79 +77,94 @@ function createLayout(
             unionRects(fromNode, toNode),
             MAX_ROUTE_REACH + bendReach,
           ),
+    result: null,
+    route: null,
   };
 }
 
-function intersectsAny(rects: Rect[], changedRects: Rect[]): boolean {
-  return changedRects.some(changed =>
-    rects.some(rect => rectsIntersect(rect, changed)),
+function translateRoute(route: RelationRoute, offset: Point): RelationRoute {
+  return {
+    curve: route.curve.map(point => addVector(point, offset)) as CubicCurve,
+    labelBounds: translateRect(route.labelBounds, offset),
+    bounds: translateRect(route.bounds, offset),
+  };
+}
+
+function hasChangedEnd(
+  { fromBox, toBox }: RelationLayout,
+  { changedAreas }: LayoutChanges,
+): boolean {
+  return changedAreas.some(
+    ({ previousRect }) =>
+      previousRect &&
+      (rectsIntersect(previousRect, fromBox) ||
+        rectsIntersect(previousRect, toBox)),
   );
 }
 
-/** Returns the part of `layout` that is still valid. */
-function revalidateLayout(
+function createRelation(
+  scene: NodeLayout,
+  record: RelationRecord,
   layout: RelationLayout,
-  { changedRects, vacatedRects }: LayoutChanges,
-): RelationLayout | undefined {
-  const { endBoxes, maxBounds, result } = layout;
-  if (maxBounds && !intersectsAny([maxBounds], changedRects)) {
-    return layout;
-  }
-  if (intersectsAny(endBoxes, changedRects)) {
-    return undefined;
-  }
-  return result &&
-    (intersectsAny(result.corridorRects, changedRects) ||
-      intersectsAny(result.obstacleRects, vacatedRects))
-    ? { endBoxes, maxBounds }
-    : layout;
+  maxBounds: Rect,
+): SceneRelation {
+  const getRoute = () => {
+    layout.result ??= computeRoute(
+      scene,
+      ...findEndNodes(scene, record),
+      record.label,
+      getControlOffset(record),
+    );
+    return (layout.route ??= translateRoute(
+      layout.result.route,
+      layout.fromBox,
+    ));
+  };
+  return { kind: 'relation', id: record.id, record, maxBounds, getRoute };
 }
 
-/** Keeps each route of the preceding scene that a new search would find again. */
+/** Keeps each route of the preceding scene that a new search would find again, also when it has moved. */
 export function layoutRelations(scene: NodeLayout): SceneRelation[] {
   const { tree, root, textEngine, layoutStyle } = scene;
   const source = { root, textEngine, layoutStyle };
   const changesByRoot = new Map<SceneNode, LayoutChanges>();
-  const findValidLayout = (record: RelationRecord) => {
-    const cached = layoutCache.get(record);
+
+  const deriveLayout = (record: RelationRecord): RelationLayout => {
+    const previous = layoutCache.get(record);
     if (
-      cached?.source.textEngine !== textEngine ||
-      cached.source.layoutStyle !== layoutStyle
+      previous?.source.textEngine !== textEngine ||
+      previous.source.layoutStyle !== layoutStyle
     ) {
-      return undefined;
+      return createLayout(scene, record, source);
     }
-    const previousRoot = cached.source.root;
-    const changes =
-      changesByRoot.get(previousRoot) ??
-      findLayoutChanges(previousRoot, root, layoutStyle.relationClearance);
-    changesByRoot.set(previousRoot, changes);
-    return revalidateLayout(cached, changes);
+    const previousRoot = previous.source.root;
+    let changes = changesByRoot.get(previousRoot);
+    if (!changes) {
+      changes = findLayoutChanges(
+        previousRoot,
+        root,
+        layoutStyle.relationClearance,
+      );
+      changesByRoot.set(previousRoot, changes);
+    }
+    const { fromBox, toBox, maxBounds, result, route } = previous;
+    const layout = hasChangedEnd(previous, changes)
+      ? createLayout(scene, record, source)
+      : { source, fromBox, toBox, maxBounds, result: null, route: null };
+    if (result && isRouteValid(result, fromBox, layout.fromBox, changes)) {
+      layout.result = result;
+      layout.route = areRectsEqual(fromBox, layout.fromBox) ? route : null;
+    }
+    return layout;
   };
 
   const relations: SceneRelation[] = [];
   for (const record of tree.relations) {
-    const { endBoxes, maxBounds, result } =
-      findValidLayout(record) ?? createLayout(scene, record);
-    const entry = { endBoxes, maxBounds, result, source };
-    layoutCache.set(record, entry);
-    if (maxBounds) {
-      const getRoute = () =>
-        (entry.result ??= computeRoute(
-          scene,
-          ...findEndNodes(scene, record),
-          record.label,
-          getControlOffset(record),
-        )).route;
-      relations.push({
-        kind: 'relation',
-        id: record.id,
-        record,
-        maxBounds,
-        getRoute,
-      });
+    const layout = deriveLayout(record);
+    layoutCache.set(record, layout);
+    if (layout.maxBounds) {
+      relations.push(createRelation(scene, record, layout, layout.maxBounds));
     }
   }
-  // The closures above must not retain the preceding scenes.
-  changesByRoot.clear();
   return relations;
 }

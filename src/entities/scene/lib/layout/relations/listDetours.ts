@@ -1,18 +1,15 @@
 import { addVector, getDistance, rotateVector } from '../../geometry/points';
-import { getPolylineLength } from '../../geometry/polylines';
 import type { CubicCurve, Point } from '../../geometry/types';
 import type { SceneNode } from '../types';
 import { listPorts } from './relationPorts';
 
-type LineTest = (points: Point[]) => boolean;
+type LineTest = (start: Point, end: Point) => boolean;
 
 /** No control point of any relation is farther than this from its port. */
 export const MAX_CONTROL_REACH = 630;
 
 const CONTROL_REACHES = [110, 300, MAX_CONTROL_REACH];
 const CONTROL_ANGLES = [-0.9, 0, 0.9];
-/** Between more distant nodes, the search seldom succeeds. */
-const MAX_DETOUR_DISTANCE = 1600;
 const MAX_DETOUR_COUNT = 400;
 /** A curve leaves a port only in a direction that is free for this length. */
 const LEAD_LENGTH = 24;
@@ -21,13 +18,13 @@ function listCurveEnds(node: SceneNode, end: 'from' | 'to', isFree: LineTest) {
   return listPorts(node, end).flatMap(({ point, normal, cost }) =>
     CONTROL_ANGLES.map(angle => rotateVector(normal, angle))
       .filter(direction =>
-        isFree([point, addVector(point, direction, LEAD_LENGTH)]),
+        isFree(point, addVector(point, direction, LEAD_LENGTH)),
       )
       .flatMap(direction =>
         CONTROL_REACHES.map(reach => ({
           point,
           control: addVector(point, direction, reach),
-          cost,
+          cost: cost + reach,
         })),
       ),
   );
@@ -39,25 +36,17 @@ export function listDetours(
   toNode: SceneNode,
   isFree: LineTest,
 ): CubicCurve[] {
-  if (getDistance(fromNode, toNode) > MAX_DETOUR_DISTANCE) {
-    return [];
-  }
   const ends = listCurveEnds(toNode, 'to', isFree);
-  return listCurveEnds(fromNode, 'from', isFree)
-    .flatMap(start =>
-      ends.map(end => {
-        const curve: CubicCurve = [
-          start.point,
-          start.control,
-          end.control,
-          end.point,
-        ];
-        return {
-          curve,
-          cost: getPolylineLength(curve) + start.cost + end.cost,
-        };
-      }),
-    )
+  const candidates: { curve: CubicCurve; cost: number }[] = [];
+  for (const start of listCurveEnds(fromNode, 'from', isFree)) {
+    for (const end of ends) {
+      candidates.push({
+        curve: [start.point, start.control, end.control, end.point],
+        cost: start.cost + getDistance(start.control, end.control) + end.cost,
+      });
+    }
+  }
+  return candidates
     .sort((first, second) => first.cost - second.cost)
     .slice(0, MAX_DETOUR_COUNT)
     .map(({ curve }) => curve);

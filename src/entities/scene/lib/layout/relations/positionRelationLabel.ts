@@ -1,15 +1,13 @@
 import {
   addVector,
   getDirection,
-  getDistance,
+  getDotProduct,
+  getMidpoint,
   rotateVector,
+  subtractPoints,
 } from '../../geometry/points';
 import { getCurvePoint } from '../../geometry/polylines';
-import {
-  createCenteredRect,
-  getBoundingRect,
-  getRectCenter,
-} from '../../geometry/rects';
+import { createCenteredRect } from '../../geometry/rects';
 import type { CubicCurve, Rect, Size } from '../../geometry/types';
 import type { ObstacleProbe } from './createObstacleProbe';
 
@@ -40,7 +38,7 @@ function listLabelRects(
   size: Size,
   { progress, gap }: LabelAnchor,
 ): Rect[] {
-  const chordCenter = getRectCenter(getBoundingRect([curve[0], curve[3]]));
+  const chordCenter = getMidpoint(curve[0], curve[3]);
   const point = getCurvePoint(curve, progress);
   const normal = rotateVector(
     getDirection(point, getCurvePoint(curve, progress + 0.01)),
@@ -49,15 +47,10 @@ function listLabelRects(
   const distance =
     gap +
     (Math.abs(normal.x) * size.width + Math.abs(normal.y) * size.height) / 2;
-  return [
-    addVector(point, normal, distance),
-    addVector(point, normal, -distance),
-  ]
-    .sort(
-      (first, second) =>
-        getDistance(second, chordCenter) - getDistance(first, chordCenter),
-    )
-    .map(center => createCenteredRect(center, size));
+  const outward = getDotProduct(normal, subtractPoints(point, chordCenter));
+  return (outward < 0 ? [-distance, distance] : [distance, -distance]).map(
+    offset => createCenteredRect(addVector(point, normal, offset), size),
+  );
 }
 
 /** Returns the first of the cheapest areas at `anchors`. */
@@ -67,12 +60,15 @@ export function positionRelationLabel(
   size: Size,
   anchors = PREFERRED_LABEL_ANCHORS,
 ): { rect: Rect; cost: number } {
-  const rects = anchors.flatMap(anchor => listLabelRects(curve, size, anchor));
-  return rects.reduce(
-    (best, rect) => {
-      const cost = best.cost > 0 ? probe.getAreaCost(rect) : Infinity;
-      return cost < best.cost ? { rect, cost } : best;
-    },
-    { rect: rects[0] as Rect, cost: Infinity },
-  );
+  let best: { rect: Rect; cost: number } | undefined;
+  for (const anchor of anchors) {
+    for (const rect of listLabelRects(curve, size, anchor)) {
+      const cost = probe.getAreaCost(rect);
+      if (cost === 0) {
+        return { rect, cost };
+      }
+      best = best && best.cost <= cost ? best : { rect, cost };
+    }
+  }
+  return best as { rect: Rect; cost: number };
 }

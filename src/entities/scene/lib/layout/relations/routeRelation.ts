@@ -3,8 +3,6 @@ import {
   getDirection,
   getDistance,
   getDotProduct,
-  ORIGIN,
-  rotateVector,
 } from '../../geometry/points';
 import { getPolylineLength, sampleCurve } from '../../geometry/polylines';
 import type { CubicCurve, Point } from '../../geometry/types';
@@ -32,60 +30,60 @@ const SHORTFALL_COST = 7;
 const MIN_PREFERRED_RADIUS = 24;
 const RADIUS_SHORTFALL_COST = 12;
 
-function createCurve(
-  start: Port,
-  end: Port,
-  { reachFactor, chordWeight }: Bend,
-): CubicCurve {
+/** Returns the curve of each of `bends` between two ports. */
+function listCurves(start: Port, end: Port, bends: Bend[]): CubicCurve[] {
   const chord = getDirection(start.point, end.point);
-  const perpendicular = rotateVector(chord, Math.PI / 2);
+  const perpendicular = { x: -chord.y, y: chord.x };
   const sideways = getDotProduct(
     addVector(start.normal, end.normal),
     perpendicular,
   );
   const distance = getDistance(start.point, end.point);
-  const reach =
-    reachFactor *
-    Math.min(MAX_BASE_REACH, 22 * Math.abs(sideways) + 0.33 * distance);
+  const baseReach = Math.min(
+    MAX_BASE_REACH,
+    22 * Math.abs(sideways) + 0.33 * distance,
+  );
   const loopRatio =
     (Math.abs(sideways) / 2) * Math.max(0, 1 - distance / MAX_LOOP_DISTANCE);
-  const endWeight = chordWeight + (LOOP_CHORD_WEIGHT - chordWeight) * loopRatio;
   // Both ends are biased to the same side, so that facing ports are joined by an arc.
-  const sideBias = addVector(ORIGIN, perpendicular, sideways > 0 ? 0.5 : -0.5);
-  const getControlPoint = ({ point, normal }: Port, weight: number) =>
-    addVector(
-      point,
-      getDirection(
-        ORIGIN,
-        addVector(addVector(normal, sideBias), chord, weight),
-      ),
-      reach,
-    );
-  return [
-    start.point,
-    getControlPoint(start, endWeight),
-    getControlPoint(end, -endWeight),
-    end.point,
-  ];
+  const sideBias = sideways > 0 ? 0.5 : -0.5;
+  const getControlPoint = (
+    { point, normal }: Port,
+    weight: number,
+    reach: number,
+  ) => {
+    const x = normal.x + sideBias * perpendicular.x + weight * chord.x;
+    const y = normal.y + sideBias * perpendicular.y + weight * chord.y;
+    const scale = reach / (Math.sqrt(x * x + y * y) || 1);
+    return { x: point.x + x * scale, y: point.y + y * scale };
+  };
+  return bends.map(({ reachFactor, chordWeight }) => {
+    const weight = chordWeight + (LOOP_CHORD_WEIGHT - chordWeight) * loopRatio;
+    const reach = reachFactor * baseReach;
+    return [
+      start.point,
+      getControlPoint(start, weight, reach),
+      getControlPoint(end, -weight, reach),
+      end.point,
+    ];
+  });
 }
 
 export function getMinCurvatureRadius(curve: CubicCurve): number {
   const points = sampleCurve(curve);
-  return points.reduce((minRadius, point, index) => {
-    const previous = points[index - 1];
-    const next = points[index + 1];
-    if (!previous || !next) {
-      return minRadius;
-    }
-    const directionChange = getDistance(
-      getDirection(previous, point),
-      getDirection(point, next),
-    );
-    return Math.min(
+  let minRadius = Infinity;
+  let direction = getDirection(points[0] as Point, points[1] as Point);
+  for (let index = 2; index < points.length; index++) {
+    const next = points[index] as Point;
+    const nextDirection = getDirection(points[index - 1] as Point, next);
+    const turn = getDistance(direction, nextDirection) + Number.EPSILON;
+    minRadius = Math.min(
       minRadius,
-      getDistance(previous, next) / 2 / (directionChange + Number.EPSILON),
+      getDistance(points[index - 2] as Point, next) / 2 / turn,
     );
-  }, Infinity);
+    direction = nextDirection;
+  }
+  return minRadius;
 }
 
 /** Returns the curve between the edges of two nodes with the least length plus `getCollisionCost`. */
@@ -95,26 +93,30 @@ export function routeRelation(
   getCollisionCost: (curve: CubicCurve, costLimit: number) => number,
 ): CubicCurve {
   const endPorts = listPorts(toNode, 'to');
-  const candidates = listPorts(fromNode, 'from')
-    .flatMap(start =>
-      endPorts.flatMap(end =>
-        BENDS.map(bend => {
-          const curve = createCurve(start, end, bend);
-          const length =
-            (getPolylineLength(curve) + getDistance(start.point, end.point)) /
-            2;
-          const shortfall = Math.max(0, MIN_PREFERRED_LENGTH - length);
-          return {
-            curve,
-            cost: length + start.cost + end.cost + SHORTFALL_COST * shortfall,
-          };
-        }),
-      ),
-    )
-    .sort((first, second) => first.cost - second.cost);
+  const candidates: { curve: CubicCurve; cost: number }[] = [];
+  for (const start of listPorts(fromNode, 'from')) {
+    for (const end of endPorts) {
+      const distance = getDistance(start.point, end.point);
+      for (const curve of listCurves(start, end, BENDS)) {
+        const length = (getPolylineLength(curve) + distance) / 2;
+        const shortfall = Math.max(0, MIN_PREFERRED_LENGTH - length);
+        candidates.push({
+          curve,
+          cost: length + start.cost + end.cost + SHORTFALL_COST * shortfall,
+        });
+      }
+    }
+  }
+  candidates.sort((first, second) => first.cost - second.cost);
 
   let minCost = Infinity;
   for (const candidate of candidates) {
+    if (candidate.cost < minCost) {
+      candidate.cost += getCollisionCost(
+        candidate.curve,
+        minCost - candidate.cost,
+      );
+    }
     if (candidate.cost < minCost) {
       candidate.cost +=
         RADIUS_SHORTFALL_COST *
@@ -122,10 +124,6 @@ export function routeRelation(
           0,
           MIN_PREFERRED_RADIUS - getMinCurvatureRadius(candidate.curve),
         );
-      candidate.cost += getCollisionCost(
-        candidate.curve,
-        minCost - candidate.cost,
-      );
       minCost = Math.min(minCost, candidate.cost);
     }
   }
@@ -143,9 +141,6 @@ export function routeRelationToPoint(
   const start = listPorts(fromNode, 'from').reduce((best, port) =>
     getCost(port) < getCost(best) ? port : best,
   );
-  return createCurve(
-    start,
-    { point, normal: getDirection(point, start.point), cost: 0 },
-    SLIGHT_BEND,
-  );
+  const end = { point, normal: getDirection(point, start.point), cost: 0 };
+  return listCurves(start, end, [SLIGHT_BEND])[0] as CubicCurve;
 }

@@ -5,6 +5,7 @@ import { getConnector } from '../../layout/connectors';
 import { getInputPort } from '../../layout/nodeGeometry';
 import type { SceneElement } from '../../layout/types';
 import type { SceneOverlay } from '../overlayTypes';
+import { PAINT_MARGIN } from './createNodeDrawable';
 
 /** The part of a node's progress in which its connector is drawn. */
 const CONNECTOR_RATIO = 0.4;
@@ -44,7 +45,12 @@ export function computeInkClip(
   progress: number,
 ): Rect {
   if (element.kind !== 'node' || !element.parent) {
-    return { ...bounds, width: bounds.width * progress };
+    // The drawables of a relation share one clip.
+    const area =
+      element.kind === 'relation'
+        ? inflateRect(element.getRoute().bounds, PAINT_MARGIN)
+        : bounds;
+    return { ...area, width: area.width * progress };
   }
   const end = getInputPort(element);
   const start = addVector(end, getConnector(element.parent, element).start);

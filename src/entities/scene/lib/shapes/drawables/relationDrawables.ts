@@ -13,7 +13,11 @@ import type { CubicCurve, Point, Rect } from '../../geometry/types';
 import { RELATION_TEXT_STYLE } from '../../layout/relations/computeRoute';
 import { listCrossedLabels } from '../../layout/relations/obstacles';
 import type { RelationRoute, Scene, SceneRelation } from '../../layout/types';
-import { type ArrowSection, createSectionShapes, splitArrow } from '../relationShapes';
+import {
+  type ArrowSection,
+  createSectionShapes,
+  splitArrow,
+} from '../relationShapes';
 import { getRecordWobble } from '../shapeStyles';
 import { createTextShapes } from '../textShapes';
 import type { Drawable } from '../types';
@@ -81,7 +85,11 @@ function createSectionDrawable(
     position,
     bounds: section.bounds,
     createShapes: () => ({
-      foreground: createSectionShapes(section, getRecordWobble(scene, record), gaps),
+      foreground: createSectionShapes(
+        section,
+        getRecordWobble(scene, record),
+        gaps,
+      ),
     }),
   };
 }

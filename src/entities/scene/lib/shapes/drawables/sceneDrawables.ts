@@ -2,7 +2,10 @@ import { listAncestorNodes } from '@abstract/records/tree';
 
 import { inflateRect, rectsIntersect } from '../../geometry/rects';
 import type { Rect } from '../../geometry/types';
-import { listDecorationsInRect } from '../../layout/queries/findElements';
+import {
+  listDecorationsInRect,
+  listRelationsInRect,
+} from '../../layout/queries/findElements';
 import { listSubtreesInRect } from '../../layout/queries/findNodes';
 import { isConcealed, isCue } from '../../layout/queries/questions';
 import type {
@@ -24,9 +27,9 @@ import {
   PAINT_MARGIN,
   TRUNK_PAINT_MARGIN,
 } from './createNodeDrawable';
-import { createRelationDrawable } from './createRelationDrawable';
 import { fadeDrawable, moveToFirstPass } from './fadeDrawable';
 import { computeInkClip, getElementProgress } from './inkProgress';
+import { listRelationDrawables } from './relationDrawables';
 
 const DRAG_SOURCE_OPACITY = 0.25;
 const BACKGROUND_OPACITY = 0.2;
@@ -133,11 +136,11 @@ export function listSceneDrawables(
   const drawables: Drawable[] = [];
   const addDrawables = <Element extends SceneElement>(
     elements: Element[],
-    createDrawable: (element: Element) => Drawable | null,
+    createDrawables: (element: Element) => Drawable[] | Drawable | null,
   ) => {
     for (const element of elements) {
-      const drawable = createDrawable(element);
-      if (drawable) {
+      const result = createDrawables(element) ?? [];
+      for (const drawable of Array.isArray(result) ? result : [result]) {
         (isBackground(element, overlay) ? backgroundDrawables : drawables).push(
           applyDimming(scene, overlay, element, drawable),
         );
@@ -151,10 +154,9 @@ export function listSceneDrawables(
   };
   const { boundaryNodes, nodes } = listPaintedNodes(scene.root, region);
   const decorations = listPaintedDecorations(scene, region);
-  const relations = scene.relations.filter(
-    ({ maxBounds, getRoute }) =>
-      rectsIntersect(maxBounds, region) &&
-      rectsIntersect(inflateRect(getRoute().bounds, PAINT_MARGIN), region),
+  const relations = listRelationsInRect(
+    scene,
+    inflateRect(region, PAINT_MARGIN),
   );
 
   addDrawables(boundaryNodes, node => createBoundaryDrawable(scene, node));
@@ -171,7 +173,7 @@ export function listSceneDrawables(
     createDecorationDrawable(scene, decoration, omitsText(decoration)),
   );
   addDrawables(relations, relation =>
-    createRelationDrawable(scene, relation, omitsText(relation)),
+    listRelationDrawables(scene, relation, region, omitsText(relation)),
   );
   addDrawables([...decorations, ...relations], element =>
     isConcealed(element, question) ? createCoverDrawable(scene, element) : null,

@@ -1,0 +1,91 @@
+import { inflateRect, rectsIntersect } from '../../geometry/rects';
+import type { Rect } from '../../geometry/types';
+import { listSubtreesInRect } from '../queries/findNodes';
+import type { SceneNode } from '../types';
+
+export type Obstacle = Rect & { cost: number };
+
+/**
+ * Returns the obstacles in the square of `sideLength` about (`x`, `y`), and some
+ * others near it. The costliest come first.
+ */
+export type ObstacleIndex = (
+  x: number,
+  y: number,
+  sideLength: number,
+) => readonly Obstacle[];
+
+const MIN_CELL_SIZE = 128;
+/** A smaller cell is filled from the cell that contains it. */
+const MIN_SEARCHED_CELL_SIZE = 512;
+
+/**
+ * Returns a loose quadtree whose cells are filled when they are first read. Each
+ * cell overlaps its neighbours, so that one cell answers a query. The obstacles
+ * of a node must lie within `margin` of its `subtreeBounds`.
+ */
+export function createObstacleIndex(
+  root: SceneNode,
+  margin: number,
+  listNodeObstacles: (node: SceneNode) => Obstacle[],
+): ObstacleIndex {
+  const obstaclesByNode = new Map<SceneNode, Obstacle[]>();
+  /** By level, column and row. */
+  const cells: Map<number, Map<number, Obstacle[]>>[] = [];
+
+  const searchTree = (area: Rect) => {
+    const obstacles: Obstacle[] = [];
+    for (const node of listSubtreesInRect(root, inflateRect(area, margin))) {
+      const ownObstacles = obstaclesByNode.get(node) ?? listNodeObstacles(node);
+      obstaclesByNode.set(node, ownObstacles);
+      for (const obstacle of ownObstacles) {
+        if (rectsIntersect(obstacle, area)) {
+          obstacles.push(obstacle);
+        }
+      }
+    }
+    return obstacles.sort((first, second) => second.cost - first.cost);
+  };
+
+  const fillCell = (level: number, column: number, row: number) => {
+    const size = MIN_CELL_SIZE * 2 ** level;
+    const area = inflateRect(
+      { x: column * size, y: row * size, width: size, height: size },
+      size / 4,
+    );
+    return size >= MIN_SEARCHED_CELL_SIZE
+      ? searchTree(area)
+      : getCell(level + 1, column >> 1, row >> 1).filter(obstacle =>
+          rectsIntersect(obstacle, area),
+        );
+  };
+
+  const getCell = (level: number, column: number, row: number): Obstacle[] => {
+    const columns = (cells[level] ??= new Map());
+    let rows = columns.get(column);
+    if (!rows) {
+      columns.set(column, (rows = new Map()));
+    }
+    let cell = rows.get(row);
+    if (!cell) {
+      rows.set(row, (cell = fillCell(level, column, row)));
+    }
+    return cell;
+  };
+
+  // Consecutive segments of a line mostly share a cell.
+  let last = { level: -1, column: 0, row: 0, cell: [] as Obstacle[] };
+  return (x, y, sideLength) => {
+    let level = 0;
+    let size = MIN_CELL_SIZE;
+    for (; size < 2 * sideLength; size *= 2) {
+      level++;
+    }
+    const column = Math.floor(x / size) | 0;
+    const row = Math.floor(y / size) | 0;
+    if (level !== last.level || column !== last.column || row !== last.row) {
+      last = { level, column, row, cell: getCell(level, column, row) };
+    }
+    return last.cell;
+  };
+}

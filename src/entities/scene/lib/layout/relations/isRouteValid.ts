@@ -1,0 +1,54 @@
+import { ORIGIN, subtractPoints } from '../../geometry/points';
+import {
+  areRectsEqual,
+  containsRect,
+  rectsIntersect,
+  translateRect,
+} from '../../geometry/rects';
+import type { Point, Rect } from '../../geometry/types';
+import type { RouteResult } from './computeRoute';
+import type { AreaPair, LayoutChanges } from './findLayoutChanges';
+
+function intersectsAny(rects: Rect[], rect: Rect | null): boolean {
+  return rect !== null && rects.some(other => rectsIntersect(other, rect));
+}
+
+/**
+ * True when a new search would find `result` again, after the relation's first
+ * node has moved from `previousOrigin` to `origin`.
+ */
+export function isRouteValid(
+  { corridorRects, obstacleRects, dependencyBounds }: RouteResult,
+  previousOrigin: Point,
+  origin: Point,
+  { changedAreas, unchangedAreas }: LayoutChanges,
+): boolean {
+  const previousBounds = translateRect(dependencyBounds, previousOrigin);
+  const bounds = translateRect(dependencyBounds, origin);
+  const affectsRoute = ({ previousRect, rect }: AreaPair) => {
+    if (
+      !(previousRect && rectsIntersect(previousRect, previousBounds)) &&
+      !(rect && rectsIntersect(rect, bounds))
+    ) {
+      return false;
+    }
+    const before =
+      previousRect &&
+      translateRect(previousRect, subtractPoints(ORIGIN, previousOrigin));
+    const after = rect && translateRect(rect, subtractPoints(ORIGIN, origin));
+    if (before && after && areRectsEqual(before, after)) {
+      return false;
+    }
+    const isVacated = !(before && after && containsRect(after, before));
+    return (
+      intersectsAny(corridorRects, before) ||
+      intersectsAny(corridorRects, after) ||
+      (isVacated && intersectsAny(obstacleRects, before))
+    );
+  };
+  return !(
+    changedAreas.some(affectsRoute) ||
+    (!areRectsEqual(previousBounds, bounds) &&
+      unchangedAreas.some(affectsRoute))
+  );
+}

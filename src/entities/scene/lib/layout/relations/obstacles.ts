@@ -1,0 +1,96 @@
+import { clipSegment } from '../../geometry/clipping';
+import { getDistance, getMidpoint } from '../../geometry/points';
+import { inflateRect, translateRect } from '../../geometry/rects';
+import type { Point, Rect } from '../../geometry/types';
+import { getConnectorBounds } from '../connectors';
+import type { Scene, SceneNode } from '../types';
+import {
+  createObstacleIndex,
+  type Obstacle,
+  type ObstacleIndex,
+} from './createObstacleIndex';
+
+// Costs are in pixels of curve length.
+export const NODE_COST = 400;
+const DECORATION_COST = 90;
+const NODE_PROXIMITY_COST = 20;
+const CONNECTOR_COST = 16;
+const MIN_CLEARANCE = 5;
+/** Covers the width and wobble of the line. */
+const LABEL_MARGIN = 3;
+
+const indexCache = new WeakMap<
+  SceneNode,
+  { obstacleIndex: ObstacleIndex; labelIndex: ObstacleIndex }
+>();
+
+function createObstacle(rect: Rect, cost: number, margin = MIN_CLEARANCE) {
+  const { x, y, width, height } = inflateRect(rect, margin);
+  return { cost, x, y, width, height };
+}
+
+function listNodeObstacles(node: SceneNode, clearance: number): Obstacle[] {
+  const obstacles = node.metrics.bodies.map(({ cover }, index) =>
+    index === 0
+      ? createObstacle(node, NODE_COST)
+      : createObstacle(translateRect(cover, node), DECORATION_COST),
+  );
+  obstacles.push(createObstacle(node, NODE_PROXIMITY_COST, clearance));
+  if (node.parent) {
+    obstacles.push(
+      createObstacle(getConnectorBounds(node.parent, node), CONNECTOR_COST),
+    );
+  }
+  return obstacles;
+}
+
+/** Returns the areas of the label, badge and notes of `node` that no line may cross. */
+function listNodeLabels(node: SceneNode): Obstacle[] {
+  const { box, bodies } = node.metrics;
+  const labels: Obstacle[] = [];
+  bodies.forEach(({ cover, text }, index) => {
+    const labelRect = node.parent ? box.contentRect : cover;
+    const rect = index === 0 ? labelRect : text;
+    if (rect) {
+      labels.push(
+        createObstacle(translateRect(rect, node), NODE_COST, LABEL_MARGIN),
+      );
+    }
+  });
+  return labels;
+}
+
+/** All routes of the layout of `root` share these indexes. */
+export function getObstacleIndexes(root: SceneNode, clearance: number) {
+  const indexes = indexCache.get(root) ?? {
+    obstacleIndex: createObstacleIndex(root, clearance, node =>
+      listNodeObstacles(node, clearance),
+    ),
+    labelIndex: createObstacleIndex(root, LABEL_MARGIN, listNodeLabels),
+  };
+  indexCache.set(root, indexes);
+  return indexes;
+}
+
+/** Returns the text areas that the polyline `points` crosses. */
+export function listCrossedLabels(
+  { root, layoutStyle }: Pick<Scene, 'root' | 'layoutStyle'>,
+  points: readonly Point[],
+): Rect[] {
+  const { labelIndex } = getObstacleIndexes(
+    root,
+    layoutStyle.relationClearance,
+  );
+  const labels: Rect[] = [];
+  for (let index = 1; index < points.length; index++) {
+    const start = points[index - 1] as Point;
+    const end = points[index] as Point;
+    const { x, y } = getMidpoint(start, end);
+    for (const label of labelIndex(x, y, getDistance(start, end))) {
+      if (clipSegment(start, end, label) && !labels.includes(label)) {
+        labels.push(label);
+      }
+    }
+  }
+  return labels;
+}
