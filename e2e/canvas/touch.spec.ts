@@ -83,3 +83,30 @@ test('zooms and draws nothing when a second finger lands late @phone', async ({
   );
   await expect(page.getByRole('button', { name: 'Undo' })).toBeDisabled();
 });
+
+test('a flick glides on, and a finger that stops before it lifts does not @phone', async ({
+  page,
+}) => {
+  await openSeededMap(page, 'Plan(A)');
+  const { y } = await getNodeCenter(page, 'Plan');
+  /** Moves 60 pixels at 600 pixels per second. */
+  const panMap = async (direction, pauseSeconds) => {
+    const startTime = Date.now() / 1000;
+    const getPoints = step => [{ x: 100, y: 240 + direction * step * 12 }];
+    await dispatchTouch(page, 'touchStart', getPoints(0), startTime);
+    for (const step of [2, 3, 4, 5]) {
+      const time = startTime + step * 0.02;
+      await dispatchTouch(page, 'touchMove', getPoints(step), time);
+    }
+    await dispatchTouch(page, 'touchEnd', [], startTime + 0.1 + pauseSeconds);
+  };
+  const expectOffset = offset =>
+    expect
+      .poll(async () => (await getNodeCenter(page, 'Plan')).y - y)
+      .toBeCloseTo(offset, -0.7);
+
+  await panMap(1, 0.01);
+  await expectOffset(60 + 140);
+  await panMap(-1, 0.1);
+  await expectOffset(140);
+});

@@ -150,8 +150,7 @@ test('a stylus draws and a palm does nothing while the JavaScript thread is bloc
 });
 
 test('Fit moves the viewport that a gesture has left', async ({ app }) => {
-  await app.tapButton('Fit');
-  await setTimeout(400);
+  // A map this small opens fitted.
   const viewport = app.getCanvasViewport();
   const touch = app.startTouch(PAPER_POINT);
   touch.moveTouch(offsetPoint(PAPER_POINT, 80, 60));
@@ -178,4 +177,30 @@ test('a long press opens the menu, and a double tap edits', async ({ app }) => {
 
   const keyboard = await app.waitForKeyboard();
   expect(keyboard.getFocusedInput().state.text).toBe('Trip');
+});
+
+test('the preview of a version pans while the JavaScript thread is blocked, and takes taps', async ({
+  device,
+  app,
+}) => {
+  const touch = app.startTouch(await app.findCenter('treeitem', 'Gear'));
+  await expectSelection(app, 'Gear');
+  touch.endTouch();
+  await app.tapElement('menuitem', 'Cut');
+  await app.tapButton('More');
+  await app.tapElement('menuitem', 'History');
+  await app.findView('treeitem', 'Gear');
+  await app.waitUntilIdle();
+  const viewport = await app.waitUntil(app.getCanvasViewport);
+  const start = await app.findCenter('treeitem', 'Gear');
+  const unblockThread = device.appProcess.blockJavaScriptThread();
+
+  const panTouch = app.startTouch(start);
+  panTouch.moveTouch(offsetPoint(start, 0, 40));
+  await expectViewport(app, translateViewport(viewport, 0, 40));
+  panTouch.endTouch();
+  await unblockThread();
+  await app.tapElement('treeitem', 'Gear');
+
+  await expectSelection(app, 'Gear');
 });

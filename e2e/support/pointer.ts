@@ -6,14 +6,18 @@ function hasTouchScreen(page) {
   return page.evaluate(() => matchMedia('(pointer: coarse)').matches);
 }
 
-/** `type` is `touchStart`, `touchMove` or `touchEnd`; `points` lists every finger. */
-export async function dispatchTouch(page, type, points = []) {
+/**
+ * `type` is `touchStart`, `touchMove` or `touchEnd`; `points` lists every finger.
+ * `timestamp` is in seconds since the epoch, and defaults to now.
+ */
+export async function dispatchTouch(page, type, points = [], timestamp) {
   if (!touchSessions.has(page)) {
     touchSessions.set(page, page.context().newCDPSession(page));
   }
   const session = await touchSessions.get(page);
   await session.send('Input.dispatchTouchEvent', {
     type,
+    timestamp,
     touchPoints: points.map(({ x, y }, id) => ({ x, y, id })),
   });
 }

@@ -43,6 +43,7 @@ export async function createCanvasHarness(
     ...editor,
     controller,
     tracker,
+    handleGesture,
     setLiveOverlay,
     setLiveStroke,
     setPreviewTree,
