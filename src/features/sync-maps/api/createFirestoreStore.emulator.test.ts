@@ -62,7 +62,11 @@ it('passes on no record that fails validation, and does not overwrite it', async
     syncedAt: new Date(),
   });
   const onPage = jest.fn();
-  await store.fetchRecords('decorations', Date.UTC(3000, 0, 1), onPage);
+  await store.fetchRecords(
+    'decorations',
+    { sinceTime: 0, beforeTime: Date.UTC(3000, 0, 1) },
+    onPage,
+  );
 
   const [[{ entries, keys }]] = onPage.mock.calls;
   expect([entries.length, keys.length]).toEqual([0, 1]);

@@ -50,6 +50,11 @@ export function createFirestoreStore(
 ): RemoteStore {
   const getPath = (name: CollectionName) =>
     `${SPACES_COLLECTION}/${spaceId}/${name}`;
+  const createQuery = (name: CollectionName, sinceTime: number) =>
+    query(
+      collection(liteFirestore, getPath(name)),
+      where('syncedAt', '>=', new Date(sinceTime)),
+    );
 
   async function readEntries(
     keys: RecordKey[],
@@ -80,16 +85,15 @@ export function createFirestoreStore(
       return Date.parse(token.issuedAtTime);
     },
 
-    countRecords: async name =>
-      (
-        await awaitResponse(getCount(collection(liteFirestore, getPath(name))))
-      ).data().count,
+    countRecords: async (name, sinceTime) =>
+      (await awaitResponse(getCount(createQuery(name, sinceTime)))).data()
+        .count,
 
     readRecords: keys => readEntries(keys, getDoc),
 
-    async fetchRecords(name, beforeTime, onPage) {
+    async fetchRecords(name, { sinceTime, beforeTime }, onPage) {
       const firstPage = query(
-        collection(liteFirestore, getPath(name)),
+        createQuery(name, sinceTime),
         where('syncedAt', '<', new Date(beforeTime)),
         orderBy('syncedAt'),
         limit(pageSize),

@@ -32,6 +32,9 @@ export type CloudSnapshot = CloudRecords & {
   state: 'current' | 'partial' | 'interrupted';
 };
 
+/** The values of `syncedAt`, in ms, from `sinceTime` up to but excluding `beforeTime`. */
+export type TimeRange = { sinceTime: number; beforeTime: number };
+
 /** A space holds an image once for each map that shows it, so a purge of one map affects no other. */
 export type ImageKey = { mapId: string; imageId: string };
 
@@ -48,13 +51,17 @@ export type RemoteImageStore = {
 export type RemoteStore = RemoteImageStore & {
   /** Resolves to a recent server time, in ms, that is not in the future. */
   getServerTime: () => Promise<number>;
-  countRecords: (collection: CollectionName) => Promise<number>;
+  /** Counts the records synced from `sinceTime` on. */
+  countRecords: (
+    collection: CollectionName,
+    sinceTime: number,
+  ) => Promise<number>;
   /** Omits the keys that have no document. */
   readRecords: (keys: RecordKey[]) => Promise<CloudEntry[]>;
-  /** Passes the records synced before `beforeTime` to `onPage`, page by page. */
+  /** Passes the records synced within `range` to `onPage`, page by page. */
   fetchRecords: (
     collection: CollectionName,
-    beforeTime: number,
+    range: TimeRange,
     onPage: (page: CloudRecords) => Promise<void>,
   ) => Promise<void>;
   /** Reports the records synced from `sinceTime` on, then each change. */

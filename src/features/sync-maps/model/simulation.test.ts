@@ -4,6 +4,12 @@ import { seedGlobalRandom } from '@shared/lib/testing/seedGlobalRandom';
 
 import { runSimulation } from '../testing/runSimulation';
 
+// The maps of the simulation are small, and must still make listeners skip records.
+jest.mock('./constants', () => ({
+  ...jest.requireActual('./constants'),
+  MAX_LISTENER_RECORD_COUNT: 12,
+}));
+
 const FIRST_SEED = Number(process.env.SYNC_FIRST_SEED ?? 1);
 const SEED_COUNT = Number(process.env.SYNC_SEED_COUNT ?? 200);
 

@@ -21,6 +21,8 @@ export function createConnection() {
     schemaVersion: RECORD_SCHEMA_VERSION,
     /** Milliseconds subtracted from `syncedAt`, which imitates a slow commit. */
     commitLag: 0,
+    /** For each open listener, a function that returns the documents it matches. */
+    listenerQueries: new Set(),
     getLatency: () => 10,
     shouldDropResponse: () => false,
     /** Awaited before an image is written. */
@@ -94,9 +96,9 @@ export function createMemoryRemoteStore(
       space.images.set(formatImageKey(key), dataUri);
     },
 
-    async countRecords(collection) {
+    async countRecords(collection, sinceTime) {
       await sendRead();
-      return queryDocuments(collection, () => true).length;
+      return queryDocuments(collection, time => time >= sinceTime).length;
     },
 
     async readRecords(keys) {
@@ -106,11 +108,14 @@ export function createMemoryRemoteStore(
       return transmitMessage().then(() => entries);
     },
 
-    async fetchRecords(collection, beforeTime, onPage) {
+    async fetchRecords(collection, { sinceTime, beforeTime }, onPage) {
       const fetchedDocuments = new Set();
       for (let page; !page || page.length === pageSize;) {
         await sendRead();
-        page = queryDocuments(collection, time => time < beforeTime)
+        page = queryDocuments(
+          collection,
+          time => time >= sinceTime && time < beforeTime,
+        )
           .filter(document => !fetchedDocuments.has(document))
           .slice(0, pageSize);
         page.forEach(document => fetchedDocuments.add(document));
@@ -120,6 +125,9 @@ export function createMemoryRemoteStore(
     },
 
     subscribe(collection, sinceTime, onSnapshot, onError) {
+      const runQuery = () =>
+        queryDocuments(collection, time => time >= sinceTime);
+      connection.listenerQueries.add(runQuery);
       const deliveredDocuments = new Set();
       let wasCurrent: boolean | undefined;
       let deliveryTime = 0;
@@ -127,10 +135,9 @@ export function createMemoryRemoteStore(
 
       function sendSnapshot() {
         const isCurrent = connection.isConnected;
-        const documents = queryDocuments(
-          collection,
-          time => time >= sinceTime,
-        ).filter(document => isCurrent && !deliveredDocuments.has(document));
+        const documents = runQuery().filter(
+          document => isCurrent && !deliveredDocuments.has(document),
+        );
         if (documents.length === 0 && isCurrent === wasCurrent) {
           return;
         }
@@ -164,6 +171,7 @@ export function createMemoryRemoteStore(
       sendSnapshot();
       return () => {
         isSubscribed = false;
+        connection.listenerQueries.delete(runQuery);
         subscriptions.forEach(unsubscribe => unsubscribe());
       };
     },

@@ -53,9 +53,14 @@ async function readEntries(store, keys) {
   return result;
 }
 
-async function fetchPages(store, collection, beforeTime = FUTURE_TIME) {
+async function fetchPages(
+  store,
+  collection,
+  beforeTime = FUTURE_TIME,
+  sinceTime = 0,
+) {
   const pages = [];
-  await store.fetchRecords(collection, beforeTime, async page =>
+  await store.fetchRecords(collection, { sinceTime, beforeTime }, async page =>
     pages.push(page.entries),
   );
   return pages;
@@ -134,7 +139,7 @@ export function describeRemoteStore(name, createSpace) {
       const pages = await fetchPages(store, 'nodes');
       expect(pages.map(page => page.length)).toEqual([8, 8, 4]);
       expect(new Set(pages.flat())).toEqual(new Set(nodeEntries));
-      expect(await store.countRecords('nodes')).toBe(20);
+      expect(await store.countRecords('nodes', 0)).toBe(20);
     });
 
     it('splits records between pages and listeners at the same time', async () => {
@@ -151,6 +156,17 @@ export function describeRemoteStore(name, createSpace) {
       expect(await collectSnapshots(store, time + 2)).toMatchObject([
         { keys: [] },
       ]);
+      for (const [sinceTime, expectedEntries] of [
+        [time, [nodeEntry]],
+        [time + 1, []],
+      ]) {
+        expect(
+          await fetchPages(store, 'nodes', FUTURE_TIME, sinceTime),
+        ).toEqual([expectedEntries]);
+        expect(await store.countRecords('nodes', sinceTime)).toBe(
+          expectedEntries.length,
+        );
+      }
     });
 
     it('reports only the changed records after the first snapshot', async () => {
@@ -210,7 +226,7 @@ export function describeRemoteStore(name, createSpace) {
     it('denies every read by another user', async () => {
       await expectFailure(readEntries(deniedStore, [nodeKey]), 'denied');
       await expectFailure(fetchPages(deniedStore, 'nodes'), 'denied');
-      await expectFailure(deniedStore.countRecords('nodes'), 'denied');
+      await expectFailure(deniedStore.countRecords('nodes', 0), 'denied');
       await expectFailure(collectSnapshots(deniedStore, 0), 'denied');
     });
   });

@@ -1,5 +1,6 @@
 import { DAY_MS } from '@abstract/entitlement/constants';
 
+import { CURSOR_OVERLAP_MS } from '../model/download/watchCollection';
 import { createMemorySpace } from './createMemorySpace';
 import { createOracle } from './createOracle';
 import { createSteps } from './createSteps';
@@ -28,6 +29,12 @@ const STEP_NAMES = Object.entries({
   skipMonth: 1,
 }).flatMap(([name, weight]) => Array(weight).fill(name));
 
+/** A late commit waits for the fetch of its gap, and so can the merge that it causes. */
+async function waitForLateCommits() {
+  await waitForSync();
+  await jest.advanceTimersByTimeAsync(3 * CURSOR_OVERLAP_MS);
+}
+
 /** `toEqual` distinguishes an overlay map from a `Map` with the same entries. */
 function normalizeDocument(document) {
   return (
@@ -48,7 +55,7 @@ async function expectRecovery(devices) {
     device.connection.shouldDropResponse = () => false;
     device.setOnline(true);
   }
-  await waitForSync();
+  await waitForLateCommits();
   for (const device of devices.filter(({ space }) => space)) {
     expect([device.getPhase(), device.countUnsentRecords()]).toEqual([
       'synced',
@@ -115,10 +122,10 @@ export async function runSimulation(random) {
     device.joinSpace(spaces.at(-1));
     await device.restartApp();
   }
-  await waitForSync();
+  await waitForLateCommits();
   const newDevice = await createTestDevice();
   devices.unshift(newDevice);
   newDevice.joinSpace(spaces.at(-1));
-  await waitForSync();
+  await waitForLateCommits();
   return { devices, oracle };
 }

@@ -60,7 +60,10 @@ export async function startDownload(
     state.schemaVersion === RECORD_SCHEMA_VERSION && state.cursors;
   const serverTime = await remoteStore.getServerTime();
   session.serverTime = serverTime;
-  const settledTime = serverTime - CURSOR_OVERLAP_MS;
+  const settledRange = {
+    sinceTime: 0,
+    beforeTime: serverTime - CURSOR_OVERLAP_MS,
+  };
   const isResumed =
     !!storedCursors && canResume(session, storedCursors, serverTime);
   const cursors = isResumed
@@ -106,25 +109,23 @@ export async function startDownload(
 
   async function downloadCollection(collection: CollectionName): Promise<void> {
     if (!isResumed) {
-      await remoteStore.fetchRecords(collection, settledTime, storeRecords);
+      await remoteStore.fetchRecords(collection, settledRange, storeRecords);
     }
     await watchCollection(session, remoteStore, {
       collection,
       cursor: cursors[collection],
-      async storeSnapshot(snapshot, cursor) {
-        interruptedCollections[
-          snapshot.state === 'interrupted' ? 'add' : 'delete'
-        ](collection);
+      storeRecords,
+      async storeCursor(cursor) {
+        cursors[collection] = cursor;
+        if (stage === 'listening') {
+          await storeCursors();
+        }
+      },
+      setInterrupted(isInterrupted) {
+        interruptedCollections[isInterrupted ? 'add' : 'delete'](collection);
         session.reportActivity({
           isInterrupted: interruptedCollections.size > 0,
         });
-        await storeRecords(snapshot);
-        if (snapshot.state === 'current') {
-          cursors[collection] = Math.max(cursor, serverTime);
-          if (stage === 'listening') {
-            await storeCursors();
-          }
-        }
       },
     });
   }
@@ -137,7 +138,7 @@ export async function startDownload(
     });
     session.reportActivity({ hasNewerRecords: false });
     const counts = await Promise.all(
-      COLLECTION_NAMES.map(name => remoteStore.countRecords(name)),
+      COLLECTION_NAMES.map(name => remoteStore.countRecords(name, 0)),
     );
     totalCount = counts.reduce((sum, count) => sum + count);
   }
