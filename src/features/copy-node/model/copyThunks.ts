@@ -139,9 +139,7 @@ export function captureSelection(
     }
     recordLastCopy(services.clipboard, content);
     // After a failure, the images still last as long as their map.
-    imageStore
-      .retainImages('clipboard', { imageIds: listSubtreeImageIds(nodes) })
-      .catch(() => {});
+    imageStore.retainCopiedImages(listSubtreeImageIds(nodes)).catch(() => {});
     return content;
   };
 }

@@ -3,9 +3,10 @@ import { createEmitter } from '@shared/lib/createEmitter';
 
 import type { StorageServices } from '../types';
 import {
-  IMAGE_OWNER_PREFIX,
+  COPIED_IMAGES_KEY,
   IMAGE_PREFIX,
   listStoredImageIds,
+  type ImageList,
 } from './imageKeys';
 
 type ImageChange = { imageId: string; isStored: boolean };
@@ -18,11 +19,8 @@ export type ImageStore = ImageReader & {
   /** Reads which images exist. Until then `isImageMissing` is false. */
   loadIndex: () => Promise<void>;
   isImageMissing: (imageId: string) => boolean;
-  /** Keeps images that no map may need. Replaces those of `ownerId`. */
-  retainImages: (
-    ownerId: string,
-    references: { imageIds: string[] },
-  ) => Promise<void>;
+  /** Keeps the images on the clipboard for a day, even without a map. Replaces the previous ones. */
+  retainCopiedImages: (imageIds: string[]) => Promise<void>;
 };
 
 declare module '@shared/lib/store/types' {
@@ -32,7 +30,7 @@ declare module '@shared/lib/store/types' {
 }
 
 export function createImageStore(
-  { storage, tabs }: StorageServices,
+  { clock, storage, tabs }: StorageServices,
   prepareStorage: () => Promise<void>,
   writeEntries: StorageServices['storage']['setMany'],
 ): ImageStore {
@@ -85,11 +83,11 @@ export function createImageStore(
       imageIds.forEach(imageId => publishChange({ imageId, isStored: false }));
     },
 
-    retainImages(ownerId, { imageIds }) {
-      const key = IMAGE_OWNER_PREFIX + ownerId;
+    retainCopiedImages(imageIds) {
+      const list: ImageList = { imageIds, time: clock.getTime() };
       return imageIds.length > 0
-        ? storage.setItem(key, JSON.stringify(imageIds))
-        : storage.removeItem(key);
+        ? storage.setItem(COPIED_IMAGES_KEY, JSON.stringify(list))
+        : storage.removeItem(COPIED_IMAGES_KEY);
     },
   };
 }

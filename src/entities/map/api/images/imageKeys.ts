@@ -1,6 +1,9 @@
 export const IMAGE_PREFIX = 'image/';
-export const IMAGE_OWNER_PREFIX = 'image-owner/';
+export const COPIED_IMAGES_KEY = 'copied-images';
 export const ORPHAN_IMAGES_KEY = 'orphan-images';
+
+/** The value of both keys. `time` is that of its write, in ms. */
+export type ImageList = { imageIds: string[]; time: number };
 
 export function listStoredImageIds(keys: string[]): string[] {
   return keys

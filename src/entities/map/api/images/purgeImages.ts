@@ -6,14 +6,16 @@ import { isTombstoneExpired } from '../../lib/isTombstoneExpired';
 import { parseManifest } from '../store/manifest';
 import { getKeyMapId, MANIFEST_PREFIX } from '../store/storageKeys';
 import {
-  IMAGE_OWNER_PREFIX,
+  COPIED_IMAGES_KEY,
   listStoredImageIds,
   ORPHAN_IMAGES_KEY,
+  type ImageList,
 } from './imageKeys';
 
-type OrphanImages = { imageIds: string[]; observedTime: number };
+const isRecent = (list: ImageList, time: number) =>
+  Math.abs(time - list.time) < DAY_MS;
 
-/** Reads the references from storage, which every tab shares. Rejects if one is unreadable. */
+/** Reads the references from storage, which every tab shares. Rejects if a manifest is unreadable. */
 async function listUnreferencedImageIds({
   mapRepository,
   services: { clock, storage },
@@ -24,12 +26,11 @@ async function listUnreferencedImageIds({
   if (imageIds.size === 0 || mapRepository.getSaveStatus() !== 'saved') {
     return [];
   }
-  const readEntries = async (prefix: string) =>
-    Object.entries(
-      await storage.getMany(keys.filter(key => key.startsWith(prefix))),
-    ).filter((entry): entry is [string, string] => entry[1] !== null);
+  const manifestEntries = Object.entries(
+    await storage.getMany(keys.filter(key => key.startsWith(MANIFEST_PREFIX))),
+  ).filter((entry): entry is [string, string] => entry[1] !== null);
 
-  for (const [key, value] of await readEntries(MANIFEST_PREFIX)) {
+  for (const [key, value] of manifestEntries) {
     const manifest = parseManifest(getKeyMapId(key), value);
     if (manifest.contentState !== 'dropped') {
       manifest.imageIds?.forEach(imageId => imageIds.delete(imageId));
@@ -39,8 +40,9 @@ async function listUnreferencedImageIds({
         .forEach(([imageId]) => imageIds.delete(imageId));
     }
   }
-  for (const [, value] of await readEntries(IMAGE_OWNER_PREFIX)) {
-    (JSON.parse(value) as string[]).forEach(id => imageIds.delete(id));
+  const copied = await readJsonItem<ImageList>(storage, COPIED_IMAGES_KEY);
+  if (copied && isRecent(copied, clock.getTime())) {
+    copied.imageIds.forEach(imageId => imageIds.delete(imageId));
   }
   return [...imageIds];
 }
@@ -61,21 +63,26 @@ export async function purgeImages(
 /**
  * Removes the images that two launches, a day apart, found unreferenced. An
  * image is stored before its node, so a single reading could meet an import.
+ * Also removes those that only an expired copy to the clipboard kept.
  */
 export async function purgeOrphanImages(
   dependencies: AppDependencies,
 ): Promise<void> {
   const { clock, storage } = dependencies.services;
-  const observedTime = clock.getTime();
-  const orphans = await readJsonItem<OrphanImages>(storage, ORPHAN_IMAGES_KEY);
-  if (orphans && Math.abs(observedTime - orphans.observedTime) < DAY_MS) {
+  const time = clock.getTime();
+  const orphans = await readJsonItem<ImageList>(storage, ORPHAN_IMAGES_KEY);
+  if (orphans && isRecent(orphans, time)) {
     return;
   }
-  const imageIds = await purgeImages(dependencies, orphans?.imageIds ?? []);
+  const copied = await readJsonItem<ImageList>(storage, COPIED_IMAGES_KEY);
+  const imageIds = await purgeImages(
+    dependencies,
+    [orphans, copied].flatMap(list => list?.imageIds ?? []),
+  );
   if (imageIds.length > 0) {
     await storage.setItem(
       ORPHAN_IMAGES_KEY,
-      JSON.stringify({ imageIds, observedTime }),
+      JSON.stringify({ imageIds, time }),
     );
   } else if (orphans) {
     await storage.removeItem(ORPHAN_IMAGES_KEY);
