@@ -161,7 +161,7 @@ service cloud.firestore {
     function isValidMap(record) {
       return hasFieldCount(record, 9
           + countIf('firstUpload' in record
-            && record.firstUpload.keys().hasOnly(['deviceId', 'recordCount', 'startTime']))
+            && record.firstUpload.keys().hasOnly(['recordCount', 'startTime']))
           + countIf('branchStyle' in record && record.branchStyle in ['marker', 'pen'])
           + countIf('notebookName' in record && isText(record.notebookName, 60))
           + countIf('notebookColor' in record && isMarkerColor(record.notebookColor))

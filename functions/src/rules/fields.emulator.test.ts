@@ -60,7 +60,7 @@ describe.each(Object.entries(FIELDS_BY_KIND))('a %s', (kind, table) => {
         baseValues: { text: 'Old' },
       },
       ...(kind === 'map' && {
-        firstUpload: { deviceId: 'device', recordCount: 1, startTime: 0 },
+        firstUpload: { recordCount: 1, startTime: 0 },
       }),
     };
     await expectAllowed(writeRecord(space, kind, record));

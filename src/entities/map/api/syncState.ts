@@ -2,6 +2,7 @@ import type { CollectionName } from '@abstract/records/types';
 import type { KeyValueStorage } from '@shared/services/storage/types';
 
 const SYNC_STATE_KEY = 'sync-state';
+const PREVIOUS_STATE_KEY = 'previous-sync-state';
 
 /** Held by every task that reads or writes on behalf of a space. */
 export const SYNC_LOCK_NAME = 'sync';
@@ -21,11 +22,11 @@ export type SyncState = {
   lastSyncedAt: number | null;
 };
 
-/** Resolves to `null` when the device is in no space. */
-export async function readSyncState(
+async function readState(
   storage: KeyValueStorage,
+  key: string,
 ): Promise<SyncState | null> {
-  const value = await storage.getItem(SYNC_STATE_KEY);
+  const value = await storage.getItem(key);
   try {
     return JSON.parse(value ?? 'null') as SyncState | null;
   } catch {
@@ -34,9 +35,28 @@ export async function readSyncState(
   }
 }
 
-export function writeSyncState(
+/** Resolves to `null` when the device is in no space. */
+export const readSyncState = (storage: KeyValueStorage) =>
+  readState(storage, SYNC_STATE_KEY);
+
+/** Resolves to the cursors that the device dropped last, if they are of space `spaceId`. */
+export async function readPreviousCursors(
+  storage: KeyValueStorage,
+  spaceId: string,
+): Promise<Cursors | null> {
+  const state = await readState(storage, PREVIOUS_STATE_KEY);
+  return state?.spaceId === spaceId ? state.cursors : null;
+}
+
+export async function writeSyncState(
   storage: KeyValueStorage,
   state: SyncState | null,
 ): Promise<void> {
-  return storage.setItem(SYNC_STATE_KEY, JSON.stringify(state));
+  const replacedState = state?.cursors ? null : await readSyncState(storage);
+  await storage.setMany({
+    [SYNC_STATE_KEY]: JSON.stringify(state),
+    ...(replacedState?.cursors && {
+      [PREVIOUS_STATE_KEY]: JSON.stringify(replacedState),
+    }),
+  });
 }

@@ -15,12 +15,11 @@ const envelopeSchema = z.object({
       updatedAt: z.string(),
       updatedBy: z.string(),
       schemaVersion: z.int(),
-      baseValues: z.record(z.string(), z.unknown()),
+      baseValues: z.record(z.string(), z.unknown()).optional(),
     })
     .optional(),
   firstUpload: z
     .object({
-      deviceId: z.string(),
       recordCount: z.int(),
       startTime: z.number(),
     })

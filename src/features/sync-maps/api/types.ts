@@ -10,8 +10,11 @@ import type {
 export const MAX_TRANSACTION_DOCUMENT_COUNT = 20;
 
 export type CloudEntry = RecordEntry & {
-  /** Lets another device from the same previous space find the common base. */
-  origin?: RecordOrigin & { baseValues: Fields };
+  /**
+   * Lets another device from the same previous space find the common base. Only
+   * the first version in this space has `baseValues`.
+   */
+  origin?: RecordOrigin & { baseValues?: Fields };
   /** Only with a Map record. */
   firstUpload?: FirstUpload;
 };

@@ -156,8 +156,9 @@ export class SyncSession {
         mapIds,
         async storedMap => {
           const wasDropped = storedMap.contentState === 'dropped';
-          attachMap(storedMap, spaceId);
-          await task(storedMap, this.createMergeContext());
+          const context = this.createMergeContext();
+          attachMap(storedMap, spaceId, context.time);
+          await task(storedMap, context);
           isContentMissing ||=
             wasDropped && storedMap.contentState !== 'dropped';
         },

@@ -70,7 +70,7 @@ it('reads what it can of a newer document, and reports the rest', () => {
 });
 
 it('reads firstUpload from a newer Map document', () => {
-  const firstUpload = { deviceId: 'device', recordCount: 3, startTime: 1000 };
+  const firstUpload = { recordCount: 3, startTime: 1000 };
   const schemaVersion = RECORD_SCHEMA_VERSION + 1;
   const newerMap = { ...fixture.maps[0], schemaVersion, firstUpload };
 

@@ -40,7 +40,7 @@ export async function convertStorageToFormat1(device) {
   await flush();
   await mapStore.updateReadableMaps(mapStore.manifests.keys(), storedMap => {
     storedMap.schemaVersion = storedMap.awaitedUpload = undefined;
-    storedMap.firstUpload = undefined;
+    storedMap.firstUpload = storedMap.copyStartTime = undefined;
     for (const entry of listStoredEntries(storedMap).map(stripToSchema1)) {
       const key = getRecordKey(entry);
       const queueEntry = storedMap.queue.get(key);
@@ -54,6 +54,7 @@ export async function convertStorageToFormat1(device) {
       }
     }
   });
+  await storage.removeItem('previous-sync-state');
   const state = await readSyncState(storage);
   await writeSyncState(
     storage,

@@ -40,6 +40,7 @@ export function getHeader(source: MapHeader): MapHeader {
     schemaVersion: source.schemaVersion,
     firstUpload: source.firstUpload,
     awaitedUpload: source.awaitedUpload,
+    copyStartTime: source.copyStartTime,
     announcedConflictIds: source.announcedConflictIds,
     replacementMapId: source.replacementMapId,
     unsentImageIds: source.unsentImageIds,

@@ -160,6 +160,7 @@ export function dropContent(storedMap: StoredMap): void {
   );
   storedMap.contentState = 'dropped';
   storedMap.awaitedUpload = undefined;
+  storedMap.copyStartTime = undefined;
   // The log can still hold text, in superseded queue entries.
   storedMap.transaction.hasRemovals = true;
 }

@@ -27,7 +27,6 @@ export type RecordOrigin = RecordVersion & {
 
 /** Describes the upload that added a map to a space. */
 export type FirstUpload = {
-  deviceId: string;
   recordCount: number;
   /** Server time in ms. */
   startTime: number;
@@ -97,6 +96,8 @@ export type MapHeader = {
   firstUpload?: FirstUpload | null;
   /** Set while another device's first upload of the map has arrived only in part. */
   awaitedUpload?: FirstUpload;
+  /** Device time in ms. The device's earlier versions may be of a copy that it discarded. */
+  copyStartTime?: number;
   /** The copy that keeps the content of a map which the space purged. */
   replacementMapId?: string;
   announcedConflictIds?: string[];

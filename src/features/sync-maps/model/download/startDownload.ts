@@ -5,18 +5,16 @@ import type { RecordKey } from '@entities/map/api/store/types';
 import type { Cursors } from '@entities/map/api/syncState';
 
 import type { CloudRecords, RemoteStore } from '../../api/types';
-import {
-  MAX_UNPURGED_AGE_MS,
-  updateAwaitedUpload,
-} from '../merge/firstUploads';
+import { areCursorsRecent, updateAwaitedUpload } from '../merge/firstUploads';
 import { reconcileMap } from '../merge/reconcileMap';
 import type { SyncSession } from '../SyncSession';
+import { checkSchema1Uploads } from './checkSchema1Uploads';
 import { storeCloudEntries } from './storeCloudEntries';
 import { CURSOR_OVERLAP_MS, watchCollection } from './watchCollection';
 
 function canResume(session: SyncSession, cursors: Cursors, serverTime: number) {
   return (
-    serverTime - Math.min(...Object.values(cursors)) < MAX_UNPURGED_AGE_MS &&
+    areCursorsRecent(cursors, serverTime) &&
     !session
       .listManifests()
       .some(
@@ -137,6 +135,7 @@ export async function startDownload(
       hasNewerRecords: false,
     });
     session.reportActivity({ hasNewerRecords: false });
+    await checkSchema1Uploads(session, remoteStore);
     const counts = await Promise.all(
       COLLECTION_NAMES.map(name => remoteStore.countRecords(name, 0)),
     );

@@ -46,7 +46,13 @@ export function queueAllRecords(
 }
 
 /** Queues every record of a map that is new to space `spaceId`. */
-export function attachMap(storedMap: StoredMap, spaceId: string): void {
+export function attachMap(
+  storedMap: StoredMap,
+  spaceId: string,
+  time: number,
+): void {
+  const isOriginal = storedMap.spaceId === null && storedMap.map !== null;
+  storedMap.copyStartTime ??= isOriginal ? 0 : time;
   if (storedMap.spaceId !== spaceId) {
     queueAllRecords(storedMap);
     storedMap.spaceId = spaceId;

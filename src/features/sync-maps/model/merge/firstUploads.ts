@@ -1,25 +1,36 @@
 import { DAY_MS } from '@abstract/entitlement/constants';
 import { TOMBSTONE_RETENTION_DAYS } from '@abstract/records/limits';
 import type { FirstUpload, StoredMap } from '@entities/map/api/store/types';
+import type { Cursors } from '@entities/map/api/syncState';
 import { isPlusEntry } from '@entities/map/lib/isPlusEntry';
 import { listContentEntries } from '@entities/map/lib/mapDocument';
 
 import type { CloudEntry } from '../../api/types';
-import type { MergeContext } from '../types';
 import { queueAllRecords } from './attachMap';
 
 /** Beyond this age, the server may have purged a tombstone that was written since. */
 export const MAX_UNPURGED_AGE_MS = (TOMBSTONE_RETENTION_DAYS - 1) * DAY_MS;
 
+/** Differs from the first upload of every Map document. */
+export const UNKNOWN_UPLOAD: FirstUpload = { recordCount: 0, startTime: 0 };
+
+/** True when the server still has every tombstone that was written after `cursors`. */
+export function areCursorsRecent(
+  cursors: Cursors,
+  serverTime: number,
+): boolean {
+  return serverTime - Math.min(...Object.values(cursors)) < MAX_UNPURGED_AGE_MS;
+}
+
 /** Tombstones can expire and Plus content can be held back, so neither is counted. */
 export function describeFirstUpload(
   storedMap: StoredMap,
-  { deviceId, serverTime }: MergeContext,
+  serverTime: number,
 ): FirstUpload {
   const entries = listContentEntries(storedMap).filter(
     entry => !entry.record.deletedAt && !isPlusEntry(entry),
   );
-  return { deviceId, recordCount: entries.length, startTime: serverTime };
+  return { recordCount: entries.length, startTime: serverTime };
 }
 
 /**

@@ -45,13 +45,13 @@ export async function acceptPurge(
   storedMap.map = tombstone;
 }
 
-function findAcknowledgedDeletion({ map, mapId, queue }: StoredMap) {
+export function findAcknowledgedDeletion({ map, mapId, queue }: StoredMap) {
   return map && getBaseRecord(map, queue.get(getMapKey(mapId))).deletedAt;
 }
 
 /**
  * A map that returns long after its deletion may have expired and been uploaded
- * again. `trackFirstUpload` cannot distinguish two uploads of schema 1.
+ * again. Outside a full download, two uploads of schema 1 look the same.
  */
 function verifyRestoredMap(storedMap: StoredMap, serverTime: number): void {
   const deletedAt = findAcknowledgedDeletion(storedMap);

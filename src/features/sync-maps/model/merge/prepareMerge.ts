@@ -24,14 +24,19 @@ type Device = {
   deviceId: string;
   /** The schema under which the device downloaded `local`. */
   schemaVersion: number | undefined;
-  /** The device that added the map to the space, if known. */
-  firstUploaderId: string | undefined;
+  copyStartTime: number;
 };
 
-/** Returns the origins of both sides, if both come from one other space. */
+/** Returns the origins of both sides, if they are of one space and the older has its base values. */
 function findSharedOrigins({ queueEntry, cloudEntry }: Conflict) {
   const [local, cloud] = [queueEntry.origin, cloudEntry.origin];
-  return local && cloud?.spaceId === local.spaceId ? { local, cloud } : null;
+  if (!local || cloud?.spaceId !== local.spaceId) {
+    return null;
+  }
+  const isCloudOlder = compareVersions(cloud, local) < 0;
+  return isCloudOlder && !cloud.baseValues
+    ? null
+    : { local, cloud, isCloudOlder };
 }
 
 /** True unless both sides are known to hold every field of this schema. */
@@ -58,17 +63,13 @@ function findCommittedValues(
 }
 
 /**
- * True when the author of a newer cloud version may have discarded its copy from
- * the space of `local`. Only the first uploader is known to have brought a copy.
+ * A common author proves no descent, since it may have discarded its copy in
+ * between. This device knows that only of its own versions.
  */
-function canBeFromOtherCopy(
-  { local, cloudEntry: { record: cloud }, queueEntry }: Conflict,
-  { firstUploaderId = cloud.updatedBy }: Device,
-): boolean {
+function isFromLocalCopy(record: AnyRecord, device: Device): boolean {
   return (
-    !!queueEntry.origin &&
-    cloud.updatedBy !== firstUploaderId &&
-    compareVersions(cloud, local) > 0
+    record.updatedBy === device.deviceId &&
+    Date.parse(record.updatedAt) >= device.copyStartTime
   );
 }
 
@@ -77,17 +78,16 @@ function findBaseRecord(conflict: Conflict, device: Device): AnyRecord {
   const { baseVersion, hasUntrackedChanges } = queueEntry;
   const cloud = cloudEntry.record;
   const older = compareVersions(local, cloud) > 0 ? cloud : local;
-  // Each version that a device writes to one copy descends from its earlier ones.
-  const isOlderAncestor =
-    (local.updatedBy === cloud.updatedBy &&
-      !canBeFromOtherCopy(conflict, device)) ||
-    (older === cloud && cloud.updatedBy === device.deviceId) ||
-    (baseVersion && compareVersions(cloud, baseVersion) === 0);
-  if (isOlderAncestor) {
+  const isCloudAncestor =
+    [local, baseVersion].some(
+      version => version && compareVersions(cloud, version) === 0,
+    ) ||
+    (older === cloud && isFromLocalCopy(cloud, device));
+  if (isCloudAncestor) {
     return older;
   }
   const origins = findSharedOrigins(conflict);
-  if (origins && compareVersions(origins.cloud, origins.local) < 0) {
+  if (origins?.isCloudOlder) {
     return getBaseRecord(cloud, origins.cloud);
   }
   if (origins || !hasUntrackedChanges) {

@@ -30,7 +30,7 @@ export function resolveConflict(
   const { base, local, remote } = prepareMerge(conflict, {
     deviceId: context.deviceId,
     schemaVersion: storedMap.schemaVersion,
-    firstUploaderId: storedMap.firstUpload?.deviceId,
+    copyStartTime: storedMap.copyStartTime ?? Infinity,
   });
   const result = mergeRecord(base, local, remote, queueEntry.lowPriorityFields);
   const newer = compareVersions(local, cloud) > 0 ? conflict.local : cloud;

@@ -1,5 +1,6 @@
 import {
   compareVersions,
+  getVersion,
   type RecordVersion,
 } from '@abstract/records/versions';
 import { getMapKey, getRecordKey } from '@entities/map/api/store/storedMap';
@@ -42,6 +43,22 @@ function detectMapRemoval(
     : null;
 }
 
+/** Omits the base values, which would keep replaced text in the cloud. */
+function inheritMetadata(
+  entry: CloudEntry,
+  { firstUpload, origin }: CloudEntry,
+): CloudEntry {
+  return {
+    ...entry,
+    firstUpload,
+    origin: origin && {
+      ...getVersion(origin),
+      spaceId: origin.spaceId,
+      schemaVersion: origin.schemaVersion,
+    },
+  };
+}
+
 /** A record is written only over the version on which it is based. */
 function planCommit(
   uploads: Upload[],
@@ -63,7 +80,7 @@ function planCommit(
       isAtVersion(cloudEntry, baseVersion) &&
       !isAtVersion(entry, baseVersion)
     ) {
-      sentEntries.push({ ...entry, firstUpload: cloudEntry.firstUpload });
+      sentEntries.push(inheritMetadata(entry, cloudEntry));
     } else {
       cloudEntries.push(cloudEntry);
       if (baseVersion && compareVersions(cloudEntry.record, baseVersion) < 0) {

@@ -97,7 +97,7 @@ function* listGroups(
         }),
       ...(entry.collection === 'maps' &&
         !baseVersion && {
-          firstUpload: describeFirstUpload(storedMap, context),
+          firstUpload: describeFirstUpload(storedMap, context.serverTime),
         }),
     };
     return [{ ...queueEntry, key, entry: { ...entry, ...metadata } }];
