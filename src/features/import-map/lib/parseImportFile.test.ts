@@ -64,6 +64,12 @@ it.each([
     ['Shop', '>Veg', '>>1,5 kg', '>>Kale', '>Tea'],
   ],
   ['Shop.csv', 'sep=|\nVeg|Leek', ['Veg', '>Leek']],
+  ['Shop.csv', '```csv\r\nVeg,Leek\r\n```\r\n', ['Veg', '>Leek']],
+  [
+    'Shop.csv',
+    'Market,\n,\nCategory,Item\nVeg,Leek\nFruit,Pear',
+    ['Market', '>Veg', '>>Leek', '>Fruit', '>>Pear'],
+  ],
   [
     'Old.mup',
     '{"id":1,"formatVersion":2,"title":"A","ideas":{"-1":{"title":"C"},"2":{"title":"B"}}}',

@@ -8,7 +8,13 @@ export function formatOmissions(omissions: OmissionKind[]): string {
       ? i18n.t(`transfer:import.omissions.${kind}`, { count })
       : [];
   });
-  return i18n.t('transfer:import.omitted', {
-    items: items.join(i18n.t('transfer:import.listSeparator')),
-  });
+  return [
+    items.length > 0 &&
+      i18n.t('transfer:import.omitted', {
+        items: items.join(i18n.t('transfer:import.listSeparator')),
+      }),
+    omissions.includes('tableHeader') && i18n.t('transfer:import.tableHeader'),
+  ]
+    .filter(Boolean)
+    .join('\n');
 }

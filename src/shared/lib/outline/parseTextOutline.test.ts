@@ -353,3 +353,19 @@ it('reads OPML', () => {
     ),
   ).toEqual(['Food', '>Rice']);
 });
+
+it.each([
+  '# Exam\n- ~~Monday~~',
+  '- Exam\n  - [x] ~~Monday~~',
+  'Exam\n\t~~Monday~~',
+  'Exam\t~~Monday~~',
+])('converts the tildes of %j to a style', text => {
+  expect(parseTextOutline(text).nodes[0].children).toMatchObject([
+    { text: 'Monday', textStyles: ['strikethrough'] },
+  ]);
+});
+
+it.each(['~~ Menu ~~', '~~~Menu~~~', '~~May~~ or ~~June~~', '~5 to ~~8'])(
+  'keeps the tildes of %j',
+  text => expect(parseRows(`A\n\t${text}`)).toEqual(['A', `>${text}`]),
+);

@@ -18,8 +18,11 @@ export const OMISSION_KINDS = [
   'encryptedNode',
 ] as const;
 
-/** A kind of source content that a map cannot hold. */
-export type OmissionKind = (typeof OMISSION_KINDS)[number];
+/**
+ * A kind of source content that a map cannot hold. A `tableHeader` is kept in
+ * details, and is reported because it may have been a row of data.
+ */
+export type OmissionKind = (typeof OMISSION_KINDS)[number] | 'tableHeader';
 
 export type SourceImage = {
   /** A URL, a data URI, a file path, or the name of an entry in the source archive. */

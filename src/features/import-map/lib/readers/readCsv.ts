@@ -8,6 +8,10 @@ import type { SourceOutline } from '@shared/lib/outline/types';
 /** On a tie, the delimiter that is rarer in prose comes first. */
 const DELIMITERS = ['\t', ';', ','];
 const SAMPLE_ROW_COUNT = 200;
+/** Excel names the delimiter in an optional first line. */
+const DECLARATION_PATTERN = /^"?sep=(.)"?(?=\n|$)/;
+/** A Markdown code fence around the file, as copied from a chat. */
+const FENCE_PATTERN = /^```\w*(\n[^]*\n)```\s*$/;
 
 /**
  * Returns the delimiter that splits the most rows. Papa Parse's own guess needs
@@ -26,18 +30,18 @@ function findDelimiter(text: string): string | undefined {
 
 /** Reads a CSV or TSV file like cells pasted from a spreadsheet. */
 export function readCsv(source: string): SourceOutline {
-  const lines = splitLines(source);
-  // Excel names the delimiter in an optional first line.
-  const declaredDelimiter = /^"?sep=(.)"?$/.exec(lines[0] ?? '')?.[1];
-  const text = lines.slice(declaredDelimiter ? 1 : 0).join('\n');
+  const content = splitLines(source).join('\n');
+  const declaredDelimiter = DECLARATION_PATTERN.exec(content)?.[1];
+  // The line breaks stay, so that an error has the file's line number.
+  const text = content
+    .replace(DECLARATION_PATTERN, '')
+    .replace(FENCE_PATTERN, '$1');
   const { data, errors } = Papa.parse<string[]>(text, {
     delimiter: declaredDelimiter ?? findDelimiter(text),
   });
   if (errors[0]) {
     throw new ParseError('corrupt', errors[0].message, {
-      lineNumber:
-        text.slice(0, errors[0].index).split('\n').length +
-        (declaredDelimiter ? 1 : 0),
+      lineNumber: text.slice(0, errors[0].index).split('\n').length,
     });
   }
   return { document: readRows(data) };

@@ -12,6 +12,7 @@ import {
   splitTaskPrefix,
   type ListNumber,
 } from './listItems';
+import { splitStrikethrough } from './splitStrikethrough';
 import { isThematicBreak, measureIndent } from './textLines';
 import { TREE_PREFIX_PATTERN } from './textPatterns';
 
@@ -33,10 +34,8 @@ export function readIndentedText(sourceLines: string[]): SourceNode {
   const numbersByNode = new Map<SourceNode, ListNumber | undefined>();
   lines.forEach(({ content }, index) => {
     const marker = markers[index];
-    const node = createSourceNode(
-      '',
-      splitTaskPrefix(content.slice(marker?.length)),
-    );
+    const { text, taskState } = splitTaskPrefix(content.slice(marker?.length));
+    const node = createSourceNode('', { taskState, ...splitStrikethrough(text) });
     numbersByNode.set(node, readListNumber(content, marker));
     hierarchy.appendNode(node, depths[index] ?? 0);
   });

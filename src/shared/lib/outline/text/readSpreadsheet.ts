@@ -3,6 +3,8 @@ import Papa from 'papaparse';
 import { createHierarchyBuilder, createSourceNode } from '../sourceNodes';
 import type { SourceNode } from '../types';
 import { findListMarkers } from './findListMarkers';
+import { splitStrikethrough } from './splitStrikethrough';
+import { splitTableHeader } from './splitTableHeader';
 
 /** A copied cell is quoted only when it contains a line break. */
 const QUOTED_CELL_PATTERN = /(?:^|\t)"[^"\t]*(?:""[^"\t]*)*$/;
@@ -10,24 +12,39 @@ const INDENT_OR_HEADING_PATTERN = /^(?:[ \u3000]|#+ )/;
 
 /**
  * Returns a document node in which each column is one level. A leading cell that
- * is empty or repeats the cell above it continues that cell's branch.
+ * is empty or repeats the cell above it continues that cell's branch. A title
+ * names the document, and header rows become its note.
  */
 export function readRows(rows: string[][]): SourceNode {
+  const { title, headerRows, bodyRows } = splitTableHeader(
+    rows.map(row => row.map(cell => cell.trim())),
+  );
   const hierarchy = createHierarchyBuilder();
   const ancestorTexts: string[] = [];
-  for (const row of rows) {
-    const cells = row.flatMap((cell, columnIndex) =>
-      cell.trim() ? { text: cell.trim(), columnIndex } : [],
+  for (const row of bodyRows) {
+    const cells = row.flatMap((text, columnIndex) =>
+      text ? { text, columnIndex } : [],
     );
     cells.forEach(({ text, columnIndex }, index) => {
-      if (text !== ancestorTexts[columnIndex] || index === cells.length - 1) {
+      const normalizedText = text.normalize();
+      if (
+        normalizedText !== ancestorTexts[columnIndex] ||
+        index === cells.length - 1
+      ) {
         ancestorTexts.length = columnIndex;
-        ancestorTexts.push(text);
-        hierarchy.appendNode(createSourceNode(text), columnIndex);
+        ancestorTexts.push(normalizedText);
+        hierarchy.appendNode(
+          createSourceNode('', splitStrikethrough(text)),
+          columnIndex,
+        );
       }
     });
   }
-  return createSourceNode('', { children: hierarchy.nodes });
+  return createSourceNode(title, {
+    children: hierarchy.nodes,
+    notes: headerRows.map(row => row.filter(Boolean).join(' | ')),
+    omissions: headerRows.length > 0 ? ['tableHeader'] : [],
+  });
 }
 
 function parseCopiedRows(lines: string[]): string[][] {
