@@ -1,10 +1,10 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MAX_LINK_URL_LENGTH } from '@abstract/records/limits';
 import type { NodeRecord } from '@abstract/records/types';
 import { updateNode } from '@entities/map/model/commands/nodeCommands';
 import { executeCommand } from '@entities/map/model/executeCommand';
+import { useTextDraft } from '@shared/lib/hooks/useTextDraft';
 import { useAppDispatch } from '@shared/lib/store/hooks';
 import { Button } from '@shared/ui/Button';
 import { Dialog } from '@shared/ui/Dialog';
@@ -20,8 +20,7 @@ export function LinkDialog({ record, onClose }: Props) {
   const { t } = useTranslation(['content', 'common']);
   const dispatch = useAppDispatch();
   const { id, linkUrl: storedUrl = '' } = record;
-  const [draft, setDraft] = useState(storedUrl);
-  const [error, setError] = useState<string | null>(null);
+  const { draft, isUnchanged, setError, fieldProps } = useTextDraft(storedUrl);
 
   const saveLinks = (address: string, linkedMapId: string | undefined) => {
     const linkUrl = parseLinkInput(address);
@@ -40,7 +39,7 @@ export function LinkDialog({ record, onClose }: Props) {
     <Dialog
       isOpen
       title={t('actions.link')}
-      closesOnBackdrop={draft === storedUrl}
+      closesOnBackdrop={isUnchanged}
       onClose={onClose}
       actions={
         <>
@@ -60,21 +59,12 @@ export function LinkDialog({ record, onClose }: Props) {
       }
     >
       <TextField
+        {...fieldProps}
         label={t('link.field')}
         autoFocus
-        selectTextOnFocus
         inputMode="url"
         autoCapitalize="none"
-        autoComplete="off"
         autoCorrect={false}
-        enterKeyHint="done"
-        blurOnSubmit={false}
-        value={draft}
-        error={error}
-        onChangeText={text => {
-          setDraft(text);
-          setError(null);
-        }}
         onSubmitEditing={submitDraft}
       />
       <MapPicker record={record} onSelect={mapId => saveLinks(draft, mapId)} />

@@ -1,9 +1,9 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MAX_TITLE_LENGTH } from '@abstract/records/limits';
 import type { MapSummary } from '@entities/map/api/types';
 import { renameMap } from '@entities/map/model/libraryThunks';
+import { useTextDraft } from '@shared/lib/hooks/useTextDraft';
 import { useAppDispatch } from '@shared/lib/store/hooks';
 import { Dialog } from '@shared/ui/Dialog';
 import { FormActions } from '@shared/ui/FormActions';
@@ -14,9 +14,9 @@ type Props = { summary: MapSummary; onClose: () => void };
 export function RenameMapDialog({ summary, onClose }: Props) {
   const { t } = useTranslation(['library', 'common']);
   const dispatch = useAppDispatch();
-  const initialDraft = summary.title.replace(/\n/g, ' ');
-  const [draft, setDraft] = useState(initialDraft);
-  const [error, setError] = useState<string | null>(null);
+  const { draft, isUnchanged, setError, fieldProps } = useTextDraft(
+    summary.title.replace(/\n/g, ' '),
+  );
 
   const submitTitle = () => {
     const title = draft.trim();
@@ -34,7 +34,7 @@ export function RenameMapDialog({ summary, onClose }: Props) {
     <Dialog
       isOpen
       title={t('rename.title')}
-      closesOnBackdrop={draft === initialDraft}
+      closesOnBackdrop={isUnchanged}
       onClose={onClose}
       actions={
         <FormActions
@@ -45,18 +45,9 @@ export function RenameMapDialog({ summary, onClose }: Props) {
       }
     >
       <TextField
+        {...fieldProps}
         label={t('rename.field')}
         autoFocus
-        selectTextOnFocus
-        autoComplete="off"
-        enterKeyHint="done"
-        blurOnSubmit={false}
-        value={draft}
-        error={error}
-        onChangeText={text => {
-          setDraft(text);
-          setError(null);
-        }}
         onSubmitEditing={submitTitle}
       />
     </Dialog>

@@ -10,6 +10,7 @@ import {
 } from '@entities/map/lib/notebooks';
 import { selectNotebooks } from '@entities/map/model/notebookSelectors';
 import { MARKER_COLOR_VALUES } from '@shared/config/mapColors';
+import { useTextDraft } from '@shared/lib/hooks/useTextDraft';
 import { useAppSelector } from '@shared/lib/store/hooks';
 import { ColorSwatch } from '@shared/ui/ColorSwatch';
 import { Dialog } from '@shared/ui/Dialog';
@@ -41,9 +42,10 @@ export function NotebookDialog({
 }: Props) {
   const { t } = useTranslation(['library', 'common']);
   const notebooks = useAppSelector(selectNotebooks);
-  const [draft, setDraft] = useState(initialValue.name);
+  const { draft, isUnchanged, setError, fieldProps } = useTextDraft(
+    initialValue.name,
+  );
   const [color, setColor] = useState(initialValue.color);
-  const [error, setError] = useState<string | null>(null);
 
   const submitNotebook = () => {
     const name = normalizeNotebookName(draft);
@@ -70,7 +72,7 @@ export function NotebookDialog({
     <Dialog
       isOpen
       title={title}
-      closesOnBackdrop={draft === initialValue.name}
+      closesOnBackdrop={isUnchanged}
       onClose={onClose}
       actions={
         <FormActions
@@ -81,18 +83,9 @@ export function NotebookDialog({
       }
     >
       <TextField
+        {...fieldProps}
         label={t('notebooks.name')}
         autoFocus={focusesName}
-        selectTextOnFocus
-        autoComplete="off"
-        enterKeyHint="done"
-        blurOnSubmit={false}
-        value={draft}
-        error={error}
-        onChangeText={text => {
-          setDraft(text);
-          setError(null);
-        }}
         onSubmitEditing={submitNotebook}
       />
       <Text variant="label" marginBottom={-6}>
