@@ -1,3 +1,5 @@
+import { DAY_MS } from '@abstract/entitlement/constants';
+
 import { createMap, tapButton, waitUntilSaved } from './support/canvas';
 import { readPngSize } from './support/images';
 import { getButton } from './support/library';
@@ -5,7 +7,7 @@ import { openSeededMap } from './support/openSeededMap';
 import { expect, test } from './support/test';
 import { downloadFile, exportMap, importFiles } from './support/transfer';
 
-const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
+const WEEK_MS = 7 * DAY_MS;
 
 test.use({
   userAgent:

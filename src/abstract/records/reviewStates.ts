@@ -1,5 +1,4 @@
-import { millisecondsInDay } from 'date-fns/constants';
-
+import { DAY_MS } from '../entitlement/constants';
 import type { REVIEW_FIELDS } from './fields/reviewFields';
 import { isUrlLabel } from './links';
 import type { NodeRecord } from './types';
@@ -10,10 +9,7 @@ export type ReviewState = NonNullable<NodeRecord['reviewState']>;
 /** Returns the device's calendar date at `time`, in days since the Unix epoch. */
 export function getLocalDay(time: number): number {
   const date = new Date(time);
-  return (
-    Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()) /
-    millisecondsInDay
-  );
+  return Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()) / DAY_MS;
 }
 
 /** Returns the time of `hour` o'clock on `day` in the device's time zone. */
@@ -42,7 +38,7 @@ export function getScheduledState(
 
 /** Returns the earliest date that any time zone had at the last review. */
 export function getEarliestReviewDay({ reviewTime }: ReviewState): number {
-  return Math.floor(reviewTime / millisecondsInDay) - 1;
+  return Math.floor(reviewTime / DAY_MS) - 1;
 }
 
 /** A review in the future shows a wrong clock, so its `dueDay` is not trusted. */

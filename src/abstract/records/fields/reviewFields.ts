@@ -1,3 +1,4 @@
+import { DAY_MS } from '../../entitlement/constants';
 import type { FieldTable } from './types';
 
 /** The last day of the year 9999, in days since the Unix epoch. */
@@ -15,7 +16,7 @@ export const REVIEW_FIELDS = {
         reviewTime: z
           .int()
           .min(0)
-          .max(MAX_DAY * 86_400_000),
+          .max(MAX_DAY * DAY_MS),
         dueDay: z.int().min(-1).max(MAX_DAY),
       }),
     isOptional: true,

@@ -1,6 +1,6 @@
-import { millisecondsInDay } from 'date-fns/constants';
 import { type Card, createEmptyCard, fsrs, Rating, State } from 'ts-fsrs';
 
+import { DAY_MS } from '@abstract/entitlement/constants';
 import {
   getLocalDay,
   isDue,
@@ -36,7 +36,7 @@ const PHASES: Record<State, ReviewState['phase']> = {
 
 /** Bounds the time since the last review, since either clock may have been wrong. */
 function getElapsedMs({ reviewTime, dueDay }: ReviewState, time: number) {
-  const latestTime = (dueDay + MAX_OVERDUE_DAYS) * millisecondsInDay;
+  const latestTime = (dueDay + MAX_OVERDUE_DAYS) * DAY_MS;
   return Math.max(0, Math.min(time, latestTime) - reviewTime);
 }
 
@@ -81,7 +81,7 @@ export function computeFade(
     return state ? 1 : 0;
   }
   const recall = scheduler.forgetting_curve(
-    getElapsedMs(state, time) / millisecondsInDay,
+    getElapsedMs(state, time) / DAY_MS,
     state.stability,
   );
   const ratio =

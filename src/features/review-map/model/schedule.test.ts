@@ -1,6 +1,6 @@
-import { millisecondsInDay } from 'date-fns/constants';
 import { createEmptyCard, fsrs, Rating } from 'ts-fsrs';
 
+import { DAY_MS } from '@abstract/entitlement/constants';
 import { getLocalDay, isDue } from '@abstract/records/reviewStates';
 import { deleteNode } from '@entities/map/model/commands/nodeCommands';
 import { deleteMap } from '@entities/map/model/libraryThunks';
@@ -91,7 +91,7 @@ it.each([-12, -5, 0, 9, 14])(
   offsetHours => {
     const time = Date.UTC(2027, 0, 11, 11);
     const state = computeNextState(undefined, true, time);
-    const day = Math.floor(time / millisecondsInDay + offsetHours / 24);
+    const day = Math.floor(time / DAY_MS + offsetHours / 24);
 
     expect(isDue(state, day)).toBe(false);
     expect(isDue(state, day + 3)).toBe(true);
@@ -101,17 +101,15 @@ it.each([-12, -5, 0, 9, 14])(
 it('fades a label with time and after a miss, and inks it when it is known', () => {
   const time = Date.UTC(2027, 0, 11, 12);
   const state = computeNextState(
-    computeNextState(undefined, true, time - 2 * millisecondsInDay),
+    computeNextState(undefined, true, time - 2 * DAY_MS),
     true,
     time,
   );
-  const lateTime = time + 30 * millisecondsInDay;
+  const lateTime = time + 30 * DAY_MS;
   const missedState = computeNextState(state, false, lateTime);
 
   expect(
-    [0, 1, 5, 11, 30].map(day =>
-      computeFade(state, time + day * millisecondsInDay),
-    ),
+    [0, 1, 5, 11, 30].map(day => computeFade(state, time + day * DAY_MS)),
   ).toEqual([0, 0, 0.25, 0.75, 1]);
   expect(computeFade(missedState, lateTime)).toBe(1);
   expect(

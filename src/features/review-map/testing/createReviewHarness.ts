@@ -1,5 +1,4 @@
-import { millisecondsInDay } from 'date-fns/constants';
-
+import { DAY_MS } from '@abstract/entitlement/constants';
 import { getLocalDay } from '@abstract/records/reviewStates';
 import { editorReducer } from '@entities/editor/model/editorSlice';
 import { createMapDriver } from '@entities/map/testing/createMapDriver';
@@ -43,7 +42,7 @@ export async function createReviewHarness(notation) {
     getRound: () => selectRound(getState()),
     getRecord: text => driver.getDocument().nodes.get(driver.getId(text)),
     getDay: () => getLocalDay(time),
-    advanceDays: dayCount => (time += dayCount * millisecondsInDay),
+    advanceDays: dayCount => (time += dayCount * DAY_MS),
     async readDueCount() {
       await app.dependencies.mapRepository.flush();
       return selectDueCount(getState(), getLocalDay(time));
