@@ -5,18 +5,26 @@ import Toast, {
   type ToastConfigParams,
 } from 'react-native-toast-message';
 
-import { TRANSITION_DURATION_MS } from '@shared/config/theme/metrics';
-import { useReducedMotion } from '@shared/lib/hooks/useReducedMotion';
-
+import { EnterTransition } from './EnterTransition';
 import { presentActiveToast, type ToastOptions } from './showToast';
 import { ToastView } from './ToastView';
 
 /** Clears the top bar of every screen. */
 const TOP_OFFSET = 72;
+const ENTER_OFFSET = -8;
+/** The library's slide crosses the top bar, where the toast would take a press. */
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 const config: ToastConfig = {
   app: ({ isVisible, props }: ToastConfigParams<ToastOptions>) =>
-    isVisible && <ToastView {...props} />,
+    isVisible && (
+      <EnterTransition
+        offsetY={ENTER_OFFSET}
+        style={{ maxWidth: '100%', pointerEvents: 'box-none' }}
+      >
+        <ToastView {...props} />
+      </EnterTransition>
+    ),
 };
 
 const hostStack: ((isActive: boolean) => void)[] = [];
@@ -27,7 +35,6 @@ const hostStack: ((isActive: boolean) => void)[] = [];
  */
 export function ToastHost() {
   const { top } = useSafeAreaInsets();
-  const duration = useReducedMotion() ? 0 : TRANSITION_DURATION_MS;
   const [isActive, setIsActive] = useState(false);
 
   useEffect(() => {
@@ -53,7 +60,7 @@ export function ToastHost() {
         config={config}
         topOffset={top + TOP_OFFSET}
         swipeable={false}
-        animationConfig={{ type: 'timing', duration }}
+        animationConfig={NO_ANIMATION}
       />
     )
   );
