@@ -1,3 +1,4 @@
+import { DAY_MS } from '@abstract/entitlement/constants';
 import { applyRecordEntries } from '@entities/map/lib/mapDocument';
 import { parseNotation } from '@entities/map/testing/createCommandHarness';
 import { createTestDocument } from '@entities/map/testing/generateDocument';
@@ -25,7 +26,7 @@ function createDueDocument(notation) {
   const reviewState = computeNextState(
     undefined,
     true,
-    Date.now() - 20 * 86_400_000,
+    Date.now() - 20 * DAY_MS,
   );
   return applyRecordEntries(
     document,
@@ -109,7 +110,7 @@ test('pales due labels, and inks them in a round across maps', async ({
   };
   await page.goto(`/?screen=map&mapId=${mapId}`);
   await waitForCanvas(page);
-  await chooseMenuItem(page, "Show what's fading");
+  await chooseMenuItem(page, 'Show what’s fading');
   await expect.poll(countLabelPixels).toBe(0);
   await tapButton(page, 'Back');
 

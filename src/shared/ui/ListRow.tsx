@@ -42,7 +42,7 @@ export function ListRow({
   const content = (
     <>
       {icon && <Icon name={icon} color={color} />}
-      <YStack flex={1} gap={2}>
+      <YStack flex={1} minWidth={0} gap={2}>
         <Text color={color}>{title}</Text>
         {description ? <Text variant="secondary">{description}</Text> : null}
       </YStack>

@@ -66,6 +66,11 @@ export function Menu({ anchor, label, items, onClose }: Props) {
   const maxHeight = Math.min(MAX_MENU_HEIGHT, bounds.bottom - bounds.top);
   const height = Math.min(maxHeight, measuredHeight || estimateHeight(items));
 
+  const firstItem = items.find(({ isDisabled }) => !isDisabled);
+  const sections = splitSections(
+    items.map(item => ({ ...item, hasInitialFocus: item === firstItem })),
+  );
+
   const selectItem = (item: MenuItem) => {
     onClose();
     // Deferred until the closed menu has restored the focus.
@@ -92,7 +97,7 @@ export function Menu({ anchor, label, items, onClose }: Props) {
             padding={MENU_PADDING}
             {...createArrowFocusProps('menuitem')}
           >
-            {splitSections(items).map((section, index) => (
+            {sections.map((section, index) => (
               <Fragment key={index}>
                 {index > 0 && <Divider role="separator" margin={4} />}
                 <MenuSection items={section} onSelect={selectItem} />

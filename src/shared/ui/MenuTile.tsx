@@ -31,6 +31,7 @@ export function MenuTile({ item, columnCount, onPress }: Props) {
     >
       {item.icon && <Icon name={item.icon} size={20} color={color} />}
       <Text
+        maxWidth="100%"
         fontSize={12}
         lineHeight={14}
         textAlign="center"

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CONTENT_MAX_WIDTH, SHEET_PADDING } from '@shared/config/theme/metrics';
+import { CONTENT_MAX_WIDTH } from '@shared/config/theme/metrics';
 
 import { EnterTransition } from './EnterTransition';
 import { Heading } from './Heading';
@@ -14,6 +14,7 @@ import { ScrollArea } from './ScrollArea';
 import { XStack, YStack } from './Stacks';
 import { useSwipeToClose } from './useSwipeToClose';
 
+const SHEET_PADDING = 18;
 const SIDE_PANEL_WIDTH = 436;
 const SIDE_PANEL_MARGIN = 16;
 const SIDE_PANEL_MIN_WINDOW_WIDTH = 600;

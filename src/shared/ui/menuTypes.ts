@@ -20,6 +20,8 @@ export type MenuItem = {
   isChecked?: boolean;
   /** Shares a row with the other tiles of its section. */
   isTile?: boolean;
+  /** Set by `Menu`. A browser would otherwise focus a menu's scroll container. */
+  hasInitialFocus?: boolean;
   /** Starts a section. */
   hasSeparator?: boolean;
 };

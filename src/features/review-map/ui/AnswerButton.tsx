@@ -32,7 +32,7 @@ export function AnswerButton({
       flexDirection="row"
       alignItems="center"
       justifyContent="center"
-      gap={10}
+      gap={6}
       minHeight={56}
       paddingHorizontal={6}
       borderRadius="$card"
@@ -43,7 +43,7 @@ export function AnswerButton({
       pressStyle={{ backgroundColor, opacity: 0.78 }}
     >
       <Icon name={icon} color={color} />
-      <Text color={color} fontSize={18} fontWeight="500" flexShrink={1}>
+      <Text color={color} fontSize={17} fontWeight="500" flexShrink={1}>
         {label}
       </Text>
       {hasHardwareKeyboard() && (

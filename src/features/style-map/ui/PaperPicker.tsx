@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 
 import {
   DEFAULT_PAPER_COLOR,
@@ -10,7 +9,7 @@ import {
 import type { MapStyle } from '@abstract/records/types';
 import { usePlusGate } from '@entities/entitlement/model/usePlusGate';
 import { PlusBadgeButton } from '@entities/entitlement/ui/PlusBadgeButton';
-import { SHEET_PADDING, TOUCH_TARGET_SIZE } from '@shared/config/theme/metrics';
+import { TOUCH_TARGET_SIZE } from '@shared/config/theme/metrics';
 import { OptionGroup } from '@shared/ui/OptionGroup';
 import { RadioGroup } from '@shared/ui/RadioGroup';
 import { YStack } from '@shared/ui/Stacks';
@@ -63,39 +62,32 @@ export function PaperPicker({ style, onChange }: Props) {
         value={style.paperType}
         onChange={paperType => changePaper('paperType', paperType)}
       />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={{ marginHorizontal: -SHEET_PADDING }}
+      <RadioGroup
+        label={t('paper.color')}
+        marginHorizontal={-SWATCH_RING_WIDTH}
       >
-        <RadioGroup
-          label={t('paper.color')}
-          flexWrap="nowrap"
-          paddingHorizontal={SHEET_PADDING - SWATCH_RING_WIDTH}
-        >
-          {PAPER_COLORS.map(color => (
-            <Touchable
-              key={color}
-              role="radio"
-              aria-label={t(`common:colors.${color}`)}
-              aria-checked={color === style.paperColor}
-              onPress={() => changePaper('paperColor', color)}
-              padding={SWATCH_RING_WIDTH - 2}
-              borderWidth={2}
-              borderColor={
-                color === style.paperColor ? '$primary' : 'transparent'
-              }
-            >
-              <PaperSample
-                paperType={style.paperType}
-                paperColor={color}
-                width={SWATCH_SIZE}
-                height={SWATCH_SIZE}
-              />
-            </Touchable>
-          ))}
-        </RadioGroup>
-      </ScrollView>
+        {PAPER_COLORS.map(color => (
+          <Touchable
+            key={color}
+            role="radio"
+            aria-label={t(`common:colors.${color}`)}
+            aria-checked={color === style.paperColor}
+            onPress={() => changePaper('paperColor', color)}
+            padding={SWATCH_RING_WIDTH - 2}
+            borderWidth={2}
+            borderColor={
+              color === style.paperColor ? '$primary' : 'transparent'
+            }
+          >
+            <PaperSample
+              paperType={style.paperType}
+              paperColor={color}
+              width={SWATCH_SIZE}
+              height={SWATCH_SIZE}
+            />
+          </Touchable>
+        ))}
+      </RadioGroup>
     </YStack>
   );
 }

@@ -20,7 +20,7 @@ export function NoStoreNotice() {
         <Icon name="smartphone" size={24} />
         <Heading flexShrink={1}>{t('noStore.title')}</Heading>
       </XStack>
-      <Text variant="body">
+      <Text variant="paragraph">
         {t(account ? 'noStore.signedInMessage' : 'noStore.message')}
       </Text>
       {!account && (

@@ -26,7 +26,9 @@ export function PaywallLayout({ showcase, children, onClose }: Props) {
         top={safeArea.top + 10}
         right={safeArea.right + (isWide ? 20 : 8)}
         borderRadius="$control"
-        backgroundColor="$background"
+        borderWidth={1}
+        borderColor="$border"
+        backgroundColor="$surface"
       >
         <IconButton icon="x" label={t('close')} onPress={onClose} />
       </Box>

@@ -35,7 +35,10 @@ export function readIndentedText(sourceLines: string[]): SourceNode {
   lines.forEach(({ content }, index) => {
     const marker = markers[index];
     const { text, taskState } = splitTaskPrefix(content.slice(marker?.length));
-    const node = createSourceNode('', { taskState, ...splitStrikethrough(text) });
+    const node = createSourceNode('', {
+      taskState,
+      ...splitStrikethrough(text),
+    });
     numbersByNode.set(node, readListNumber(content, marker));
     hierarchy.appendNode(node, depths[index] ?? 0);
   });

@@ -54,7 +54,9 @@ function countHeaderRows(rows: Row[]): number {
     const bodyRows = rows.slice(bodyIndex);
     const startIndices = bodyRows.map(findStartIndex);
     if (
-      rows.slice(0, index).every(other => countCells(other) < countCells(row)) &&
+      rows
+        .slice(0, index)
+        .every(other => countCells(other) < countCells(row)) &&
       // Otherwise the body starts with a child of an earlier row.
       startIndices[0] === Math.min(findStartIndex(row), ...startIndices) &&
       computeHeaderScore(row, bodyRows) >=
