@@ -31,7 +31,6 @@ export function MenuTile({ item, columnCount, onPress }: Props) {
     >
       {item.icon && <Icon name={item.icon} size={20} color={color} />}
       <Text
-        maxWidth="100%"
         fontSize={12}
         lineHeight={14}
         textAlign="center"

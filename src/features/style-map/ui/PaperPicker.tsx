@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import {
   DEFAULT_PAPER_COLOR,
@@ -19,6 +20,9 @@ import { PaperSample } from './PaperSample';
 
 const SWATCH_RING_WIDTH = 5;
 const SWATCH_SIZE = TOUCH_TARGET_SIZE - 2 * SWATCH_RING_WIDTH;
+/** In a narrower window the swatches form rows of five and four. */
+const SINGLE_ROW_MIN_WINDOW_WIDTH = 428;
+const SHORT_ROW_WIDTH = 5 * TOUCH_TARGET_SIZE;
 const FREE_PAPER = {
   paperType: DEFAULT_PAPER_TYPE,
   paperColor: DEFAULT_PAPER_COLOR,
@@ -29,6 +33,7 @@ type Props = { style: MapStyle; onChange: (style: Partial<MapStyle>) => void };
 export function PaperPicker({ style, onChange }: Props) {
   const { t } = useTranslation(['style', 'common']);
   const { requirePlus } = usePlusGate('paper');
+  const isNarrow = useWindowDimensions().width < SINGLE_ROW_MIN_WINDOW_WIDTH;
 
   function changePaper<Field extends keyof typeof FREE_PAPER>(
     field: Field,
@@ -65,6 +70,7 @@ export function PaperPicker({ style, onChange }: Props) {
       <RadioGroup
         label={t('paper.color')}
         marginHorizontal={-SWATCH_RING_WIDTH}
+        {...(isNarrow && { maxWidth: SHORT_ROW_WIDTH })}
       >
         {PAPER_COLORS.map(color => (
           <Touchable
