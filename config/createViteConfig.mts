@@ -25,6 +25,15 @@ const extensions = [
 ];
 // react-native-toast-message ships JSX in .js files.
 const moduleTypes = { '.js': 'jsx' } as const;
+const rolldownOptions = {
+  moduleTypes,
+  // The web uses Skia's drawing API alone, without its React renderer.
+  treeshake: {
+    moduleSideEffects: [
+      { test: /@shopify\/react-native-skia/, sideEffects: false },
+    ],
+  },
+};
 
 /** The configuration that the production and the development entry share. */
 export function createViteConfig({ mode }: ConfigEnv): UserConfig {
@@ -50,7 +59,8 @@ export function createViteConfig({ mode }: ConfigEnv): UserConfig {
     build: {
       emptyOutDir: true,
       reportCompressedSize: false,
-      rolldownOptions: { moduleTypes },
+      rolldownOptions,
     },
+    worker: { format: 'es', rolldownOptions },
   };
 }

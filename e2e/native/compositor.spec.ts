@@ -1,6 +1,7 @@
 import { createTestDocument } from '@entities/map/testing/generateDocument';
 
 import { panNodeTo } from '../support/canvas';
+import { captureScene } from '../support/images';
 import { createOutline } from '../support/library';
 import { openSeededMap } from '../support/openSeededMap';
 import { dispatchTouch, offsetPoint, tapControl } from '../support/pointer';
@@ -84,10 +85,7 @@ test('the phone’s compositor draws the same pixels as the web’s @ios', async
 
   const expectSamePixels = async stepName => {
     await expect(async () => {
-      const dataUrl = await page
-        .locator('[data-testid="scene-view"] canvas')
-        .evaluate(canvas => canvas.toDataURL());
-      const webPng = Buffer.from(dataUrl.split(',')[1], 'base64');
+      const webPng = await captureScene(page);
       expect(
         countDifferentPixels(engines.canvasKit, app.captureCanvas(), webPng),
         stepName,

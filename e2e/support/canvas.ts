@@ -70,7 +70,9 @@ export async function waitForCanvas(page) {
       await new Promise(requestAnimationFrame);
       const tree = document.querySelector('[role="tree"]');
       const position =
-        tree && !tree.closest('[aria-busy="true"]')
+        tree &&
+        !tree.closest('[aria-busy="true"]') &&
+        !document.querySelector('[data-testid="scene-view"][aria-busy="true"]')
           ? JSON.stringify(tree.getBoundingClientRect())
           : NaN;
       stableFrameCount =

@@ -2,6 +2,14 @@ import type { Page } from '@playwright/test';
 
 type ImageFile = { name: string; content: Buffer };
 
+/** Returns a screenshot of the map's layers, without the elements over them. */
+export function captureScene(page: Page): Promise<Buffer> {
+  const view = '[data-testid="scene-view"]';
+  return page.screenshot({
+    style: `body :not(${view}, ${view} *, :has(${view})) { opacity: 0 !important }`,
+  });
+}
+
 export function readPngSize({ content }: ImageFile) {
   return { width: content.readUInt32BE(16), height: content.readUInt32BE(20) };
 }

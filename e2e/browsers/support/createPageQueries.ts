@@ -16,10 +16,18 @@ function readRect(role, name) {
   return null;
 }
 
-/** Runs in the page. Counts the dark pixels of the map's canvas in a rectangle. */
+/** Runs in the page. Counts the dark pixels of the map's tiles in a rectangle. */
 function countDarkPixels({ x, y, width, height }) {
-  const canvas = document.querySelector('[data-testid="scene-view"] canvas');
-  const { data } = canvas.getContext('2d').getImageData(x, y, width, height);
+  const context = new OffscreenCanvas(width, height).getContext('2d');
+  context.fillStyle = 'white';
+  context.fillRect(0, 0, width, height);
+  for (const tile of document.querySelectorAll(
+    '[data-testid="scene-view"] canvas',
+  )) {
+    const rect = tile.getBoundingClientRect();
+    context.drawImage(tile, rect.x - x, rect.y - y, rect.width, rect.height);
+  }
+  const { data } = context.getImageData(0, 0, width, height);
   return data.filter((value, offset) => offset % 4 === 1 && value < 120).length;
 }
 

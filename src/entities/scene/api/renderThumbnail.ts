@@ -1,11 +1,11 @@
 import type { MapTree } from '@abstract/records/tree';
-import { cacheImport } from '@shared/lib/cacheImport';
+import { cacheLoader } from '@shared/lib/cacheLoader';
 
 import { loadSkia } from '../lib/renderers/skia/loadSkia';
 import type { ThumbnailKind } from '../lib/shapes/thumbnail/thumbnailFormats';
 import type { FontStore } from '../lib/text/types';
 
-const importRenderer = cacheImport(async () => {
+const importRenderer = cacheLoader(async () => {
   await loadSkia();
   return import('./createThumbnail');
 });

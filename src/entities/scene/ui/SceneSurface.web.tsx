@@ -68,7 +68,7 @@ export function SceneSurface({
       ref={containerRef}
       data-testid="scene-view"
       aria-hidden
-      style={{ position: 'absolute', inset: 0 }}
+      style={{ position: 'absolute', inset: 0, contain: 'strict' }}
     />
   );
 }

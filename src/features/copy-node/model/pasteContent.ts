@@ -7,7 +7,7 @@ import {
   executeCommand,
   reportRejection,
 } from '@entities/map/model/executeCommand';
-import { cacheImport } from '@shared/lib/cacheImport';
+import { cacheLoader } from '@shared/lib/cacheLoader';
 import { ParseError } from '@shared/lib/file-content/ParseError';
 import { i18n } from '@shared/lib/i18n/i18n';
 import { formatOmissions } from '@shared/lib/outline/formatOmissions';
@@ -19,7 +19,7 @@ import { showToast } from '@shared/ui/showToast';
 import { hasPlusStickers, substituteFreeStickers } from '../lib/plusStickers';
 import { pasteOutline, type PasteTarget } from './pasteOutline';
 
-const loadParser = cacheImport(() => import('../lib/parseClipboardContent'));
+const loadParser = cacheLoader(() => import('../lib/parseClipboardContent'));
 
 function reportPasteFailure(error: unknown): AppThunk {
   return dispatch => {

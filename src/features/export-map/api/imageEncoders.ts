@@ -7,7 +7,7 @@ import type {
   ImageSize,
 } from '@entities/scene/lib/renderers/page/types';
 import { preparePage } from '@entities/scene/model/preparePage';
-import { cacheImport } from '@shared/lib/cacheImport';
+import { cacheLoader } from '@shared/lib/cacheLoader';
 
 import { preloadPngEncoder } from '../lib/encoders/createPngEncoder';
 import { encodePage } from '../lib/encoders/encodePage';
@@ -16,7 +16,7 @@ import type { ProgressOptions } from '../lib/encoders/types';
 /** Safari on iOS refuses a canvas of more than 4096 × 4096 pixels. */
 const FALLBACK_PIXEL_COUNT = 16_000_000;
 
-const importSvgSerializer = cacheImport(
+const importSvgSerializer = cacheLoader(
   () => import('../lib/encoders/serializeSvg'),
 );
 

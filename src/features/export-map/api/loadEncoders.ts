@@ -1,16 +1,16 @@
 import { loadSkia } from '@entities/scene/lib/renderers/skia/loadSkia';
-import { cacheImport } from '@shared/lib/cacheImport';
+import { cacheLoader } from '@shared/lib/cacheLoader';
 
-export const loadImageEncoders = cacheImport(async () => {
+export const loadImageEncoders = cacheLoader(async () => {
   await loadSkia();
   return import('./imageEncoders');
 });
 
-export const loadPdfEncoders = cacheImport(async () => {
+export const loadPdfEncoders = cacheLoader(async () => {
   await loadSkia();
   return import('./pdfEncoders');
 });
 
-export const loadDocumentEncoders = cacheImport(
+export const loadDocumentEncoders = cacheLoader(
   () => import('./documentEncoders'),
 );

@@ -4,7 +4,6 @@ import type { Path } from '../geometry/paths';
 import type { Point, Rect, Size } from '../geometry/types';
 import type { MeasureContext } from '../layout/types';
 import type { GlyphRun, TextEngine } from '../text/types';
-import type { Paper } from './paper';
 
 /** Strokes have round caps and joins. */
 export type PathShape = {
@@ -80,6 +79,3 @@ export type Drawable = {
   /** Names what is painted in `region` of map space; `null` for nothing. */
   getRegionKey?: (region: Rect) => string | null;
 };
-
-/** What one layer shows in a region. Without paper it is transparent. */
-export type LayerContent = { paper: Paper | null; drawables: Drawable[] };

@@ -2,8 +2,9 @@ import { createCache } from '@shared/lib/createCache';
 
 import type { Rect } from '../../geometry/types';
 import { getPaper } from '../../shapes/paper';
-import type { Shape } from '../../shapes/types';
-import { drawContent, type PassParts } from '../skia/drawContent';
+import type { ShapesByPass } from '../../shapes/types';
+import { listCachedValues } from '../listCachedValues';
+import { drawContent } from '../skia/drawContent';
 import { drawShapes } from '../skia/drawShapes';
 import { recordRegion } from '../skia/recordPicture';
 import { createTextureCache } from '../skia/textures/createTextureCache';
@@ -19,7 +20,7 @@ const SHAPE_CACHE_CAPACITY = 200;
  */
 export function createPageRecorder(page: Page, scale: number) {
   const paper = page.hasPaper ? getPaper(page.scene.tree.map, scale) : null;
-  const cache = createCache<PassParts<Shape[]>>(SHAPE_CACHE_CAPACITY);
+  const cache = createCache<ShapesByPass>(SHAPE_CACHE_CAPACITY);
   const textures = createTextureCache(page.imageStore);
   const recordDrawables = (region: Rect, drawables: TexturedDrawable[]) =>
     recordRegion(region, scale, canvas =>
@@ -27,12 +28,11 @@ export function createPageRecorder(page: Page, scale: number) {
         canvas,
         region,
         { paper, drawables },
-        {
-          cache,
-          createParts: drawable => drawable.createShapes(),
-          drawPart: (target, shapes, { opacity, texture }) =>
-            drawShapes(target, shapes, opacity, texture),
-        },
+        listCachedValues(drawables, cache, ({ createShapes }) =>
+          createShapes(),
+        ),
+        (target, shapes, { opacity, texture }) =>
+          drawShapes(target, shapes, opacity, texture),
       ),
     );
   return {

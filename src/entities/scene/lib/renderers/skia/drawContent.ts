@@ -1,40 +1,24 @@
 import { ClipOp, type SkCanvas } from '@shopify/react-native-skia';
 
-import type { Cache } from '@shared/lib/createCache';
-
 import type { Rect } from '../../geometry/types';
-import { prepareLabels } from '../../shapes/drawables/prepareLabels';
-import {
-  DRAWING_PASSES,
-  type Drawable,
-  type DrawingPass,
-  type LayerContent,
-} from '../../shapes/types';
+import type { Paper } from '../../shapes/paper';
+import { DRAWING_PASSES, type Drawable } from '../../shapes/types';
 import { drawPaper } from './drawPaper';
-import type { TexturedDrawable } from './types';
+import type { PassParts } from './types';
 
-export type PassParts<Part> = Partial<Record<DrawingPass, Part>>;
+type Placement = Pick<Drawable, 'position' | 'clip'>;
 
-/** The form in which a painter keeps each pass of a drawable. */
-type PartFormat<Part> = {
-  cache: Cache<PassParts<Part>>;
-  createParts: (drawable: Drawable) => PassParts<Part>;
-  drawPart: (canvas: SkCanvas, part: Part, drawable: TexturedDrawable) => void;
-};
-
-export function drawContent<Part>(
+/** `partsByDrawable` has the passes of each drawable in the form that `drawPart` takes. */
+export function drawContent<Part, Item extends Placement>(
   canvas: SkCanvas,
   region: Rect,
-  { paper, drawables }: LayerContent,
-  { cache, createParts, drawPart }: PartFormat<Part>,
+  { paper, drawables }: { paper: Paper | null; drawables: Item[] },
+  partsByDrawable: (PassParts<Part> | undefined)[],
+  drawPart: (canvas: SkCanvas, part: Part, drawable: Item) => void,
 ): void {
   if (paper) {
     drawPaper(canvas, paper, region);
   }
-  prepareLabels(drawables.filter(({ key }) => !cache.get(key)));
-  const partsByDrawable = drawables.map(drawable =>
-    cache.getOrCreate(drawable.key, () => createParts(drawable)),
-  );
   for (const pass of DRAWING_PASSES) {
     drawables.forEach((drawable, index) => {
       const part = partsByDrawable[index]?.[pass];

@@ -1,11 +1,11 @@
 import wasmUrl from 'canvaskit-wasm/bin/canvaskit.wasm?url';
 
+import { cacheLoader } from '@shared/lib/cacheLoader';
+
 import { setDownloadProgress } from './downloadProgress';
 
 /** Defined by the build, because `Content-Length` is the compressed size. */
 declare const CANVASKIT_BYTE_COUNT: number;
-
-let loading: Promise<void> | undefined;
 
 /** CanvasKit's own download reports a failure as an unhandled rejection. */
 async function downloadWasm(): Promise<Blob> {
@@ -27,25 +27,13 @@ async function downloadWasm(): Promise<Blob> {
   return new Response(body, { headers }).blob();
 }
 
-/** Replaces `LoadSkiaWeb`, which cannot retry a failed download. */
-async function initializeCanvasKit(): Promise<void> {
-  const [{ default: createCanvasKit }, wasm] = await Promise.all([
-    import('canvaskit-wasm/bin/canvaskit'),
-    downloadWasm(),
-  ]);
-  const objectUrl = URL.createObjectURL(wasm);
-  // React Native Skia reads this global when it is imported.
-  Object.assign(globalThis, {
-    CanvasKit: await createCanvasKit({ locateFile: () => objectUrl }),
-  });
-  URL.revokeObjectURL(objectUrl);
-}
+export const loadWasm = cacheLoader(downloadWasm);
 
-/** Resolves when modules that use Skia can be imported. */
-export function loadSkia(): Promise<void> {
-  loading ??= initializeCanvasKit().catch((error: unknown) => {
-    loading = undefined;
-    throw error;
-  });
-  return loading;
-}
+/** Resolves when modules that use Skia can be imported. `LoadSkiaWeb` cannot retry. */
+export const loadSkia = cacheLoader(async () => {
+  const [{ initializeCanvasKit }, wasm] = await Promise.all([
+    import('./initializeCanvasKit.web'),
+    loadWasm(),
+  ]);
+  await initializeCanvasKit(wasm);
+});

@@ -15,6 +15,9 @@ const METRICS_FONT_SIZE = 100;
 
 export const fontProvider = Skia.TypefaceFontProvider.Make();
 
+/** The files of the registered fonts. */
+export const fontFiles = new Map<FontId, ArrayBuffer>();
+
 const typefaces = new Map<FontId, SkTypeface>();
 const fontCache = createCache<SkFont>(200, font => font.dispose());
 
@@ -37,6 +40,7 @@ export function registerFont(fontId: FontId, file: ArrayBuffer): LoadedFont {
   if (!typeface) {
     throw new Error(`The file of fontId ${fontId} is not a valid font`);
   }
+  fontFiles.set(fontId, file);
   typefaces.set(fontId, typeface);
   fontProvider.registerFont(typeface, fontId);
 

@@ -1,10 +1,15 @@
 import { intersectRects, scaleRect } from '../../geometry/rects';
 import type { Point, Rect } from '../../geometry/types';
-import type { LayerContent } from '../../shapes/types';
-import { getGridKey, getGridRect, listGridPoints } from './gridRects';
+import type { TexturedContent } from '../skia/types';
+import {
+  containsCell,
+  getGridKey,
+  getGridRect,
+  listGridPoints,
+} from './gridRects';
 
 /** Returns the content of a region. Changed content needs a new function. */
-export type LayerSource = (region: Rect) => LayerContent;
+export type LayerSource = (region: Rect) => TexturedContent;
 
 type Cell = Point & {
   /** The last source against which `signature` was checked. */
@@ -23,7 +28,7 @@ export function createDamageTracker(cellExtent: number) {
   const createCells = (
     block: Rect,
     source: LayerSource,
-    { paper, drawables }: LayerContent,
+    { paper, drawables }: TexturedContent,
   ): Cell[] => {
     const paperKey = JSON.stringify(paper);
     const blockCells = listGridPoints(block).map(({ x, y }) => ({
@@ -59,8 +64,8 @@ export function createDamageTracker(cellExtent: number) {
     recordContent(
       block: Rect,
       source: LayerSource,
-      content: LayerContent,
-    ): Point[] {
+      content: TexturedContent,
+    ): Cell[] {
       return createCells(block, source, content).filter(cell => {
         const key = getGridKey(cell);
         const signature = cells.get(key)?.signature ?? [];
@@ -71,18 +76,13 @@ export function createDamageTracker(cellExtent: number) {
         );
       });
     },
-    /** Makes the cells outside `block` empty and unchecked. */
-    retainCells({ x, y, width, height }: Rect): void {
-      cells.forEach((cell, key) => {
-        if (
-          cell.x < x ||
-          cell.y < y ||
-          cell.x >= x + width ||
-          cell.y >= y + height
-        ) {
-          cells.delete(key);
-        }
-      });
+    /** Makes the cells outside `block` empty and unchecked, and returns them. */
+    retainCells(block: Rect): Point[] {
+      const removedCells = [...cells.values()].filter(
+        cell => !containsCell(block, cell),
+      );
+      removedCells.forEach(cell => cells.delete(getGridKey(cell)));
+      return removedCells;
     },
   };
 }

@@ -66,19 +66,20 @@ export function createSourceCache() {
       overlay.getInkProgress,
     ];
     return {
-      paper,
       map: memoizeMap(dependencies, region => ({
         paper,
         drawables: textures.attachTextures(
           listCanvasDrawables(scene, region, overlay, viewport.zoom),
         ),
       })),
-      drag: memoizeDrag(dependencies, region => ({
-        paper: null,
-        drawables: textures.attachTextures(
-          listDraggedDrawables(scene, region, overlay),
-        ),
-      })),
+      drag: overlay.draggedElement
+        ? memoizeDrag(dependencies, region => ({
+            paper: null,
+            drawables: textures.attachTextures(
+              listDraggedDrawables(scene, region, overlay),
+            ),
+          }))
+        : null,
       overlay: memoizeOverlay(
         [scene, paper.spacing, overlay, liveOverlay],
         region => ({

@@ -4,110 +4,130 @@ import {
   inflateRect,
   rectsIntersect,
   scaleRect,
-  unionRects,
 } from '../../geometry/rects';
-import type { Rect, Viewport } from '../../geometry/types';
-import type { LayerContent } from '../../shapes/types';
-import { createPainter } from '../skia/createPainter';
-import { createRasterizer } from '../skia/createRasterizer.web';
-import { recordRegion } from '../skia/recordPicture';
+import type { Point, Rect } from '../../geometry/types';
+import { MAX_BLOCK_PIXEL_COUNT } from '../blocks/limits';
+import type { Block } from '../blocks/types';
+import type { TexturedContent } from '../skia/types';
 import { createDamageTracker, type LayerSource } from './createDamageTracker';
-import { createTileStore, TILE_SIZE } from './createTileStore.web';
-import { getGridRect } from './gridRects';
+import { createTileView, TILE_SIZE } from './createTileView.web';
+import { containsCell, getGridRect } from './gridRects';
 import { partitionCells } from './partitionCells';
 
 export type TileGrid = ReturnType<typeof createTileGrid>;
 
-const CELLS_PER_TILE_SIDE = 4;
-const CELL_SIZE = TILE_SIZE / CELLS_PER_TILE_SIDE;
-/** A line costs nearly as much in each block that it crosses, so large blocks are fastest. */
-const MAX_BLOCK_CELL_COUNT = 320;
-/** Small blocks let the work stop close to a deadline. */
-const MAX_TIMED_BLOCK_CELL_COUNT = 24;
-
-const painter = createPainter();
-const rasterizer = createRasterizer(MAX_BLOCK_CELL_COUNT * CELL_SIZE ** 2);
+/** An opaque tile reaches under the next ones, so that scaling leaves no seams. */
+const OPAQUE_OVERLAP = 1;
+const MAX_BLOCK_TILE_COUNT = Math.floor(
+  MAX_BLOCK_PIXEL_COUNT / (TILE_SIZE + OPAQUE_OVERLAP) ** 2,
+);
+/** An edit waits for the prefetched block that the worker is rasterizing. */
+const MAX_PREFETCH_TILE_COUNT = 6;
+const PREFETCH_MARGIN_IN_TILES = 0.75;
 
 /**
- * Caches one layer at `scale` device pixels per map pixel. Only the cells
+ * Caches one layer at `scale` device pixels per map pixel. Only the tiles
  * whose drawables have changed or moved are rasterized again.
  */
-export function createTileGrid(scale: number) {
-  const cellExtent = CELL_SIZE / scale;
-  const tracker = createDamageTracker(cellExtent);
-  const store = createTileStore();
-  let damage: Rect | null = null;
+export function createTileGrid(scale: number, isOpaque: boolean) {
+  const extent = TILE_SIZE / scale;
+  const tracker = createDamageTracker(extent);
+  const view = createTileView(scale, isOpaque);
+  /** The tiles of the planned blocks, in order. */
+  const plannedTiles: Point[] = [];
+  const emptiedTiles: Point[] = [];
 
-  const rasterizeBlock = (block: Rect, { paper, drawables }: LayerContent) => {
-    const region = scaleRect(block, cellExtent);
-    const pixelRect = scaleRect(block, CELL_SIZE);
-    const picture = recordRegion(region, scale, canvas =>
-      painter.drawContent(canvas, region, {
-        paper,
-        drawables: drawables.filter(({ bounds }) =>
-          rectsIntersect(bounds, region),
-        ),
-      }),
-    );
-    store.writePixels(
-      rasterizer.rasterizePicture(picture, pixelRect, !paper),
+  const createBlock = (
+    tileRect: Rect,
+    tiles: Point[],
+    { paper, drawables }: TexturedContent,
+  ): Block => {
+    const overlap = isOpaque ? OPAQUE_OVERLAP : 0;
+    const getPixelRect = ({
+      x,
+      y,
+      width = 1,
+      height = 1,
+    }: Point & Partial<Rect>) => ({
+      x: x * TILE_SIZE,
+      y: y * TILE_SIZE,
+      width: width * TILE_SIZE + overlap,
+      height: height * TILE_SIZE + overlap,
+    });
+    const pixelRect = getPixelRect(tileRect);
+    const region = scaleRect(pixelRect, 1 / scale);
+    const blockTiles = tiles.filter(tile => containsCell(tileRect, tile));
+    plannedTiles.push(...blockTiles);
+    return {
+      scale,
       pixelRect,
-    );
-    picture.dispose();
-    damage = unionRects(region, damage ?? region);
+      tileRects: blockTiles.map(getPixelRect),
+      paper,
+      drawables: drawables.filter(({ bounds }) =>
+        rectsIntersect(bounds, region),
+      ),
+    };
   };
+
+  const planBlocks = (tileRect: Rect, source: LayerSource): Block[] => {
+    const content = source(scaleRect(tileRect, extent));
+    const tiles: Point[] = [];
+    for (const cell of tracker.recordContent(tileRect, source, content)) {
+      (cell.signature.length > 0 ? tiles : emptiedTiles).push(cell);
+    }
+    return partitionCells(tiles, MAX_BLOCK_TILE_COUNT).map(blockRect =>
+      createBlock(blockRect, tiles, content),
+    );
+  };
+
+  const listUncheckedRects = (
+    area: Rect,
+    source: LayerSource,
+    maxTileCount: number,
+  ) =>
+    partitionCells(
+      tracker.listUncheckedCells(getGridRect(area, extent), source),
+      maxTileCount,
+    );
 
   return {
     scale,
-    /** The side of a tile in map space. */
-    extent: TILE_SIZE / scale,
-    /** Updates `area` from its centre. Returns false if `deadline` passed first. */
-    updateTiles(area: Rect, source: LayerSource, deadline = Infinity): boolean {
-      const center = getRectCenter(scaleRect(area, 1 / cellExtent));
-      return partitionCells(
-        tracker.listUncheckedCells(getGridRect(area, cellExtent), source),
-        deadline === Infinity ? Infinity : MAX_TIMED_BLOCK_CELL_COUNT,
-      )
-        .sort(
-          (first, second) =>
-            getDistanceToRect(center, first) -
-            getDistanceToRect(center, second),
-        )
-        .every(block => {
-          if (performance.now() > deadline) {
-            return false;
-          }
-          const content = source(scaleRect(block, cellExtent));
-          partitionCells(
-            tracker.recordContent(block, source, content),
-            MAX_BLOCK_CELL_COUNT,
-          ).forEach(changedBlock => rasterizeBlock(changedBlock, content));
-          return true;
-        });
+    view,
+    /** Returns the blocks that bring `area` up to date. */
+    planUpdate: (area: Rect, source: LayerSource): Block[] =>
+      listUncheckedRects(area, source, Infinity).flatMap(tileRect =>
+        planBlocks(tileRect, source),
+      ),
+    /** Returns the next blocks around `area`, and none once all are up to date. */
+    planPrefetch(area: Rect, source: LayerSource): Block[] {
+      const center = getRectCenter(scaleRect(area, 1 / extent));
+      for (const tileRect of listUncheckedRects(
+        inflateRect(area, extent * PREFETCH_MARGIN_IN_TILES),
+        source,
+        MAX_PREFETCH_TILE_COUNT,
+      ).sort(
+        (first, second) =>
+          getDistanceToRect(center, first) - getDistanceToRect(center, second),
+      )) {
+        const blocks = planBlocks(tileRect, source);
+        if (blocks.length > 0) {
+          return blocks;
+        }
+      }
+      return [];
     },
-    /** Returns the part of map space that was rasterized since the last call. */
-    takeDamage(): Rect | null {
-      const takenDamage = damage;
-      damage = null;
-      return takenDamage;
+    /**
+     * Shows the planned tiles, whose bitmaps it removes from the start of
+     * `bitmaps`, and frees the tiles that are more than one away from `area`.
+     */
+    commitTiles(bitmaps: ImageBitmap[], area: Rect): void {
+      emptiedTiles.splice(0).forEach(view.removeTile);
+      plannedTiles
+        .splice(0)
+        .forEach(tile => view.setTile(tile, bitmaps.shift() as ImageBitmap));
+      tracker
+        .retainCells(inflateRect(getGridRect(area, extent), 1))
+        .forEach(view.removeTile);
     },
-    /** `transform` maps to device pixels. */
-    drawTiles(
-      context: CanvasRenderingContext2D,
-      area: Rect,
-      transform: Viewport,
-    ): void {
-      store.drawTiles(context, scaleRect(area, scale), {
-        ...transform,
-        zoom: transform.zoom / scale,
-      });
-    },
-    /** Frees what is more than one tile away from `area`. */
-    evictTiles(area: Rect): void {
-      const tileRect = inflateRect(getGridRect(area, TILE_SIZE / scale), 1);
-      store.retainTiles(scaleRect(tileRect, TILE_SIZE));
-      tracker.retainCells(scaleRect(tileRect, CELLS_PER_TILE_SIDE));
-    },
-    dispose: store.dispose,
   };
 }

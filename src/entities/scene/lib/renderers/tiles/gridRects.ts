@@ -14,6 +14,15 @@ export function getGridRect(rect: Rect, extent: number): Rect {
   };
 }
 
+export function containsCell(block: Rect, { x, y }: Point): boolean {
+  return (
+    x >= block.x &&
+    y >= block.y &&
+    x < block.x + block.width &&
+    y < block.y + block.height
+  );
+}
+
 export function listGridPoints({ x, y, width, height }: Rect): Point[] {
   const points = [];
   for (let rowIndex = 0; rowIndex < height; rowIndex++) {

@@ -7,14 +7,13 @@ import { buildScene } from '../../layout/buildScene';
 import { listSceneDrawables } from '../../shapes/drawables/sceneDrawables';
 import { getPaper } from '../../shapes/paper';
 import type { TextEngine } from '../../text/types';
-import { preallocateCanvas } from './canvasPool.web';
+import { rasterizeInWorker } from '../blocks/rasterizeInWorker.web';
 import type { LayerSource } from './createDamageTracker';
 import { createTileGrid } from './createTileGrid.web';
 
 const ZOOM_LEVELS = [1, 0.8, 0.6, 0.5, 0.4, 0.3, 0.25, 0.25, 0.25, 1];
 /** Layout and shapes cost little per call, and need more calls to be optimized. */
 const SCENES_PER_ZOOM_LEVEL = 5;
-const TIME_SLICE_MS = 6;
 
 /** Each `index` gives labels, a layout and shapes that are not cached yet. */
 function buildSceneVariant(
@@ -46,9 +45,6 @@ export async function warmUpRenderer(
   signal: AbortSignal,
 ): Promise<void> {
   const windowSize = { width: innerWidth, height: innerHeight };
-  if (!signal.aborted) {
-    preallocateCanvas(windowSize);
-  }
   const sceneCount = ZOOM_LEVELS.length * SCENES_PER_ZOOM_LEVEL;
   for (let index = 0; index < sceneCount && !signal.aborted; index++) {
     const scene = buildSceneVariant(tree, textEngine, index);
@@ -64,16 +60,10 @@ export async function warmUpRenderer(
       });
       const area =
         zoom === 1 ? createCenteredRect(ORIGIN, windowSize) : scene.bounds;
-      const grid = createTileGrid(zoom * devicePixelRatio);
-      // The last pass uses the large blocks of a first frame.
-      const timeSliceMs = index > 0 && zoom === 1 ? Infinity : TIME_SLICE_MS;
-      while (
-        !signal.aborted &&
-        !grid.updateTiles(area, source, performance.now() + timeSliceMs)
-      ) {
-        await yieldToEventLoop();
-      }
-      grid.dispose();
+      const bitmaps = await rasterizeInWorker(
+        createTileGrid(zoom * devicePixelRatio, true).planUpdate(area, source),
+      );
+      bitmaps.forEach(bitmap => bitmap.close());
     }
     await yieldToEventLoop();
   }

@@ -1,0 +1,63 @@
+import { wrap } from 'comlink';
+
+import { loadWasm } from '../skia/loadSkia.web';
+import { fontFiles } from '../skia/skiaFonts';
+import { createRequestEncoder } from './createRequestEncoder';
+import type { RasterWorker } from './rasterWorker.web';
+import type { Block } from './types';
+
+let connection: ReturnType<typeof connectWorker> | undefined;
+
+/** After a failure the worker's cache is unknown, so the next call starts another worker. */
+function connectWorker() {
+  const worker = new Worker(new URL('./rasterWorker.web.ts', import.meta.url), {
+    type: 'module',
+  });
+  const remote = wrap<RasterWorker>(worker);
+  const pendingRejections = new Set<(error: unknown) => void>();
+  const closeWorker = (error: unknown) => {
+    worker.terminate();
+    connection = undefined;
+    pendingRejections.forEach(reject => reject(error));
+  };
+  worker.onerror = () => closeWorker(new Error('rasterWorker failed to load'));
+  const runCall = <Result>(call: () => Promise<Result>) =>
+    new Promise<Result>((resolve, reject) => {
+      pendingRejections.add(reject);
+      void call()
+        .then(resolve, closeWorker)
+        .finally(() => pendingRejections.delete(reject));
+    });
+  const initialization = runCall(async () =>
+    remote.initializeWorker(await loadWasm()),
+  );
+  const encodeRequest = createRequestEncoder();
+  const sentFontFiles = new WeakSet<ArrayBuffer>();
+  const takeNewFontFiles = () => {
+    const entries = [...fontFiles].filter(
+      ([, file]) => !sentFontFiles.has(file),
+    );
+    entries.forEach(([, file]) => sentFontFiles.add(file));
+    return entries;
+  };
+
+  return {
+    initialization,
+    rasterizeBlocks: (blocks: Block[]) =>
+      runCall(async () => {
+        // The textures of `blocks` are valid only during this task.
+        const request = encodeRequest(blocks);
+        await initialization;
+        return remote.rasterizeRequest(request, takeNewFontFiles());
+      }),
+  };
+}
+
+export function startRasterWorker(): Promise<void> {
+  return (connection ??= connectWorker()).initialization;
+}
+
+/** Resolves to the tiles of all `blocks`, in order. */
+export function rasterizeInWorker(blocks: Block[]): Promise<ImageBitmap[]> {
+  return (connection ??= connectWorker()).rasterizeBlocks(blocks);
+}

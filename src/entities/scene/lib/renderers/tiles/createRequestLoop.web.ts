@@ -1,0 +1,137 @@
+import type { Size } from '../../geometry/types';
+import { rasterizeInWorker } from '../blocks/rasterizeInWorker.web';
+import { rasterizeOnMainThread } from '../blocks/rasterizeOnMainThread.web';
+import type { Block } from '../blocks/types';
+import { createCompositor } from './createCompositor.web';
+import type { CompositorInput } from './createSourceCache';
+
+export type Frame = { input: CompositorInput; size: Size; isZooming: boolean };
+
+/** Exceeds the interval between keystrokes in fast typing. */
+const PREFETCH_DELAY_MS = 150;
+/** These take about as long to rasterize as the worker's tiles wait for the next frame. */
+const MAX_MAIN_THREAD_PIXEL_COUNT = 2_000_000;
+
+const countPixels = (blocks: Block[]) =>
+  blocks.reduce(
+    (sum, { pixelRect }) => sum + pixelRect.width * pixelRect.height,
+    0,
+  );
+
+/**
+ * Rasterizes the latest frame and then the tiles around it, one request at a
+ * time. `container` is `aria-busy` while its visible tiles are out of date.
+ */
+export function createRequestLoop(container: HTMLElement) {
+  const compositor = createCompositor(container);
+  let latestFrame: Frame | undefined;
+  let requestedFrame: Frame | undefined;
+  let isRunning = false;
+  let prefetchTimeoutId: number | undefined;
+
+  const setBusyState = (isBusy: boolean) => {
+    if (container.getAttribute('aria-busy') !== String(isBusy)) {
+      container.setAttribute('aria-busy', String(isBusy));
+    }
+  };
+
+  const showBlocks = async (blocks: Block[], maxMainThreadPixelCount = 0) => {
+    const bitmaps = await (countPixels(blocks) <= maxMainThreadPixelCount
+      ? rasterizeOnMainThread(blocks)
+      : rasterizeInWorker(blocks));
+    if (latestFrame) {
+      compositor.commitPlan(bitmaps);
+      compositor.moveTiles(latestFrame.input, latestFrame.size);
+    }
+  };
+
+  const showFrame = async ({ input, size, isZooming }: Frame) => {
+    const shownInput = compositor.getShownInput();
+    const blocks = compositor.planFrame(input, size, isZooming);
+    if (blocks.length > 0) {
+      setBusyState(true);
+    }
+    // The bars mount during the first frame, and a zoom must stay smooth.
+    await showBlocks(
+      blocks,
+      shownInput && !isZooming ? MAX_MAIN_THREAD_PIXEL_COUNT : 0,
+    );
+    // The next edit would discard the prefetched tiles.
+    if (input.scene !== shownInput?.scene) {
+      clearTimeout(prefetchTimeoutId);
+      prefetchTimeoutId = window.setTimeout(() => {
+        prefetchTimeoutId = undefined;
+        void runRequests();
+      }, PREFETCH_DELAY_MS);
+    }
+  };
+
+  /**
+   * The tiles omit the label under the text input. If the input has left it,
+   * the label is restored first, since `frame` may have to wait for the worker.
+   */
+  const findLabelFrame = (frame: Frame): Frame | undefined => {
+    const { input } = frame;
+    const shownInput = compositor.getShownInput();
+    return shownInput?.overlay.editedElement &&
+      shownInput.overlay.editedElement.id !== input.overlay.editedElement?.id &&
+      shownInput.scene !== input.scene
+      ? {
+          ...frame,
+          input: {
+            ...shownInput,
+            overlay: { ...shownInput.overlay, editedElement: null },
+          },
+        }
+      : undefined;
+  };
+
+  async function runRequests(): Promise<void> {
+    if (isRunning) {
+      return;
+    }
+    isRunning = true;
+    try {
+      while (latestFrame) {
+        if (latestFrame !== requestedFrame) {
+          requestedFrame = findLabelFrame(latestFrame) ?? latestFrame;
+          await showFrame(requestedFrame);
+          continue;
+        }
+        setBusyState(latestFrame.isZooming);
+        const blocks =
+          latestFrame.isZooming || prefetchTimeoutId
+            ? []
+            : compositor.planPrefetch();
+        if (blocks.length === 0) {
+          return;
+        }
+        await showBlocks(blocks);
+      }
+    } catch (error) {
+      // The planned tiles will not arrive, so the next frame draws everything.
+      compositor.clear();
+      throw error;
+    } finally {
+      isRunning = false;
+    }
+  }
+
+  setBusyState(true);
+
+  return {
+    setFrame(frame: Frame): void {
+      latestFrame = frame;
+      compositor.moveTiles(frame.input, frame.size);
+      if (isRunning) {
+        setBusyState(true);
+      }
+      void runRequests();
+    },
+    dispose(): void {
+      latestFrame = undefined;
+      compositor.clear();
+      container.replaceChildren();
+    },
+  };
+}
