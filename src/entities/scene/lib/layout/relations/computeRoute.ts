@@ -1,5 +1,12 @@
-import { getDistance, ORIGIN, subtractPoints } from '../../geometry/points';
 import {
+  getDistance,
+  getDotProduct,
+  getMidpoint,
+  ORIGIN,
+  subtractPoints,
+} from '../../geometry/points';
+import {
+  getCurvePoint,
   getPolylineLength,
   sampleCurve,
   splitPolyline,
@@ -12,19 +19,21 @@ import {
 } from '../../geometry/rects';
 import type { CubicCurve, Point, Rect, Size } from '../../geometry/types';
 import type { TextStyle } from '../../text/types';
+import { getConnectorDirection } from '../connectors';
+import { orientVector } from '../nodeGeometry';
 import type { RelationRoute, Scene, SceneNode } from '../types';
 import {
   createObstacleProbe,
   type ObstacleProbe,
   sampleProbedLine,
 } from './createObstacleProbe';
-import { listDetours } from './listDetours';
+import { listDetours, MAX_CONTROL_REACH } from './listDetours';
 import { NODE_COST } from './obstacles';
 import {
   FALLBACK_LABEL_ANCHORS,
   positionRelationLabel,
 } from './positionRelationLabel';
-import { routeBentRelation } from './routeBentRelation';
+import { getControlOrigin, routeBentRelation } from './routeBentRelation';
 import { getMinCurvatureRadius, routeRelation } from './routeRelation';
 
 export const RELATION_TEXT_STYLE: TextStyle = {
@@ -41,6 +50,8 @@ const MIN_DETOUR_RADIUS = 16;
 /** Between more distant nodes a free curve is rare, so only its ends avoid obstacles. */
 const MAX_NEAR_DISTANCE = 1600;
 const END_RATIO = 1 / 8;
+/** Per pixel of distance between the nodes, and per pixel that the curve lies further out. */
+const OUTWARD_COST_RATE = 1 / 400;
 const CORRIDOR_SECTION_LENGTH = 70;
 
 /** All coordinates are relative to the corner of the relation's first node. */
@@ -94,14 +105,28 @@ function findNearCurve(
   };
 }
 
+function getGrowthVector(node: SceneNode): Point {
+  return orientVector({ x: 1, y: 0 }, getConnectorDirection(node));
+}
+
+/** The middle of the curve bows towards the root, where labels are sparser. */
 function findDistantCurve(
   probe: ObstacleProbe,
   fromNode: SceneNode,
   toNode: SceneNode,
 ): CurveResult {
-  const curve = routeRelation(fromNode, toNode, (candidate, costLimit) =>
-    probe.getCurveCost(candidate, costLimit, END_RATIO),
+  const outward = getMidpoint(
+    getGrowthVector(fromNode),
+    getGrowthVector(toNode),
   );
+  const center = getControlOrigin(fromNode, toNode);
+  const costRate = OUTWARD_COST_RATE * getDistance(fromNode, toNode);
+  const curve = routeRelation(fromNode, toNode, (candidate, costLimit) => {
+    const bow = subtractPoints(getCurvePoint(candidate, 0.5), center);
+    const cost =
+      costRate * Math.max(0, MAX_CONTROL_REACH + getDotProduct(bow, outward));
+    return cost + probe.getCurveCost(candidate, costLimit - cost, END_RATIO);
+  });
   const points = sampleProbedLine(curve);
   const endPointCount = Math.ceil((points.length - 1) * END_RATIO) + 1;
   return {
