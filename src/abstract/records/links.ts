@@ -17,6 +17,10 @@ export function getLinkHost(url: string): string {
 
 /** Returns `text` as a valid `linkUrl` when all of it is one URL. */
 export function parseLinkUrl(text: string): string | undefined {
+  // Every label passes through here, and few have a colon.
+  if (!text.includes(':')) {
+    return undefined;
+  }
   const url = text.trim().replace(/^\w+:/, scheme => scheme.toLowerCase());
   return url.length <= MAX_LINK_URL_LENGTH &&
     LINK_URL_PATTERN.test(url) &&

@@ -2,7 +2,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import type { StickerId } from '@abstract/records/types';
 
-import { STICKER_ART } from '../lib/shapes/stickers/stickerArt';
+import { getStickerArt } from '../lib/shapes/stickers/stickerArt';
 import { STICKER_BOX_SIZE } from '../lib/shapes/stickers/stickerLayers';
 
 type Props = { stickerId: StickerId; size: number };
@@ -16,7 +16,7 @@ export function StickerImage({ stickerId, size }: Props) {
       height={size}
       viewBox={`0 0 ${STICKER_BOX_SIZE} ${STICKER_BOX_SIZE}`}
     >
-      {STICKER_ART[stickerId].map(
+      {getStickerArt(stickerId).map(
         ({ path, fill = 'none', ...paint }, index) => (
           <Path
             key={index}

@@ -7,27 +7,34 @@ export type BandSample = Point & { normal: Point; width: number };
 /** Returns a signed distance from the centreline, along `sample.normal`. */
 type EdgeOffset = (sample: BandSample, index: number) => number;
 
+/** Returns the edge at `getOffset`, in the order of `samples` or in reverse. */
+function createEdge(
+  samples: readonly BandSample[],
+  getOffset: EdgeOffset,
+  isReversed: boolean,
+): Spline {
+  const edge: Spline = [];
+  for (let step = 0, { length } = samples; step < length; step++) {
+    const index = isReversed ? length - 1 - step : step;
+    const sample = samples[index] as BandSample;
+    const { x, y, normal } = sample;
+    const offset = getOffset(sample, index);
+    edge.push(x + normal.x * offset, y + normal.y * offset);
+  }
+  return edge;
+}
+
 /** Returns the area between two edges that follow `samples`. Its ends are square. */
 export function createBandPath(
   samples: readonly BandSample[],
   getFirstOffset: EdgeOffset,
   getSecondOffset: EdgeOffset,
 ): Path {
-  const firstEdge: Spline = [];
-  const secondEdge: Spline = [];
-  const addPoint = (edge: Spline, index: number, getOffset: EdgeOffset) => {
-    const sample = samples[index] as BandSample;
-    const offset = getOffset(sample, index);
-    edge.push(
-      sample.x + sample.normal.x * offset,
-      sample.y + sample.normal.y * offset,
-    );
-  };
-  for (let index = 0; index < samples.length; index++) {
-    addPoint(firstEdge, index, getFirstOffset);
-    addPoint(secondEdge, samples.length - 1 - index, getSecondOffset);
-  }
-  return [{ splines: [firstEdge, secondEdge], isClosed: true }];
+  const splines = [
+    createEdge(samples, getFirstOffset, false),
+    createEdge(samples, getSecondOffset, true),
+  ];
+  return [{ splines, isClosed: true }];
 }
 
 /** Moves `sample` by `distance` in the direction of its line. */

@@ -66,11 +66,13 @@ export function getSubtreeHull(root: SubtreeMetrics): Point[] {
   return hullCache.get(root) ?? [];
 }
 
+function containsBoundary({ block }: { block: SubtreeMetrics }): boolean {
+  return block.hasInnerBoundary || block.subtree.record.hasBoundary === true;
+}
+
 /** Extends complete `metrics` by the boundary of its node, if it has one. */
 export function reserveBoundary(metrics: SubtreeMetrics): void {
-  metrics.hasInnerBoundary = metrics.childPositions.some(
-    ({ block }) => block.hasInnerBoundary || block.subtree.record.hasBoundary,
-  );
+  metrics.hasInnerBoundary = metrics.childPositions.some(containsBoundary);
   if (!metrics.subtree.record.hasBoundary) {
     return;
   }

@@ -6,7 +6,7 @@ import {
 import { formatTaskProgress, type Subtree } from '@abstract/records/subtree';
 
 import type { Size } from '../geometry/types';
-import type { TextStyle } from '../text/types';
+import type { TextEngine, TextStyle } from '../text/types';
 import type { MeasureContext } from './types';
 
 export type ContentPart = {
@@ -42,6 +42,33 @@ function isProgressRepeated({ record, children, taskCount }: Subtree): boolean {
   );
 }
 
+function createPart(
+  kind: ContentPart['kind'],
+  { width, height }: Size,
+  style: TextStyle,
+  text = '',
+): ContentPart {
+  const scale = getPartScale(style);
+  return {
+    kind,
+    text,
+    slot: kind === 'checkbox' ? 'before' : 'after',
+    size: {
+      width: Math.round(width * scale),
+      height: Math.round(height * scale),
+    },
+  };
+}
+
+function measureChip(
+  textEngine: TextEngine,
+  text: string,
+  iconWidth = 0,
+): Size {
+  const { width } = textEngine.measureText(text, CHIP_TEXT_STYLE);
+  return { width: width + iconWidth + 2 * CHIP_PADDING, height: CHIP_HEIGHT };
+}
+
 /** `ordinal` is 0 unless the parent numbers its children. */
 export function listContentParts(
   subtree: Subtree,
@@ -51,25 +78,6 @@ export function listContentParts(
 ): ContentPart[] {
   const { record } = subtree;
   const parts: ContentPart[] = [];
-  const addPart = (kind: ContentPart['kind'], size: Size, text = '') =>
-    parts.push({
-      kind,
-      text,
-      slot: kind === 'checkbox' ? 'before' : 'after',
-      size: {
-        width: Math.round(size.width * getPartScale(style)),
-        height: Math.round(size.height * getPartScale(style)),
-      },
-    });
-  const addChip = (kind: ContentPart['kind'], text: string, iconWidth = 0) => {
-    const { width } = textEngine.measureText(text, CHIP_TEXT_STYLE);
-    addPart(
-      kind,
-      { width: width + iconWidth + 2 * CHIP_PADDING, height: CHIP_HEIGHT },
-      text,
-    );
-  };
-
   if (ordinal > 0) {
     const text = `${ordinal}.`;
     // Numbers of equal length have equal width, so that their labels align.
@@ -77,23 +85,28 @@ export function listContentParts(
     parts.push({ kind: 'ordinal', slot: 'before', size, text });
   }
   if (record.taskState) {
-    addPart('checkbox', CHECKBOX_SIZE);
+    parts.push(createPart('checkbox', CHECKBOX_SIZE, style));
   }
   const url = getLinkUrl(record);
   if (url && isUrlLabel(record)) {
-    addPart('link', { width: CHIP_PADDING, height: CHIP_HEIGHT });
+    const size = { width: CHIP_PADDING, height: CHIP_HEIGHT };
+    parts.push(createPart('link', size, style));
   } else if (url) {
-    addChip('link', formatLinkHost(url), LINK_ARROW_WIDTH);
+    const host = formatLinkHost(url);
+    const size = measureChip(textEngine, host, LINK_ARROW_WIDTH);
+    parts.push(createPart('link', size, style, host));
   }
   if (record.linkedMapId) {
-    addChip('mapLink', '', MAP_ICON_WIDTH + LINK_ARROW_WIDTH);
+    const size = measureChip(textEngine, '', MAP_ICON_WIDTH + LINK_ARROW_WIDTH);
+    parts.push(createPart('mapLink', size, style));
   }
   if (record.details) {
-    addPart('details', DETAILS_ICON_SIZE);
+    parts.push(createPart('details', DETAILS_ICON_SIZE, style));
   }
   const progress = formatTaskProgress(subtree);
   if (progress && !isProgressRepeated(subtree)) {
-    addChip('progress', progress);
+    const size = measureChip(textEngine, progress);
+    parts.push(createPart('progress', size, style, progress));
   }
   return parts;
 }

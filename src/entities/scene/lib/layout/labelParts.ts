@@ -24,12 +24,16 @@ type PartSource = (
 ) => LabelPart[];
 
 const MIN_INLINE_STICKER_SIZE = 22;
+const NO_PARTS: LabelPart[] = [];
 
 function isInlineSticker(record: DecorationRecord): record is StickerRecord {
   return record.kind === 'sticker' && record.isInline === true;
 }
 
 const listInlineStickers: PartSource = ({ decorations }, { fontSize }) => {
+  if (decorations.length === 0) {
+    return NO_PARTS;
+  }
   const length = Math.max(MIN_INLINE_STICKER_SIZE, fontSize);
   return decorations.filter(isInlineSticker).map(({ id, scale = 1 }) => ({
     kind: 'sticker',
@@ -52,9 +56,10 @@ export const listLabelParts: PartSource = (
   context,
   ordinal,
 ) => {
-  const parts: LabelPart[] = [];
+  let parts = NO_PARTS;
   for (const listParts of PART_SOURCES) {
-    parts.push(...listParts(subtree, style, context, ordinal));
+    const newParts = listParts(subtree, style, context, ordinal);
+    parts = newParts.length > 0 ? parts.concat(newParts) : parts;
   }
   return parts;
 };

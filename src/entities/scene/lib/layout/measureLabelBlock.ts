@@ -28,8 +28,20 @@ const EMPTY_LABEL_WIDTH_IN_EM = 2;
 /** The length that a node's contour continues past its box or badge. */
 const CONTOUR_END_MARGIN = 12;
 
+const DIRECTION_INDEXES = { right: 0, left: 1, down: 2 };
+/** Exceeds the width of any label. */
+const WIDTH_RANGE = 2 ** 16;
+
 /** Plain labels of one size share their geometry, which keeps a large map small in memory. */
-const plainBlockCaches = new WeakMap<NodeStyle, Map<string, LabelBlock>>();
+const plainBlockCaches = new WeakMap<NodeStyle, Map<number, LabelBlock>>();
+
+function getPlainBlocks(style: NodeStyle): Map<number, LabelBlock> {
+  let blocks = plainBlockCaches.get(style);
+  if (!blocks) {
+    plainBlockCaches.set(style, (blocks = new Map()));
+  }
+  return blocks;
+}
 
 export function getRectContours(
   { x, y, width, height }: Rect,
@@ -87,14 +99,11 @@ export function measureLabelBlock(
         height: style.lineHeight,
       };
   const parts = listLabelParts(subtree, style, context, ordinal);
-  if (!plainBlockCaches.has(style)) {
-    plainBlockCaches.set(style, new Map());
-  }
   const cache =
-    parts.length === 0 && !record.textStyles
-      ? plainBlockCaches.get(style)
-      : undefined;
-  const key = `${direction}${label.width} ${label.height}`;
+    parts.length === 0 && !record.textStyles ? getPlainBlocks(style) : null;
+  const key =
+    (3 * label.height + DIRECTION_INDEXES[direction]) * WIDTH_RANGE +
+    label.width;
   let block = cache?.get(key);
   if (!block) {
     const box = measurePaddedBox(record, label, parts, style);

@@ -1,9 +1,8 @@
 import type { Subtree } from '@abstract/records/subtree';
 import type { TreeNode } from '@abstract/records/tree';
-import type { MapLayout, NodeRecord } from '@abstract/records/types';
+import type { MapLayout } from '@abstract/records/types';
 
 import { ORIGIN } from '../geometry/points';
-import type { Point } from '../geometry/types';
 import type { TextEngine } from '../text/types';
 import { reserveBoundary } from './boundaries';
 import { listTaskExtraWidths } from './listTaskExtraWidths';
@@ -17,10 +16,17 @@ import type { GrowthDirection, MeasureContext, SubtreeMetrics } from './types';
 
 type MetricsCache = WeakMap<Subtree, SubtreeMetrics>;
 
+type PendingParent = {
+  metrics: SubtreeMetrics;
+  depth: number;
+  children: SubtreeMetrics[];
+};
+
 const metricsCaches = new WeakMap<TextEngine['measureText'], MetricsCache>();
 
-function getManualOffset({ offsetX, offsetY }: NodeRecord): Point {
-  return offsetX === 0 && offsetY === 0 ? ORIGIN : { x: offsetX, y: offsetY };
+function createChildPosition(child: SubtreeMetrics) {
+  const { offsetX: x, offsetY: y } = child.subtree.record;
+  return createBlockPosition(child, x === 0 && y === 0 ? ORIGIN : { x, y });
 }
 
 function listChildDirections(
@@ -78,7 +84,7 @@ export function measureTree(
   const cache: MetricsCache =
     metricsCaches.get(textEngine.measureText) ?? new WeakMap();
   metricsCaches.set(textEngine.measureText, cache);
-  const pendingParents: { metrics: SubtreeMetrics; depth: number }[] = [];
+  const pendingParents: PendingParent[] = [];
 
   const visitSubtree = (
     subtree: Subtree,
@@ -106,7 +112,7 @@ export function measureTree(
       context,
     );
     if (subtree.visibleNodeCount > 1) {
-      pendingParents.push({ metrics, depth });
+      pendingParents.push({ metrics, depth, children: [] });
     } else {
       reserveBoundary(metrics);
       cache.set(subtree, metrics);
@@ -123,26 +129,26 @@ export function measureTree(
     getRootOrdinal(root),
   );
   // The iteration also visits the parents that it adds.
-  for (const { metrics, depth } of pendingParents) {
+  for (const parent of pendingParents) {
+    const { metrics, depth } = parent;
     const directions = listChildDirections(metrics, depth === 0, layoutStyle);
     const biasRatio =
       depth === 0 && rootLayout !== 'down' ? layoutStyle.majorBiasRatio : 0;
     const extraWidths = listTaskExtraWidths(metrics, depth, context);
-    metrics.childPositions = metrics.subtree.children.map((child, index) =>
-      createBlockPosition(
-        visitSubtree(
-          child,
-          depth + 1,
-          directions[index] as GrowthDirection,
-          biasRatio && biasRatio * getBiasSign(directions, index),
-          metrics.subtree.record.hasNumberedChildren ? index + 1 : 0,
-          extraWidths?.[index],
-        ),
-        getManualOffset(child.record),
+    parent.children = metrics.subtree.children.map((child, index) =>
+      visitSubtree(
+        child,
+        depth + 1,
+        directions[index] as GrowthDirection,
+        biasRatio && biasRatio * getBiasSign(directions, index),
+        metrics.subtree.record.hasNumberedChildren ? index + 1 : 0,
+        extraWidths?.[index],
       ),
     );
   }
-  for (const { metrics, depth } of pendingParents.reverse()) {
+  for (const { metrics, depth, children } of pendingParents.reverse()) {
+    // Positions are created late: V8 migrates each existing one when a field first gets a fraction.
+    metrics.childPositions = children.map(createChildPosition);
     positionChildren(metrics, depth === 0, layoutStyle);
     reserveBoundary(metrics);
     cache.set(metrics.subtree, metrics);

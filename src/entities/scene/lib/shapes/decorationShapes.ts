@@ -4,7 +4,7 @@ import { getRandomValue } from '../geometry/noise';
 import { convertToRadians, ORIGIN } from '../geometry/points';
 import type { DecorationKind } from '../layout/types';
 import { createNoteShape } from './noteShapes';
-import { STICKER_ART } from './stickers/stickerArt';
+import { getStickerArt } from './stickers/stickerArt';
 import { createStrokeShape } from './strokeShapes';
 import type { DecorationShapeOptions, Shape } from './types';
 
@@ -22,7 +22,7 @@ function createStickerShape(
       convertToRadians(rotation) +
       getRandomValue(seed, 0) * MAX_STICKER_ROTATION,
     scale: size.width / STICKER_ART_SIZE,
-    children: [{ x: offset, y: offset, children: STICKER_ART[stickerId] }],
+    children: [{ x: offset, y: offset, children: getStickerArt(stickerId) }],
   };
 }
 

@@ -23,18 +23,19 @@ const SUBSTITUTE_FONTS: Partial<Record<FontId, FontId[]>> = {
   notoSansDevanagari: ['kalam'],
 };
 
-function listCandidateFonts(
+/** The ranges of the fallback fonts are searched only when the typeface lacks the grapheme. */
+function* generateCandidateFonts(
   grapheme: string,
   characters: string[],
   font: MapFont,
-): FontId[] {
-  const fontIds = [
-    font,
-    ...FALLBACK_FONT_IDS.filter(fontId =>
-      characters.some(character => isInFallbackRange(fontId, character)),
-    ),
-  ];
-  return hasEmojiPresentation(grapheme) ? ['twemoji', ...fontIds] : fontIds;
+): Generator<FontId, undefined> {
+  if (hasEmojiPresentation(grapheme)) {
+    yield 'twemoji';
+  }
+  yield font;
+  yield* FALLBACK_FONT_IDS.filter(fontId =>
+    characters.some(character => isInFallbackRange(fontId, character)),
+  );
 }
 
 /**
@@ -57,16 +58,18 @@ export function selectFont(
       .map(fontId => matchFont(fontId, getFontState(fontId)))
       .find(Boolean);
 
-  const queue = listCandidateFonts(grapheme, characters, font);
+  const candidates = generateCandidateFonts(grapheme, characters, font);
+  const substitutes: FontId[] = [];
+  const takeFont = () => substitutes.shift() ?? candidates.next().value;
   let hasFailure = false;
-  for (let fontId = queue.shift(); fontId; fontId = queue.shift()) {
+  for (let fontId = takeFont(); fontId; fontId = takeFont()) {
     const state = requestFont(fontId);
     if (state === 'delayed') {
       return matchLoadedFont();
     }
     if (state === 'failed') {
       hasFailure = true;
-      queue.unshift(...(SUBSTITUTE_FONTS[fontId] ?? []));
+      substitutes.unshift(...(SUBSTITUTE_FONTS[fontId] ?? []));
     }
     const result = state === 'loading' ? state : matchFont(fontId, state);
     if (result) {

@@ -27,28 +27,34 @@ function appendSpline(tokens: string[], spline: Spline): void {
   let currentX = getUnits(spline, 0);
   let currentY = getUnits(spline, 1);
   tokens.push(formatLength(currentX), formatLength(currentY));
+  let controlX = getUnits(spline, Math.min(2, lastIndex));
+  let controlY = getUnits(spline, Math.min(2, lastIndex) + 1);
   if (lastIndex > 2) {
     tokens.push(
       'q',
-      formatLength(getUnits(spline, 2) - currentX),
-      formatLength(getUnits(spline, 3) - currentY),
+      formatLength(controlX - currentX),
+      formatLength(controlY - currentY),
     );
   }
-  for (let index = 2; index < lastIndex; index += 2) {
-    const x = (getUnits(spline, index) + getUnits(spline, index + 2)) >> 1;
-    const y = (getUnits(spline, index + 1) + getUnits(spline, index + 3)) >> 1;
-    if (index === 4) {
+  for (let index = 4; index <= lastIndex; index += 2) {
+    const nextX = getUnits(spline, index);
+    const nextY = getUnits(spline, index + 1);
+    const x = (controlX + nextX) >> 1;
+    const y = (controlY + nextY) >> 1;
+    if (index === 6) {
       tokens.push('t');
     }
     tokens.push(formatLength(x - currentX), formatLength(y - currentY));
     currentX = x;
     currentY = y;
+    controlX = nextX;
+    controlY = nextY;
   }
   if (lastIndex > 0) {
     tokens.push(
       'l',
-      formatLength(getUnits(spline, lastIndex) - currentX),
-      formatLength(getUnits(spline, lastIndex + 1) - currentY),
+      formatLength(controlX - currentX),
+      formatLength(controlY - currentY),
     );
   }
 }

@@ -1,12 +1,6 @@
 import { ORIGIN } from '../../geometry/points';
-import { extendRect, translateRect } from '../../geometry/rects';
-import {
-  EMPTY_CONTOUR,
-  getSeparation,
-  mergeContours,
-  shiftContour,
-} from './contours';
-import type { Block, BlockPosition } from './types';
+import { getContourEnd, getSeparation, shiftContour } from './contours';
+import type { Block, BlockPosition, Contour } from './types';
 
 export function createBlockPosition<Type extends Block>(
   block: Type,
@@ -36,12 +30,23 @@ export function encloseBlocks(
   parent: Block,
   positions: readonly BlockPosition[],
 ): void {
-  const bounds = { ...parent.bounds };
+  let { x: left, y: top } = parent.bounds;
+  let right = left + parent.bounds.width;
+  let bottom = top + parent.bounds.height;
   for (const position of positions) {
-    extendRect(bounds, translateRect(position.block.bounds, position));
+    const { x, y, width, height } = position.block.bounds;
+    left = Math.min(left, x + position.x);
+    top = Math.min(top, y + position.y);
+    right = Math.max(right, x + position.x + width);
+    bottom = Math.max(bottom, y + position.y + height);
     parent.hasManualPositions ||= hasManualPositions(position);
   }
-  parent.bounds = bounds;
+  parent.bounds = {
+    x: left,
+    y: top,
+    width: right - left,
+    height: bottom - top,
+  };
 }
 
 /**
@@ -53,19 +58,28 @@ export function stackBlocks(
   gap: number,
   advances?: readonly number[],
 ): void {
-  let contour = EMPTY_CONTOUR;
+  // The contours that no later one covers, from the longest to the shortest.
+  const exposedContours: Contour[] = [];
+  const exposedOffsets: number[] = [];
+  let exposedCount = 0;
   let shift = 0;
-  positions.forEach((position, index) => {
-    const { contourBefore, contourAfter } = position.block;
+  for (let index = 0; index < positions.length; index++) {
+    const position = positions[index] as BlockPosition;
     const advance = advances?.[index] ?? 0;
-    const minOffset =
-      getSeparation(contour, shiftContour(contourBefore, advance)) + gap;
-    shift = Math.max(shift, minOffset - position.crossOffset);
+    const before = shiftContour(position.block.contourBefore, advance);
+    const after = shiftContour(position.block.contourAfter, advance);
+    const end = getContourEnd(after);
+    for (let level = exposedCount - 1; level >= 0; level--) {
+      const contour = exposedContours[level] as Contour;
+      const minOffset =
+        (exposedOffsets[level] as number) +
+        getSeparation(contour, before) +
+        gap;
+      shift = Math.max(shift, minOffset - position.crossOffset);
+      exposedCount = getContourEnd(contour) <= end ? level : exposedCount;
+    }
     position.crossOffset += shift;
-    contour = mergeContours(
-      contour,
-      shiftContour(contourAfter, advance),
-      position.crossOffset,
-    );
-  });
+    exposedContours[exposedCount] = after;
+    exposedOffsets[exposedCount++] = position.crossOffset;
+  }
 }

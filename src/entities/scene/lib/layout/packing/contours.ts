@@ -2,6 +2,13 @@ import type { Contour } from './types';
 
 export const EMPTY_CONTOUR: Contour = [];
 
+/** A copy of its used part has no spare capacity, unlike an array that has grown. */
+const mergeBuffer: number[] = [];
+
+export function getContourEnd(contour: Contour): number {
+  return contour[contour.length - 2] as number;
+}
+
 /** Returns the least distance between two ports at which facing contours do not overlap. */
 export function getSeparation(after: Contour, before: Contour): number {
   let separation = -Infinity;
@@ -51,7 +58,7 @@ export function mergeContours(
   if (containsContour(base, added, extentOffset)) {
     return base;
   }
-  const merged: number[] = [];
+  let length = 0;
   let baseIndex = 0;
   let addedIndex = 0;
   while (baseIndex < base.length || addedIndex < added.length) {
@@ -64,15 +71,15 @@ export function mergeContours(
       hasBase ? (base[baseIndex + 1] as number) : -Infinity,
       hasAdded ? (added[addedIndex + 1] as number) + extentOffset : -Infinity,
     );
-    if (merged.length > 0 && merged[merged.length - 1] === extent) {
-      merged[merged.length - 2] = end;
-    } else {
-      merged.push(end, extent);
+    if (length === 0 || mergeBuffer[length - 1] !== extent) {
+      length += 2;
     }
+    mergeBuffer[length - 2] = end;
+    mergeBuffer[length - 1] = extent;
     baseIndex += baseEnd === end ? 2 : 0;
     addedIndex += addedEnd === end ? 2 : 0;
   }
-  return merged;
+  return mergeBuffer.slice(0, length);
 }
 
 /** Moves the steps along the growth direction. The first one still starts at 0. */
@@ -92,6 +99,6 @@ export function limitContour(contour: Contour, maxStepCount: number): Contour {
   for (let index = limited.length + 1; index < contour.length; index += 2) {
     extent = Math.max(extent, contour[index] as number);
   }
-  limited.push(contour[contour.length - 2] as number, extent);
+  limited.push(getContourEnd(contour), extent);
   return limited;
 }

@@ -10,14 +10,9 @@ import type { GrowthDirection, SubtreeMetrics } from '../types';
 import { arrangeOnArc } from './arrangeOnArc';
 import { encloseBlocks, hasManualPositions, stackBlocks } from './blocks';
 import { omitChildren } from './bodyTrees';
-import {
-  EMPTY_CONTOUR,
-  limitContour,
-  mergeContours,
-  shiftContour,
-} from './contours';
+import { EMPTY_CONTOUR, limitContour, mergeContours } from './contours';
 import { separateRow } from './separateRow';
-import type { BlockPosition } from './types';
+import type { BlockPosition, Contour } from './types';
 
 /** The blocks on one side of a parent. */
 export type Row = {
@@ -61,35 +56,55 @@ function resolveCollisions({
   separateRow(positions, obstacles, orientVector({ x: 0, y: 1 }, direction));
 }
 
-/** Adds the blocks, which start `rowStart` from the parent's input port, and their connectors. */
+/** Returns one side of the blocks, which start `rowStart` from the parent's input port, and of their connectors. */
+function getRowContour(
+  positions: readonly BlockPosition[],
+  sign: -1 | 1,
+  portDistance: number,
+  rowStart: number,
+): Contour {
+  let contour = EMPTY_CONTOUR;
+  let connectorExtent = 0;
+  // The outermost contour contains most of the others.
+  for (let index = 0, { length } = positions; index < length; index++) {
+    const { block, crossOffset } = positions[
+      sign < 0 ? index : length - 1 - index
+    ] as BlockPosition;
+    const extentOffset = sign < 0 ? 0 - crossOffset : crossOffset;
+    contour = mergeContours(
+      contour,
+      sign < 0 ? block.contourBefore : block.contourAfter,
+      extentOffset,
+    );
+    connectorExtent = Math.max(connectorExtent, extentOffset);
+  }
+  const steps = [portDistance, 0, rowStart, connectorExtent + CONNECTOR_EXTENT];
+  for (let index = 0; index < contour.length; index += 2) {
+    steps.push(
+      (contour[index] as number) + rowStart,
+      contour[index + 1] as number,
+    );
+  }
+  return steps;
+}
+
 function extendContours(
   { parent, positions }: Row,
   portDistance: number,
   rowStart: number,
   { maxContourStepCount }: LayoutStyle,
 ): void {
-  for (const side of ['contourBefore', 'contourAfter'] as const) {
-    const sign = side === 'contourBefore' ? -1 : 1;
-    let contour = EMPTY_CONTOUR;
-    let connectorExtent = 0;
-    // The outermost contour contains most of the others.
-    for (const { block, crossOffset } of sign < 0
-      ? positions
-      : [...positions].reverse()) {
-      contour = mergeContours(contour, block[side], sign * crossOffset);
-      connectorExtent = Math.max(connectorExtent, sign * crossOffset);
-    }
-    const steps = [
-      portDistance,
-      0,
-      rowStart,
-      connectorExtent + CONNECTOR_EXTENT,
-    ].concat(shiftContour(contour, rowStart));
-    parent[side] = limitContour(
-      mergeContours(parent[side], steps, 0),
+  const extendContour = (contour: Contour, sign: -1 | 1) =>
+    limitContour(
+      mergeContours(
+        contour,
+        getRowContour(positions, sign, portDistance, rowStart),
+        0,
+      ),
       maxContourStepCount,
     );
-  }
+  parent.contourBefore = extendContour(parent.contourBefore, -1);
+  parent.contourAfter = extendContour(parent.contourAfter, 1);
 }
 
 /** Positions the blocks of `row` beside their parent, which then contains them. */

@@ -1,5 +1,6 @@
 import type { BandSample } from '../../geometry/bands';
 import { sampleNoise } from '../../geometry/noise';
+import { getDistance } from '../../geometry/points';
 import {
   getNormal,
   joinPolylines,
@@ -28,6 +29,10 @@ type Section = { points: Point[]; getWidth: (progress: number) => number };
 const TIP_LIFT = 3;
 const TIP_LENGTH = 45;
 const MAX_WIDTH_NOISE = 1.5;
+/** A straight line needs few samples. Full wobble shortens their spacing by `SPACING_LOSS`. */
+const MAX_SAMPLE_SPACING = 50;
+const SPACING_LOSS = 0.7;
+const MAX_DEVIATION = 0.3;
 
 function createTaper(startWidth: number, endWidth: number) {
   return (progress: number) =>
@@ -82,30 +87,55 @@ function createUnderline(node: SceneNode, widths: BranchWidths): Section {
   };
 }
 
+/** True when the line through `points` looks the same without the one at `index`. */
+function isRedundant(
+  points: Point[],
+  index: number,
+  maxLength: number,
+): boolean {
+  const start = points[index - 1] as Point;
+  const { x, y } = points[index] as Point;
+  const end = points[index + 1] as Point;
+  const length = getDistance(start, end);
+  const area =
+    (end.x - start.x) * (y - start.y) - (end.y - start.y) * (x - start.x);
+  return length < maxLength && Math.abs(area) < MAX_DEVIATION * length;
+}
+
 /** Wobble leaves the ends of each section unchanged, where other branches join. */
 function sampleSections(sections: Section[], wobble: Wobble): BandSample[] {
   const centerline = joinPolylines(sections.map(({ points }) => points));
+  const maxSpacing = MAX_SAMPLE_SPACING * (1 - SPACING_LOSS * wobble.strength);
   const samples: BandSample[] = [];
+  let startIndex = 0;
   sections.forEach(({ points, getWidth }, sectionIndex) => {
     const distances = listArcLengths(points);
-    const length = distances.at(-1) || 1;
+    const lastIndex = points.length - 1;
+    const length = distances[lastIndex] || 1;
     const sectionWobble = deriveWobble(wobble, sectionIndex);
-    applyWobble(points, sectionWobble).forEach(({ x, y }, index) => {
-      if (index === 0 && sectionIndex > 0) {
-        return;
+    const wobbledPoints = applyWobble(points, sectionWobble);
+    for (let index = sectionIndex > 0 ? 1 : 0; index <= lastIndex; index++) {
+      if (
+        index > 0 &&
+        index < lastIndex &&
+        isRedundant(points, index, maxSpacing)
+      ) {
+        index++;
       }
+      const { x, y } = wobbledPoints[index] as Point;
       const width = getWidth((distances[index] as number) / length);
-      const isEnd = index === 0 || index === points.length - 1;
+      const isEnd = index === 0 || index === lastIndex;
       const noise = isEnd ? 0 : sampleNoise(sectionWobble.seed + 1, index / 2);
       samples.push({
         x,
         y,
-        normal: getNormal(centerline, samples.length),
+        normal: getNormal(centerline, startIndex + index),
         width:
           width +
           noise * wobble.strength * Math.min(MAX_WIDTH_NOISE, width / 4),
       });
-    });
+    }
+    startIndex += lastIndex;
   });
   return samples;
 }

@@ -3,9 +3,9 @@ import { getRandomValue } from '../../geometry/noise';
 import type { Path } from '../../geometry/paths';
 import { listArcLengths } from '../../geometry/polylines';
 
-const SAMPLES_PER_STREAK = 9;
+const SAMPLES_PER_STREAK = 6;
 /** The number of samples by which a streak extends beside the next one. */
-const STREAK_OVERLAP = 3;
+const STREAK_OVERLAP = 2;
 /** `edges` are parts of the width, and `lengthRatio` is a part of the length. */
 const TRUNK_PASSES = [
   { edges: [-0.5, -0.14], lengthRatio: 0.24 },

@@ -1,4 +1,3 @@
-import { STICKER_IDS } from '@abstract/records/constants';
 import type { StickerId } from '@abstract/records/types';
 
 import { freeStickerLayers } from './freeStickerLayers';
@@ -12,10 +11,9 @@ const layersByStickerId: StickerArt = {
   ...plusStickerLayers,
 };
 
-/** The layers of each sticker, back to front. */
-export const STICKER_ART = Object.fromEntries(
-  STICKER_IDS.map(stickerId => [
-    stickerId,
-    addDieCutEdge(layersByStickerId[stickerId]),
-  ]),
-) as StickerArt;
+const artCache: Partial<StickerArt> = {};
+
+/** Returns the layers of a sticker, back to front. */
+export function getStickerArt(stickerId: StickerId): StickerLayer[] {
+  return (artCache[stickerId] ??= addDieCutEdge(layersByStickerId[stickerId]));
+}
