@@ -1,6 +1,5 @@
 import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import {
   selectDialog,
@@ -12,6 +11,7 @@ import {
 import { takeImageFiles } from '@features/edit-image/model/imageThunks';
 import { useImagePaste } from '@features/edit-image/model/useImagePaste';
 import { MapDropTarget } from '@features/import-map/ui/MapDropTarget';
+import { GestureRoot } from '@shared/lib/gestures/GestureRoot';
 import { useValueAfterPaint } from '@shared/lib/hooks/useValueAfterPaint';
 import { useAppDispatch, useAppSelector } from '@shared/lib/store/hooks';
 
@@ -66,11 +66,11 @@ export const EditorWorkspace = memo(function EditorWorkspace({
           onHeightChange={bottom => onInsetsChange({ bottom })}
         />
       )}
-      <GestureHandlerRootView style={StyleSheet.absoluteFill}>
+      <GestureRoot style={StyleSheet.absoluteFill}>
         {!isContentCovered && (
           <EditorContent controller={controller} topInset={headerHeight} />
         )}
-      </GestureHandlerRootView>
+      </GestureRoot>
       {hasBars && (
         <EditorDialogs
           onSheetInsetChange={sheet => onInsetsChange({ sheet })}

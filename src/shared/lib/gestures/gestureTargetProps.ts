@@ -1,2 +1,2 @@
-/** Props for the view under a GestureDetector. Keeps it in the native hierarchy. */
+/** Props for a view that receives gestures. Keeps it in the native hierarchy. */
 export const gestureTargetProps: object = { collapsable: false };

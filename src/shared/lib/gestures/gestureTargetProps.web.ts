@@ -5,7 +5,7 @@ function preventDefault(event: Event): void {
 }
 
 /**
- * Props for the view under a GestureDetector. Suppresses the browser's own
+ * Props for a view that receives gestures. Suppresses the browser's own
  * touch gestures: its click would hit a control that the tap opened, and its
  * fling would discard the next tap.
  */

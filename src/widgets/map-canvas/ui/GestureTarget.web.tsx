@@ -2,6 +2,7 @@ import { useEffectEvent, useLayoutEffect } from 'react';
 import { View } from 'react-native';
 
 import { gestureTargetProps } from '@shared/lib/gestures/gestureTargetProps';
+import { gestureTargetStyle } from '@shared/lib/gestures/gestureTargetStyle.web';
 
 import {
   createGestureTracker,
@@ -9,12 +10,6 @@ import {
 } from '../model/pointer/createGestureTracker';
 import { listenForPointers } from '../model/pointer/listenForPointers.web';
 import type { GestureTargetProps } from './gestureTargetTypes';
-
-const targetStyle: object = {
-  touchAction: 'none',
-  userSelect: 'none',
-  WebkitTouchCallout: 'none',
-};
 
 /** A view whose pointers pan and zoom `controller`. */
 export function GestureTarget({
@@ -46,7 +41,7 @@ export function GestureTarget({
   }, [id, controller]);
 
   return (
-    <View id={id} {...gestureTargetProps} style={[style, targetStyle]}>
+    <View id={id} {...gestureTargetProps} style={[style, gestureTargetStyle]}>
       {children}
     </View>
   );

@@ -4,6 +4,7 @@ import type { MapTree } from '@abstract/records/tree';
 import { findDropPosition } from '@features/edit-outline/lib/findDropPosition';
 import { findRow } from '@features/edit-outline/lib/findRow';
 import { dropNode } from '@features/move-node/model/moveThunks';
+import type { DragTargetEvent } from '@shared/lib/gestures/types';
 import { useAppDispatch } from '@shared/lib/store/hooks';
 
 import { INDENT_WIDTH, MIN_ROW_HEIGHT } from '../lib/rowMetrics';
@@ -14,12 +15,7 @@ const AUTO_SCROLL_INTERVAL_MS = 16;
 /** Pixels scrolled per interval for each pixel that the pointer is in the margin. */
 const AUTO_SCROLL_RATE = 0.3;
 
-export type RowDragEvent = {
-  nodeId: string;
-  phase: 'active' | 'ended' | 'canceled';
-  translationX: number;
-  translationY: number;
-};
+export type RowDragEvent = DragTargetEvent & { nodeId: string };
 
 export function useRowDrag(
   tree: MapTree | null,

@@ -1,8 +1,8 @@
 import { type ReactNode, useId } from 'react';
 import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import type { Point } from '@entities/scene/lib/geometry/types';
+import { GestureRoot } from '@shared/lib/gestures/GestureRoot';
 
 import type { ViewportController } from '../../model/createViewportController';
 import type { GesturePolicy } from '../../model/pointer/types';
@@ -23,7 +23,7 @@ export function PreviewSurface({ controller, onTap, children }: Props) {
   usePreviewWheel(controller, id);
 
   return (
-    <GestureHandlerRootView style={StyleSheet.absoluteFill}>
+    <GestureRoot style={StyleSheet.absoluteFill}>
       <GestureTarget
         id={id}
         controller={controller}
@@ -33,6 +33,6 @@ export function PreviewSurface({ controller, onTap, children }: Props) {
       >
         {children}
       </GestureTarget>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
