@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -27,6 +27,7 @@ import { selectQuestion } from '@features/review-map/model/roundSelectors';
 import { selectCoveredNodeIds } from '@features/study-map/model/studySelectors';
 import { useAppSelector } from '@shared/lib/store/hooks';
 
+import { cacheTranslations } from '../lib/cacheTranslations';
 import { listAccessibleElements } from '../lib/listAccessibleElements';
 import type { ViewportController } from '../model/createViewportController';
 import { useSettledViewport } from '../model/useSettledViewport';
@@ -57,7 +58,8 @@ export const AccessibleElementList = memo(function AccessibleElementList({
   scene,
   selection,
 }: Props) {
-  const { t } = useTranslation('canvas');
+  const { t: translate } = useTranslation('canvas');
+  const t = useMemo(() => cacheTranslations(translate), [translate]);
   const coveredNodeIds = useAppSelector(selectCoveredNodeIds);
   const question = useAppSelector(selectQuestion);
   const isEditable = useAppSelector(selectIsEditable);

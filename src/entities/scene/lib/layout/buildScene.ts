@@ -5,7 +5,7 @@ import { containsRect, extendRect, inflateRect } from '../geometry/rects';
 import type { Rect } from '../geometry/types';
 import type { TextEngine } from '../text/types';
 import { computeLayout } from './computeLayout';
-import { listDecorationsInRect } from './queries/findElements';
+import { listDecorations } from './queries/findElements';
 import { listSceneNodes } from './queries/findNodes';
 import { layoutRelations } from './relations/layoutRelations';
 import { getLayoutStyle } from './styles/layoutStyles';
@@ -50,10 +50,7 @@ export function buildScene(
     nodesById,
     tree,
     get decorations() {
-      return (decorations ??= listDecorationsInRect(
-        { root, tree },
-        root.subtreeBounds,
-      ));
+      return (decorations ??= listDecorations({ tree, nodesById }));
     },
     relations,
     isProvisional,

@@ -38,6 +38,14 @@ function createDecoration(
   };
 }
 
+function sortByRecency(decorations: SceneDecoration[], tree: MapTree) {
+  const indexes = getDecorationIndexes(tree);
+  return decorations.sort(
+    (first, second) =>
+      (indexes.get(first.id) ?? 0) - (indexes.get(second.id) ?? 0),
+  );
+}
+
 /** Returns the decorations that intersect `rect`, with the most recently changed one last. */
 export function listDecorationsInRect(
   { root, tree }: Pick<Scene, 'root' | 'tree'>,
@@ -55,10 +63,25 @@ export function listDecorationsInRect(
       }
     }
   }
-  const indexes = getDecorationIndexes(tree);
-  return decorations.sort(
-    (first, second) =>
-      (indexes.get(first.id) ?? 0) - (indexes.get(second.id) ?? 0),
+  return sortByRecency(decorations, tree);
+}
+
+/** Like `listDecorationsInRect` for the whole map, but positions only the decorated nodes. */
+export function listDecorations({
+  tree,
+  nodesById,
+}: Pick<Scene, 'tree' | 'nodesById'>): SceneDecoration[] {
+  const nodeIds = new Set(tree.decorations.map(({ nodeId }) => nodeId));
+  return sortByRecency(
+    [...nodeIds].flatMap(nodeId => {
+      const node = nodesById.get(nodeId);
+      return (
+        node?.metrics.decorations.map(layout =>
+          createDecoration(node, layout),
+        ) ?? []
+      );
+    }),
+    tree,
   );
 }
 

@@ -154,21 +154,13 @@ function findCurve(
 }
 
 export function computeRoute(
-  {
-    root,
-    textEngine,
-    layoutStyle,
-  }: Pick<Scene, 'root' | 'textEngine' | 'layoutStyle'>,
+  scene: Pick<Scene, 'root' | 'textEngine' | 'layoutStyle'>,
   fromNode: SceneNode,
   toNode: SceneNode,
   label = '',
   controlOffset: Point | null = null,
 ): RouteResult {
-  const probe = createObstacleProbe(
-    root,
-    layoutStyle.relationClearance,
-    fromNode,
-  );
+  const probe = createObstacleProbe(scene, fromNode);
   const localFromNode = { ...fromNode, ...ORIGIN };
   const localToNode = { ...toNode, ...subtractPoints(toNode, fromNode) };
   const { curve, corridorRects } = findCurve(
@@ -179,7 +171,7 @@ export function computeRoute(
   );
   const points = sampleCurve(curve);
 
-  const labelSize = textEngine.measureText(label, RELATION_TEXT_STYLE);
+  const labelSize = scene.textEngine.measureText(label, RELATION_TEXT_STYLE);
   const preferredLabel = positionRelationLabel(probe, curve, labelSize);
   const labelBounds =
     preferredLabel.cost < NODE_COST

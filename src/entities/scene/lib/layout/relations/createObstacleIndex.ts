@@ -1,4 +1,4 @@
-import { inflateRect, rectsIntersect } from '../../geometry/rects';
+import { inflateRect } from '../../geometry/rects';
 import type { Rect } from '../../geometry/types';
 import { listSubtreesInRect } from '../queries/findNodes';
 import type { SceneNode } from '../types';
@@ -19,6 +19,26 @@ const MIN_CELL_SIZE = 128;
 /** A smaller cell is filled from the cell that contains it. */
 const MIN_SEARCHED_CELL_SIZE = 512;
 
+/** Appends the `candidates` in `area`. Unlike `rectsIntersect`, V8 can specialize it for one object shape. */
+function appendObstacles(
+  obstacles: Obstacle[],
+  candidates: Obstacle[],
+  { x: left, y: top, width: areaWidth, height: areaHeight }: Rect,
+): Obstacle[] {
+  for (const obstacle of candidates) {
+    const { x, y, width, height } = obstacle;
+    if (
+      y < top + areaHeight &&
+      top < y + height &&
+      x < left + areaWidth &&
+      left < x + width
+    ) {
+      obstacles.push(obstacle);
+    }
+  }
+  return obstacles;
+}
+
 /**
  * Returns a loose quadtree whose cells are filled when they are first read. Each
  * cell overlaps its neighbours, so that one cell answers a query. The obstacles
@@ -36,13 +56,11 @@ export function createObstacleIndex(
   const searchTree = (area: Rect) => {
     const obstacles: Obstacle[] = [];
     for (const node of listSubtreesInRect(root, inflateRect(area, margin))) {
-      const ownObstacles = obstaclesByNode.get(node) ?? listNodeObstacles(node);
-      obstaclesByNode.set(node, ownObstacles);
-      for (const obstacle of ownObstacles) {
-        if (rectsIntersect(obstacle, area)) {
-          obstacles.push(obstacle);
-        }
+      let ownObstacles = obstaclesByNode.get(node);
+      if (!ownObstacles) {
+        obstaclesByNode.set(node, (ownObstacles = listNodeObstacles(node)));
       }
+      appendObstacles(obstacles, ownObstacles, area);
     }
     return obstacles.sort((first, second) => second.cost - first.cost);
   };
@@ -55,9 +73,7 @@ export function createObstacleIndex(
     );
     return size >= MIN_SEARCHED_CELL_SIZE
       ? searchTree(area)
-      : getCell(level + 1, column >> 1, row >> 1).filter(obstacle =>
-          rectsIntersect(obstacle, area),
-        );
+      : appendObstacles([], getCell(level + 1, column >> 1, row >> 1), area);
   };
 
   const getCell = (level: number, column: number, row: number): Obstacle[] => {

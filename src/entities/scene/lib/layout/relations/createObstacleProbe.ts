@@ -10,7 +10,7 @@ import {
   translateRect,
 } from '../../geometry/rects';
 import type { CubicCurve, Point, Rect } from '../../geometry/types';
-import type { SceneNode } from '../types';
+import type { Scene } from '../types';
 import type { Obstacle, ObstacleIndex } from './createObstacleIndex';
 import { getObstacleIndexes } from './obstacles';
 
@@ -34,23 +34,29 @@ export type ObstacleProbe = ReturnType<typeof createObstacleProbe>;
  * when the origin and the obstacles move together.
  */
 export function createObstacleProbe(
-  root: SceneNode,
-  clearance: number,
+  { root, layoutStyle }: Pick<Scene, 'root' | 'layoutStyle'>,
   origin: Point,
 ) {
-  const { obstacleIndex, labelIndex } = getObstacleIndexes(root, clearance);
+  const { obstacleIndex, labelIndex } = getObstacleIndexes(
+    root,
+    layoutStyle.relationClearance,
+  );
   const offset = subtractPoints(ORIGIN, origin);
   const hitObstacles = new Set<Obstacle>();
 
   const getLocalRect = (obstacle: Obstacle) => translateRect(obstacle, offset);
 
-  /** Returns the highest cost on a segment. It runs too often to allocate points. */
+  /**
+   * Returns the highest cost on a segment, or records all its obstacles and
+   * returns 0 if `findsAll`. It runs too often to allocate points.
+   */
   const probeSegment = (
     listObstacles: ObstacleIndex,
     startX: number,
     startY: number,
     endX: number,
     endY: number,
+    findsAll = false,
   ): number => {
     const dx = endX - startX;
     const dy = endY - startY;
@@ -76,7 +82,9 @@ export function createObstacleProbe(
           spanX * height + spanY * width
       ) {
         hitObstacles.add(obstacle);
-        return obstacle.cost;
+        if (!findsAll) {
+          return obstacle.cost;
+        }
       }
     }
     return 0;
@@ -132,5 +140,25 @@ export function createObstacleProbe(
       probeSegment(labelIndex, start.x, start.y, end.x, end.y) === 0,
 
     isCurveFree: (curve: CubicCurve) => probeCurve(labelIndex, curve, 0) === 0,
+
+    /** Adds the text areas that the polyline `points` crosses to the hits. */
+    recordCrossedLabels(points: readonly Point[]): void {
+      for (let index = 1; index < points.length; index++) {
+        const start = points[index - 1] as Point;
+        const end = points[index] as Point;
+        probeSegment(labelIndex, start.x, start.y, end.x, end.y, true);
+      }
+    },
   };
+}
+
+/** Returns the text areas that the polyline `points` crosses. Both are relative to `origin`. */
+export function listCrossedLabels(
+  scene: Scene,
+  points: readonly Point[],
+  origin = ORIGIN,
+): Rect[] {
+  const probe = createObstacleProbe(scene, origin);
+  probe.recordCrossedLabels(points);
+  return probe.listHitRects();
 }

@@ -18,6 +18,8 @@ export type AreaPair = { previousRect: Rect | null; rect: Rect | null };
 export type LayoutChanges = {
   changedAreas: AreaPair[];
   unchangedAreas: AreaPair[];
+  /** Contains `changedAreas`; `null` when there are none. */
+  changedBounds: Rect | null;
 };
 
 /** A longer list is replaced by its union. */
@@ -40,14 +42,18 @@ function describePorts({ direction, children }: SceneNode): string {
   return [direction, ...new Set(children.map(getConnectorDirection))].join();
 }
 
+function getAreaBounds(areas: AreaPair[]): Rect {
+  return areas
+    .flatMap(({ previousRect, rect }) => [previousRect, rect])
+    .filter(rect => rect !== null)
+    .reduce(unionRects);
+}
+
 function limitAreas(areas: AreaPair[], isChanged: boolean): AreaPair[] {
   if (areas.length <= MAX_AREA_COUNT) {
     return areas;
   }
-  const union = areas
-    .flatMap(({ previousRect, rect }) => [previousRect, rect])
-    .filter(rect => rect !== null)
-    .reduce(unionRects);
+  const union = getAreaBounds(areas);
   return isChanged
     ? [
         { previousRect: union, rect: null },
@@ -131,5 +137,6 @@ export function findLayoutChanges(
   return {
     changedAreas: limitAreas(changedAreas, true),
     unchangedAreas: limitAreas(unchangedAreas, false),
+    changedBounds: changedAreas.length > 0 ? getAreaBounds(changedAreas) : null,
   };
 }

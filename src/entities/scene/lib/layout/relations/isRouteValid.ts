@@ -21,7 +21,7 @@ export function isRouteValid(
   { corridorRects, obstacleRects, dependencyBounds }: RouteResult,
   previousOrigin: Point,
   origin: Point,
-  { changedAreas, unchangedAreas }: LayoutChanges,
+  { changedAreas, unchangedAreas, changedBounds }: LayoutChanges,
 ): boolean {
   const previousBounds = translateRect(dependencyBounds, previousOrigin);
   const bounds = translateRect(dependencyBounds, origin);
@@ -46,9 +46,14 @@ export function isRouteValid(
       (isVacated && intersectsAny(obstacleRects, before))
     );
   };
+  if (!areRectsEqual(previousBounds, bounds)) {
+    return (
+      !changedAreas.some(affectsRoute) && !unchangedAreas.some(affectsRoute)
+    );
+  }
   return !(
-    changedAreas.some(affectsRoute) ||
-    (!areRectsEqual(previousBounds, bounds) &&
-      unchangedAreas.some(affectsRoute))
+    changedBounds &&
+    rectsIntersect(changedBounds, bounds) &&
+    changedAreas.some(affectsRoute)
   );
 }

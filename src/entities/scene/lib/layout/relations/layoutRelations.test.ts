@@ -12,7 +12,7 @@ import { estimatedTextEngine } from '../../text/estimatedTextEngine';
 import { buildScene } from '../buildScene';
 import { getLabelRect } from '../nodeGeometry';
 import * as routing from './computeRoute';
-import { listCrossedLabels } from './obstacles';
+import { listCrossedLabels } from './createObstacleProbe';
 
 function listCrossedIds({ nodes }, lines) {
   const isCrossed = node =>

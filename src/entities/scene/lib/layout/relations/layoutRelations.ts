@@ -90,15 +90,16 @@ function translateRoute(route: RelationRoute, offset: Point): RelationRoute {
   };
 }
 
-function hasChangedEnd(
-  { fromBox, toBox }: RelationLayout,
-  { changedAreas }: LayoutChanges,
+function isBoxChanged(
+  box: Rect,
+  { changedAreas, changedBounds }: LayoutChanges,
 ): boolean {
-  return changedAreas.some(
-    ({ previousRect }) =>
-      previousRect &&
-      (rectsIntersect(previousRect, fromBox) ||
-        rectsIntersect(previousRect, toBox)),
+  return (
+    changedBounds !== null &&
+    rectsIntersect(changedBounds, box) &&
+    changedAreas.some(
+      ({ previousRect }) => previousRect && rectsIntersect(previousRect, box),
+    )
   );
 }
 
@@ -148,9 +149,10 @@ export function layoutRelations(scene: NodeLayout): SceneRelation[] {
       changesByRoot.set(previousRoot, changes);
     }
     const { fromBox, toBox, maxBounds, result, route } = previous;
-    const layout = hasChangedEnd(previous, changes)
-      ? createLayout(scene, record, source)
-      : { source, fromBox, toBox, maxBounds, result: null, route: null };
+    const layout =
+      isBoxChanged(fromBox, changes) || isBoxChanged(toBox, changes)
+        ? createLayout(scene, record, source)
+        : { source, fromBox, toBox, maxBounds, result: null, route: null };
     if (result && isRouteValid(result, fromBox, layout.fromBox, changes)) {
       layout.result = result;
       layout.route = areRectsEqual(fromBox, layout.fromBox) ? route : null;

@@ -1,9 +1,7 @@
-import { clipSegment } from '../../geometry/clipping';
-import { getDistance, getMidpoint } from '../../geometry/points';
 import { inflateRect, translateRect } from '../../geometry/rects';
-import type { Point, Rect } from '../../geometry/types';
+import type { Rect } from '../../geometry/types';
 import { getConnectorBounds } from '../connectors';
-import type { Scene, SceneNode } from '../types';
+import type { SceneNode } from '../types';
 import {
   createObstacleIndex,
   type Obstacle,
@@ -70,27 +68,4 @@ export function getObstacleIndexes(root: SceneNode, clearance: number) {
   };
   indexCache.set(root, indexes);
   return indexes;
-}
-
-/** Returns the text areas that the polyline `points` crosses. */
-export function listCrossedLabels(
-  { root, layoutStyle }: Pick<Scene, 'root' | 'layoutStyle'>,
-  points: readonly Point[],
-): Rect[] {
-  const { labelIndex } = getObstacleIndexes(
-    root,
-    layoutStyle.relationClearance,
-  );
-  const labels: Rect[] = [];
-  for (let index = 1; index < points.length; index++) {
-    const start = points[index - 1] as Point;
-    const end = points[index] as Point;
-    const { x, y } = getMidpoint(start, end);
-    for (const label of labelIndex(x, y, getDistance(start, end))) {
-      if (clipSegment(start, end, label) && !labels.includes(label)) {
-        labels.push(label);
-      }
-    }
-  }
-  return labels;
 }

@@ -1,7 +1,7 @@
 import { RELATION_COLOR } from '@shared/config/mapColors';
 
 import { hashText } from '../../geometry/noise';
-import { addVector, ORIGIN, subtractPoints } from '../../geometry/points';
+import { ORIGIN, subtractPoints } from '../../geometry/points';
 import { getPolylineLength } from '../../geometry/polylines';
 import {
   getBoundingRect,
@@ -11,7 +11,7 @@ import {
 } from '../../geometry/rects';
 import type { CubicCurve, Point, Rect } from '../../geometry/types';
 import { RELATION_TEXT_STYLE } from '../../layout/relations/computeRoute';
-import { listCrossedLabels } from '../../layout/relations/obstacles';
+import { listCrossedLabels } from '../../layout/relations/createObstacleProbe';
 import type { RelationRoute, Scene, SceneRelation } from '../../layout/types';
 import {
   type ArrowSection,
@@ -76,10 +76,7 @@ function createSectionDrawable(
   { key, position }: Line,
   section: Line['sections'][number],
 ): Drawable {
-  const gaps = listCrossedLabels(
-    scene,
-    section.points.map(point => addVector(point, position)),
-  ).map(rect => translateRect(rect, subtractPoints(ORIGIN, position)));
+  const gaps = listCrossedLabels(scene, section.points, position);
   return {
     key: `${key} ${Math.round(section.startDistance)} ${JSON.stringify(gaps)}`,
     position,
