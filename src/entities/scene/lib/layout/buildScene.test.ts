@@ -176,3 +176,18 @@ describe('scene queries', () => {
     );
   });
 });
+
+it('lists decorations without positioning undecorated branches', () => {
+  const scene = buildScene(
+    createTestTree({
+      nodes: listFanNodes(3),
+      decorations: [
+        { kind: 'sticker', stickerId: 'star', nodeId: 'n1', dx: 0, dy: -60 },
+      ],
+    }),
+    estimatedTextEngine,
+  );
+
+  expect(scene.decorations.map(({ id }) => id)).toEqual(['d0']);
+  expect(scene.nodesById.get('n1').childNodes).toBeNull();
+});

@@ -143,3 +143,26 @@ describe.each(BRANCH_STYLES)('in style %s', branchStyle => {
     expect(hitTest(scene, position, 8).id).toBe('d0');
   });
 });
+
+it('moves branches off each of the many notes of one node', () => {
+  const tree = createTestTree({
+    branchStyle: 'marker',
+    layout: 'right',
+    nodes: listFanNodes(30),
+    decorations: Array.from({ length: 40 }, (_, index) => ({
+      kind: 'note',
+      color: 'yellow',
+      text: 'Note',
+      nodeId: 'n1',
+      dx: 120 * (index % 4) - 120,
+      dy: 150 * Math.floor(index / 4) - 700,
+    })),
+  });
+
+  const scene = buildScene(tree, estimatedTextEngine);
+
+  expect(
+    scene.nodes.filter(({ displacement }) => displacement.y !== 0).length,
+  ).toBeGreaterThan(4);
+  expect(listHiddenTexts(scene)).toEqual([]);
+});
