@@ -2,7 +2,7 @@ import type { Point, Viewport } from '@entities/scene/lib/geometry/types';
 
 export type TransitionOptions = { durationMs: number; hasSlowStart: boolean };
 
-export type Transition = TransitionOptions & {
+type Transition = TransitionOptions & {
   start: Viewport;
   end: Viewport;
   startTime: number;
