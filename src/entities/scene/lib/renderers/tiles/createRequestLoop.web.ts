@@ -9,8 +9,11 @@ export type Frame = { input: CompositorInput; size: Size; isZooming: boolean };
 
 /** Exceeds the interval between keystrokes in fast typing. */
 const PREFETCH_DELAY_MS = 150;
-/** These take about as long to rasterize as the worker's tiles wait for the next frame. */
-const MAX_MAIN_THREAD_PIXEL_COUNT = 2_000_000;
+/**
+ * These take about as long to rasterize as the worker's tiles wait for the
+ * next frame. A pixel ratio above 2 indicates a phone, which is slower.
+ */
+const MAX_MAIN_THREAD_PIXEL_COUNT = devicePixelRatio > 2 ? 700_000 : 2_000_000;
 
 const countPixels = (blocks: Block[]) =>
   blocks.reduce(

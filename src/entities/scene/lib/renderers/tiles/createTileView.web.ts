@@ -2,7 +2,13 @@ import { ORIGIN } from '../../geometry/points';
 import type { Point, Viewport } from '../../geometry/types';
 import { getGridKey } from './gridRects';
 
-export const TILE_SIZE = devicePixelRatio > 1.5 ? 384 : 256;
+const SCREEN_PIXEL_COUNT = screen.width * screen.height * devicePixelRatio ** 2;
+
+/** Each tile is a compositor layer, whose cost per frame is the same at any size. */
+export const TILE_SIZE =
+  256 +
+  128 *
+    [2.5e6, 5e6].filter(pixelCount => SCREEN_PIXEL_COUNT > pixelCount).length;
 
 /**
  * An element with one canvas for each tile of `scale` device pixels per map
