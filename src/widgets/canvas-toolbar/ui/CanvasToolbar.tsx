@@ -1,10 +1,11 @@
+import { useDeferredValue } from 'react';
+
 import {
   selectEditedElement,
   selectIsStudying,
 } from '@entities/editor/model/editorSlice';
 import { StudyBar } from '@features/study-map/ui/StudyBar';
 import { useKeyboardInset } from '@shared/lib/hooks/useKeyboardInset';
-import { useSelectorAfterPaint } from '@shared/lib/hooks/useSelectorAfterPaint';
 import { useAppSelector } from '@shared/lib/store/hooks';
 import type { RootState } from '@shared/lib/store/types';
 import { Panel } from '@shared/ui/Panel';
@@ -25,7 +26,7 @@ export function CanvasToolbar({ hasFit }: Props) {
   const layout = useToolbarLayout();
   const hasSoftKeyboard = useKeyboardInset() > 0;
   const isStudying = useAppSelector(selectIsStudying);
-  const editedKind = useSelectorAfterPaint(selectEditedKind);
+  const editedKind = useDeferredValue(useAppSelector(selectEditedKind));
   const panel = useAppSelector(selectHasContextPanel) && <ContextPanel />;
   const typedKind =
     layout === 'desktop' && !hasSoftKeyboard ? undefined : editedKind;

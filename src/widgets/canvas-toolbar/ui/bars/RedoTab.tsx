@@ -1,8 +1,8 @@
-import Svg, { Path } from 'react-native-svg';
 
 import { useAction } from '@entities/editor/model/actions/useAction';
 import { useThemeColors } from '@shared/config/theme/useThemeColors';
 import { XStack } from '@shared/ui/Stacks';
+import { Path, Svg } from '@shared/ui/svgElements';
 
 import { CompactButton } from '../CompactButton';
 

@@ -1,4 +1,3 @@
-import Svg, { Path } from 'react-native-svg';
 
 import { useAction } from '@entities/editor/model/actions/useAction';
 import { selectToolOptions } from '@entities/editor/model/editorSlice';
@@ -9,6 +8,7 @@ import {
 } from '@shared/config/mapColors';
 import { useThemeColors } from '@shared/config/theme/useThemeColors';
 import { useAppSelector } from '@shared/lib/store/hooks';
+import { Path, Svg } from '@shared/ui/svgElements';
 
 import {
   ARROW_ART,
