@@ -15,6 +15,8 @@ import { YStack } from './Stacks';
 
 const LIST_MENU_WIDTH = 248;
 const TILE_MENU_WIDTH = 304;
+/** Fits a shortcut such as Ctrl+Shift+Enter under each tile. */
+const HINTED_TILE_MENU_WIDTH = 400;
 const MAX_MENU_HEIGHT = 640;
 const MENU_PADDING = 6;
 const WINDOW_MARGIN = 8;
@@ -34,6 +36,14 @@ function splitSections(items: MenuItem[]): MenuItem[][] {
   return startIndexes.map((startIndex, index) =>
     items.slice(startIndex, startIndexes[index + 1]),
   );
+}
+
+function getMenuWidth(items: MenuItem[]): number {
+  const tiles = items.filter(({ isTile }) => isTile);
+  if (tiles.some(({ hint }) => hint)) {
+    return HINTED_TILE_MENU_WIDTH;
+  }
+  return tiles.length > 0 ? TILE_MENU_WIDTH : LIST_MENU_WIDTH;
 }
 
 /** Three tiles are about as high as one row. */
@@ -60,9 +70,7 @@ export function Menu({ anchor, label, items, onClose }: Props) {
     right: windowSize.width - safeArea.right - WINDOW_MARGIN,
     bottom: windowSize.height - safeArea.bottom - WINDOW_MARGIN,
   };
-  const width = items.some(({ isTile }) => isTile)
-    ? TILE_MENU_WIDTH
-    : LIST_MENU_WIDTH;
+  const width = Math.min(getMenuWidth(items), bounds.right - bounds.left);
   const maxHeight = Math.min(MAX_MENU_HEIGHT, bounds.bottom - bounds.top);
   const height = Math.min(maxHeight, measuredHeight || estimateHeight(items));
 

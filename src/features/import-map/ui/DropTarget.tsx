@@ -57,8 +57,8 @@ export function DropTarget({ title, message, isDisabled, onDrop }: Props) {
           borderRadius="$card"
         >
           <Icon name="download" size={32} color="$accent" />
-          <Heading>{title}</Heading>
-          <Text variant="secondary" textAlign="center" numberOfLines={3}>
+          <Heading textAlign="center">{title}</Heading>
+          <Text variant="secondary" textAlign="center">
             {message}
           </Text>
         </YStack>

@@ -17,8 +17,9 @@ export function DeleteAccountDialog({ provider, onClose }: Props) {
   const { product, renewingProduct } = useAppSelector(selectEntitlement);
   const paragraphs = [
     t('delete.message'),
-    t(product ? 'delete.purchaseNotice' : 'delete.noPurchaseNotice'),
+    // Early, because a small screen scrolls the later paragraphs.
     renewingProduct && t('delete.subscriptionNotice'),
+    t(product ? 'delete.purchaseNotice' : 'delete.noPurchaseNotice'),
     provider === 'apple' && t('delete.appleNotice'),
   ];
 

@@ -1,8 +1,19 @@
-import { getSelectionBar, selectNode } from './support/canvas';
+import { getNode, getSelectionBar, selectNode } from './support/canvas';
 import { createOutline, deleteMap, getButton } from './support/library';
 import { openSeededMap } from './support/openSeededMap';
 import { seedMaps } from './support/seed';
 import { expect, test } from './support/test';
+
+function listOverflowingMenuItems(page) {
+  return page
+    .getByRole('menu')
+    .locator('button')
+    .evaluateAll(items =>
+      items
+        .filter(item => item.scrollWidth > item.clientWidth)
+        .map(item => item.ariaLabel),
+    );
+}
 
 test('a toast stays below the header in every frame @responsive', async ({
   page,
@@ -27,7 +38,7 @@ test('a toast stays below the header in every frame @responsive', async ({
   expect(minToastTop).toBeGreaterThanOrEqual(y + height);
 });
 
-test('a menu that scrolls gives the focus to its first item', async ({
+test('a menu that scrolls gives the focus to its first item, and fits its shortcuts', async ({
   page,
 }) => {
   await page.setViewportSize({ width: 1280, height: 400 });
@@ -39,6 +50,7 @@ test('a menu that scrolls gives the focus to its first item', async ({
   await expect(items.first()).toBeFocused();
   await page.keyboard.press('ArrowDown');
   await expect(items.nth(1)).toBeFocused();
+  expect(await listOverflowingMenuItems(page)).toEqual([]);
 });
 
 test.describe('in Japanese at 320 px', () => {
@@ -54,14 +66,18 @@ test.describe('in Japanese at 320 px', () => {
       'その他',
     ).tap();
 
-    const items = page.getByRole('menu').locator('button');
-    await expect(items.first()).toBeVisible();
-    expect(
-      await items.evaluateAll(elements =>
-        elements
-          .filter(item => item.scrollWidth > item.clientWidth)
-          .map(item => item.ariaLabel),
-      ),
-    ).toEqual([]);
+    await expect(page.getByRole('menu')).toBeVisible();
+    expect(await listOverflowingMenuItems(page)).toEqual([]);
+  });
+
+  test('the example opens with its instructions on screen @phone', async ({
+    page,
+  }) => {
+    await page.goto('/');
+    await getButton(page, 'サンプルを開く').tap();
+
+    await expect(getNode(page, 'ダブルタップで編集')).toBeInViewport({
+      ratio: 0.99,
+    });
   });
 });
