@@ -66,6 +66,17 @@ export async function renderSvg(
   return { width, height, svg: await serializeSvg(page, options) };
 }
 
+export async function renderSvgFile(
+  tree: MapTree,
+  options: ImageOptions & ProgressOptions,
+): Promise<Uint8Array> {
+  const [page, { encodeSvg }] = await Promise.all([
+    preparePage(tree, options),
+    importSvgSerializer(),
+  ]);
+  return encodeSvg(page, options);
+}
+
 /** Loads the code that an export needs. */
 export async function preloadExporter(isVector: boolean): Promise<void> {
   if (isVector) {

@@ -31,10 +31,8 @@ async function createContent(tree: MapTree, request: ExportRequest) {
       const { renderPng } = await loadImageEncoders();
       return (await renderPng(tree, request)).content;
     }
-    case 'svg': {
-      const { renderSvg } = await loadImageEncoders();
-      return (await renderSvg(tree, request)).svg;
-    }
+    case 'svg':
+      return (await loadImageEncoders()).renderSvgFile(tree, request);
     case 'pdf': {
       const { renderPdf } = await loadPdfEncoders();
       const { content, isLegible } = await renderPdf(tree, request);

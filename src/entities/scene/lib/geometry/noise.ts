@@ -1,6 +1,6 @@
-/** Returns the 32-bit FNV-1a hash of `text`. */
-export function hashText(text: string): number {
-  let hash = 0x811c9dc5;
+/** Returns the 32-bit FNV-1a hash of `text`. `prefixHash` is that of any preceding text. */
+export function hashText(text: string, prefixHash = 0x811c9dc5): number {
+  let hash = prefixHash;
   for (let index = 0; index < text.length; index++) {
     hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193);
   }
@@ -8,7 +8,7 @@ export function hashText(text: string): number {
 }
 
 export function getRecordSeed(record: { mapId: string; id: string }): number {
-  return hashText(record.mapId + record.id);
+  return hashText(record.id, hashText(record.mapId));
 }
 
 /** Returns element `index` of the random sequence of `seed`, in [-1, 1). */

@@ -1,8 +1,8 @@
 import { MAX_WOBBLE } from '@abstract/records/limits';
 
 import { applySmoothstep, sampleNoise } from './noise';
-import { addVector, getDistance } from './points';
-import { getNormal, getPolylineLength } from './polylines';
+import { addVector } from './points';
+import { getNormal, listArcLengths } from './polylines';
 import type { Point } from './types';
 
 /** `strength` is in [0, 1]. */
@@ -25,29 +25,33 @@ export function deriveWobble(
   return { seed: Math.imul(seed + index + 1, 0x2c1b3c6d), strength };
 }
 
-/** Displaces `points` along their normals. Both end points keep their position. */
-export function applyWobble(
-  points: Point[],
+/** Returns the displacement along its normal of the point at `distance` on a line of `length`. */
+export function getWobbleOffset(
   { seed, strength }: Wobble,
-): Point[] {
-  if (strength === 0) {
+  distance: number,
+  length: number,
+): number {
+  const noise =
+    sampleNoise(seed, distance / DRIFT_WAVELENGTH) +
+    0.4 * strength * sampleNoise(~seed, distance / JITTER_WAVELENGTH);
+  const envelope = applySmoothstep(
+    Math.min(distance, length - distance) / FADE_LENGTH,
+  );
+  return MAX_DISPLACEMENT * strength * envelope * Math.tanh(1.7 * noise);
+}
+
+/** Displaces `points` along their normals. Both end points keep their position. */
+export function applyWobble(points: Point[], wobble: Wobble): Point[] {
+  if (wobble.strength === 0) {
     return points;
   }
-  const length = getPolylineLength(points);
-  const jitterWeight = 0.4 * strength;
-  let distance = 0;
-  return points.map((point, index) => {
-    distance += getDistance(points[Math.max(0, index - 1)] as Point, point);
-    const noise =
-      sampleNoise(seed, distance / DRIFT_WAVELENGTH) +
-      jitterWeight * sampleNoise(~seed, distance / JITTER_WAVELENGTH);
-    const envelope = applySmoothstep(
-      Math.min(distance, length - distance) / FADE_LENGTH,
-    );
-    return addVector(
+  const distances = listArcLengths(points);
+  const length = distances.at(-1) ?? 0;
+  return points.map((point, index) =>
+    addVector(
       point,
       getNormal(points, index),
-      MAX_DISPLACEMENT * strength * envelope * Math.tanh(1.7 * noise),
-    );
-  });
+      getWobbleOffset(wobble, distances[index] as number, length),
+    ),
+  );
 }

@@ -6,28 +6,18 @@ import type {
   Shape,
   TextShape,
 } from '@entities/scene/lib/shapes/types';
+import type { GlyphRun } from '@entities/scene/lib/text/types';
 import { GLYPH_UNITS_PER_EM } from '@shared/lib/fonts/serializeGlyph';
 import type { FontId } from '@shared/lib/fonts/typefaces';
 
-import { serializePath } from './serializePath';
+import type { AsciiBuffer } from './AsciiBuffer';
+import { writePathData } from './writePathData';
 
 /** The id of the `<path>` of each used glyph, by font and glyph id. */
 export type GlyphElementIds = Map<FontId, Map<number, string>>;
 
 export function formatNumber(value: number, precision = 100): string {
   return String(Math.round(value * precision) / precision);
-}
-
-function serializePathShape(
-  { path, fill = 'none', stroke, strokeWidth, isMultiplied }: PathShape,
-  opacity: number,
-): string {
-  const pathData = typeof path === 'string' ? path : serializePath(path);
-  const line = stroke
-    ? ` stroke="${stroke}" stroke-width="${strokeWidth}"`
-    : '';
-  const blending = isMultiplied ? ' style="mix-blend-mode:multiply"' : '';
-  return `<path d="${pathData}" fill="${fill}"${line}${serializeOpacity(opacity, Boolean(stroke))}${blending}/>`;
 }
 
 function serializeOpacity(opacity: number, hasStroke: boolean): string {
@@ -38,74 +28,119 @@ function serializeOpacity(opacity: number, hasStroke: boolean): string {
   return ` fill-opacity="${value}"${hasStroke ? ` stroke-opacity="${value}"` : ''}`;
 }
 
-/** Converts shapes to SVG elements, and collects the glyphs to which they refer. */
+function writePathShape(
+  buffer: AsciiBuffer,
+  { path, fill = 'none', stroke, strokeWidth, isMultiplied }: PathShape,
+  opacity: number,
+): void {
+  buffer.writeText('<path d="');
+  if (typeof path === 'string') {
+    buffer.writeText(path);
+  } else {
+    writePathData(buffer, path);
+  }
+  const line = stroke
+    ? ` stroke="${stroke}" stroke-width="${strokeWidth}"`
+    : '';
+  const blending = isMultiplied ? ' style="mix-blend-mode:multiply"' : '';
+  buffer.writeText(
+    `" fill="${fill}"${line}${serializeOpacity(opacity, Boolean(stroke))}${blending}/>`,
+  );
+}
+
+/** Leaves the group's `transform` attribute open. */
+function writeGroupStart(buffer: AsciiBuffer, x: number, y: number): void {
+  buffer.writeText('<g transform="translate(');
+  buffer.writeHundredths(Math.round(x * 100) | 0);
+  buffer.writeText(' ');
+  buffer.writeHundredths(Math.round(y * 100) | 0);
+  buffer.writeText(')');
+}
+
+/** Writes shapes as SVG elements, and collects the glyphs to which they refer. */
 export function createShapeSerializer(imageUris: Map<string, string>) {
   const glyphElementIds: GlyphElementIds = new Map();
   let glyphCount = 0;
 
-  const getGlyphElementId = (fontId: FontId, glyphId: number) => {
+  const writeGlyphs = (
+    buffer: AsciiBuffer,
+    { fontId, glyphIds, coordinates }: GlyphRun,
+    scale: number,
+  ) => {
     const elementIds = glyphElementIds.get(fontId) ?? new Map<number, string>();
-    if (!elementIds.has(glyphId)) {
-      glyphElementIds.set(fontId, elementIds.set(glyphId, `g${glyphCount++}`));
+    glyphElementIds.set(fontId, elementIds);
+    for (let index = 0; index < glyphIds.length; index++) {
+      const glyphId = glyphIds[index] as number;
+      let elementId = elementIds.get(glyphId);
+      if (!elementId) {
+        elementIds.set(glyphId, (elementId = `g${glyphCount++}`));
+      }
+      const x = Math.round((coordinates[2 * index] as number) / scale) | 0;
+      const y = Math.round((coordinates[2 * index + 1] as number) / scale) | 0;
+      buffer.writeText('<use xlink:href="#');
+      buffer.writeText(elementId);
+      buffer.writeText('" x="');
+      buffer.writeHundredths(100 * x);
+      buffer.writeText(y ? `" y="${y}"/>` : '"/>');
     }
-    return elementIds.get(glyphId);
   };
 
-  const serializeRuns = ({ x, y, runs, color }: TextShape, opacity: number) =>
-    runs
-      .map(({ fontId, fontSize, outlineWidth, glyphIds, coordinates }) => {
-        const scale = fontSize / GLYPH_UNITS_PER_EM;
-        const outline = outlineWidth
-          ? ` stroke="${color}" stroke-width="${formatNumber(outlineWidth * GLYPH_UNITS_PER_EM)}"`
-          : '';
-        const glyphs = glyphIds.map((glyphId, index) => {
-          const glyphX = Math.round((coordinates[2 * index] ?? 0) / scale);
-          const glyphY = Math.round((coordinates[2 * index + 1] ?? 0) / scale);
-          return `<use xlink:href="#${getGlyphElementId(fontId, glyphId)}" x="${glyphX}"${glyphY ? ` y="${glyphY}"` : ''}/>`;
-        });
-        return `<g transform="translate(${formatNumber(x)} ${formatNumber(y)}) scale(${formatNumber(scale, 1e6)})" fill="${color}"${outline}${serializeOpacity(opacity, Boolean(outline))}>${glyphs.join('')}</g>`;
-      })
-      .join('');
+  const writeTextShape = (
+    buffer: AsciiBuffer,
+    { x, y, runs, color, pathGlyphs }: TextShape,
+    opacity: number,
+  ) => {
+    for (const run of runs) {
+      const scale = run.fontSize / GLYPH_UNITS_PER_EM;
+      const outline = run.outlineWidth
+        ? ` stroke="${color}" stroke-width="${formatNumber(run.outlineWidth * GLYPH_UNITS_PER_EM)}"`
+        : '';
+      writeGroupStart(buffer, x, y);
+      buffer.writeText(
+        ` scale(${formatNumber(scale, 1e6)})" fill="${color}"${outline}${serializeOpacity(opacity, Boolean(outline))}>`,
+      );
+      writeGlyphs(buffer, run, scale);
+      buffer.writeText('</g>');
+    }
+    if (pathGlyphs?.length) {
+      writeGroup(buffer, { x, y, children: pathGlyphs }, opacity);
+    }
+  };
 
   const serializeImage = ({ id, width, height }: NodeImage) =>
     imageUris.has(id)
       ? `<image x="${-width / 2}" y="${-height / 2}" width="${width}" height="${height}" preserveAspectRatio="xMidYMid slice" xlink:href="${imageUris.get(id)}"/>`
       : undefined;
 
-  const serializeGroup = (
+  const writeGroup = (
+    buffer: AsciiBuffer,
     { x, y, rotation, scale, image, children }: GroupShape,
     opacity: number,
-  ): string => {
-    const transform = [
-      `translate(${formatNumber(x)} ${formatNumber(y)})`,
-      rotation ? ` rotate(${formatNumber(convertToDegrees(rotation))})` : '',
-      scale ? ` scale(${scale})` : '',
-    ].join('');
-    const content =
-      (image && serializeImage(image)) ??
-      children.map(child => serializeShape(child, opacity)).join('');
-    return `<g transform="${transform}">${content}</g>`;
+  ): void => {
+    writeGroupStart(buffer, x, y);
+    if (rotation) {
+      buffer.writeText(` rotate(${formatNumber(convertToDegrees(rotation))})`);
+    }
+    buffer.writeText(scale ? ` scale(${scale})">` : '">');
+    const imageElement = image && serializeImage(image);
+    if (imageElement) {
+      buffer.writeText(imageElement);
+    } else {
+      children.forEach(child => writeShape(buffer, child, opacity));
+    }
+    buffer.writeText('</g>');
   };
 
-  const serializeText = (shape: TextShape, opacity: number) => {
-    const { x, y, pathGlyphs } = shape;
-    return (
-      serializeRuns(shape, opacity) +
-      (pathGlyphs?.length
-        ? serializeGroup({ x, y, children: pathGlyphs }, opacity)
-        : '')
-    );
-  };
-
-  const serializeShape = (shape: Shape, parentOpacity = 1): string => {
+  const writeShape = (buffer: AsciiBuffer, shape: Shape, parentOpacity = 1) => {
     const opacity = parentOpacity * (shape.opacity ?? 1);
     if ('path' in shape) {
-      return serializePathShape(shape, opacity);
+      writePathShape(buffer, shape, opacity);
+    } else if ('runs' in shape) {
+      writeTextShape(buffer, shape, opacity);
+    } else {
+      writeGroup(buffer, shape, opacity);
     }
-    return 'runs' in shape
-      ? serializeText(shape, opacity)
-      : serializeGroup(shape, opacity);
   };
 
-  return { serializeShape, glyphElementIds };
+  return { writeShape, glyphElementIds };
 }

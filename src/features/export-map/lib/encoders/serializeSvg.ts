@@ -1,3 +1,5 @@
+import { strFromU8, strToU8 } from 'fflate';
+
 import type { Rect } from '@entities/scene/lib/geometry/types';
 import { listPageDrawables } from '@entities/scene/lib/renderers/page/createPage';
 import type {
@@ -16,6 +18,8 @@ import {
 } from '@entities/scene/lib/shapes/types';
 
 import { readImages } from '../readImages';
+import { AsciiBuffer } from './AsciiBuffer';
+import { concatenateBytes } from './concatenateBytes';
 import { createShapeSerializer, formatNumber } from './createShapeSerializer';
 import { escapeXml } from './escaping';
 import { serializeGlyphOutlines } from './glyphOutlines';
@@ -53,43 +57,39 @@ function serializeLabels(drawables: Drawable[]): string {
   return `<g fill-opacity="0" font-size="16" transform="translate(8 18)">${labels.join('')}</g>`;
 }
 
-/** Returns a self-contained SVG document in which each glyph is an outline. */
-export async function serializeSvg(
+/** Returns a self-contained SVG document as UTF-8, in which each glyph is an outline. */
+export async function encodeSvg(
   page: Page,
   options: ImageOptions & ProgressOptions,
-): Promise<string> {
+): Promise<Uint8Array> {
   const { scene, region, hasPaper } = page;
   const drawables = listPageDrawables(page, region);
-  const { serializeShape, glyphElementIds } = createShapeSerializer(
+  const { writeShape, glyphElementIds } = createShapeSerializer(
     await readImages(
       page.imageStore,
       drawables.flatMap(({ image }) => image?.id ?? []),
     ),
   );
-  const markupByPass = DRAWING_PASSES.map((): string[] => []);
+  const layers = DRAWING_PASSES.map(pass => ({
+    pass,
+    buffer: new AsciiBuffer(),
+  }));
   const appendDrawables = (batch: Drawable[]) => {
     prepareLabels(batch);
-    const linesByPass = DRAWING_PASSES.map((): string[] => []);
     for (const {
       position: { x, y },
       opacity,
       createShapes,
     } of batch) {
       const shapesByPass = createShapes();
-      DRAWING_PASSES.forEach((pass, passIndex) => {
+      for (const { pass, buffer } of layers) {
         const children = shapesByPass[pass];
         if (children?.length) {
-          linesByPass[passIndex]?.push(
-            serializeShape({ x, y, opacity, children }),
-            '\n',
-          );
+          writeShape(buffer, { x, y, opacity, children });
+          buffer.writeText('\n');
         }
-      });
+      }
     }
-    // Joining frees the many short strings before a garbage collection has to copy them.
-    linesByPass.forEach((lines, passIndex) =>
-      markupByPass[passIndex]?.push(lines.join('')),
-    );
   };
   await runSteps(
     Math.ceil(drawables.length / DRAWABLES_PER_STEP),
@@ -102,13 +102,22 @@ export async function serializeSvg(
       ),
     options,
   );
-  return [
+  const header = [
     `<svg xmlns="http://www.w3.org/2000/svg" xmlns:xlink="http://www.w3.org/1999/xlink" width="${region.width}" height="${region.height}" viewBox="${region.x} ${region.y} ${region.width} ${region.height}" stroke-linecap="round" stroke-linejoin="round">`,
     `<title>${escapeXml(scene.tree.map.title)}</title>`,
     serializeGlyphOutlines(glyphElementIds, options.fontStore),
     hasPaper ? serializePaper(getPaper(scene.tree.map, 1), region) : '',
-    ...markupByPass.flat(),
-    serializeLabels(drawables),
-    '</svg>\n',
   ].join('');
+  return concatenateBytes([
+    strToU8(header),
+    ...layers.map(({ buffer }) => buffer.drainBytes()),
+    strToU8(`${serializeLabels(drawables)}</svg>\n`),
+  ]);
+}
+
+export async function serializeSvg(
+  page: Page,
+  options: ImageOptions & ProgressOptions,
+): Promise<string> {
+  return strFromU8(await encodeSvg(page, options));
 }

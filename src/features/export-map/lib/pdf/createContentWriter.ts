@@ -79,7 +79,7 @@ export function createContentWriter({
     }
   };
   const writeTextLines = (lines: TextLine[]) =>
-    lines.forEach(line => overlay.buffer.writeOperators(formatLine(line)));
+    lines.forEach(line => overlay.buffer.writeText(formatLine(line)));
 
   const form = createLayer();
   const formNames = new Map<string, string>();
@@ -100,10 +100,10 @@ export function createContentWriter({
   return {
     startPage({ size, tile }: PrintPage, paper: Paper | null): void {
       // The y axis points down, and caps and joins are round.
-      background.buffer.writeOperators(
+      background.buffer.writeText(
         `1 0 0 -1 0 ${formatNumber(size.height)} cm 1 J 1 j q\n${tile ? formatClip(tile.frame) : ''}`,
       );
-      overlay.buffer.writeOperators('Q\n');
+      overlay.buffer.writeText('Q\n');
       if (tile && paper) {
         background.writeShape({
           ...getTileTransform(tile),
@@ -127,7 +127,7 @@ export function createContentWriter({
           if (children?.length) {
             const group = { x, y, scale, opacity, children };
             if (spansTiles && children.every(shape => 'path' in shape)) {
-              buffer.writeOperators(
+              buffer.writeText(
                 `q ${formatTransform(group)}${getFormName(drawable, pass, children)} Do Q\n`,
               );
             } else {

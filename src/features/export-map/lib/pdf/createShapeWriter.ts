@@ -37,7 +37,7 @@ export function createShapeWriter(
     if (typeof path === 'string') {
       const operators = pathDataCache.get(path) ?? formatPathData(path);
       pathDataCache.set(path, operators);
-      buffer.writeOperators(operators);
+      buffer.writeText(operators);
     } else {
       tracePath(path, buffer);
     }
@@ -48,18 +48,18 @@ export function createShapeWriter(
     if (path.length === 0) {
       return;
     }
-    buffer.writeOperators(formatState(opacity, shape.isMultiplied));
+    buffer.writeText(formatState(opacity, shape.isMultiplied));
     if (fill) {
-      buffer.writeOperators(`${formatColor(fill)} rg\n`);
+      buffer.writeText(`${formatColor(fill)} rg\n`);
       writeGeometry(path);
-      buffer.writeOperators('f\n');
+      buffer.writeText('f\n');
     }
     if (stroke) {
-      buffer.writeOperators(
+      buffer.writeText(
         `q ${formatColor(stroke)} RG ${formatNumber(strokeWidth)} w [${formatNumbers(dashPattern)}] 0 d\n`,
       );
       writeGeometry(path);
-      buffer.writeOperators('S Q\n');
+      buffer.writeText('S Q\n');
     }
   };
 
@@ -73,15 +73,15 @@ export function createShapeWriter(
         index < 0 ? 0 : Math.round((coordinates[index] ?? 0) / scale);
       const getOffset = (index: number) =>
         getUnits(index) - getUnits(index - 2);
-      buffer.writeOperators(
+      buffer.writeText(
         `q ${formatTransform({ x, y, scale })}${formatState(opacity)}${color} rg ${color} RG ${formatNumber(outlineWidth * GLYPH_UNITS_PER_EM)} w\n`,
       );
       glyphIds.forEach((glyphId, index) =>
-        buffer.writeOperators(
+        buffer.writeText(
           `1 0 0 1 ${getOffset(2 * index)} ${getOffset(2 * index + 1)} cm ${getGlyphName(run, glyphId)} Do\n`,
         ),
       );
-      buffer.writeOperators('Q\n');
+      buffer.writeText('Q\n');
     }
     if (pathGlyphs?.length) {
       writeGroup({ x, y, children: pathGlyphs }, opacity);
@@ -97,7 +97,7 @@ export function createShapeWriter(
     const ratio = source.width / source.height;
     const width = Math.max(image.width, image.height * ratio);
     const height = width / ratio;
-    buffer.writeOperators(
+    buffer.writeText(
       formatClip(createCenteredRect(ORIGIN, image)) +
         formatState(opacity) +
         `${formatNumbers([width, 0, 0, -height, -width / 2, height / 2])} cm ${source.name} Do\n`,
@@ -106,11 +106,11 @@ export function createShapeWriter(
   };
 
   const writeGroup = (group: GroupShape, opacity: number) => {
-    buffer.writeOperators(`q ${formatTransform(group)}`);
+    buffer.writeText(`q ${formatTransform(group)}`);
     if (!group.image || !writeImage(group.image, opacity)) {
       group.children.forEach(child => writeShape(child, opacity));
     }
-    buffer.writeOperators('Q\n');
+    buffer.writeText('Q\n');
   };
 
   const writeShape = (shape: Shape, parentOpacity = 1): void => {

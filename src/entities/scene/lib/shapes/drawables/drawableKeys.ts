@@ -24,11 +24,16 @@ const hashCache = new WeakMap<object, number>();
 function hashRecord(record: object): number {
   let hash = hashCache.get(record);
   if (hash === undefined) {
-    hash = hashText(
-      JSON.stringify(
-        Object.entries(record).filter(([name]) => !UNPAINTED_FIELDS.has(name)),
-      ),
-    );
+    hash = hashText('');
+    for (const name in record) {
+      const value: unknown = Reflect.get(record, name);
+      if (!UNPAINTED_FIELDS.has(name)) {
+        const text =
+          typeof value === 'object' ? JSON.stringify(value) : String(value);
+        // The length separates one field from the next.
+        hash = hashText(text, hashText(name, hash ^ text.length));
+      }
+    }
     hashCache.set(record, hash);
   }
   return hash;

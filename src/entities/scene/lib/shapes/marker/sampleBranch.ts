@@ -8,7 +8,11 @@ import {
   sampleLine,
 } from '../../geometry/polylines';
 import type { Point } from '../../geometry/types';
-import { applyWobble, deriveWobble, type Wobble } from '../../geometry/wobble';
+import {
+  deriveWobble,
+  getWobbleOffset,
+  type Wobble,
+} from '../../geometry/wobble';
 import { routeConnector } from '../../layout/connectorRoutes';
 import type { Connector } from '../../layout/connectors';
 import {
@@ -113,7 +117,6 @@ function sampleSections(sections: Section[], wobble: Wobble): BandSample[] {
     const lastIndex = points.length - 1;
     const length = distances[lastIndex] || 1;
     const sectionWobble = deriveWobble(wobble, sectionIndex);
-    const wobbledPoints = applyWobble(points, sectionWobble);
     for (let index = sectionIndex > 0 ? 1 : 0; index <= lastIndex; index++) {
       if (
         index > 0 &&
@@ -122,14 +125,17 @@ function sampleSections(sections: Section[], wobble: Wobble): BandSample[] {
       ) {
         index++;
       }
-      const { x, y } = wobbledPoints[index] as Point;
-      const width = getWidth((distances[index] as number) / length);
+      const { x, y } = points[index] as Point;
+      const distance = distances[index] as number;
+      const normal = getNormal(centerline, startIndex + index);
+      const offset = getWobbleOffset(sectionWobble, distance, length);
+      const width = getWidth(distance / length);
       const isEnd = index === 0 || index === lastIndex;
       const noise = isEnd ? 0 : sampleNoise(sectionWobble.seed + 1, index / 2);
       samples.push({
-        x,
-        y,
-        normal: getNormal(centerline, startIndex + index),
+        x: x + normal.x * offset,
+        y: y + normal.y * offset,
+        normal,
         width:
           width +
           noise * wobble.strength * Math.min(MAX_WIDTH_NOISE, width / 4),

@@ -6,7 +6,14 @@ import fc from 'fast-check';
 
 import { tracePath } from '@entities/scene/lib/geometry/tracePath';
 
-import { serializePath } from './serializePath';
+import { AsciiBuffer } from './AsciiBuffer';
+import { writePathData } from './writePathData';
+
+function serializePath(path) {
+  const buffer = new AsciiBuffer();
+  writePathData(buffer, path);
+  return Buffer.from(buffer.drainBytes()).toString();
+}
 
 const coordinateArbitrary = fc
   .integer({ min: -30_000, max: 30_000 })
@@ -23,7 +30,7 @@ const contourArbitrary = fc.record({
   isClosed: fc.boolean(),
 });
 
-describe('serializePath', () => {
+describe('writePathData', () => {
   it('is parsed as the commands that the canvas draws, to within its rounding', () => {
     fc.assert(
       fc.property(
