@@ -1,4 +1,3 @@
-import { ORIGIN } from '../../geometry/points';
 import { extendRect, inflateRect, unionRects } from '../../geometry/rects';
 import type { Rect } from '../../geometry/types';
 import { getConnector, getConnectorBounds } from '../../layout/connectors';
@@ -57,7 +56,7 @@ export function createNodeDrawable(
     text: record.text,
     textEngine,
     createShapes() {
-      const localNode = { ...node, ...ORIGIN };
+      const localNode = { ...node, x: 0, y: 0 };
       const wobble = getRecordWobble(scene, record);
       const { createRootShapes, createBranchShapes } = getShapeStyle(scene);
       const { swipes, label } = createLabelShapes(
