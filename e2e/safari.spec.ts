@@ -56,7 +56,7 @@ test('without navigator.storage, Safari stores maps and warns until they are saf
   await expect(warning).toBeHidden();
 });
 
-test('Safari gets an enabled Copy and a PNG within its canvas limit', async ({
+test('Safari gets filtered tiles, an enabled Copy and a PNG within its canvas limit', async ({
   page,
   context,
 }) => {
@@ -78,6 +78,7 @@ test('Safari gets an enabled Copy and a PNG within its canvas limit', async ({
   });
   await openSeededMap(page, { nodeCount: 200 });
 
+  await expect(page.getByTestId('scene-view').locator('canvas').first()).toHaveCSS('image-rendering', 'auto');
   expect(
     await page.evaluate(() =>
       ['beforecopy', 'beforecut'].map(type => {

@@ -40,7 +40,10 @@ function rasterizeBlock({
   );
   const pixels = rasterizer.rasterizePicture(picture, pixelRect, !paper);
   const bitmaps = tileRects.map(({ x, y, width, height }) =>
-    createImageBitmap(pixels, x - pixelRect.x, y - pixelRect.y, width, height),
+    createImageBitmap(pixels, x - pixelRect.x, y - pixelRect.y, width, height, {
+      // Opaque pixels need no conversion, which takes twice as long as the copy.
+      premultiplyAlpha: paper ? 'none' : 'premultiply',
+    }),
   );
   picture.dispose();
   drawables.forEach(({ texture }) => texture?.dispose());

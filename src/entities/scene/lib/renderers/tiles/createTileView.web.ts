@@ -1,3 +1,5 @@
+import { isWebKit } from '@shared/lib/isWebKit';
+
 import { ORIGIN } from '../../geometry/points';
 import type { Point, Viewport } from '../../geometry/types';
 import { getGridKey } from './gridRects';
@@ -9,6 +11,12 @@ export const TILE_SIZE =
   256 +
   128 *
     [2.5e6, 5e6].filter(pixelCount => SCREEN_PIXEL_COUNT > pixelCount).length;
+
+/**
+ * An unscaled tile is composited faster without filtering. WebKit scales every
+ * tile, because its `devicePixelRatio` omits the browser's zoom.
+ */
+const UNSCALED_IMAGE_RENDERING = isWebKit() ? 'auto' : 'pixelated';
 
 /**
  * An element with one canvas for each tile of `scale` device pixels per map
@@ -31,6 +39,7 @@ export function createTileView(scale: number, isOpaque: boolean) {
     const canvas = document.createElement('canvas');
     // Each tile covers the overlap of those to its left and above it.
     canvas.style.cssText = `position:absolute;left:${column * TILE_SIZE}px;top:${row * TILE_SIZE}px;width:${width}px;height:${height}px;z-index:${column + row}`;
+    // Without a GPU, Chromium copies a 2D canvas again for every painted frame.
     const context = canvas.getContext('bitmaprenderer', { alpha: !isOpaque });
     if (!context) {
       throw new Error('canvas has no bitmaprenderer context');
@@ -79,6 +88,7 @@ export function createTileView(scale: number, isOpaque: boolean) {
         y + origin.y * TILE_SIZE * tileZoom,
       ].map(value => value / devicePixelRatio);
       element.style.transform = `matrix(${matrix.join()})`;
+      element.style.imageRendering = tileZoom === 1 ? UNSCALED_IMAGE_RENDERING : 'auto';
     },
     dispose(): void {
       element.remove();
