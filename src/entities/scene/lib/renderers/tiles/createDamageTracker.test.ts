@@ -1,4 +1,5 @@
 import { createDamageTracker } from './createDamageTracker';
+import { listGridPoints } from './gridRects';
 
 const BLOCK = { x: -2, y: 0, width: 6, height: 1 };
 
@@ -41,11 +42,13 @@ describe('createDamageTracker', () => {
     const tracker = createDamageTracker(10);
     const source = () => ({ paper: null, drawables: [first] });
     tracker.recordContent(BLOCK, source, source());
-    expect(tracker.listUncheckedCells(BLOCK, () => source())).toHaveLength(6);
+    const listUncheckedCells = cellSource =>
+      listGridPoints(BLOCK).filter(cell => !tracker.isChecked(cell, cellSource));
+    expect(listUncheckedCells(() => source())).toHaveLength(6);
 
     tracker.retainCells({ ...BLOCK, x: -1 });
 
-    expect(tracker.listUncheckedCells(BLOCK, source)).toEqual([
+    expect(listUncheckedCells(source)).toEqual([
       { x: -2, y: 0 },
     ]);
     expect(listChangedColumns(tracker, [first])).toEqual([-2]);

@@ -56,10 +56,8 @@ export function createDamageTracker(cellExtent: number) {
   };
 
   return {
-    listUncheckedCells: (block: Rect, source: LayerSource): Point[] =>
-      listGridPoints(block).filter(
-        point => cells.get(getGridKey(point))?.source !== source,
-      ),
+    isChecked: (point: Point, source: LayerSource): boolean =>
+      cells.get(getGridKey(point))?.source === source,
     /** Records `content` for `block`, and returns the cells that it changes. */
     recordContent(
       block: Rect,

@@ -1,17 +1,18 @@
 import {
+  containsRect,
   getDistanceToRect,
   getRectCenter,
   inflateRect,
+  intersectRects,
   rectsIntersect,
   scaleRect,
 } from '../../geometry/rects';
 import type { Point, Rect } from '../../geometry/types';
 import { MAX_BLOCK_PIXEL_COUNT } from '../blocks/limits';
 import type { Block } from '../blocks/types';
-import type { TexturedContent } from '../skia/types';
 import { createDamageTracker, type LayerSource } from './createDamageTracker';
 import { createTileView, TILE_SIZE } from './createTileView.web';
-import { containsCell, getGridRect } from './gridRects';
+import { containsCell, getGridRect, listGridPoints } from './gridRects';
 import { partitionCells } from './partitionCells';
 
 export type TileGrid = ReturnType<typeof createTileGrid>;
@@ -31,85 +32,102 @@ const PREFETCH_MARGIN_IN_TILES = 0.75;
  */
 export function createTileGrid(scale: number, isOpaque: boolean) {
   const extent = TILE_SIZE / scale;
+  const overlap = isOpaque ? OPAQUE_OVERLAP : 0;
   const tracker = createDamageTracker(extent);
   const view = createTileView(scale, isOpaque);
   /** The tiles of the planned blocks, in order. */
-  const plannedTiles: Point[] = [];
+  const plannedTiles: { tile: Point; pixelRect: Rect }[] = [];
   const emptiedTiles: Point[] = [];
 
-  const createBlock = (
-    tileRect: Rect,
-    tiles: Point[],
-    { paper, drawables }: TexturedContent,
-  ): Block => {
-    const overlap = isOpaque ? OPAQUE_OVERLAP : 0;
-    const getPixelRect = ({
-      x,
-      y,
-      width = 1,
-      height = 1,
-    }: Point & Partial<Rect>) => ({
-      x: x * TILE_SIZE,
-      y: y * TILE_SIZE,
-      width: width * TILE_SIZE + overlap,
-      height: height * TILE_SIZE + overlap,
-    });
-    const pixelRect = getPixelRect(tileRect);
-    const region = scaleRect(pixelRect, 1 / scale);
-    const blockTiles = tiles.filter(tile => containsCell(tileRect, tile));
-    plannedTiles.push(...blockTiles);
-    return {
-      scale,
-      pixelRect,
-      tileRects: blockTiles.map(getPixelRect),
-      paper,
-      drawables: drawables.filter(({ bounds }) =>
-        rectsIntersect(bounds, region),
-      ),
-    };
-  };
+  const getPixelRect = ({ x, y, width = 1, height = 1 }: Point & Partial<Rect>) => ({
+    x: x * TILE_SIZE,
+    y: y * TILE_SIZE,
+    width: width * TILE_SIZE + overlap,
+    height: height * TILE_SIZE + overlap,
+  });
 
-  const planBlocks = (tileRect: Rect, source: LayerSource): Block[] => {
-    const content = source(scaleRect(tileRect, extent));
-    const tiles: Point[] = [];
-    for (const cell of tracker.recordContent(tileRect, source, content)) {
-      (cell.signature.length > 0 ? tiles : emptiedTiles).push(cell);
-    }
-    return partitionCells(tiles, MAX_BLOCK_TILE_COUNT).map(blockRect =>
-      createBlock(blockRect, tiles, content),
+  /** Whether `tile` was cropped, and lacks a part of `pixelArea`. */
+  const isIncomplete = (tile: Point, pixelArea: Rect) => {
+    const shownRect = view.getPixelRect(tile);
+    return (
+      !!shownRect &&
+      !containsRect(shownRect, intersectRects(getPixelRect(tile), pixelArea))
     );
   };
 
-  const listUncheckedRects = (
+  /** Returns functions that each plan one part of `area`. */
+  const listPlanners = (
     area: Rect,
     source: LayerSource,
     maxTileCount: number,
-  ) =>
-    partitionCells(
-      tracker.listUncheckedCells(getGridRect(area, extent), source),
+    isCropped = false,
+  ) => {
+    // The margin covers the rounding of the layer's translation.
+    const pixelArea = inflateRect(getGridRect(scaleRect(area, scale), 1), 1);
+    const cropRect = (rect: Rect) =>
+      isCropped ? intersectRects(rect, pixelArea) : rect;
+
+    const planBlocks = (tileRect: Rect): Block[] => {
+      const content = source(scaleRect(tileRect, extent));
+      const changedCells = tracker.recordContent(tileRect, source, content);
+      emptiedTiles.push(...changedCells.filter(cell => !cell.signature.length));
+      const tiles = listGridPoints(tileRect).filter(
+        tile =>
+          isIncomplete(tile, pixelArea) ||
+          changedCells.some(
+            ({ x, y, signature }) => x === tile.x && y === tile.y && signature.length,
+          ),
+      );
+      return partitionCells(tiles, MAX_BLOCK_TILE_COUNT).map(blockRect => {
+        const pixelRect = cropRect(getPixelRect(blockRect));
+        const region = scaleRect(pixelRect, 1 / scale);
+        const blockTiles = tiles
+          .filter(tile => containsCell(blockRect, tile))
+          .map(tile => ({ tile, pixelRect: cropRect(getPixelRect(tile)) }));
+        plannedTiles.push(...blockTiles);
+        return {
+          scale,
+          pixelRect,
+          tileRects: blockTiles.map(blockTile => blockTile.pixelRect),
+          paper: content.paper,
+          drawables: content.drawables.filter(({ bounds }) =>
+            rectsIntersect(bounds, region),
+          ),
+        };
+      });
+    };
+
+    const center = getRectCenter(scaleRect(area, 1 / extent));
+    return partitionCells(
+      listGridPoints(getGridRect(area, extent)).filter(
+        tile => !tracker.isChecked(tile, source) || isIncomplete(tile, pixelArea),
+      ),
       maxTileCount,
-    );
+    )
+      .sort(
+        (first, second) =>
+          getDistanceToRect(center, first) - getDistanceToRect(center, second),
+      )
+      .map(tileRect => () => planBlocks(tileRect));
+  };
 
   return {
     scale,
     view,
-    /** Returns the blocks that bring `area` up to date. */
-    planUpdate: (area: Rect, source: LayerSource): Block[] =>
-      listUncheckedRects(area, source, Infinity).flatMap(tileRect =>
-        planBlocks(tileRect, source),
-      ),
+    /**
+     * Returns the blocks that bring `area` up to date. With `isCropped` they
+     * end at its edge, and a later plan completes the tiles there.
+     */
+    planUpdate: (area: Rect, source: LayerSource, isCropped = false): Block[] =>
+      listPlanners(area, source, Infinity, isCropped).flatMap(plan => plan()),
     /** Returns the next blocks around `area`, and none once all are up to date. */
     planPrefetch(area: Rect, source: LayerSource): Block[] {
-      const center = getRectCenter(scaleRect(area, 1 / extent));
-      for (const tileRect of listUncheckedRects(
+      for (const plan of listPlanners(
         inflateRect(area, extent * PREFETCH_MARGIN_IN_TILES),
         source,
         MAX_PREFETCH_TILE_COUNT,
-      ).sort(
-        (first, second) =>
-          getDistanceToRect(center, first) - getDistanceToRect(center, second),
       )) {
-        const blocks = planBlocks(tileRect, source);
+        const blocks = plan();
         if (blocks.length > 0) {
           return blocks;
         }
@@ -122,9 +140,9 @@ export function createTileGrid(scale: number, isOpaque: boolean) {
      */
     commitTiles(bitmaps: ImageBitmap[], area: Rect): void {
       emptiedTiles.splice(0).forEach(view.removeTile);
-      plannedTiles
-        .splice(0)
-        .forEach(tile => view.setTile(tile, bitmaps.shift() as ImageBitmap));
+      for (const { tile, pixelRect } of plannedTiles.splice(0)) {
+        view.setTile(tile, pixelRect, bitmaps.shift() as ImageBitmap);
+      }
       tracker
         .retainCells(inflateRect(getGridRect(area, extent), 1))
         .forEach(view.removeTile);

@@ -43,6 +43,8 @@ export function createTileLayer(container: HTMLElement, isOpaque: boolean) {
     style: element.style,
     /** Without a `target` the layer becomes empty. */
     planUpdate(target: LayerTarget | null): Block[] {
+      // New content needs many tiles at once, and only their visible parts are urgent.
+      const isCropped = isOpaque && !target?.isZooming && target?.source !== plan?.source;
       plan = target
         ? {
             ...target,
@@ -52,7 +54,7 @@ export function createTileLayer(container: HTMLElement, isOpaque: boolean) {
                 : createTileGrid(target.scale, isOpaque),
           }
         : undefined;
-      return plan?.grid.planUpdate(plan.area, plan.source) ?? [];
+      return plan?.grid.planUpdate(plan.area, plan.source, isCropped) ?? [];
     },
     planPrefetch: (): Block[] =>
       plan?.grid.planPrefetch(plan.area, plan.source) ?? [],

@@ -1,8 +1,16 @@
+import { shallowEqual } from 'react-redux';
+
 import { isWebKit } from '@shared/lib/isWebKit';
 
 import { ORIGIN } from '../../geometry/points';
-import type { Point, Viewport } from '../../geometry/types';
+import type { Point, Rect, Viewport } from '../../geometry/types';
 import { getGridKey } from './gridRects';
+
+type Tile = {
+  canvas: HTMLCanvasElement;
+  context: ImageBitmapRenderingContext;
+  pixelRect?: Rect;
+};
 
 const SCREEN_PIXEL_COUNT = screen.width * screen.height * devicePixelRatio ** 2;
 
@@ -26,51 +34,56 @@ export function createTileView(scale: number, isOpaque: boolean) {
   const element = document.createElement('div');
   element.style.cssText =
     'position:absolute;left:0;top:0;transform-origin:0 0;will-change:transform';
-  const contexts = new Map<number, ImageBitmapRenderingContext>();
+  const tiles = new Map<number, Tile>();
   /** Positions are relative to the first tile, since CSS lengths have single precision. */
   let origin = ORIGIN;
 
-  const createContext = (tile: Point, { width, height }: ImageBitmap) => {
-    if (contexts.size === 0) {
-      origin = tile;
+  const createTile = (point: Point): Tile => {
+    if (tiles.size === 0) {
+      origin = point;
     }
-    const column = tile.x - origin.x;
-    const row = tile.y - origin.y;
-    const canvas = document.createElement('canvas');
-    // Each tile covers the overlap of those to its left and above it.
-    canvas.style.cssText = `position:absolute;left:${column * TILE_SIZE}px;top:${row * TILE_SIZE}px;width:${width}px;height:${height}px;z-index:${column + row}`;
+    const canvas = element.appendChild(document.createElement('canvas'));
     // Without a GPU, Chromium copies a 2D canvas again for every painted frame.
     const context = canvas.getContext('bitmaprenderer', { alpha: !isOpaque });
     if (!context) {
       throw new Error('canvas has no bitmaprenderer context');
     }
-    element.append(canvas);
-    contexts.set(getGridKey(tile), context);
-    return context;
+    const tile = { canvas, context };
+    tiles.set(getGridKey(point), tile);
+    return tile;
   };
-  const removeContext = (context: ImageBitmapRenderingContext, key: number) => {
-    (context.canvas as HTMLCanvasElement).remove();
+  const deleteTile = ({ canvas, context }: Tile, key: number) => {
+    canvas.remove();
     // This frees the pixels without waiting for garbage collection.
     context.transferFromImageBitmap(null);
-    contexts.delete(key);
+    tiles.delete(key);
   };
 
   return {
     element,
-    setTile: (tile: Point, bitmap: ImageBitmap): void =>
-      (
-        contexts.get(getGridKey(tile)) ?? createContext(tile, bitmap)
-      ).transferFromImageBitmap(bitmap),
-    removeTile: (tile: Point): void => {
-      const key = getGridKey(tile);
-      const context = contexts.get(key);
-      if (context) {
-        removeContext(context, key);
+    /** `pixelRect` is the part of the tile at `point` that `bitmap` fills. */
+    setTile(point: Point, pixelRect: Rect, bitmap: ImageBitmap): void {
+      const tile = tiles.get(getGridKey(point)) ?? createTile(point);
+      if (!shallowEqual(tile.pixelRect, pixelRect)) {
+        tile.pixelRect = pixelRect;
+        const { x, y, width, height } = pixelRect;
+        // Each tile covers the overlap of those to its left and above it.
+        const zIndex = point.x - origin.x + point.y - origin.y;
+        tile.canvas.style.cssText = `position:absolute;left:${x - origin.x * TILE_SIZE}px;top:${y - origin.y * TILE_SIZE}px;width:${width}px;height:${height}px;z-index:${zIndex}`;
+      }
+      tile.context.transferFromImageBitmap(bitmap);
+    },
+    getPixelRect: (point: Point) => tiles.get(getGridKey(point))?.pixelRect,
+    removeTile: (point: Point): void => {
+      const key = getGridKey(point);
+      const tile = tiles.get(key);
+      if (tile) {
+        deleteTile(tile, key);
       }
     },
     /** `point` is in map space. */
     hasTileAt: ({ x, y }: Point): boolean =>
-      contexts.has(
+      tiles.has(
         getGridKey({
           x: Math.floor((x * scale) / TILE_SIZE),
           y: Math.floor((y * scale) / TILE_SIZE),
@@ -92,7 +105,7 @@ export function createTileView(scale: number, isOpaque: boolean) {
     },
     dispose(): void {
       element.remove();
-      contexts.forEach(removeContext);
+      tiles.forEach(deleteTile);
     },
   };
 }
