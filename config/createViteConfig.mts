@@ -5,7 +5,6 @@ import path from 'node:path';
 import react from '@vitejs/plugin-react';
 import type { ConfigEnv, UserConfig } from 'vite';
 
-import { createCompileHintPlugin } from './compileHintPlugin.mjs';
 import { createWorkletsPlugin } from './workletsPlugin.mjs';
 
 const rootDirectory = path.dirname(import.meta.dirname);
@@ -42,7 +41,7 @@ export function createViteConfig({ mode }: ConfigEnv): UserConfig {
     envDir: rootDirectory,
     envPrefix: 'INKSPRIG_',
     publicDir: path.join(rootDirectory, 'public'),
-    plugins: [createWorkletsPlugin(), react(), createCompileHintPlugin()],
+    plugins: [createWorkletsPlugin(), react()],
     define: {
       CANVASKIT_BYTE_COUNT: fs.statSync(canvasKitPath).size,
       global: 'globalThis',

@@ -78,7 +78,9 @@ test('Safari gets filtered tiles, an enabled Copy and a PNG within its canvas li
   });
   await openSeededMap(page, { nodeCount: 200 });
 
-  await expect(page.getByTestId('scene-view').locator('canvas').first()).toHaveCSS('image-rendering', 'auto');
+  await expect(
+    page.getByTestId('scene-view').locator('canvas').first(),
+  ).toHaveCSS('image-rendering', 'auto');
   expect(
     await page.evaluate(() =>
       ['beforecopy', 'beforecut'].map(type => {

@@ -1,5 +1,3 @@
-import { useDeferredValue } from 'react';
-
 import {
   selectEditedElement,
   selectIsStudying,
@@ -26,7 +24,7 @@ export function CanvasToolbar({ hasFit }: Props) {
   const layout = useToolbarLayout();
   const hasSoftKeyboard = useKeyboardInset() > 0;
   const isStudying = useAppSelector(selectIsStudying);
-  const editedKind = useDeferredValue(useAppSelector(selectEditedKind));
+  const editedKind = useAppSelector(selectEditedKind);
   const panel = useAppSelector(selectHasContextPanel) && <ContextPanel />;
   const typedKind =
     layout === 'desktop' && !hasSoftKeyboard ? undefined : editedKind;

@@ -43,14 +43,14 @@ describe('createDamageTracker', () => {
     const source = () => ({ paper: null, drawables: [first] });
     tracker.recordContent(BLOCK, source, source());
     const listUncheckedCells = cellSource =>
-      listGridPoints(BLOCK).filter(cell => !tracker.isChecked(cell, cellSource));
+      listGridPoints(BLOCK).filter(
+        cell => !tracker.isChecked(cell, cellSource),
+      );
     expect(listUncheckedCells(() => source())).toHaveLength(6);
 
     tracker.retainCells({ ...BLOCK, x: -1 });
 
-    expect(listUncheckedCells(source)).toEqual([
-      { x: -2, y: 0 },
-    ]);
+    expect(listUncheckedCells(source)).toEqual([{ x: -2, y: 0 }]);
     expect(listChangedColumns(tracker, [first])).toEqual([-2]);
   });
 });

@@ -39,7 +39,12 @@ export function createTileGrid(scale: number, isOpaque: boolean) {
   const plannedTiles: { tile: Point; pixelRect: Rect }[] = [];
   const emptiedTiles: Point[] = [];
 
-  const getPixelRect = ({ x, y, width = 1, height = 1 }: Point & Partial<Rect>) => ({
+  const getPixelRect = ({
+    x,
+    y,
+    width = 1,
+    height = 1,
+  }: Point & Partial<Rect>) => ({
     x: x * TILE_SIZE,
     y: y * TILE_SIZE,
     width: width * TILE_SIZE + overlap,
@@ -75,7 +80,8 @@ export function createTileGrid(scale: number, isOpaque: boolean) {
         tile =>
           isIncomplete(tile, pixelArea) ||
           changedCells.some(
-            ({ x, y, signature }) => x === tile.x && y === tile.y && signature.length,
+            ({ x, y, signature }) =>
+              x === tile.x && y === tile.y && signature.length,
           ),
       );
       return partitionCells(tiles, MAX_BLOCK_TILE_COUNT).map(blockRect => {
@@ -100,7 +106,8 @@ export function createTileGrid(scale: number, isOpaque: boolean) {
     const center = getRectCenter(scaleRect(area, 1 / extent));
     return partitionCells(
       listGridPoints(getGridRect(area, extent)).filter(
-        tile => !tracker.isChecked(tile, source) || isIncomplete(tile, pixelArea),
+        tile =>
+          !tracker.isChecked(tile, source) || isIncomplete(tile, pixelArea),
       ),
       maxTileCount,
     )

@@ -44,7 +44,8 @@ export function createTileLayer(container: HTMLElement, isOpaque: boolean) {
     /** Without a `target` the layer becomes empty. */
     planUpdate(target: LayerTarget | null): Block[] {
       // New content needs many tiles at once, and only their visible parts are urgent.
-      const isCropped = isOpaque && !target?.isZooming && target?.source !== plan?.source;
+      const isCropped =
+        isOpaque && !target?.isZooming && target?.source !== plan?.source;
       plan = target
         ? {
             ...target,

@@ -101,7 +101,8 @@ export function createTileView(scale: number, isOpaque: boolean) {
         y + origin.y * TILE_SIZE * tileZoom,
       ].map(value => value / devicePixelRatio);
       element.style.transform = `matrix(${matrix.join()})`;
-      element.style.imageRendering = tileZoom === 1 ? UNSCALED_IMAGE_RENDERING : 'auto';
+      element.style.imageRendering =
+        tileZoom === 1 ? UNSCALED_IMAGE_RENDERING : 'auto';
     },
     dispose(): void {
       element.remove();
