@@ -1,6 +1,9 @@
 import type { Size } from '../../geometry/types';
 import { rasterizeInWorker } from '../blocks/rasterizeInWorker.web';
-import { rasterizeOnMainThread } from '../blocks/rasterizeOnMainThread.web';
+import {
+  fitsMainThread,
+  rasterizeOnMainThread,
+} from '../blocks/rasterizeOnMainThread.web';
 import type { Block } from '../blocks/types';
 import { createCompositor } from './createCompositor.web';
 import type { CompositorInput } from './createSourceCache';
@@ -9,18 +12,6 @@ export type Frame = { input: CompositorInput; size: Size; isZooming: boolean };
 
 /** Exceeds the interval between keystrokes in fast typing. */
 const PREFETCH_DELAY_MS = 150;
-/**
- * These take about as long to rasterize as the worker's tiles wait for the
- * next frame. A pixel ratio above 2 indicates a phone, which is slower.
- */
-const MAX_MAIN_THREAD_PIXEL_COUNT = devicePixelRatio > 2 ? 700_000 : 2_000_000;
-
-const countPixels = (blocks: Block[]) =>
-  blocks.reduce(
-    (sum, { pixelRect }) => sum + pixelRect.width * pixelRect.height,
-    0,
-  );
-
 /**
  * Rasterizes the latest frame and then the tiles around it, one request at a
  * time. `container` is `aria-busy` while its visible tiles are out of date.
@@ -38,8 +29,9 @@ export function createRequestLoop(container: HTMLElement) {
     }
   };
 
-  const showBlocks = async (blocks: Block[], maxMainThreadPixelCount = 0) => {
-    const bitmaps = await (countPixels(blocks) <= maxMainThreadPixelCount
+  const showBlocks = async (blocks: Block[], isUrgent = false) => {
+    const bitmaps = await (blocks.length === 0 ||
+    (isUrgent && fitsMainThread(blocks))
       ? rasterizeOnMainThread(blocks)
       : rasterizeInWorker(blocks));
     if (latestFrame) {
@@ -55,10 +47,7 @@ export function createRequestLoop(container: HTMLElement) {
       setBusyState(true);
     }
     // The bars mount during the first frame, and a zoom must stay smooth.
-    await showBlocks(
-      blocks,
-      shownInput && !isZooming ? MAX_MAIN_THREAD_PIXEL_COUNT : 0,
-    );
+    await showBlocks(blocks, !!shownInput && !isZooming);
     // The next edit would discard the prefetched tiles.
     if (input.scene !== shownInput?.scene) {
       clearTimeout(prefetchTimeoutId);
