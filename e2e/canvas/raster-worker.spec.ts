@@ -1,10 +1,13 @@
 import {
+  chooseMenuItem,
   countPixels,
   getElementBox,
   getNode,
   isInkPixel,
+  panNodeTo,
   pressKeys,
   selectNode,
+  tapButton,
   waitForCanvas,
 } from '../support/canvas';
 import { openSeededMap } from '../support/openSeededMap';
@@ -87,4 +90,54 @@ test('a typed label stays on screen while the next edit waits for the worker', a
   );
   await resumeWorkers();
   await expect(getView(page)).toHaveAttribute('aria-busy', 'false');
+});
+
+test('a pan shows no covered label from a tile that was prefetched before Study', async ({
+  page,
+}) => {
+  const label = 'Endoplasmic';
+  await openSeededMap(page, `Cell(Parts(${label}))`);
+  const { width } = await getElementBox(page, getNode(page, label));
+
+  // A label stays in a prefetched tile only at some offsets from the grid.
+  for (const offset of [10, 70]) {
+    await panNodeTo(page, label, { x: 900 + width / 2 + offset, y: 320 });
+    await waitForPrefetch(page);
+    const resumeWorkers = await suspendWorkers(page);
+    await chooseMenuItem(page, 'Study mode');
+    await waitForCanvas(page);
+
+    await page.mouse.move(100, 320);
+    await page.mouse.wheel(1200, 0);
+
+    const node = getNode(page, 'Covered branch');
+    await expect(node).toBeInViewport({ ratio: 0.99 });
+    const box = await node.boundingBox();
+    expect(
+      await countPixels(page, { ...box, height: box.height - 8 }, isInkPixel),
+    ).toBe(0);
+    await resumeWorkers();
+    await tapButton(page, 'Done');
+  }
+});
+
+test('the main thread draws the map after the worker has failed', async ({
+  page,
+  pageErrors,
+}) => {
+  await openSeededMap(page, OUTLINE);
+  await waitForPrefetch(page);
+  await page.workers()[0].evaluate(() => {
+    self.createImageBitmap = () => Promise.reject(new Error('out of memory'));
+  });
+
+  await page.setViewportSize({ width: 1400, height: 640 });
+
+  await expect.poll(() => pageErrors.join()).toContain('out of memory');
+  pageErrors.length = 0;
+  await expect(getView(page)).toHaveAttribute('aria-busy', 'false');
+  const box = await getElementBox(page, getNode(page, 'Trip'));
+  expect(await countPixels(page, box, isInkPixel)).toBeGreaterThan(
+    box.width * box.height * 0.4,
+  );
 });

@@ -63,7 +63,7 @@ export function createCompositor(container: HTMLElement) {
     /** Returns the blocks that `input` needs on screen. */
     planFrame(input: CompositorInput, size: Size, isZooming: boolean): Block[] {
       plannedInput = input;
-      const { viewport, liveOverlay } = input;
+      const { viewport, overlay, liveOverlay } = input;
       const sources = getSources(input);
       const createTarget = (source: LayerSource | null, { x, y } = ORIGIN) =>
         source && {
@@ -72,8 +72,16 @@ export function createCompositor(container: HTMLElement) {
           scale: viewport.zoom * devicePixelRatio,
           isZooming,
         };
+      const mapBlocks = mapLayer.planUpdate(createTarget(sources.map));
+      // A pan shows prefetched tiles before they are updated, with any answer in them.
+      if (
+        overlay.question !== shownInput?.overlay.question ||
+        overlay.coveredNodeIds !== shownInput?.overlay.coveredNodeIds
+      ) {
+        mapLayer.planEviction();
+      }
       return [
-        mapLayer.planUpdate(createTarget(sources.map)),
+        mapBlocks,
         overlayLayer.planUpdate(createTarget(sources.overlay)),
         strokeLayer.planUpdate(createTarget(sources.stroke)),
         dragLayer.planUpdate(

@@ -12,15 +12,18 @@ export type Frame = { input: CompositorInput; size: Size; isZooming: boolean };
 
 /** Exceeds the interval between keystrokes in fast typing. */
 const PREFETCH_DELAY_MS = 150;
+
 /**
  * Rasterizes the latest frame and then the tiles around it, one request at a
  * time. `container` is `aria-busy` while its visible tiles are out of date.
+ * After a failure it repeats the frame once, and no longer uses the worker.
  */
 export function createRequestLoop(container: HTMLElement) {
   const compositor = createCompositor(container);
   let latestFrame: Frame | undefined;
   let requestedFrame: Frame | undefined;
   let isRunning = false;
+  let hasFailed = false;
   let prefetchTimeoutId: number | undefined;
 
   const setBusyState = (isBusy: boolean) => {
@@ -30,7 +33,8 @@ export function createRequestLoop(container: HTMLElement) {
   };
 
   const showBlocks = async (blocks: Block[], isUrgent = false) => {
-    const bitmaps = await (blocks.length === 0 ||
+    const bitmaps = await (hasFailed ||
+    blocks.length === 0 ||
     (isUrgent && fitsMainThread(blocks))
       ? rasterizeOnMainThread(blocks)
       : rasterizeInWorker(blocks));
@@ -103,6 +107,11 @@ export function createRequestLoop(container: HTMLElement) {
     } catch (error) {
       // The planned tiles will not arrive, so the next frame draws everything.
       compositor.clear();
+      if (!hasFailed) {
+        hasFailed = true;
+        requestedFrame = undefined;
+        queueMicrotask(() => void runRequests());
+      }
       throw error;
     } finally {
       isRunning = false;

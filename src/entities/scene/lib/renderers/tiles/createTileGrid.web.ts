@@ -141,6 +141,10 @@ export function createTileGrid(scale: number, isOpaque: boolean) {
       }
       return [];
     },
+    /** Makes the next commit remove the tiles that `area` does not touch. */
+    planEviction(area: Rect): void {
+      emptiedTiles.push(...tracker.retainCells(getGridRect(area, extent)));
+    },
     /**
      * Shows the planned tiles, whose bitmaps it removes from the start of
      * `bitmaps`, and frees the tiles that are more than one away from `area`.

@@ -57,6 +57,8 @@ export function createTileLayer(container: HTMLElement, isOpaque: boolean) {
         : undefined;
       return plan?.grid.planUpdate(plan.area, plan.source, isCropped) ?? [];
     },
+    /** Makes the next commit remove the tiles around the planned area. */
+    planEviction: () => plan?.grid.planEviction(plan.area),
     planPrefetch: (): Block[] =>
       plan?.grid.planPrefetch(plan.area, plan.source) ?? [],
     /** Removes the bitmaps of the planned blocks from the start of `bitmaps`. */
