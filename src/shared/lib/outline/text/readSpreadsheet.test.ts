@@ -15,6 +15,7 @@ function parseTable(text) {
 it.each([
   ['Expense,Amount', 'File', ['Expense | Amount']],
   ['LEVEL 1, Level 2', 'File', ['LEVEL 1 | Level 2']],
+  ['Level,Level', 'File', ['Level | Level']],
   ['項目,金額（円）', 'File', ['項目 | 金額（円）']],
   [',Amount', 'File', ['Amount']],
   ['March,\n,\nName,Cost', 'March', ['Name | Cost']],
@@ -35,6 +36,17 @@ it('names the root after a title without a header', () => {
 });
 
 it.each([
+  ['March,\n,\nFruit,Pear\nFruit,Plum', []],
+  ['March,\nName,Type\nFruit,Pear\nFruit,Plum', ['Name | Type']],
+])('keeps the title of %j above a single branch', (text, notes) => {
+  const { nodes } = parseTable(text);
+  expect(listRows(nodes)).toEqual(['March', '>Fruit', '>>Pear', '>>Plum']);
+  expect(listDetails(nodes[0])).toEqual(notes);
+});
+
+it.each([
+  'Ann,absent,absent\nBob,80,90\nCy,70,60',
+  'Ann,-,?\nBob,80,90\nCy,70,60',
   'Salt,a pinch\nFlour,200 g\nSugar,50 g',
   'Topic 1,Item 1\nTopic 2,Item 2',
   'name,名前\ndate,日付',
@@ -50,6 +62,11 @@ it.each([
       .filter(row => row !== 'File'),
   ).toEqual(text.split(/[,\n]/).filter(Boolean));
   expect(omissions).toEqual([]);
+});
+
+it('keeps a first row whose branch continues below it', () => {
+  const { nodes } = parseTable('War,From,Until\nWar,1914,1918\nWar,1939,1945');
+  expect(listRows(nodes).slice(0, 3)).toEqual(['War', '>From', '>>Until']);
 });
 
 it('keeps the header of pasted cells, and says where', () => {

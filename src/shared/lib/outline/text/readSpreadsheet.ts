@@ -13,7 +13,7 @@ const INDENT_OR_HEADING_PATTERN = /^(?:[ \u3000]|#+ )/;
 /**
  * Returns a document node in which each column is one level. A leading cell that
  * is empty or repeats the cell above it continues that cell's branch. A title
- * names the document, and header rows become its note.
+ * becomes the parent of all rows, and header rows become a note.
  */
 export function readRows(rows: string[][]): SourceNode {
   const { title, headerRows, bodyRows } = splitTableHeader(
@@ -40,8 +40,9 @@ export function readRows(rows: string[][]): SourceNode {
       }
     });
   }
-  return createSourceNode(title, {
-    children: hierarchy.nodes,
+  const children = hierarchy.nodes;
+  return createSourceNode('', {
+    children: title ? [createSourceNode(title, { children })] : children,
     notes: headerRows.map(row => row.filter(Boolean).join(' | ')),
     omissions: headerRows.length > 0 ? ['tableHeader'] : [],
   });

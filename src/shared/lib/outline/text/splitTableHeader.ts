@@ -12,6 +12,8 @@ const SAMPLE_ROW_COUNT = 50;
 const MIN_HEADER_SCORE = 2;
 /** A number, date or time, with an optional currency or a short unit. */
 const NUMERIC_PATTERN = /^[-+−($€£¥￥]*[\d０-９][\d０-９\s.,:/-]*\S{0,3}$/;
+/** An empty cell, or a mark for a missing value. */
+const PLACEHOLDER_PATTERN = /^(?:[-−–—―ー?？.…]*|n\/a|nan|null|tbd)$/i;
 const COLUMN_NAMES = [
   'id|no\\.?|name|title|label|level|column|parent|child|branch|(?:sub-? ?|main )?(?:topic|category|task|item)',
   'group|type|tag|chapter|section|term|word|definition|meaning|question|answer|description|detail|note|comment',
@@ -27,11 +29,26 @@ const COLUMN_NAME_PATTERN = new RegExp(
 const countCells = (row: Row) => row.filter(Boolean).length;
 const findStartIndex = (row: Row) => row.findIndex(Boolean);
 
+/** A row of data repeats a cell, in the row or in its column, that is no usual column name. */
+function hasRepeatedCell(row: Row, rowsBelow: Row[]): boolean {
+  return row.some(
+    (text, columnIndex) =>
+      text &&
+      !COLUMN_NAME_PATTERN.test(text) &&
+      (row.indexOf(text) < columnIndex ||
+        rowsBelow.some(cells => cells[columnIndex] === text)),
+  );
+}
+
 /** Counts one for each usual column name, and one for each text above a numeric column. */
 function computeHeaderScore(row: Row, rowsBelow: Row[]): number {
   return row.reduce((score, text, columnIndex) => {
     const values = rowsBelow.flatMap(cells => cells[columnIndex] || []);
-    if (!text || NUMERIC_PATTERN.test(text) || values.includes(text)) {
+    if (
+      PLACEHOLDER_PATTERN.test(text) ||
+      NUMERIC_PATTERN.test(text) ||
+      values.includes(text)
+    ) {
       return score;
     }
     const isColumnName =
@@ -59,6 +76,7 @@ function countHeaderRows(rows: Row[]): number {
         .every(other => countCells(other) < countCells(row)) &&
       // Otherwise the body starts with a child of an earlier row.
       startIndices[0] === Math.min(findStartIndex(row), ...startIndices) &&
+      !hasRepeatedCell(row, bodyRows) &&
       computeHeaderScore(row, bodyRows) >=
         Math.max(MIN_HEADER_SCORE, countCells(row) / 2)
     ) {
