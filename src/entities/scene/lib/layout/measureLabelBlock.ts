@@ -38,7 +38,7 @@ const plainBlockCaches = new WeakMap<NodeStyle, Map<number, LabelBlock>>();
 function getPlainBlocks(style: NodeStyle): Map<number, LabelBlock> {
   let blocks = plainBlockCaches.get(style);
   if (!blocks) {
-    plainBlockCaches.set(style, (blocks = new Map()));
+    plainBlockCaches.set(style, (blocks = new Map<number, LabelBlock>()));
   }
   return blocks;
 }

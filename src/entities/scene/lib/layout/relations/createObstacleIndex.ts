@@ -80,7 +80,7 @@ export function createObstacleIndex(
     const columns = (cells[level] ??= new Map());
     let rows = columns.get(column);
     if (!rows) {
-      columns.set(column, (rows = new Map()));
+      columns.set(column, (rows = new Map<number, Obstacle[]>()));
     }
     let cell = rows.get(row);
     if (!cell) {

@@ -26,7 +26,8 @@ function hashRecord(record: object): number {
   if (hash === undefined) {
     hash = hashText('');
     for (const name in record) {
-      const value: unknown = Reflect.get(record, name);
+      const value = Reflect.get(record, name) as
+        object | string | number | boolean | undefined;
       if (!UNPAINTED_FIELDS.has(name)) {
         const text =
           typeof value === 'object' ? JSON.stringify(value) : String(value);
