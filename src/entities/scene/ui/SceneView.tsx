@@ -1,24 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 
-import { PAPER_COLOR_VALUES } from '@shared/config/mapColors';
-
 import { useSurfaceModule } from './loadSurface';
 import type { SceneViewProps } from './types';
 
-/** Is transparent until Skia can draw text, and throws if Skia cannot load. */
+/** Is transparent wherever Skia has not drawn yet, and throws if Skia cannot load. */
 export function SceneView(props: SceneViewProps) {
   const surfaceModule = useSurfaceModule();
-  const { textEngine, tree } = props.scene;
 
   return (
     <View
       style={[
         StyleSheet.absoluteFill,
         styles.view,
-        {
-          backgroundColor: PAPER_COLOR_VALUES[tree.map.paperColor],
-          opacity: surfaceModule && textEngine.font ? 1 : 0,
-        },
+        { opacity: surfaceModule && props.scene.textEngine.font ? 1 : 0 },
       ]}
     >
       {surfaceModule && <surfaceModule.SceneSurface {...props} />}

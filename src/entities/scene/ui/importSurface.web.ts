@@ -3,7 +3,8 @@ export async function importSurface() {
   const [surface] = await Promise.all([
     import('./SceneSurface'),
     import('../lib/renderers/blocks/rasterizeInWorker.web').then(client =>
-      client.startRasterWorker(),
+      // Without a worker, the main thread rasterizes.
+      client.startRasterWorker().catch(() => undefined),
     ),
   ]);
   return surface;

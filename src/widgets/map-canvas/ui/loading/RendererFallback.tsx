@@ -14,10 +14,20 @@ import { PlainMap } from './PlainMap';
 /** A cached renderer loads sooner, so the plain map does not flash. */
 const FALLBACK_DELAY_MS = 1500;
 
-type Props = { controller: ViewportController; scene: Scene; area: Rect };
+type Props = {
+  controller: ViewportController;
+  scene: Scene;
+  area: Rect;
+  isLoading: boolean;
+};
 
 /** Shows the plain map after a delay, or at once after an edit. */
-export function RendererFallback({ controller, scene, area }: Props) {
+export function RendererFallback({
+  controller,
+  scene,
+  area,
+  isLoading,
+}: Props) {
   // The other modes conceal labels.
   const isEditable = useAppSelector(selectIsEditable);
   const [initialTree] = useState(scene.tree);
@@ -32,9 +42,11 @@ export function RendererFallback({ controller, scene, area }: Props) {
       {isEditable && (isDelayed || scene.tree !== initialTree) && (
         <PlainMap controller={controller} scene={scene} area={area} />
       )}
-      <IndicatorBox top={area.y}>
-        {isDelayed ? <DownloadProgress /> : <Spinner />}
-      </IndicatorBox>
+      {isLoading && (
+        <IndicatorBox top={area.y}>
+          {isDelayed ? <DownloadProgress /> : <Spinner />}
+        </IndicatorBox>
+      )}
     </>
   );
 }

@@ -9,6 +9,7 @@ import type {
 } from '@entities/scene/lib/shapes/overlayTypes';
 import { SceneView } from '@entities/scene/ui/SceneView';
 import { copySubtree } from '@features/copy-node/model/copyThunks';
+import { PAPER_COLOR_VALUES } from '@shared/config/mapColors';
 import { createKeyDownProps } from '@shared/lib/keyboard/createKeyDownProps';
 import { formatKeyPress } from '@shared/lib/keyboard/formatKeyPress';
 import { useAppDispatch } from '@shared/lib/store/hooks';
@@ -63,7 +64,10 @@ export function MapPreview({ content, size }: Props) {
   return (
     <View
       aria-busy={scene.isProvisional}
-      style={frameStyle}
+      style={[
+        frameStyle,
+        { backgroundColor: PAPER_COLOR_VALUES[scene.tree.map.paperColor] },
+      ]}
       {...createKeyDownProps(event =>
         handlePreviewKey(preview, formatKeyPress(event), copySelection),
       )}
