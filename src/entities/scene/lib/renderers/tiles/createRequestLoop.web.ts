@@ -32,10 +32,8 @@ export function createRequestLoop(container: HTMLElement) {
     }
   };
 
-  const showBlocks = async (blocks: Block[], isUrgent = false) => {
-    const bitmaps = await (hasFailed ||
-    blocks.length === 0 ||
-    (isUrgent && fitsMainThread(blocks))
+  const showBlocks = async (blocks: Block[], usesMainThread = false) => {
+    const bitmaps = await (usesMainThread || hasFailed || blocks.length === 0
       ? rasterizeOnMainThread(blocks)
       : rasterizeInWorker(blocks));
     if (latestFrame) {
@@ -44,14 +42,20 @@ export function createRequestLoop(container: HTMLElement) {
     }
   };
 
-  const showFrame = async ({ input, size, isZooming }: Frame) => {
+  const showFrame = async (
+    { input, size, isZooming }: Frame,
+    isImmediate: boolean,
+  ) => {
     const shownInput = compositor.getShownInput();
     const blocks = compositor.planFrame(input, size, isZooming);
     if (blocks.length > 0) {
       setBusyState(true);
     }
     // The bars mount during the first frame, and a zoom must stay smooth.
-    await showBlocks(blocks, !!shownInput && !isZooming);
+    await showBlocks(
+      blocks,
+      isImmediate || (!!shownInput && !isZooming && fitsMainThread(blocks)),
+    );
     // The next edit would discard the prefetched tiles.
     if (input.scene !== shownInput?.scene) {
       clearTimeout(prefetchTimeoutId);
@@ -64,14 +68,13 @@ export function createRequestLoop(container: HTMLElement) {
 
   /**
    * The tiles omit the label under the text input. If the input has left it,
-   * the label is restored first, since `frame` may have to wait for the worker.
+   * the label is restored at once, since `frame` may have to wait for the worker.
    */
   const findLabelFrame = (frame: Frame): Frame | undefined => {
     const { input } = frame;
     const shownInput = compositor.getShownInput();
     return shownInput?.overlay.editedElement &&
-      shownInput.overlay.editedElement.id !== input.overlay.editedElement?.id &&
-      shownInput.scene !== input.scene
+      shownInput.overlay.editedElement.id !== input.overlay.editedElement?.id
       ? {
           ...frame,
           input: {
@@ -91,7 +94,7 @@ export function createRequestLoop(container: HTMLElement) {
       while (latestFrame) {
         if (latestFrame !== requestedFrame) {
           requestedFrame = findLabelFrame(latestFrame) ?? latestFrame;
-          await showFrame(requestedFrame);
+          await showFrame(requestedFrame, requestedFrame !== latestFrame);
           continue;
         }
         setBusyState(latestFrame.isZooming);
