@@ -1,3 +1,5 @@
+import { shallowEqual } from 'react-redux';
+
 import type { Size } from '../../geometry/types';
 import { rasterizeInWorker } from '../blocks/rasterizeInWorker.web';
 import {
@@ -10,8 +12,8 @@ import type { CompositorInput } from './createSourceCache';
 
 export type Frame = { input: CompositorInput; size: Size; isZooming: boolean };
 
-/** Exceeds the interval between keystrokes in fast typing. */
-const PREFETCH_DELAY_MS = 150;
+/** Exceeds the interval between keystrokes, and the time that a phone takes to mount the bars. */
+const PREFETCH_DELAY_MS = 600;
 
 /**
  * Rasterizes the latest frame and then the tiles around it, one request at a
@@ -125,6 +127,15 @@ export function createRequestLoop(container: HTMLElement) {
 
   return {
     setFrame(frame: Frame): void {
+      const { scene, viewport } = frame.input;
+      if (
+        scene === latestFrame?.input.scene &&
+        !shallowEqual(viewport, latestFrame.input.viewport)
+      ) {
+        // A pan needs the surrounding tiles now.
+        clearTimeout(prefetchTimeoutId);
+        prefetchTimeoutId = undefined;
+      }
       latestFrame = frame;
       compositor.moveTiles(frame.input, frame.size);
       if (isRunning) {
