@@ -1,4 +1,3 @@
-
 import { useAction } from '@entities/editor/model/actions/useAction';
 import { useThemeColors } from '@shared/config/theme/useThemeColors';
 import { XStack } from '@shared/ui/Stacks';

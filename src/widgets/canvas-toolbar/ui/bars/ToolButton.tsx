@@ -1,4 +1,3 @@
-
 import { useAction } from '@entities/editor/model/actions/useAction';
 import { selectToolOptions } from '@entities/editor/model/editorSlice';
 import type { ToolOptions } from '@entities/editor/model/types';
