@@ -13,18 +13,23 @@ const createBlock = keys => ({
 it('sends a definition once, and keeps it in the receiver while a request uses it', () => {
   const encodeRequest = createRequestEncoder();
   const receivedDefinitions = new Map();
-  const listDrawnPaths = keys => {
-    const request = encodeRequest([createBlock(keys)]);
+  const executeRequest = request => {
     request.definitions.forEach((value, id) =>
       receivedDefinitions.set(id, value),
     );
-    const paths = request.blocks[0].drawables.map(
-      ({ definitionId }) =>
-        receivedDefinitions.get(definitionId).shapesByPass.ink[0].path,
+    const paths = request.blocks.flatMap(({ drawables }) =>
+      drawables.map(
+        ({ definitionId }) =>
+          receivedDefinitions.get(definitionId).shapesByPass.ink[0].path,
+      ),
     );
     request.evictedDefinitionIds.forEach(id => receivedDefinitions.delete(id));
     return paths;
   };
+  const listDrawnPaths = keys =>
+    encodeRequest([createBlock(keys)]).flatMap(readRequest =>
+      executeRequest(readRequest()),
+    );
   const manyKeys = Array.from(
     { length: 3 * DEFINITION_CACHE_CAPACITY },
     (_value, index) => String(index),

@@ -1,5 +1,7 @@
 import { wrap } from 'comlink';
 
+import { yieldToEventLoop } from '@shared/lib/yieldToEventLoop';
+
 import { loadWasm } from '../skia/loadSkia.web';
 import { fontFiles } from '../skia/skiaFonts';
 import { createRequestEncoder } from './createRequestEncoder';
@@ -46,9 +48,18 @@ function connectWorker() {
     rasterizeBlocks: (blocks: Block[]) =>
       runCall(async () => {
         // The textures of `blocks` are valid only during this task.
-        const request = encodeRequest(blocks);
+        const requestReaders = encodeRequest(blocks);
         await initialization;
-        return remote.rasterizeRequest(request, takeNewFontFiles());
+        const results = [];
+        for (const readRequest of requestReaders) {
+          if (results.length > 0) {
+            await yieldToEventLoop();
+          }
+          results.push(
+            remote.rasterizeRequest(readRequest(), takeNewFontFiles()),
+          );
+        }
+        return (await Promise.all(results)).flat();
       }),
   };
 }

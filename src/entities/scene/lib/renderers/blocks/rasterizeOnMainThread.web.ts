@@ -20,6 +20,11 @@ export function fitsMainThread(blocks: Block[]): boolean {
 }
 
 /** Resolves to the tiles of all `blocks`, in order. */
-export function rasterizeOnMainThread(blocks: Block[]): Promise<ImageBitmap[]> {
-  return executeRequest(encodeRequest(blocks));
+export async function rasterizeOnMainThread(
+  blocks: Block[],
+): Promise<ImageBitmap[]> {
+  const results = encodeRequest(blocks).map(readRequest =>
+    executeRequest(readRequest()),
+  );
+  return (await Promise.all(results)).flat();
 }
