@@ -1,6 +1,7 @@
 import { shallowEqual } from 'react-redux';
 
 import type { Size } from '../../geometry/types';
+import { MIN_DETAIL_ZOOM } from '../../shapes/drawables/listCanvasDrawables';
 import { rasterizeInWorker } from '../blocks/rasterizeInWorker.web';
 import {
   fitsMainThread,
@@ -53,10 +54,13 @@ export function createRequestLoop(container: HTMLElement) {
     if (blocks.length > 0) {
       setBusyState(true);
     }
-    // The bars mount during the first frame, and a zoom must stay smooth.
+    // The bars mount during the first frame, a zoom must stay smooth, and an
+    // overview has the lines of the whole map in one drawable.
+    const prefersWorker =
+      !shownInput || isZooming || input.viewport.zoom < MIN_DETAIL_ZOOM;
     await showBlocks(
       blocks,
-      isImmediate || (!!shownInput && !isZooming && fitsMainThread(blocks)),
+      isImmediate || (!prefersWorker && fitsMainThread(blocks)),
     );
     // The next edit would discard the prefetched tiles.
     if (input.scene !== shownInput?.scene) {
