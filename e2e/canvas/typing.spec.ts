@@ -160,3 +160,16 @@ test('keeps the editor on its node and above the keyboard at any zoom @phone', a
     (await getElementBox(page, getNode(page, 'First'))).height,
   ).toBeGreaterThan(height * 3);
 });
+
+test('an input method can type between two edits before the first frame is painted', async ({
+  page,
+}) => {
+  await page.goto('/');
+  await page.evaluate(() => (window.requestAnimationFrame = () => 0));
+  await tapButton(page, 'New map');
+  await pressKeys(page, 'P Tab q Enter Control+z');
+
+  await page.keyboard.insertText('細胞');
+
+  await expect(getTextEditor(page)).toHaveValue('細胞', { timeout: 5000 });
+});

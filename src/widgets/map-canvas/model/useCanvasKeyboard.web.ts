@@ -28,11 +28,11 @@ function isAppleEditingKey({ ctrlKey, target }: KeyboardEvent): boolean {
 /** Runs the actions of the keys that are pressed on the canvas and in the text view. */
 export function useCanvasKeyboard(
   actionTable: ActionTable,
-  isPainted: boolean,
+  canTakeFocus: boolean,
 ): void {
   const dispatch = useAppDispatch();
   const isScreenFocused = useIsScreenFocused();
-  useCanvasFocus(isScreenFocused && isPainted);
+  useCanvasFocus(isScreenFocused && canTakeFocus);
 
   useLayoutEffect(() => {
     if (!isScreenFocused) {

@@ -10,13 +10,13 @@ import type { Rect } from '@entities/scene/lib/geometry/types';
 import { selectCanvasTree } from '@features/study-map/model/selectCanvasTree';
 import { PAPER_COLOR_VALUES } from '@shared/config/mapColors';
 import { useIsScreenFocused } from '@shared/lib/hooks/useIsScreenFocused';
-import { useValueAfterPaint } from '@shared/lib/hooks/useValueAfterPaint';
 import { hasHardwareKeyboard } from '@shared/lib/keyboard/hasHardwareKeyboard';
 import { useAppSelector } from '@shared/lib/store/hooks';
 
 import { CANVAS_FRAME_ID } from '../lib/elementIds';
 import { CanvasAreaContext } from '../model/CanvasAreaContext';
 import type { ViewportController } from '../model/createViewportController';
+import { useCanTakeFocus } from '../model/useCanTakeFocus';
 import { useCanvasKeyboard } from '../model/useCanvasKeyboard';
 import { CanvasInput } from './CanvasInput';
 import { LoadingLayer } from './loading/LoadingLayer';
@@ -46,9 +46,8 @@ export function CanvasFrame({ actionTable, children, ...inputProps }: Props) {
   );
   const isCovered = useAppSelector(selectIsVersionDialogOpen);
   const isScreenFocused = useIsScreenFocused();
-  // Moving the focus forces a layout, which would delay the first frame.
-  const isPainted = useValueAfterPaint(true) ?? false;
-  useCanvasKeyboard(actionTable, isPainted);
+  const canTakeFocus = useCanTakeFocus();
+  useCanvasKeyboard(actionTable, canTakeFocus);
 
   return (
     <View
@@ -65,7 +64,7 @@ export function CanvasFrame({ actionTable, children, ...inputProps }: Props) {
       {tree && (
         <CanvasInput
           tree={tree}
-          hasIdleInput={isPainted && !isCovered && hasHardwareKeyboard()}
+          hasIdleInput={canTakeFocus && !isCovered && hasHardwareKeyboard()}
           {...inputProps}
         />
       )}

@@ -1,0 +1,21 @@
+import { useState } from 'react';
+
+import { selectHasSelection } from '@entities/editor/model/selectionSelectors';
+import { useValueAfterPaint } from '@shared/lib/hooks/useValueAfterPaint';
+import { useAppSelector } from '@shared/lib/store/hooks';
+
+/**
+ * Moving the focus forces a layout, so it waits for the first frame. Fast typing
+ * can postpone that render, so the first selection also ends the wait.
+ */
+export function useCanTakeFocus(): boolean {
+  const isPainted = useValueAfterPaint(true);
+  const [hadSelection, setHadSelection] = useState(false);
+  const hasFirstSelection = useAppSelector(
+    state => !hadSelection && selectHasSelection(state),
+  );
+  if (hasFirstSelection) {
+    setHadSelection(true);
+  }
+  return isPainted ?? hadSelection;
+}
