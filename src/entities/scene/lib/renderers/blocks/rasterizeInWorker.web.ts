@@ -1,12 +1,17 @@
 import { wrap } from 'comlink';
 
+import { isWebKit } from '@shared/lib/isWebKit';
 import { yieldToEventLoop } from '@shared/lib/yieldToEventLoop';
 
 import { loadWasm } from '../skia/loadSkia.web';
 import { fontFiles } from '../skia/skiaFonts';
 import { createRequestEncoder } from './createRequestEncoder';
+import { rasterizeOnMainThread } from './rasterizeOnMainThread.web';
 import type { RasterWorker } from './rasterWorker.web';
 import type { Block } from './types';
+
+/** WebKitGTK's page process has crashed after a reload with the worker running. */
+const CAN_USE_WORKER = !isWebKit();
 
 let connection: ReturnType<typeof connectWorker> | undefined;
 
@@ -65,10 +70,14 @@ function connectWorker() {
 }
 
 export function startRasterWorker(): Promise<void> {
-  return (connection ??= connectWorker()).initialization;
+  return CAN_USE_WORKER
+    ? (connection ??= connectWorker()).initialization
+    : Promise.resolve();
 }
 
 /** Resolves to the tiles of all `blocks`, in order. */
 export function rasterizeInWorker(blocks: Block[]): Promise<ImageBitmap[]> {
-  return (connection ??= connectWorker()).rasterizeBlocks(blocks);
+  return CAN_USE_WORKER
+    ? (connection ??= connectWorker()).rasterizeBlocks(blocks)
+    : rasterizeOnMainThread(blocks);
 }
