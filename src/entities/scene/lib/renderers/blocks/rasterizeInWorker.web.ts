@@ -8,7 +8,7 @@ import { fontFiles } from '../skia/skiaFonts';
 import { createRequestEncoder } from './createRequestEncoder';
 import { rasterizeOnMainThread } from './rasterizeOnMainThread.web';
 import type { RasterWorker } from './rasterWorker.web';
-import type { Block } from './types';
+import type { Block, RasterRequest } from './types';
 
 /** WebKitGTK's page process has crashed after a reload with the worker running. */
 const CAN_USE_WORKER = !isWebKit();
@@ -48,23 +48,28 @@ function connectWorker() {
     return entries;
   };
 
+  const sendRequests = async (requestReaders: (() => RasterRequest)[]) => {
+    const results = [];
+    for (const readRequest of requestReaders) {
+      if (results.length > 0) {
+        await yieldToEventLoop();
+      }
+      results.push(remote.rasterizeRequest(readRequest(), takeNewFontFiles()));
+    }
+    return results;
+  };
+  /** A call can use the definitions of the previous one, so they are sent in order. */
+  let lastSending: Promise<unknown> = initialization;
+
   return {
     initialization,
     rasterizeBlocks: (blocks: Block[]) =>
       runCall(async () => {
         // The textures of `blocks` are valid only during this task.
         const requestReaders = encodeRequest(blocks);
-        await initialization;
-        const results = [];
-        for (const readRequest of requestReaders) {
-          if (results.length > 0) {
-            await yieldToEventLoop();
-          }
-          results.push(
-            remote.rasterizeRequest(readRequest(), takeNewFontFiles()),
-          );
-        }
-        return (await Promise.all(results)).flat();
+        const sending = lastSending.then(() => sendRequests(requestReaders));
+        lastSending = sending;
+        return (await Promise.all(await sending)).flat();
       }),
   };
 }
