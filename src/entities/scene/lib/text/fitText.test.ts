@@ -1,5 +1,6 @@
-import { estimatedTextEngine } from './estimatedTextEngine';
+import { estimateAdvance, estimatedTextEngine } from './estimatedTextEngine';
 import { fitText } from './fitText';
+import { wrapText } from './wrapText';
 
 const fitLabel = text =>
   fitText(
@@ -22,6 +23,23 @@ it('uses the largest fit, on one line for a short text with line breaks', () => 
 it('balances two lines', () => {
   expect(fitLabel('京都旅行の計画表')).toMatchObject({ width: 74, height: 40 });
 });
+
+it.each(['ホットコーヒー豆', 'おーーーーいお茶'])(
+  'starts no line of %s with a prolonged sound mark',
+  inputText => {
+    const { text, style } = fitLabel(inputText);
+    const lines = wrapText(
+      text,
+      style.maxWidth,
+      charCode => estimateAdvance(charCode) * style.fontSize,
+    );
+
+    expect(lines.map(line => line.text.startsWith('ー'))).toEqual([
+      false,
+      false,
+    ]);
+  },
+);
 
 it.each([
   ['many words', 'word '.repeat(100), 40],

@@ -1,14 +1,13 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 import type { TextEngine, TextStyle } from './types';
+import { canBreakBefore } from './wrapText';
 
 export type TextFit = readonly [fontSize: number, maxLineCount: number];
 
 const LINE_HEIGHT_RATIO = 1.02;
 /** Bounds the work for a long text; no fit shows more. */
 const MAX_GRAPHEME_COUNT = 80;
-/** White space, a hyphen or a CJK character. */
-const LINE_BREAK_OPPORTUNITY = /[\s\u2e80-\uffff-]/;
 
 /** The narrowest width that needs no further line balances the lines. */
 const WIDTH_RATIOS = [0.62, 0.8, 1];
@@ -18,6 +17,20 @@ const styles: Record<string, TextStyle> = {};
 /** An engine keeps a cache for every style object. */
 const getSharedStyle = (style: TextStyle) =>
   (styles[JSON.stringify(style)] ??= style);
+
+/** Joins `graphemes` into the runs between line break opportunities. */
+function listWords(graphemes: string[]): string[] {
+  const words: string[] = [];
+  for (const grapheme of graphemes) {
+    const word = words.at(-1);
+    if (word && !canBreakBefore(word + grapheme, word.length)) {
+      words[words.length - 1] = word + grapheme;
+    } else {
+      words.push(grapheme);
+    }
+  }
+  return words.map(word => word.trimEnd());
+}
 
 /**
  * Returns `text` in the first of `fits` that holds it without splitting a word,
@@ -50,10 +63,11 @@ export function fitText(
     ...splitGraphemes(inputText.replace(/\s+/g, ' ').trim()),
   ].slice(0, MAX_GRAPHEME_COUNT);
   const wholeText = graphemes.join('');
+  const words = listWords(graphemes);
   const keepsWords = ([fontSize]: TextFit, widthRatio?: number) =>
-    wholeText
-      .split(LINE_BREAK_OPPORTUNITY)
-      .every(word => measureFit(word, [fontSize, 1], widthRatio).isContained);
+    words.every(
+      word => measureFit(word, [fontSize, 1], widthRatio).isContained,
+    );
 
   for (const fit of fits) {
     for (const widthRatio of WIDTH_RATIOS) {

@@ -12,6 +12,8 @@ describe('wrapText', () => {
     ['ab-cdef', ['ab-', 'cdef']],
     ['a\n\nb\n', ['a', '', 'b', '']],
     ['今日は晴れ。明日', ['今日は晴', 'れ。明日']],
+    ['朝のコーヒー', ['朝のコー', 'ヒー']],
+    ['なつびのきょう', ['なつびの', 'きょう']],
     ['あいうえ「お」', ['あいうえ', '「お」']],
   ])('wraps %j', (text, expectedLines) => {
     expect(wrapAtFive(text).map(line => line.text)).toEqual(expectedLines);

@@ -6,10 +6,11 @@ const FIRST_CJK_CODE = 0x3000;
 const SPACE_CHARACTERS = ' \u3000';
 const BREAK_AFTER_CHARACTERS = ' \u3000-‐–—';
 const NO_LINE_START_CHARACTERS =
-  '、。，．・：；？！）」』】〕〉》］｝〜々ゝゞヽヾ…!),.:;?]}';
+  '、。，．・：；？！）」』】〕〉》］｝〜々ゝゞヽヾ…!),.:;?]}' +
+  'ーぁぃぅぇぉっゃゅょゎゕゖァィゥェォッャュョヮヵヶ';
 const NO_LINE_END_CHARACTERS = '（「『【〔〈《［｛([{';
 
-function canBreakBefore(text: string, index: number): boolean {
+export function canBreakBefore(text: string, index: number): boolean {
   const previous = text.charAt(index - 1);
   return (
     BREAK_AFTER_CHARACTERS.includes(previous) ||
