@@ -1,5 +1,10 @@
 import { getNode, getSelectionBar, selectNode } from './support/canvas';
-import { createOutline, deleteMap, getButton } from './support/library';
+import {
+  createOutline,
+  deleteMap,
+  getButton,
+  getHeading,
+} from './support/library';
 import { openSeededMap } from './support/openSeededMap';
 import { seedMaps } from './support/seed';
 import { expect, test } from './support/test';
@@ -68,6 +73,25 @@ test.describe('in Japanese at 320 px', () => {
 
     await expect(page.getByRole('menu')).toBeVisible();
     expect(await listOverflowingMenuItems(page)).toEqual([]);
+  });
+
+  test('the top bar shows a title of ten characters beside its buttons @phone', async ({
+    page,
+  }) => {
+    const title = '夏の京都旅行の計画表';
+    await openSeededMap(page, title);
+
+    const overflow = await getHeading(page, title).evaluate(heading => ({
+      x: heading.scrollWidth - heading.clientWidth,
+      lineCount: Math.round(
+        (heading.scrollHeight - heading.clientHeight) /
+          parseFloat(getComputedStyle(heading).lineHeight),
+      ),
+    }));
+    expect(overflow).toEqual({ x: 0, lineCount: 0 });
+    for (const name of ['戻る', 'スタイル', '書き出し', 'その他']) {
+      await expect(getButton(page, name)).toBeInViewport({ ratio: 1 });
+    }
   });
 
   test('the example opens with its instructions on screen @phone', async ({

@@ -20,6 +20,8 @@ export const Text = styled(BaseText, {
       },
       caption: { fontSize: 12, lineHeight: 16, color: '$textSecondary' },
     },
+    /** For a clamped title, where a short first line would hide characters. */
+    fillsLines: { true: PARAGRAPH_STYLE },
   } as const,
 });
 

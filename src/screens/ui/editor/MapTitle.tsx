@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { selectOpenMap } from '@entities/map/model/documentSlice';
+import { estimatedTextEngine } from '@entities/scene/lib/text/estimatedTextEngine';
 import { useAppSelector } from '@shared/lib/store/hooks';
 import { Heading } from '@shared/ui/Heading';
 import { IconButton } from '@shared/ui/IconButton';
@@ -10,12 +12,38 @@ import { XStack } from '@shared/ui/Stacks';
 
 import { SaveIndicator } from './SaveIndicator';
 
+/** Below this window width, the bar's buttons leave the title 100 to 180 px. */
+const MIN_WIDTH_WITH_LARGE_TITLE = 450;
+const SHORT_TITLE_STYLE = { fontSize: 24, lineHeight: 34, maxWidth: 86 };
+
+const LARGE_TITLE_PROPS = {
+  fontSize: SHORT_TITLE_STYLE.fontSize,
+  lineHeight: SHORT_TITLE_STYLE.lineHeight,
+  numberOfLines: 1,
+  paddingLeft: 2,
+  paddingRight: 10,
+};
+const COMPACT_TITLE_PROPS = {
+  fontSize: 17,
+  lineHeight: 21,
+  numberOfLines: 2,
+  fillsLines: true,
+  paddingRight: 4,
+};
+
+const isShortTitle = (title: string) =>
+  estimatedTextEngine.measureText(title, SHORT_TITLE_STYLE).height ===
+  SHORT_TITLE_STYLE.lineHeight;
+
 export function MapTitle() {
   const { t } = useTranslation('common');
   const navigation = useNavigation();
   const title =
     useAppSelector(state => selectOpenMap(state)?.title.trim()) ||
     t('untitledMap');
+  const isCompact =
+    useWindowDimensions().width < MIN_WIDTH_WITH_LARGE_TITLE &&
+    !isShortTitle(title);
 
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
@@ -28,12 +56,8 @@ export function MapTitle() {
       />
       <Heading
         level={1}
-        fontSize={24}
-        lineHeight={34}
-        numberOfLines={1}
         flexShrink={1}
-        paddingLeft={2}
-        paddingRight={10}
+        {...(isCompact ? COMPACT_TITLE_PROPS : LARGE_TITLE_PROPS)}
       >
         {title}
       </Heading>

@@ -101,6 +101,7 @@ export const MapCard = memo(function MapCard({
             lineHeight={titleLineHeight}
             minHeight={titleLineCount * titleLineHeight}
             numberOfLines={titleLineCount}
+            fillsLines
             userSelect="none"
           >
             {title}
