@@ -37,7 +37,7 @@ export function ColorSwatch({
         height="100%"
         borderRadius="$round"
         borderWidth={1}
-        borderColor="$pressed"
+        borderColor="$borderStrong"
         style={{ backgroundColor: color }}
       />
     </Touchable>
