@@ -38,3 +38,23 @@ test('topics show and can be edited until CanvasKit arrives, and the caret stays
   await expect(progressBar).not.toBeAttached();
   await expectOutline(page, ['Trip', '  Visa', '  Food']);
 });
+
+test('the input shows every line of a long topic before CanvasKit arrives', async ({
+  page,
+}) => {
+  await page.route(/\.wasm$/, () => {});
+  await page.goto('/');
+  await tapButton(page, 'New map');
+  await getTextEditor(page).fill('Summer trip to Kyoto and Nara');
+  await page.evaluate(() => document.fonts.ready);
+
+  await expect
+    .poll(() =>
+      getTextEditor(page).evaluate(
+        input =>
+          (input.scrollHeight - input.clientHeight) /
+          parseFloat(getComputedStyle(input).lineHeight),
+      ),
+    )
+    .toBeLessThan(0.5);
+});

@@ -101,6 +101,7 @@ export function CanvasTextInput({ scene, element, frame, text }: Props) {
           getMapFontStyle(font, frame.fontSize),
           getOutlineStyle({ ...frame, font, text }),
           Platform.select<object>({ web: { caretColor } }),
+          scene.textEngine.font === null && styles.growsWithText,
           // Typing can start before the renderer has loaded and drawn the root.
           frame.isOnInk &&
             scene.textEngine.font === null &&
@@ -134,6 +135,12 @@ const styles = StyleSheet.create({
         wordBreak: 'normal',
       },
       android: { includeFontPadding: false, textAlignVertical: 'top' },
+    }),
+  },
+  // An estimated `frame` can have fewer lines than the text needs.
+  growsWithText: {
+    ...Platform.select<object>({
+      web: { fieldSizing: 'content', flexShrink: 0, flexBasis: 'auto' },
     }),
   },
   inkBackground: {

@@ -8,6 +8,7 @@ import { getLabelFrame } from '@entities/scene/lib/layout/queries/getLabelFrame'
 import type { Scene } from '@entities/scene/lib/layout/types';
 import { INK_COLOR, SELECTION_COLOR } from '@shared/config/mapColors';
 import { getMapFontStyle } from '@shared/lib/fonts/getMapFontStyle';
+import { getOutlineStyle } from '@shared/lib/fonts/getOutlineStyle';
 import { useAppSelector } from '@shared/lib/store/hooks';
 
 import { computeInputRect } from '../../lib/computeInputRect';
@@ -29,6 +30,7 @@ export function PlainLabel({ scene, element, bounds, text, fillColor }: Props) {
     selectSelectedIdSet(state).has(element.id),
   );
   const frame = getLabelFrame(scene, element);
+  const { font } = scene.tree.map;
   const backgroundColor = frame?.isOnInk ? INK_COLOR : fillColor;
 
   return (
@@ -45,7 +47,8 @@ export function PlainLabel({ scene, element, bounds, text, fillColor }: Props) {
         <Text
           style={[
             getMapSpaceLayout(computeInputRect(frame, frame.maxWidth)),
-            getMapFontStyle(scene.tree.map.font, frame.fontSize),
+            getMapFontStyle(font, frame.fontSize),
+            getOutlineStyle({ ...frame, font, text }),
             {
               color: frame.color,
               letterSpacing: frame.letterSpacing,
@@ -54,8 +57,18 @@ export function PlainLabel({ scene, element, bounds, text, fillColor }: Props) {
             },
           ]}
         >
-          {/* The text can be wider than its estimated `bounds`. */}
-          <Text style={[styles.text, { backgroundColor }]}>{text}</Text>
+          {/* The text can be larger than its estimated `bounds`. */}
+          <Text
+            style={[
+              styles.text,
+              !!backgroundColor && {
+                backgroundColor,
+                boxShadow: `0 0 0 6px ${backgroundColor}`,
+              },
+            ]}
+          >
+            {text}
+          </Text>
         </Text>
       )}
     </>
@@ -64,7 +77,12 @@ export function PlainLabel({ scene, element, bounds, text, fillColor }: Props) {
 
 const styles = StyleSheet.create({
   box: { borderRadius: 14 },
-  // Collapses the space at a line break, which would also be filled.
-  text: { ...Platform.select<object>({ web: { whiteSpace: 'pre-line' } }) },
+  // The fill of an inline element would cover the descenders of the line above.
+  text: {
+    borderRadius: 8,
+    ...Platform.select<object>({
+      web: { display: 'inline-block', wordBreak: 'normal' },
+    }),
+  },
   selected: { boxShadow: `0 0 0 2px ${SELECTION_COLOR}` },
 });
