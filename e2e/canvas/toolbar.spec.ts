@@ -4,14 +4,20 @@ import {
 } from '@entities/scene/lib/geometry/rects';
 
 import {
+  addNote,
   getElementBox,
+  getElementCenter,
   getNode,
+  getNodeCenter,
+  getTextEditor,
   getSelectionBar,
+  panNodeTo,
   selectNode,
   tapButton,
 } from '../support/canvas';
+import { getButton } from '../support/library';
 import { openSeededMap } from '../support/openSeededMap';
-import { tapControl } from '../support/pointer';
+import { offsetPoint, tapControl, tapPoint } from '../support/pointer';
 import { expect, test } from '../support/test';
 
 test('keeps every tool in one row of 44 px targets, down to 320 px @phone', async ({
@@ -68,4 +74,44 @@ test('fits a tall map, and returns to that overview after typing @phone', async 
     .poll(async () => (await getBox('n40')).height)
     .toBeCloseTo(overviewBox.height, 1);
   await expect(getNode(page, 'n0')).toBeInViewport();
+});
+
+async function expectAboveSelectionBar(page, locator) {
+  await expect(async () => {
+    const { y, height } = await getElementBox(page, locator);
+    expect(y + height).toBeLessThan(
+      (await getSelectionBar(page).boundingBox()).y,
+    );
+  }).toPass({ timeout: 10_000 });
+}
+
+test('pans a clicked note or node above the selection bar', async ({
+  page,
+}) => {
+  const note = getButton(page, 'Note: Tickets');
+  await openSeededMap(page, 'Plan(A)');
+  await addNote(page, 'Tickets', { x: 640, y: 560 });
+
+  for (const locator of [note, getNode(page, 'A')]) {
+    await page.keyboard.press('Escape');
+    await expect(getSelectionBar(page)).toBeHidden();
+    const { x, y } = await getElementCenter(page, locator);
+    const rootCenter = await getNodeCenter(page, 'Plan');
+    await panNodeTo(page, 'Plan', offsetPoint(rootCenter, 640 - x, 670 - y));
+
+    await tapPoint(page, { x: 640, y: 670 });
+
+    await expectAboveSelectionBar(page, locator);
+  }
+});
+
+test('a double click edits a node beside the selection bar', async ({
+  page,
+}) => {
+  await openSeededMap(page, 'Plan(A)');
+  const { x, y } = await panNodeTo(page, 'A', { x: 200, y: 685 });
+
+  await page.mouse.dblclick(x, y, { delay: 60 });
+
+  await expect(getTextEditor(page)).toHaveValue('A');
 });

@@ -31,7 +31,7 @@ const FOLLOW_MARGIN = 32;
 /** Major labels are large enough to edit at this zoom. */
 const MIN_MAJOR_EDIT_ZOOM = 0.55;
 
-function getRevealRect(scene: Scene, element: ElementReference) {
+export function getRevealRect(scene: Scene, element: ElementReference) {
   const rect =
     element.kind === 'relation'
       ? getLabelFrame(scene, element)

@@ -40,6 +40,7 @@ import {
   usePresentationViewport,
 } from '../model/usePresentationViewport';
 import { useReviewViewport } from '../model/useReviewViewport';
+import { useSelectionReveal } from '../model/useSelectionReveal';
 import { useSharedViewport } from '../model/useSharedViewport';
 import { GestureSurface } from './GestureSurface';
 import { SelectionCallout } from './SelectionCallout';
@@ -91,6 +92,7 @@ export function MapCanvas({ controller, tree, selectionMenu }: Props) {
   useFocusViewport(controller, scene);
   usePresentationViewport(controller, scene);
   useReviewViewport(controller, scene);
+  useSelectionReveal(controller, scene, !draggedElement && !previewTree);
   const isEditable = useAppSelector(selectIsEditable);
   useNodeClipboardEvents({
     isEnabled: isEditable,
