@@ -110,3 +110,29 @@ test('edits, stores, exports and imports a map', async ({ tab, baseURL }) => {
     await tab.expectOutline(['Exam', '  数学', '    Algebra']);
   });
 });
+
+test('collects console errors, exceptions and unhandled rejections', async ({
+  tab,
+  baseURL,
+}) => {
+  await tab.openUrl(baseURL);
+  await tab.runScript(() => {
+    const script = document.createElement('script');
+    script.text = `console.error('logged');
+      Promise.reject(new Error('rejected'));
+      throw new Error('thrown');`;
+    document.head.append(script);
+  });
+
+  const errorMessages = [];
+  await expect
+    .poll(async () => {
+      errorMessages.push(...(await tab.takeErrors()));
+      return errorMessages;
+    })
+    .toEqual(
+      ['logged', 'thrown', 'rejected'].map(text =>
+        expect.stringContaining(text),
+      ),
+    );
+});

@@ -7,16 +7,15 @@ const NETWORK_ERROR_PATTERN =
 /** The Content Security Policy blocks the Firestore SDK's connectivity probe. */
 export const PROBE_URL = 'https://www.google.com/images/cleardot.gif';
 
+export const isExpectedError = text =>
+  NETWORK_ERROR_PATTERN.test(text) || text.includes(PROBE_URL);
+
 /** Collects the uncaught exceptions and console errors of every page in `context`. */
 export function collectPageErrors(context) {
   const messages = [];
   context.on('weberror', webError => messages.push(webError.error().stack));
   context.on('console', message => {
-    if (
-      message.type() === 'error' &&
-      !NETWORK_ERROR_PATTERN.test(message.text()) &&
-      !message.text().includes(PROBE_URL)
-    ) {
+    if (message.type() === 'error' && !isExpectedError(message.text())) {
       messages.push(message.text());
     }
   });

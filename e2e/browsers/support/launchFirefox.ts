@@ -31,6 +31,16 @@ export async function launchFirefox({ baseUrl, homeDirectory }) {
   });
   const pages = await browser.pages();
   let [page] = pages;
+  const errorMessages = [];
+  const listenForErrors = () =>
+    page
+      .on('pageerror', error => errorMessages.push(String(error)))
+      .on('console', message => {
+        if (message.type() === 'error') {
+          errorMessages.push(message.text());
+        }
+      });
+  listenForErrors();
 
   return {
     openUrl: url => page.goto(url),
@@ -57,9 +67,11 @@ export async function launchFirefox({ baseUrl, homeDirectory }) {
     async openTab(url) {
       page = await browser.newPage();
       pages.push(page);
+      listenForErrors();
       await page.goto(url);
     },
     selectTab: index => (page = pages[index]).bringToFront(),
+    takeErrors: async () => errorMessages.splice(0),
     takeScreenshot: async () => Buffer.from(await page.screenshot()),
     closeBrowser: () => browser.close(),
   };

@@ -3,6 +3,7 @@ import { spawn } from 'node:child_process';
 import { expect } from '@playwright/test';
 
 import { findExecutable } from '../../../config/findExecutable';
+import { startErrorLog, takeErrorLog } from './pageErrorLog';
 
 const DRIVER_PORT = 4182;
 const KEY_CODES = {
@@ -68,7 +69,10 @@ export async function launchWebKit({ baseUrl, homeDirectory }) {
   const selectTab = index => sendCommand('/window', { handle: handles[index] });
 
   return {
-    openUrl: url => sendCommand('/url', { url }),
+    async openUrl(url) {
+      await sendCommand('/url', { url });
+      await runScript(startErrorLog);
+    },
     runScript,
     dragMouse(points) {
       const moves = points.map(point => ({ type: 'pointerMove', ...point }));
@@ -97,8 +101,10 @@ export async function launchWebKit({ baseUrl, homeDirectory }) {
         handles.push(allHandles.find(handle => !handles.includes(handle)));
       }).toPass();
       await selectTab(handles.length - 1);
+      await expect(() => runScript(startErrorLog)).toPass();
     },
     selectTab,
+    takeErrors: () => runScript(takeErrorLog),
     takeScreenshot: async () =>
       Buffer.from(await sendCommand('/screenshot'), 'base64'),
     closeBrowser: () =>
