@@ -1,4 +1,5 @@
 const ZERO_CODE = 48;
+const SPACE_CODE = 32;
 const MINUS_CODE = 45;
 const POINT_CODE = 46;
 const MAX_NUMBER_LENGTH = 16;
@@ -21,12 +22,17 @@ export class AsciiBuffer {
     this.length += length;
   }
 
-  /** Writes the 32-bit integer `hundredths` divided by 100, without trailing zeros. */
-  writeHundredths(hundredths: number): void {
+  /**
+   * Writes the 32-bit integer `hundredths` divided by 100, without trailing
+   * zeros. With `isSeparated`, a number without a minus sign starts with a space.
+   */
+  writeHundredths(hundredths: number, isSeparated = false): void {
     const bytes = this.reserveBytes(MAX_NUMBER_LENGTH);
     let endIndex = this.length;
     if (hundredths < 0) {
       bytes[endIndex++] = MINUS_CODE;
+    } else if (isSeparated) {
+      bytes[endIndex++] = SPACE_CODE;
     }
     const fraction = Math.abs(hundredths) % 100;
     let integer = (Math.abs(hundredths) / 100) | 0;

@@ -7,16 +7,9 @@ function getHundredths(spline: Spline, index: number): number {
   return (Math.round((spline[index] as number) * 10) * 10) | 0;
 }
 
-/** Each number starts with a separator: a space or its minus sign. */
 function writeVector(buffer: AsciiBuffer, x: number, y: number): void {
-  if (x >= 0) {
-    buffer.writeText(' ');
-  }
-  buffer.writeHundredths(x);
-  if (y >= 0) {
-    buffer.writeText(' ');
-  }
-  buffer.writeHundredths(y);
+  buffer.writeHundredths(x, true);
+  buffer.writeHundredths(y, true);
 }
 
 /** Each `t` command implies its control point exactly, so rounding errors do not add up. */
