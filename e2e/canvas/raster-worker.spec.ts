@@ -19,19 +19,22 @@ const OUTLINE =
 // A change of most tiles then exceeds what the main thread rasterizes.
 test.use({ deviceScaleFactor: 4, viewport: { width: 900, height: 640 } });
 
-/** Holds the messages to workers. The returned function delivers them. */
-async function suspendWorkers(page) {
-  const resume = await page.evaluateHandle(() => {
+/** Holds the messages to workers while `selector` matches. The returned function delivers them. */
+async function suspendWorkers(page, selector = 'body') {
+  const resume = await page.evaluateHandle(activeSelector => {
     const { postMessage } = Worker.prototype;
     const calls = [];
     Worker.prototype.postMessage = function (...parameters) {
       calls.push(() => postMessage.apply(this, parameters));
+      if (!document.querySelector(activeSelector)) {
+        calls.pop()();
+      }
     };
     return () => {
       Worker.prototype.postMessage = postMessage;
       calls.forEach(call => call());
     };
-  });
+  }, selector);
   return () => resume.evaluate(resumeWorkers => resumeWorkers());
 }
 
@@ -103,9 +106,13 @@ test('a pan shows no covered label from a tile that was prefetched before Study'
   for (const offset of [10, 70]) {
     await panNodeTo(page, label, { x: 900 + width / 2 + offset, y: 320 });
     await waitForPrefetch(page);
-    const resumeWorkers = await suspendWorkers(page);
+    const resumePrefetch = await suspendWorkers(
+      page,
+      '[data-testid="scene-view"][aria-busy="false"]',
+    );
     await chooseMenuItem(page, 'Study mode');
     await waitForCanvas(page);
+    const resumeWorkers = await suspendWorkers(page);
 
     await page.mouse.move(100, 320);
     await page.mouse.wheel(1200, 0);
@@ -117,6 +124,7 @@ test('a pan shows no covered label from a tile that was prefetched before Study'
       await countPixels(page, { ...box, height: box.height - 8 }, isInkPixel),
     ).toBe(0);
     await resumeWorkers();
+    await resumePrefetch();
     await tapButton(page, 'Done');
   }
 });

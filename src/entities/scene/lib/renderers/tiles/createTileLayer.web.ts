@@ -16,10 +16,16 @@ export type LayerTarget = {
 const MIN_SCALE_RATIO = 0.7;
 const MAX_SCALE_RATIO = 1.6;
 
+/** A dense screen hides a lower resolution while it zooms, which halves the pixels to replace. */
+const getZoomResolution = () => (devicePixelRatio >= 2 ? 0.7 : 1);
+
+const getGridScale = ({ scale, isZooming }: LayerTarget) =>
+  isZooming ? scale * getZoomResolution() : scale;
+
 function keepsScale(grid: TileGrid, { scale, isZooming }: LayerTarget) {
   const scaleRatio = scale / grid.scale;
   return isZooming
-    ? scaleRatio > MIN_SCALE_RATIO && scaleRatio < MAX_SCALE_RATIO
+    ? scaleRatio > MIN_SCALE_RATIO && scaleRatio * getZoomResolution() < MAX_SCALE_RATIO
     : scaleRatio === 1;
 }
 
@@ -31,30 +37,30 @@ export function createTileLayer(container: HTMLElement, isOpaque: boolean) {
   let plan: (LayerTarget & { grid: TileGrid }) | undefined;
 
   const commitPlan = (bitmaps: ImageBitmap[]) => {
-    plan?.grid.commitTiles(bitmaps, plan.area);
     if (shownGrid !== plan?.grid) {
       shownGrid?.view.dispose();
       shownGrid = plan?.grid;
       element.append(...(shownGrid ? [shownGrid.view.element] : []));
     }
+    // The new tiles reuse the canvases that the previous grid has released.
+    plan?.grid.commitTiles(bitmaps, plan.area);
   };
 
   return {
     style: element.style,
     /** Without a `target` the layer becomes empty. */
     planUpdate(target: LayerTarget | null): Block[] {
-      // New content needs many tiles at once, and only their visible parts are urgent.
-      const isCropped =
-        isOpaque && !target?.isZooming && target?.source !== plan?.source;
       plan = target
         ? {
             ...target,
             grid:
               shownGrid && keepsScale(shownGrid, target)
                 ? shownGrid
-                : createTileGrid(target.scale, isOpaque),
+                : createTileGrid(getGridScale(target), isOpaque),
           }
         : undefined;
+      // A first frame has no canvases to reuse, and only its visible part is urgent.
+      const isCropped = isOpaque && !shownGrid;
       return plan?.grid.planUpdate(plan.area, plan.source, isCropped) ?? [];
     },
     /** Makes the next commit remove the tiles around the planned area. */

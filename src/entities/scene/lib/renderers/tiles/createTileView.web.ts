@@ -5,12 +5,13 @@ import { isWebKit } from '@shared/lib/isWebKit';
 import { ORIGIN } from '../../geometry/points';
 import type { Point, Rect, Viewport } from '../../geometry/types';
 import { getGridKey } from './gridRects';
+import {
+  opaqueTilePool,
+  type TileCanvas,
+  transparentTilePool,
+} from './tilePool.web';
 
-type Tile = {
-  canvas: HTMLCanvasElement;
-  context: ImageBitmapRenderingContext;
-  pixelRect?: Rect;
-};
+type Tile = TileCanvas & { pixelRect?: Rect };
 
 const SCREEN_PIXEL_COUNT = screen.width * screen.height * devicePixelRatio ** 2;
 
@@ -34,6 +35,7 @@ export function createTileView(scale: number, isOpaque: boolean) {
   const element = document.createElement('div');
   element.style.cssText =
     'position:absolute;left:0;top:0;transform-origin:0 0;will-change:transform';
+  const pool = isOpaque ? opaqueTilePool : transparentTilePool;
   const tiles = new Map<number, Tile>();
   /** Positions are relative to the first tile, since CSS lengths have single precision. */
   let origin = ORIGIN;
@@ -42,20 +44,13 @@ export function createTileView(scale: number, isOpaque: boolean) {
     if (tiles.size === 0) {
       origin = point;
     }
-    const canvas = element.appendChild(document.createElement('canvas'));
-    // Without a GPU, Chromium copies a 2D canvas again for every painted frame.
-    const context = canvas.getContext('bitmaprenderer', { alpha: !isOpaque });
-    if (!context) {
-      throw new Error('canvas has no bitmaprenderer context');
-    }
-    const tile = { canvas, context };
+    const tile = pool.acquireTile();
+    element.append(tile.canvas);
     tiles.set(getGridKey(point), tile);
     return tile;
   };
-  const deleteTile = ({ canvas, context }: Tile, key: number) => {
-    canvas.remove();
-    // This frees the pixels without waiting for garbage collection.
-    context.transferFromImageBitmap(null);
+  const deleteTile = (tile: Tile, key: number) => {
+    pool.releaseTile(tile);
     tiles.delete(key);
   };
 
