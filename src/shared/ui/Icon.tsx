@@ -10,13 +10,5 @@ export type IconName = FeatherIconName;
 type Props = { name: IconName; size?: number; color?: ThemeColor };
 
 export function Icon({ name, size = 20, color = '$text' }: Props) {
-  return (
-    <IconGlyph
-      aria-hidden
-      name={name}
-      size={size}
-      color={useThemeColor(color)}
-      style={{ width: size, height: size, lineHeight: size, flexShrink: 0 }}
-    />
-  );
+  return <IconGlyph name={name} size={size} color={useThemeColor(color)} />;
 }

@@ -1,32 +1,26 @@
 import glyphMap from '@react-native-vector-icons/feather/glyphmaps/Feather.json';
-import { StyleSheet, Text, type TextProps } from 'react-native';
 
-type Props = TextProps & {
-  name: keyof typeof glyphMap;
-  size: number;
-  color: string;
-};
+type Props = { name: keyof typeof glyphMap; size: number; color: string };
 
 /**
  * The library's component calls `require('react-native')`, which keeps every
  * unused module of react-native-web in the entry chunk.
  */
-export function IconGlyph({ name, size, color, style, ...textProps }: Props) {
+export function IconGlyph({ name, size, color }: Props) {
   return (
-    <Text
-      {...textProps}
-      style={[styles.glyph, { fontSize: size, color }, style]}
+    <div
+      aria-hidden
+      style={{
+        position: 'relative',
+        flexShrink: 0,
+        width: size,
+        height: size,
+        font: `${size}px/1 Feather`,
+        color,
+        userSelect: 'none',
+      }}
     >
       {String.fromCodePoint(glyphMap[name])}
-    </Text>
+    </div>
   );
 }
-
-const styles = StyleSheet.create({
-  glyph: {
-    fontFamily: 'Feather',
-    fontStyle: 'normal',
-    fontWeight: 'normal',
-    userSelect: 'none',
-  },
-});

@@ -5,6 +5,7 @@ import type { ElementReference } from '@abstract/records/tree';
 import type { Rect } from '@entities/scene/lib/geometry/types';
 import { useAppDispatch } from '@shared/lib/store/hooks';
 import { HiddenDescription } from '@shared/ui/HiddenDescription';
+import { PlainView } from '@shared/ui/PlainView';
 
 import { createActivationProps } from '../lib/createActivationProps';
 import { getAccessibleElementId } from '../lib/elementIds';
@@ -40,9 +41,11 @@ export const AccessibleElement = memo(function AccessibleElement({
   const dispatch = useAppDispatch();
   const descriptionId = `${getAccessibleElementId(id)}-description`;
   const handleActivation = () => dispatch(activateElement({ kind, id }));
+  // On the web, a `View` with the button role also takes the focus and keys.
+  const Container = (kind === 'node' ? PlainView : View) as typeof View;
 
   return (
-    <View
+    <Container
       id={getAccessibleElementId(id)}
       role={kind === 'node' ? 'treeitem' : 'button'}
       aria-label={label}
@@ -64,6 +67,6 @@ export const AccessibleElement = memo(function AccessibleElement({
       style={{ position: 'absolute', left: x, top: y, width, height }}
     >
       <HiddenDescription id={descriptionId} text={description} />
-    </View>
+    </Container>
   );
 });

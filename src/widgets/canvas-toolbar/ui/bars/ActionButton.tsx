@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import type { ButtonActionId } from '@entities/editor/model/actions/types';
 import { useAction } from '@entities/editor/model/actions/useAction';
 import { Icon } from '@shared/ui/Icon';
@@ -6,7 +8,7 @@ import { ToolbarSlot } from './ToolbarSlot';
 
 type Props = { id: ButtonActionId };
 
-export function ActionButton({ id }: Props) {
+export const ActionButton = memo(function ActionButton({ id }: Props) {
   const { icon, ...slotProps } = useAction(id);
 
   return (
@@ -14,4 +16,4 @@ export function ActionButton({ id }: Props) {
       <Icon name={icon} size={22} />
     </ToolbarSlot>
   );
-}
+});

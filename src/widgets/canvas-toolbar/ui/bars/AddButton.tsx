@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { useAction } from '@entities/editor/model/actions/useAction';
 import { Icon } from '@shared/ui/Icon';
 import { Touchable } from '@shared/ui/Touchable';
@@ -5,7 +7,7 @@ import { Touchable } from '@shared/ui/Touchable';
 import { useHasSingleRow } from '../../model/useHasSingleRow';
 import { Caption } from '../Caption';
 
-export function AddButton() {
+export const AddButton = memo(function AddButton() {
   const { icon, label, onPress } = useAction('add');
 
   return (
@@ -30,4 +32,4 @@ export function AddButton() {
       </Caption>
     </Touchable>
   );
-}
+});

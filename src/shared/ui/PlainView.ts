@@ -1,0 +1,1 @@
+export { View as PlainView } from 'react-native';
