@@ -1,24 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-import { useIsScreenFocused } from '@shared/lib/hooks/useIsScreenFocused';
-
-/** While `isEnabled`, Android's Back calls `onBack` and does not leave the app. */
+/** While `isEnabled`, Android's Back on this screen calls `onBack` and does not leave the app. */
 export function useAndroidBack(isEnabled: boolean, onBack: () => void): void {
-  const isActive = useIsScreenFocused() && isEnabled;
-  const handleBack = useEffectEvent(onBack);
+  const navigation = useNavigation();
+  const handleBack = useEffectEvent(() => {
+    const isFocused = navigation.isFocused();
+    if (isFocused) {
+      onBack();
+    }
+    return isFocused;
+  });
 
   useEffect(() => {
-    if (!isActive || Platform.OS !== 'android') {
+    if (!isEnabled || Platform.OS !== 'android') {
       return undefined;
     }
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        handleBack();
-        return true;
-      },
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () =>
+      handleBack(),
     );
     return () => subscription.remove();
-  }, [isActive]);
+  }, [isEnabled]);
 }
