@@ -4,17 +4,20 @@ import type { PlusFeature } from '@abstract/entitlement/plusFeatures';
 import type { PlusProduct } from '@abstract/entitlement/types';
 import type { ElementReference } from '@abstract/records/tree';
 
+export type EditorParameters = {
+  mapId: string;
+  /** Opens the root node in edit mode. */
+  isNew?: boolean;
+  /** The element to reveal and select. */
+  focus?: ElementReference;
+  /** Opens the find bar with this query. */
+  query?: string;
+};
+
 export type RootStackParamList = {
   MapList: undefined;
-  Editor: {
-    mapId: string;
-    /** Opens the root node in edit mode. */
-    isNew?: boolean;
-    /** The element to reveal and select. */
-    focus?: ElementReference;
-    /** Opens the find bar with this query. */
-    query?: string;
-  };
+  /** A preloaded editor has no parameters. */
+  Editor: EditorParameters | undefined;
   Review: undefined;
   DeletedMaps: undefined;
   Settings: undefined;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { MapSummary } from '@entities/map/api/types';
 import { getDisplayTitle } from '@entities/map/lib/getDisplayTitle';
-import type { RootStackParamList } from '@shared/config/routes';
+import type { EditorParameters } from '@shared/config/routes';
 import { TOUCH_TARGET_SIZE } from '@shared/config/theme/metrics';
 import { Card } from '@shared/ui/Card';
 import { Icon } from '@shared/ui/Icon';
@@ -36,7 +36,7 @@ export type SearchResultCardProps = {
   summary: MapSummary;
   query: string;
   renderThumbnail: (summary: MapSummary) => ReactNode;
-  onOpen: (parameters: RootStackParamList['Editor']) => void;
+  onOpen: (parameters: EditorParameters) => void;
 };
 
 export const SearchResultCard = memo(function SearchResultCard({

@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import {
   editorActions,
   selectDialog,
@@ -10,16 +12,16 @@ import { ExportSheet } from '@features/export-map/ui/ExportSheet';
 import { PrintDialog } from '@features/export-map/ui/PrintDialog';
 import { MapStyleSheet } from '@features/style-map/ui/MapStyleSheet';
 import { useAppDispatch, useAppSelector } from '@shared/lib/store/hooks';
-import type { SheetInset } from '@shared/ui/Sheet';
 import { ActionMenu } from '@widgets/action-menus/ui/ActionMenu';
 import { CommandSearch } from '@widgets/action-menus/ui/CommandSearch';
 import { ShortcutSheet } from '@widgets/action-menus/ui/ShortcutSheet';
 
+import type { BarsProps } from './types';
 import { VersionDialog } from './versions/VersionDialog';
 
-type Props = { onSheetInsetChange: (inset: SheetInset) => void };
-
-export function EditorDialogs({ onSheetInsetChange }: Props) {
+export const EditorDialogs = memo(function EditorDialogs({
+  onInsetsChange,
+}: Pick<BarsProps, 'onInsetsChange'>) {
   const dispatch = useAppDispatch();
   const dialog = useAppSelector(selectDialog);
   const closeDialog = () => dispatch(editorActions.closeDialog());
@@ -29,7 +31,7 @@ export function EditorDialogs({ onSheetInsetChange }: Props) {
       <MapStyleSheet
         isOpen={dialog?.kind === 'style'}
         onClose={closeDialog}
-        onInsetChange={onSheetInsetChange}
+        onInsetChange={sheet => onInsetsChange({ sheet })}
       />
       {dialog?.kind === 'export' && <ExportSheet onClose={closeDialog} />}
       {dialog?.kind === 'print' && <PrintDialog onClose={closeDialog} />}
@@ -53,4 +55,4 @@ export function EditorDialogs({ onSheetInsetChange }: Props) {
       )}
     </>
   );
-}
+});

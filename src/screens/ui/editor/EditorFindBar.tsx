@@ -15,7 +15,8 @@ import { revealSearchMatch } from '@widgets/map-canvas/model/revealSearchMatch';
 export function EditorFindBar() {
   const dispatch = useAppDispatch();
   const navigation = useNavigation<ScreenProps<'Editor'>['navigation']>();
-  const { query, focus } = useRoute<ScreenProps<'Editor'>['route']>().params;
+  const { query, focus } =
+    useRoute<ScreenProps<'Editor'>['route']>().params ?? {};
   const isOpen = useAppSelector(selectIsFindOpen);
   const revealMatch = useCallback(
     (element: ElementReference) => dispatch(revealSearchMatch(element)),

@@ -1,19 +1,19 @@
+import { memo } from 'react';
+
 import { selectIsStudying } from '@entities/editor/model/editorSlice';
 import { useAppSelector } from '@shared/lib/store/hooks';
 import { useToolbarLayout } from '@widgets/canvas-toolbar/model/useToolbarLayout';
 import { CanvasToolbar } from '@widgets/canvas-toolbar/ui/CanvasToolbar';
-import type { ViewportController } from '@widgets/map-canvas/model/createViewportController';
 import { ZoomControls } from '@widgets/map-canvas/ui/ZoomControls';
 
 import { BarStack } from './BarStack';
+import type { BarsProps } from './types';
 import { useHasZoomControls } from './useHasZoomControls';
 
-type Props = {
-  controller: ViewportController;
-  onHeightChange: (height: number) => void;
-};
-
-export function EditorFooter({ controller, onHeightChange }: Props) {
+export const EditorFooter = memo(function EditorFooter({
+  controller,
+  onInsetsChange,
+}: BarsProps) {
   const isPhone = useToolbarLayout() === 'phone';
   const isStudying = useAppSelector(selectIsStudying);
   const hasZoomControls = useHasZoomControls();
@@ -28,10 +28,10 @@ export function EditorFooter({ controller, onHeightChange }: Props) {
       <BarStack
         edge="bottom"
         isDocked={isPhone && !isStudying}
-        onHeightChange={onHeightChange}
+        onHeightChange={bottom => onInsetsChange({ bottom })}
       >
         <CanvasToolbar hasFit={!hasZoomControls} />
       </BarStack>
     </>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import {
@@ -23,12 +23,14 @@ import { IMMERSIVE_BARS } from './immersiveBars';
 import type { BarsProps } from './types';
 
 export { ACTION_TABLE } from '../../config/editor-actions/actionTable';
+export { CanvasWarmUp } from './CanvasWarmUp';
 
 /** The bars precede the map, so Shift+Tab reaches them with the selection kept. */
 export const EditorWorkspace = memo(function EditorWorkspace({
   controller,
+  hasMap,
   onInsetsChange,
-}: BarsProps) {
+}: BarsProps & { hasMap: boolean }) {
   const immersiveMode = useAppSelector(selectImmersiveMode);
   const ImmersiveBars = immersiveMode && IMMERSIVE_BARS[immersiveMode];
   const dispatch = useAppDispatch();
@@ -43,6 +45,13 @@ export const EditorWorkspace = memo(function EditorWorkspace({
     state => isPainted ?? (selectIsFindOpen(state) || !!selectDialog(state)),
   );
   useImagePaste();
+  const handleHeaderHeight = useCallback(
+    (top: number) => {
+      setHeaderHeight(top);
+      onInsetsChange({ top });
+    },
+    [onInsetsChange],
+  );
 
   return (
     <>
@@ -53,29 +62,17 @@ export const EditorWorkspace = memo(function EditorWorkspace({
         />
       )}
       {hasBars && !immersiveMode && (
-        <EditorHeader
-          onHeightChange={top => {
-            setHeaderHeight(top);
-            onInsetsChange({ top });
-          }}
-        />
+        <EditorHeader hasMap={hasMap} onHeightChange={handleHeaderHeight} />
       )}
       {hasBars && !immersiveMode && !isOutlineOpen && (
-        <EditorFooter
-          controller={controller}
-          onHeightChange={bottom => onInsetsChange({ bottom })}
-        />
+        <EditorFooter controller={controller} onInsetsChange={onInsetsChange} />
       )}
       <GestureRoot style={StyleSheet.absoluteFill}>
-        {!isContentCovered && (
+        {hasMap && !isContentCovered && (
           <EditorContent controller={controller} topInset={headerHeight} />
         )}
       </GestureRoot>
-      {hasBars && (
-        <EditorDialogs
-          onSheetInsetChange={sheet => onInsetsChange({ sheet })}
-        />
-      )}
+      {hasBars && <EditorDialogs onInsetsChange={onInsetsChange} />}
       {!immersiveMode && (
         <MapDropTarget filterFiles={files => dispatch(takeImageFiles(files))} />
       )}

@@ -8,9 +8,13 @@ import { STARTUP_ACTIONS } from '../../config/editor-actions/startupActions';
 import type { useWorkspaceModule } from './loadEditorWorkspace';
 import { useCanvasArea } from './useCanvasArea';
 
-type Props = { workspace: ReturnType<typeof useWorkspaceModule> };
+type Props = {
+  workspace: ReturnType<typeof useWorkspaceModule>;
+  /** Without a map the editor is hidden, and mounts only what any map needs. */
+  hasMap: boolean;
+};
 
-export function MapEditor({ workspace }: Props) {
+export function MapEditor({ workspace, hasMap }: Props) {
   const [controller] = useState(createViewportController);
   const { area, isSheetOpen, updateInsets } = useCanvasArea();
 
@@ -18,6 +22,7 @@ export function MapEditor({ workspace }: Props) {
     <CanvasFrame
       actionTable={workspace?.ACTION_TABLE ?? STARTUP_ACTIONS}
       controller={controller}
+      hasMap={hasMap}
       area={area}
       isPreviewing={isSheetOpen}
     >
@@ -25,6 +30,7 @@ export function MapEditor({ workspace }: Props) {
         <ActionTableContext value={workspace.ACTION_TABLE}>
           <workspace.EditorWorkspace
             controller={controller}
+            hasMap={hasMap}
             onInsetsChange={updateInsets}
           />
         </ActionTableContext>

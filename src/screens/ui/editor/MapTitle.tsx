@@ -5,6 +5,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { selectOpenMap } from '@entities/map/model/documentSlice';
 import { estimatedTextEngine } from '@entities/scene/lib/text/estimatedTextEngine';
+import { useIsScreenFocused } from '@shared/lib/hooks/useIsScreenFocused';
 import { useAppSelector } from '@shared/lib/store/hooks';
 import { Heading } from '@shared/ui/Heading';
 import { IconButton } from '@shared/ui/IconButton';
@@ -38,6 +39,7 @@ const isShortTitle = (title: string) =>
 export function MapTitle() {
   const { t } = useTranslation('common');
   const navigation = useNavigation();
+  const isScreenFocused = useIsScreenFocused();
   const title =
     useAppSelector(state => selectOpenMap(state)?.title.trim()) ||
     t('untitledMap');
@@ -45,7 +47,11 @@ export function MapTitle() {
     useWindowDimensions().width < MIN_WIDTH_WITH_LARGE_TITLE &&
     !isShortTitle(title);
 
-  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  useEffect(() => {
+    if (isScreenFocused) {
+      navigation.setOptions({ title });
+    }
+  }, [isScreenFocused, navigation, title]);
 
   return (
     <XStack flexGrow={1} flexShrink={1}>

@@ -6,13 +6,18 @@ import { selectionActions } from '@entities/editor/model/selectionSlice';
 import { selectTree } from '@entities/map/model/documentSlice';
 import { closeMap, openMap } from '@entities/map/model/openMapThunks';
 import { editSelection } from '@features/edit-node/model/textEditThunks';
-import type { RootStackParamList, ScreenProps } from '@shared/config/routes';
+import type { EditorParameters, ScreenProps } from '@shared/config/routes';
 import {
   useAppDispatch,
   useAppSelector,
   useAppStore,
 } from '@shared/lib/store/hooks';
+import type { RootState } from '@shared/lib/store/types';
 import { revealSearchMatch } from '@widgets/map-canvas/model/revealSearchMatch';
+
+export function selectMapStatus({ openMap: state }: RootState, mapId?: string) {
+  return state.mapId === mapId ? state.status : 'loading';
+}
 
 /** Keeps map `mapId` open while the screen is mounted, and returns its status. */
 export function useEditorSession({
@@ -20,12 +25,10 @@ export function useEditorSession({
   isNew,
   focus,
   query,
-}: RootStackParamList['Editor']) {
+}: EditorParameters) {
   const dispatch = useAppDispatch();
   const store = useAppStore();
-  const status = useAppSelector(({ openMap: state }) =>
-    state.mapId === mapId ? state.status : 'loading',
-  );
+  const status = useAppSelector(state => selectMapStatus(state, mapId));
 
   useLayoutEffect(() => {
     void dispatch(openMap(mapId));

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 
 import { closeMap, openMap } from '@entities/map/model/openMapThunks';
-import type { RootStackParamList } from '@shared/config/routes';
+import type { EditorParameters } from '@shared/config/routes';
 import { useAppDispatch } from '@shared/lib/store/hooks';
 
 /** After this time, the editor shows its loading state. */
@@ -15,7 +15,7 @@ export function useEditorNavigation() {
   const isReadingRef = useRef(false);
 
   return useCallback(
-    (parameters: RootStackParamList['Editor']) => {
+    (parameters: EditorParameters) => {
       if (isReadingRef.current || !navigation.isFocused()) {
         return;
       }

@@ -1,13 +1,9 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { Platform } from 'react-native';
 
-import { getTree } from '@entities/map/lib/buildTree';
-import { createDocument } from '@entities/map/model/commands/createDocument';
 import { selectLibraryStatus } from '@entities/map/model/librarySlice';
-import { preloadRenderer } from '@entities/scene/api/preloadRenderer';
-import { createExampleContent } from '@features/manage-map/lib/createExampleContent';
-import { createId } from '@shared/lib/createId';
+import { loadRenderer } from '@entities/scene/api/loadRenderer';
 import { getDefaultMapFont } from '@shared/lib/i18n/getDefaultMapFont';
 import { useAppSelector, useDependencies } from '@shared/lib/store/hooks';
 
@@ -16,43 +12,33 @@ import { loadEditorWorkspace } from '../editor/loadEditorWorkspace';
 /** Lets the list and its cached thumbnails paint first. */
 const PRELOAD_DELAY_MS = 300;
 
-/** Prepares the editor once, while the list is on screen. */
+/** Prepares the editor while the list is on screen. It reports its own failures. */
 export function useEditorPreload(): void {
-  const { t } = useTranslation('library');
+  const navigation = useNavigation();
   const { fontStore } = useDependencies();
   const isLoading = useAppSelector(selectLibraryStatus) === 'loading';
-  const hasStarted = useRef(false);
 
   useFocusEffect(
     useCallback(() => {
-      if (hasStarted.current || isLoading) {
+      if (isLoading) {
         return undefined;
       }
-      const controller = new AbortController();
-      const preloadEditor = () => {
-        hasStarted.current = true;
-        const sampleDocument = createDocument(
-          { time: 0, deviceId: createId(), createId },
-          {
-            ...createExampleContent(t, { hasPointer: true, isWide: true }),
-            style: { font: getDefaultMapFont() },
-          },
-        );
-        // The editor reports a failure when it needs these modules.
-        void Promise.allSettled([
-          loadEditorWorkspace(),
-          preloadRenderer(
-            getTree(sampleDocument),
-            fontStore,
-            controller.signal,
-          ),
-        ]);
+      const preloadScreen = async () => {
+        await loadEditorWorkspace();
+        // A phone's screen transition hides the time that the editor takes to mount.
+        if (Platform.OS === 'web' && navigation.isFocused()) {
+          navigation.preload('Editor');
+        }
       };
-      const timeoutId = setTimeout(preloadEditor, PRELOAD_DELAY_MS);
-      return () => {
-        clearTimeout(timeoutId);
-        controller.abort();
-      };
-    }, [fontStore, isLoading, t]),
+      const timeoutId = setTimeout(
+        () =>
+          void Promise.allSettled([
+            preloadScreen(),
+            loadRenderer(getDefaultMapFont(), fontStore),
+          ]),
+        PRELOAD_DELAY_MS,
+      );
+      return () => clearTimeout(timeoutId);
+    }, [fontStore, isLoading, navigation]),
   );
 }

@@ -7,28 +7,28 @@ import {
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { hiddenLayoutStyle } from '@shared/ui/hiddenLayoutStyle';
+
 function StackNavigator(props: { children: ReactNode }) {
   const { colors } = useTheme();
-  const { state, descriptors, render } = useNavigationBuilder(
-    StackRouter,
-    props,
-  );
+  const { state, describe, render } = useNavigationBuilder(StackRouter, props);
+  // Other screens can open a map, to which a preloaded editor must not react.
+  const preloadedRoutes = state.index === 0 ? state.preloadedRoutes : [];
 
   return render(
     <View style={styles.stack}>
-      {state.routes.map(({ key }, index) => (
+      {[...state.routes, ...preloadedRoutes].map((route, index) => (
         <View
-          key={key}
+          key={route.key}
           aria-hidden={index !== state.index}
           style={[
             StyleSheet.absoluteFill,
-            {
-              backgroundColor: colors.background,
-              display: index === state.index ? 'flex' : 'none',
-            },
+            { backgroundColor: colors.background },
+            index < state.index && styles.covered,
+            index > state.index && hiddenLayoutStyle,
           ]}
         >
-          {descriptors[key]?.render()}
+          {describe(route, index > state.index)?.render()}
         </View>
       ))}
     </View>,
@@ -38,4 +38,7 @@ function StackNavigator(props: { children: ReactNode }) {
 /** The native stack would add its unused header, 15 kB gzipped, to the entry chunk. */
 export const createStackNavigator = createNavigatorFactory(StackNavigator);
 
-const styles = StyleSheet.create({ stack: { flex: 1 } });
+const styles = StyleSheet.create({
+  stack: { flex: 1 },
+  covered: { display: 'none' },
+});

@@ -42,7 +42,7 @@ export function ReviewSession({ mapId, fallback, onExit }: Props) {
     return fallback;
   }
   return status === 'ready' ? (
-    isReviewing && <MapEditor workspace={workspace} />
+    isReviewing && <MapEditor workspace={workspace} hasMap />
   ) : (
     <LoadingState />
   );

@@ -1,4 +1,4 @@
-import { NavigationContext } from '@react-navigation/native';
+import { NavigationContainerRefContext } from '@react-navigation/native';
 import { use, useLayoutEffect, useRef } from 'react';
 import type { GestureResponderEvent } from 'react-native';
 
@@ -21,7 +21,7 @@ type Options = {
  * control that received the first, and never to one that has taken its position.
  */
 export function useGuardedPress(options: Options) {
-  const navigation = use(NavigationContext);
+  const navigation = use(NavigationContainerRefContext);
   const mountedOptions = useRef<Options>(null);
   useLayoutEffect(() => {
     mountedOptions.current = options;
@@ -30,11 +30,12 @@ export function useGuardedPress(options: Options) {
 
   const performPress = (source: PressSource) => {
     const overlayCount = countOverlays();
+    const routeKey = navigation?.getCurrentRoute()?.key;
     const isStillPressable = () =>
       mountedOptions.current !== null &&
       mountedOptions.current.label === options.label &&
       !mountedOptions.current.isDisabled &&
-      navigation?.isFocused() !== false &&
+      navigation?.getCurrentRoute()?.key === routeKey &&
       countOverlays() === overlayCount;
     setLastPress({
       source,

@@ -8,8 +8,8 @@ import { useAppSelector } from '@shared/lib/store/hooks';
  * Moving the focus forces a layout, so it waits for the first frame. Fast typing
  * can postpone that render, so the first selection also ends the wait.
  */
-export function useCanTakeFocus(): boolean {
-  const isPainted = useValueAfterPaint(true);
+export function useCanTakeFocus(hasMap: boolean): boolean {
+  const isPainted = useValueAfterPaint(hasMap);
   const [hadSelection, setHadSelection] = useState(false);
   const hasFirstSelection = useAppSelector(
     state => !hadSelection && selectHasSelection(state),
@@ -17,5 +17,5 @@ export function useCanTakeFocus(): boolean {
   if (hasFirstSelection) {
     setHadSelection(true);
   }
-  return isPainted ?? hadSelection;
+  return hasMap && (!!isPainted || hadSelection);
 }

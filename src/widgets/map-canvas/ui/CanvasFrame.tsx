@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Platform, StatusBar, View } from 'react-native';
+import { Platform, StatusBar, StyleSheet, View } from 'react-native';
 
 import type { ActionTable } from '@entities/editor/model/actions/types';
 import {
@@ -12,6 +12,7 @@ import { PAPER_COLOR_VALUES } from '@shared/config/mapColors';
 import { useIsScreenFocused } from '@shared/lib/hooks/useIsScreenFocused';
 import { hasHardwareKeyboard } from '@shared/lib/keyboard/hasHardwareKeyboard';
 import { useAppSelector } from '@shared/lib/store/hooks';
+import { hiddenLayoutStyle } from '@shared/ui/hiddenLayoutStyle';
 
 import { CANVAS_FRAME_ID } from '../lib/elementIds';
 import { CanvasAreaContext } from '../model/CanvasAreaContext';
@@ -22,9 +23,9 @@ import { CanvasInput } from './CanvasInput';
 import { LoadingLayer } from './loading/LoadingLayer';
 
 // A browser scrolls an `overflow: hidden` element to a focused descendant.
-const frameStyle = Platform.select<object>({
-  web: { flex: 1, overflow: 'clip' },
-  default: { flex: 1, overflow: 'hidden' },
+const clipStyle = Platform.select<object>({
+  web: { overflow: 'clip' },
+  default: { overflow: 'hidden' },
 });
 
 type Props = {
@@ -32,6 +33,7 @@ type Props = {
   controller: ViewportController;
   /** The part of the frame that no bar, sheet or keyboard covers. */
   area: Rect;
+  hasMap: boolean;
   isPreviewing: boolean;
   children: ReactNode;
 };
@@ -40,20 +42,27 @@ type Props = {
  * The part of the canvas that needs no Skia: keys, text input and the viewport.
  * A map can be typed while `children` are still loading.
  */
-export function CanvasFrame({ actionTable, children, ...inputProps }: Props) {
+export function CanvasFrame({
+  actionTable,
+  hasMap,
+  children,
+  ...inputProps
+}: Props) {
   const tree = useAppSelector(state =>
-    selectIsOutlineOpen(state) ? null : selectCanvasTree(state),
+    hasMap && !selectIsOutlineOpen(state) ? selectCanvasTree(state) : null,
   );
   const isCovered = useAppSelector(selectIsVersionDialogOpen);
   const isScreenFocused = useIsScreenFocused();
-  const canTakeFocus = useCanTakeFocus();
+  const canTakeFocus = useCanTakeFocus(hasMap);
   useCanvasKeyboard(actionTable, canTakeFocus);
 
   return (
     <View
       id={CANVAS_FRAME_ID}
       style={[
-        frameStyle,
+        StyleSheet.absoluteFill,
+        clipStyle,
+        !hasMap && hiddenLayoutStyle,
         tree && { backgroundColor: PAPER_COLOR_VALUES[tree.map.paperColor] },
       ]}
     >

@@ -25,7 +25,6 @@ import { useInkProgress } from '@features/present-map/model/useInkProgress';
 import { useLabelFade } from '@features/review-map/model/fading';
 import { selectQuestion } from '@features/review-map/model/roundSelectors';
 import { selectCoveredNodeIds } from '@features/study-map/model/studySelectors';
-import { useValueAfterPaint } from '@shared/lib/hooks/useValueAfterPaint';
 import { useAppSelector } from '@shared/lib/store/hooks';
 import type { RootState } from '@shared/lib/store/types';
 
@@ -70,7 +69,6 @@ type Props = {
 
 export function MapCanvas({ controller, tree, selectionMenu }: Props) {
   const scene = useScene(tree);
-  const isPainted = useValueAfterPaint(true);
   const viewport = useSharedViewport(controller);
   const { handleGesture, isDraggingSelection, previewTree, ...liveValues } =
     usePointerInteraction(controller);
@@ -107,18 +105,16 @@ export function MapCanvas({ controller, tree, selectionMenu }: Props) {
         overlay={overlay}
         {...liveValues}
       />
-      {isPainted && (
-        <GestureSurface controller={controller} onEvent={handleGesture}>
-          {handleOwner && (
-            <SelectionHandles
-              controller={controller}
-              owner={handleOwner}
-              drawnScene={drawnScene}
-              isDragging={isDraggingSelection}
-            />
-          )}
-        </GestureSurface>
-      )}
+      <GestureSurface controller={controller} onEvent={handleGesture}>
+        {handleOwner && (
+          <SelectionHandles
+            controller={controller}
+            owner={handleOwner}
+            drawnScene={drawnScene}
+            isDragging={isDraggingSelection}
+          />
+        )}
+      </GestureSurface>
       {showsCallout && !draggedElement && !previewTree && (
         <SelectionCallout controller={controller} scene={scene}>
           {selectionMenu}

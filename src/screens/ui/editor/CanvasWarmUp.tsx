@@ -1,0 +1,4 @@
+/** Hermes runs precompiled bytecode, which needs no warm-up. */
+export function CanvasWarmUp() {
+  return null;
+}
