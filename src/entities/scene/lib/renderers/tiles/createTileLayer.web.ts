@@ -25,7 +25,8 @@ const getGridScale = ({ scale, isZooming }: LayerTarget) =>
 function keepsScale(grid: TileGrid, { scale, isZooming }: LayerTarget) {
   const scaleRatio = scale / grid.scale;
   return isZooming
-    ? scaleRatio > MIN_SCALE_RATIO && scaleRatio * getZoomResolution() < MAX_SCALE_RATIO
+    ? scaleRatio > MIN_SCALE_RATIO &&
+        scaleRatio * getZoomResolution() < MAX_SCALE_RATIO
     : scaleRatio === 1;
 }
 
