@@ -39,7 +39,7 @@ test('topics show and can be edited until CanvasKit arrives, and the caret stays
   await expectOutline(page, ['Trip', '  Visa', '  Food']);
 });
 
-test('the input shows every line of a long topic before CanvasKit arrives', async ({
+test('the input and the fill hold every line of a long topic before CanvasKit arrives', async ({
   page,
 }) => {
   await page.route(/\.wasm$/, () => {});
@@ -57,4 +57,12 @@ test('the input shows every line of a long topic before CanvasKit arrives', asyn
       ),
     )
     .toBeLessThan(0.5);
+
+  await pressKeys(page, 'Enter');
+  const label = page.getByTestId('plain-map').getByText('Summer trip');
+  const textBox = await label.boundingBox();
+  const fillBox = await label.locator('../..').boundingBox();
+  const topPadding = textBox.y - fillBox.y;
+  expect(topPadding).toBeGreaterThan(0);
+  expect(fillBox.height - textBox.height).toBeCloseTo(2 * topPadding, -1);
 });

@@ -22,6 +22,14 @@ type Props = {
   fillColor?: string;
 };
 
+/** Positions text at `rect` with margins, so that an extra line enlarges the box of `bounds`. */
+const getTextLayout = (rect: Rect, bounds: Rect) => ({
+  width: rect.width,
+  marginLeft: rect.x - bounds.x,
+  marginTop: rect.y - bounds.y,
+  marginBottom: bounds.y + bounds.height - rect.y - rect.height,
+});
+
 export function PlainLabel({ scene, element, bounds, text, fillColor }: Props) {
   const isEdited = useAppSelector(
     state => selectEditedElement(state)?.id === element.id,
@@ -34,19 +42,18 @@ export function PlainLabel({ scene, element, bounds, text, fillColor }: Props) {
   const backgroundColor = frame?.isOnInk ? INK_COLOR : fillColor;
 
   return (
-    <>
-      <View
-        style={[
-          getMapSpaceLayout(bounds),
-          styles.box,
-          isSelected && styles.selected,
-          { backgroundColor },
-        ]}
-      />
-      {frame && !isEdited && (
+    <View
+      style={[
+        getMapSpaceLayout(bounds),
+        styles.box,
+        isSelected && styles.selected,
+        { backgroundColor, minHeight: bounds.height },
+      ]}
+    >
+      {frame && (
         <Text
           style={[
-            getMapSpaceLayout(computeInputRect(frame, frame.maxWidth)),
+            getTextLayout(computeInputRect(frame, frame.maxWidth), bounds),
             getMapFontStyle(font, frame.fontSize),
             getOutlineStyle({ ...frame, font, text }),
             {
@@ -54,10 +61,11 @@ export function PlainLabel({ scene, element, bounds, text, fillColor }: Props) {
               letterSpacing: frame.letterSpacing,
               lineHeight: frame.lineHeight,
               textAlign: frame.textAlign,
+              opacity: isEdited ? 0 : 1,
             },
           ]}
         >
-          {/* The text can be larger than its estimated `bounds`. */}
+          {/* The text can be wider than its estimated `bounds`. */}
           <Text
             style={[
               styles.text,
@@ -71,12 +79,12 @@ export function PlainLabel({ scene, element, bounds, text, fillColor }: Props) {
           </Text>
         </Text>
       )}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  box: { borderRadius: 14 },
+  box: { height: 'auto', borderRadius: 14 },
   // The fill of an inline element would cover the descenders of the line above.
   text: {
     borderRadius: 8,
