@@ -1,7 +1,12 @@
+import { DATABASE_NAME } from '@shared/services/storage/databaseName';
+
 import {
   addNode,
+  chooseSelectionItem,
   expectOutline,
   getNode,
+  selectNode,
+  submitText,
   tapButton,
   waitForCanvas,
 } from './support/canvas';
@@ -10,6 +15,22 @@ import { seedMaps } from './support/seed';
 import { expect, test } from './support/test';
 
 const getTopBar = page => page.locator('[aria-label="Top bar"]');
+
+/** Keeps a write transaction open, which blocks reads. The returned function ends it. */
+async function lockStorage(page) {
+  const lock = await page.evaluateHandle(async databaseName => {
+    const request = indexedDB.open(databaseName);
+    await new Promise(resolve => (request.onsuccess = resolve));
+    const [storeName] = request.result.objectStoreNames;
+    const transaction = request.result.transaction(storeName, 'readwrite');
+    const repeatRequest = () => {
+      transaction.objectStore(storeName).count().onsuccess = repeatRequest;
+    };
+    repeatRequest();
+    return transaction;
+  }, DATABASE_NAME);
+  return () => lock.evaluate(transaction => transaction.abort());
+}
 
 test.beforeEach(async ({ page }) => {
   await seedMaps(page, [
@@ -63,4 +84,39 @@ test('each map opens in the preloaded bars, without the state of the last @respo
     await tapButton(page, 'Back');
     await expect(getButton(page, `Actions for ${title}`)).toBeVisible();
   }
+});
+
+test('a new map takes text after a jump in the history from a linked map to the list', async ({
+  page,
+}) => {
+  const listEntryKey = await page.evaluate(() => navigation.currentEntry.key);
+  await getButton(page, 'Trip').click();
+  await selectNode(page, 'Food');
+  await chooseSelectionItem(page, 'New map from branch');
+  await expect(getHeading(page, 'Food')).toBeVisible();
+
+  await page.evaluate(key => void navigation.traverseTo(key), listEntryKey);
+  await expect(getButton(page, 'New map')).toBeVisible();
+  await expect(getTopBar(page)).toBeAttached();
+  await getButton(page, 'New map').click();
+
+  await submitText(page, 'Plan');
+  await expectOutline(page, ['Plan']);
+});
+
+test('the editor runs no shortcut and shows no map title while its map loads', async ({
+  page,
+}) => {
+  const unlockStorage = await lockStorage(page);
+  await getButton(page, 'Trip').click();
+  await expect(page.getByRole('progressbar')).toBeVisible();
+
+  await page.keyboard.press('Control+k');
+  await expect(page).not.toHaveTitle(/Untitled/);
+  await unlockStorage();
+
+  await expectOutline(page, ['Trip', '  Food']);
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await page.keyboard.press('Control+k');
+  await expect(page.getByRole('dialog')).toBeVisible();
 });

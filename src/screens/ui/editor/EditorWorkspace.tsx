@@ -73,7 +73,7 @@ export const EditorWorkspace = memo(function EditorWorkspace({
         )}
       </GestureRoot>
       {hasBars && <EditorDialogs onInsetsChange={onInsetsChange} />}
-      {!immersiveMode && (
+      {hasMap && !immersiveMode && (
         <MapDropTarget filterFiles={files => dispatch(takeImageFiles(files))} />
       )}
     </>

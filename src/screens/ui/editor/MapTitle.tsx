@@ -30,6 +30,8 @@ const COMPACT_TITLE_PROPS = {
   numberOfLines: 2,
   fillsLines: true,
   paddingRight: 4,
+  // The descenders of the last line extend below `lineHeight`.
+  paddingBottom: 2,
 };
 
 const isShortTitle = (title: string) =>
@@ -39,19 +41,18 @@ const isShortTitle = (title: string) =>
 export function MapTitle() {
   const { t } = useTranslation('common');
   const navigation = useNavigation();
-  const isScreenFocused = useIsScreenFocused();
-  const title =
-    useAppSelector(state => selectOpenMap(state)?.title.trim()) ||
-    t('untitledMap');
+  const mapTitle = useAppSelector(state => selectOpenMap(state)?.title.trim());
+  const title = mapTitle || t('untitledMap');
+  const setsScreenTitle = useIsScreenFocused() && mapTitle !== undefined;
   const isCompact =
     useWindowDimensions().width < MIN_WIDTH_WITH_LARGE_TITLE &&
     !isShortTitle(title);
 
   useEffect(() => {
-    if (isScreenFocused) {
+    if (setsScreenTitle) {
       navigation.setOptions({ title });
     }
-  }, [isScreenFocused, navigation, title]);
+  }, [navigation, setsScreenTitle, title]);
 
   return (
     <XStack flexGrow={1} flexShrink={1}>

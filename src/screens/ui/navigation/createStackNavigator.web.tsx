@@ -9,9 +9,26 @@ import { StyleSheet, View } from 'react-native';
 
 import { hiddenLayoutStyle } from '@shared/ui/hiddenLayoutStyle';
 
+/**
+ * A jump in the browser's history resets the state to an earlier one. Its
+ * preloaded route can have been used since, and would keep that screen's state.
+ */
+const createRouter: typeof StackRouter = options => {
+  const router = StackRouter(options);
+  return {
+    ...router,
+    getStateForAction(state, action, config) {
+      const nextState = router.getStateForAction(state, action, config);
+      return nextState && action.type === 'RESET'
+        ? { ...nextState, preloadedRoutes: [] }
+        : nextState;
+    },
+  };
+};
+
 function StackNavigator(props: { children: ReactNode }) {
   const { colors } = useTheme();
-  const { state, describe, render } = useNavigationBuilder(StackRouter, props);
+  const { state, describe, render } = useNavigationBuilder(createRouter, props);
   // Other screens can open a map, to which a preloaded editor must not react.
   const preloadedRoutes = state.index === 0 ? state.preloadedRoutes : [];
 

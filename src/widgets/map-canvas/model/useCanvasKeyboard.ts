@@ -13,6 +13,7 @@ import { isWindowFocused } from '../lib/isWindowFocused';
 /** Android's Back key leaves the active mode before it leaves the screen. */
 export function useCanvasKeyboard(
   _actionTable: ActionTable,
+  _hasMap: boolean,
   _canTakeFocus: boolean,
 ): void {
   const dispatch = useAppDispatch();

@@ -28,14 +28,15 @@ function isAppleEditingKey({ ctrlKey, target }: KeyboardEvent): boolean {
 /** Runs the actions of the keys that are pressed on the canvas and in the text view. */
 export function useCanvasKeyboard(
   actionTable: ActionTable,
+  hasMap: boolean,
   canTakeFocus: boolean,
 ): void {
   const dispatch = useAppDispatch();
-  const isScreenFocused = useIsScreenFocused();
-  useCanvasFocus(isScreenFocused && canTakeFocus);
+  const isActive = useIsScreenFocused() && hasMap;
+  useCanvasFocus(isActive && canTakeFocus);
 
   useLayoutEffect(() => {
-    if (!isScreenFocused) {
+    if (!isActive) {
       return;
     }
     const handleKeyDown = (event: KeyboardEvent) => {
@@ -58,5 +59,5 @@ export function useCanvasKeyboard(
     // TextInput stops the propagation of key events.
     window.addEventListener('keydown', handleKeyDown, true);
     return () => window.removeEventListener('keydown', handleKeyDown, true);
-  }, [actionTable, dispatch, isScreenFocused]);
+  }, [actionTable, dispatch, isActive]);
 }

@@ -54,7 +54,7 @@ export function CanvasFrame({
   const isCovered = useAppSelector(selectIsVersionDialogOpen);
   const isScreenFocused = useIsScreenFocused();
   const canTakeFocus = useCanTakeFocus(hasMap);
-  useCanvasKeyboard(actionTable, canTakeFocus);
+  useCanvasKeyboard(actionTable, hasMap, canTakeFocus);
 
   return (
     <View
