@@ -2,16 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { Theme } from '@tamagui/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StatusBar, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
   SearchField,
   type SearchState,
 } from '@features/search-maps/ui/SearchField';
-import { useIsScreenFocused } from '@shared/lib/hooks/useIsScreenFocused';
 import { useIsWideLayout } from '@shared/lib/hooks/useIsWideLayout';
 import { IconButton } from '@shared/ui/IconButton';
+import { ScreenStatusBar } from '@shared/ui/ScreenStatusBar';
 import { Box, XStack } from '@shared/ui/Stacks';
 import { TitleText } from '@shared/ui/TitleText';
 
@@ -34,7 +34,6 @@ export function MapListHeader({ search, chip, actions }: Props) {
   const navigation = useNavigation();
   const safeArea = useSafeAreaInsets();
   const isWide = useIsWideLayout();
-  const isScreenFocused = useIsScreenFocused();
   const isCompact = useWindowDimensions().width < OPEN_SEARCH_MIN_WIDTH;
   const isSearchActive = !!search && (search.isFocused || search.query !== '');
 
@@ -47,7 +46,7 @@ export function MapListHeader({ search, chip, actions }: Props) {
       paddingRight={safeArea.right}
       backgroundColor="$callout"
     >
-      {isScreenFocused && <StatusBar barStyle="light-content" />}
+      <ScreenStatusBar barStyle="light-content" />
       <Theme name="dark">
         <ListColumn
           flexDirection="row"

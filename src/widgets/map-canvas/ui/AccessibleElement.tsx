@@ -42,7 +42,7 @@ export const AccessibleElement = memo(function AccessibleElement({
   const descriptionId = `${getAccessibleElementId(id)}-description`;
   const handleActivation = () => dispatch(activateElement({ kind, id }));
   // On the web, a `View` with the button role also takes the focus and keys.
-  const Container = (kind === 'node' ? PlainView : View) as typeof View;
+  const Container = kind === 'node' ? PlainView : View;
 
   return (
     <Container

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Platform, StatusBar, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import type { ActionTable } from '@entities/editor/model/actions/types';
 import {
@@ -9,10 +9,10 @@ import {
 import type { Rect } from '@entities/scene/lib/geometry/types';
 import { selectCanvasTree } from '@features/study-map/model/selectCanvasTree';
 import { PAPER_COLOR_VALUES } from '@shared/config/mapColors';
-import { useIsScreenFocused } from '@shared/lib/hooks/useIsScreenFocused';
 import { hasHardwareKeyboard } from '@shared/lib/keyboard/hasHardwareKeyboard';
 import { useAppSelector } from '@shared/lib/store/hooks';
 import { hiddenLayoutStyle } from '@shared/ui/hiddenLayoutStyle';
+import { ScreenStatusBar } from '@shared/ui/ScreenStatusBar';
 
 import { CANVAS_FRAME_ID } from '../lib/elementIds';
 import { CanvasAreaContext } from '../model/CanvasAreaContext';
@@ -52,7 +52,6 @@ export function CanvasFrame({
     hasMap && !selectIsOutlineOpen(state) ? selectCanvasTree(state) : null,
   );
   const isCovered = useAppSelector(selectIsVersionDialogOpen);
-  const isScreenFocused = useIsScreenFocused();
   const canTakeFocus = useCanTakeFocus(hasMap);
   useCanvasKeyboard(actionTable, hasMap, canTakeFocus);
 
@@ -67,7 +66,7 @@ export function CanvasFrame({
       ]}
     >
       {/* The paper is light in both themes. */}
-      {tree && isScreenFocused && <StatusBar barStyle="dark-content" />}
+      {tree && <ScreenStatusBar barStyle="dark-content" />}
       {tree && <LoadingLayer tree={tree} {...inputProps} />}
       <CanvasAreaContext value={inputProps.area}>{children}</CanvasAreaContext>
       {tree && (
