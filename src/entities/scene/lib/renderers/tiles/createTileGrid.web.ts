@@ -6,8 +6,10 @@ import {
   intersectRects,
   rectsIntersect,
   scaleRect,
+  unionRects,
 } from '../../geometry/rects';
 import type { Point, Rect } from '../../geometry/types';
+import type { Drawable } from '../../shapes/types';
 import { MAX_BLOCK_PIXEL_COUNT } from '../blocks/limits';
 import type { Block } from '../blocks/types';
 import { createDamageTracker, type LayerSource } from './createDamageTracker';
@@ -25,6 +27,25 @@ const MAX_BLOCK_TILE_COUNT = Math.floor(
 /** An edit waits for the prefetched block that the worker is rasterizing. */
 const MAX_PREFETCH_TILE_COUNT = 6;
 const PREFETCH_MARGIN_IN_TILES = 0.75;
+/** A transparent tile keeps its size, and so its memory, while its content grows within this step. */
+const CONTENT_CROP_STEP = 64;
+
+/** Returns the device pixels that `drawables` can paint, or nothing if there are none. */
+function getContentPixelRect(drawables: Drawable[], scale: number) {
+  const [first, ...others] = drawables.map(({ bounds }) =>
+    scaleRect(bounds, scale),
+  );
+  return (
+    first &&
+    scaleRect(
+      getGridRect(
+        inflateRect(others.reduce(unionRects, first), 1),
+        CONTENT_CROP_STEP,
+      ),
+      CONTENT_CROP_STEP,
+    )
+  );
+}
 
 /**
  * Caches one layer at `scale` device pixels per map pixel. Only the tiles
@@ -51,10 +72,11 @@ export function createTileGrid(scale: number, isOpaque: boolean) {
     height: height * TILE_SIZE + overlap,
   });
 
-  /** Whether `tile` was cropped, and lacks a part of `pixelArea`. */
+  /** Whether an opaque `tile` was cropped, and lacks a part of `pixelArea`. */
   const isIncomplete = (tile: Point, pixelArea: Rect) => {
     const shownRect = view.getPixelRect(tile);
     return (
+      isOpaque &&
       !!shownRect &&
       !containsRect(shownRect, intersectRects(getPixelRect(tile), pixelArea))
     );
@@ -69,11 +91,14 @@ export function createTileGrid(scale: number, isOpaque: boolean) {
   ) => {
     // The margin covers the rounding of the layer's translation.
     const pixelArea = inflateRect(getGridRect(scaleRect(area, scale), 1), 1);
-    const cropRect = (rect: Rect) =>
-      isCropped ? intersectRects(rect, pixelArea) : rect;
 
     const planBlocks = (tileRect: Rect): Block[] => {
       const content = source(scaleRect(tileRect, extent));
+      const cropArea = isOpaque
+        ? isCropped && pixelArea
+        : getContentPixelRect(content.drawables, scale);
+      const cropRect = (rect: Rect) =>
+        cropArea ? intersectRects(rect, cropArea) : rect;
       const changedCells = tracker.recordContent(tileRect, source, content);
       emptiedTiles.push(...changedCells.filter(cell => !cell.signature.length));
       const tiles = listGridPoints(tileRect).filter(
