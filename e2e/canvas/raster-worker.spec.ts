@@ -25,9 +25,11 @@ async function suspendWorkers(page, selector = 'body') {
     const { postMessage } = Worker.prototype;
     const calls = [];
     Worker.prototype.postMessage = function (...parameters) {
-      calls.push(() => postMessage.apply(this, parameters));
-      if (!document.querySelector(activeSelector)) {
-        calls.pop()();
+      const sendMessage = () => postMessage.apply(this, parameters);
+      if (document.querySelector(activeSelector)) {
+        calls.push(sendMessage);
+      } else {
+        sendMessage();
       }
     };
     return () => {

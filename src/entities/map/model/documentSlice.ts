@@ -117,6 +117,9 @@ export const selectDocument = (state: RootState) => state.openMap.document;
 export const selectOpenMap = (state: RootState) =>
   state.openMap.document?.map ?? null;
 export const selectOpenMapStatus = (state: RootState) => state.openMap.status;
+/** A map that is not the open one counts as loading. */
+export const selectMapStatus = (state: RootState, mapId?: string) =>
+  state.openMap.mapId === mapId ? selectOpenMapStatus(state) : 'loading';
 
 export const selectFocusRootId = (state: RootState) =>
   state.openMap.focusRootId;

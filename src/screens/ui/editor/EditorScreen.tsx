@@ -1,6 +1,7 @@
 import { useNavigationState } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { selectMapStatus } from '@entities/map/model/documentSlice';
 import type { ScreenProps } from '@shared/config/routes';
 import { useAppSelector } from '@shared/lib/store/hooks';
 
@@ -8,7 +9,6 @@ import { EditorSession } from './EditorSession';
 import { useWorkspaceModule } from './loadEditorWorkspace';
 import { MapEditor } from './MapEditor';
 import { useBrowserBack } from './useBrowserBack';
-import { selectMapStatus } from './useEditorSession';
 
 /**
  * Without `params` the screen is preloaded, and mounts its bars ahead of a map.

@@ -1,4 +1,4 @@
-import { memo, useCallback, useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import {
@@ -45,13 +45,6 @@ export const EditorWorkspace = memo(function EditorWorkspace({
     state => isPainted ?? (selectIsFindOpen(state) || !!selectDialog(state)),
   );
   useImagePaste();
-  const handleHeaderHeight = useCallback(
-    (top: number) => {
-      setHeaderHeight(top);
-      onInsetsChange({ top });
-    },
-    [onInsetsChange],
-  );
 
   return (
     <>
@@ -62,7 +55,13 @@ export const EditorWorkspace = memo(function EditorWorkspace({
         />
       )}
       {hasBars && !immersiveMode && (
-        <EditorHeader hasMap={hasMap} onHeightChange={handleHeaderHeight} />
+        <EditorHeader
+          hasMap={hasMap}
+          onHeightChange={top => {
+            setHeaderHeight(top);
+            onInsetsChange({ top });
+          }}
+        />
       )}
       {hasBars && !immersiveMode && !isOutlineOpen && (
         <EditorFooter controller={controller} onInsetsChange={onInsetsChange} />

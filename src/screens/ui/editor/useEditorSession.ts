@@ -3,7 +3,7 @@ import { useEffectEvent, useLayoutEffect } from 'react';
 
 import { editorActions } from '@entities/editor/model/editorSlice';
 import { selectionActions } from '@entities/editor/model/selectionSlice';
-import { selectTree } from '@entities/map/model/documentSlice';
+import { selectMapStatus, selectTree } from '@entities/map/model/documentSlice';
 import { closeMap, openMap } from '@entities/map/model/openMapThunks';
 import { editSelection } from '@features/edit-node/model/textEditThunks';
 import type { EditorParameters, ScreenProps } from '@shared/config/routes';
@@ -12,12 +12,7 @@ import {
   useAppSelector,
   useAppStore,
 } from '@shared/lib/store/hooks';
-import type { RootState } from '@shared/lib/store/types';
 import { revealSearchMatch } from '@widgets/map-canvas/model/revealSearchMatch';
-
-export function selectMapStatus({ openMap: state }: RootState, mapId?: string) {
-  return state.mapId === mapId ? state.status : 'loading';
-}
 
 /** Keeps map `mapId` open while the screen is mounted, and returns its status. */
 export function useEditorSession({

@@ -12,7 +12,7 @@ import { loadEditorWorkspace } from '../editor/loadEditorWorkspace';
 /** Lets the list and its cached thumbnails paint first. */
 const PRELOAD_DELAY_MS = 300;
 
-/** Prepares the editor while the list is on screen. It reports its own failures. */
+/** Prepares the editor while the list is on screen. A failure is reported when a map opens. */
 export function useEditorPreload(): void {
   const navigation = useNavigation();
   const { fontStore } = useDependencies();

@@ -17,5 +17,5 @@ export function useCanTakeFocus(hasMap: boolean): boolean {
   if (hasFirstSelection) {
     setHadSelection(true);
   }
-  return hasMap && (!!isPainted || hadSelection);
+  return !!isPainted || hadSelection;
 }
