@@ -120,8 +120,3 @@ export function decodeRow(mapId: string, row: EncodedRow): Row {
 export function encodeRows(rows: readonly Row[]): string[] {
   return serializeChunks(rows.map(encodeRow));
 }
-
-/** Throws unless `json` is an array of rows of map `mapId`. */
-export function decodeRows(mapId: string, json: string): Row[] {
-  return (JSON.parse(json) as EncodedRow[]).map(row => decodeRow(mapId, row));
-}

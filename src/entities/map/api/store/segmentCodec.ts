@@ -1,9 +1,5 @@
-import { decodeRows, encodeRows } from './rowCodec';
+import { decodeRow, type EncodedRow, encodeRows } from './rowCodec';
 import type { Row } from './types';
-
-/** The last element of a segment. Format 1 segments have none. */
-const LENGTH_ELEMENT = /,(\d+)\]$/;
-const MAX_LENGTH_ELEMENT_LENGTH = 12;
 
 /** Each segment ends with the length of its rows, which reveals lost characters. */
 export function encodeSegments(rows: readonly Row[]): string[] {
@@ -12,12 +8,17 @@ export function encodeSegments(rows: readonly Row[]): string[] {
 
 /** Returns `null` unless `value` is an intact segment of map `mapId`. */
 export function decodeSegment(mapId: string, value: string): Row[] | null {
-  const match = LENGTH_ELEMENT.exec(value.slice(-MAX_LENGTH_ELEMENT_LENGTH));
-  const json = match ? `${value.slice(0, -match[0].length)}]` : value;
   try {
-    return !match || Number(match[1]) === json.length
-      ? decodeRows(mapId, json)
-      : null;
+    const elements = JSON.parse(value) as (EncodedRow | number)[];
+    const length = elements.at(-1);
+    // Format 1 segments have no length element.
+    if (typeof length === 'number') {
+      elements.pop();
+      if (length !== value.length - `,${length}`.length) {
+        return null;
+      }
+    }
+    return (elements as EncodedRow[]).map(row => decodeRow(mapId, row));
   } catch {
     return null;
   }

@@ -62,6 +62,13 @@ export function listStoredEntries(storedMap: StoredMap): RecordEntry[] {
     : entries;
 }
 
+/** Unlike `new Map(source)`, allocates no array per entry. */
+function copyMap<Value>(source: Map<string, Value>): Map<string, Value> {
+  const copy = new Map<string, Value>();
+  source.forEach((value, key) => copy.set(key, value));
+  return copy;
+}
+
 /** Returns a copy of the records that stays valid after the lock is released. */
 export function copyStoredRecords(
   storedMap: StoredMap,
@@ -69,9 +76,9 @@ export function copyStoredRecords(
 ): MapDocument {
   return {
     map,
-    nodes: new Map(storedMap.nodes),
-    decorations: new Map(storedMap.decorations),
-    relations: new Map(storedMap.relations),
+    nodes: copyMap(storedMap.nodes),
+    decorations: copyMap(storedMap.decorations),
+    relations: copyMap(storedMap.relations),
   };
 }
 

@@ -2,6 +2,18 @@ import { findPartitionIndex } from '@shared/lib/findPartitionIndex';
 
 const NO_ITEMS: readonly never[] = [];
 
+function isSorted<Item>(
+  items: readonly Item[],
+  compare: (first: Item, second: Item) => number,
+): boolean {
+  for (let index = 1; index < items.length; index++) {
+    if (compare(items[index - 1] as Item, items[index] as Item) > 0) {
+      return false;
+    }
+  }
+  return true;
+}
+
 /**
  * Merges `newItems` into a copy of `sortedItems` in the order of `compare`.
  * Sorts `newItems` in place.
@@ -14,7 +26,10 @@ export function insertSorted<Item>(
   if (!newItems) {
     return sortedItems ?? NO_ITEMS;
   }
-  newItems.sort(compare);
+  // Records are mostly stored in order, and `sort` is slow on many short arrays.
+  if (!isSorted(newItems, compare)) {
+    newItems.sort(compare);
+  }
   if (!sortedItems?.length) {
     return newItems;
   }

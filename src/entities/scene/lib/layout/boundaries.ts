@@ -66,16 +66,8 @@ export function getSubtreeHull(root: SubtreeMetrics): Point[] {
   return hullCache.get(root) ?? [];
 }
 
-function containsBoundary({ block }: { block: SubtreeMetrics }): boolean {
-  return block.hasInnerBoundary || block.subtree.record.hasBoundary === true;
-}
-
-/** Extends complete `metrics` by the boundary of its node, if it has one. */
+/** Extends complete `metrics` by the boundary of its node. */
 export function reserveBoundary(metrics: SubtreeMetrics): void {
-  metrics.hasInnerBoundary = metrics.childPositions.some(containsBoundary);
-  if (!metrics.subtree.record.hasBoundary) {
-    return;
-  }
   const margin =
     BOUNDARY_PADDING * (metrics.hasInnerBoundary ? 2 : 1) + MAX_SCALLOP_HEIGHT;
   for (const side of ['contourBefore', 'contourAfter'] as const) {

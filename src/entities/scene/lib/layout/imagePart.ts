@@ -1,5 +1,4 @@
-import { getNodeImage, type NodeImage } from '@abstract/records/images';
-import type { Subtree } from '@abstract/records/subtree';
+import type { NodeImage } from '@abstract/records/images';
 
 import { convertToRadians } from '../geometry/points';
 import type { Size } from '../geometry/types';
@@ -27,9 +26,6 @@ function measureImagePart(image: NodeImage): Size {
   };
 }
 
-export function listImageParts({ record }: Subtree): ImagePart[] {
-  const image = getNodeImage(record);
-  return image
-    ? [{ kind: 'image', slot: 'above', size: measureImagePart(image), image }]
-    : [];
+export function createImagePart(image: NodeImage): ImagePart {
+  return { kind: 'image', slot: 'above', size: measureImagePart(image), image };
 }

@@ -1,9 +1,10 @@
+import { getNodeImage } from '@abstract/records/images';
 import type { Subtree } from '@abstract/records/subtree';
 import type { DecorationRecord, StickerRecord } from '@abstract/records/types';
 
 import type { Size } from '../geometry/types';
 import { type ContentPart, listContentParts } from './contentParts';
-import { type ImagePart, listImageParts } from './imagePart';
+import { createImagePart, type ImagePart } from './imagePart';
 import type { NodeStyle } from './styles/types';
 import type { MeasureContext } from './types';
 
@@ -16,24 +17,16 @@ export type LabelPart =
       size: Size;
     } & { kind: 'sticker'; decorationId: string });
 
-type PartSource = (
-  subtree: Subtree,
-  style: NodeStyle,
-  context: MeasureContext,
-  ordinal: number,
-) => LabelPart[];
-
 const MIN_INLINE_STICKER_SIZE = 22;
-const NO_PARTS: LabelPart[] = [];
 
 function isInlineSticker(record: DecorationRecord): record is StickerRecord {
   return record.kind === 'sticker' && record.isInline === true;
 }
 
-const listInlineStickers: PartSource = ({ decorations }, { fontSize }) => {
-  if (decorations.length === 0) {
-    return NO_PARTS;
-  }
+function listInlineStickers(
+  decorations: Subtree['decorations'],
+  { fontSize }: NodeStyle,
+): LabelPart[] {
   const length = Math.max(MIN_INLINE_STICKER_SIZE, fontSize);
   return decorations.filter(isInlineSticker).map(({ id, scale = 1 }) => ({
     kind: 'sticker',
@@ -41,25 +34,22 @@ const listInlineStickers: PartSource = ({ decorations }, { fontSize }) => {
     size: { width: length * scale, height: length * scale },
     decorationId: id,
   }));
-};
+}
 
-/** Within a slot, parts appear in this order. */
-const PART_SOURCES: PartSource[] = [
-  listContentParts,
-  listInlineStickers,
-  listImageParts,
-];
-
-export const listLabelParts: PartSource = (
-  subtree,
-  style,
-  context,
-  ordinal,
-) => {
-  let parts = NO_PARTS;
-  for (const listParts of PART_SOURCES) {
-    const newParts = listParts(subtree, style, context, ordinal);
-    parts = newParts.length > 0 ? parts.concat(newParts) : parts;
+/** Within a slot, parts appear in the order of the result. */
+export function listLabelParts(
+  subtree: Subtree,
+  style: NodeStyle,
+  context: MeasureContext,
+  ordinal: number,
+): LabelPart[] {
+  const parts: LabelPart[] = listContentParts(subtree, style, context, ordinal);
+  if (subtree.decorations.length > 0) {
+    parts.push(...listInlineStickers(subtree.decorations, style));
+  }
+  const image = getNodeImage(subtree.record);
+  if (image) {
+    parts.push(createImagePart(image));
   }
   return parts;
-};
+}

@@ -44,8 +44,8 @@ function addCollapseBadge(
   // Only interlocking subtrees can reach a badge.
   if (layoutStyle.maxContourStepCount > 1) {
     const { before, after } = getRectContours(rect, inputPort, direction);
-    metrics.contourBefore = mergeContours(metrics.contourBefore, before, 0);
-    metrics.contourAfter = mergeContours(metrics.contourAfter, after, 0);
+    metrics.contourBefore = mergeContours(metrics.contourBefore, before);
+    metrics.contourAfter = mergeContours(metrics.contourAfter, after);
   }
 }
 

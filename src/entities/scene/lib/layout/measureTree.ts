@@ -29,6 +29,12 @@ function createChildPosition(child: SubtreeMetrics) {
   return createBlockPosition(child, x === 0 && y === 0 ? ORIGIN : { x, y });
 }
 
+function containsBoundary(metrics: SubtreeMetrics): boolean {
+  return (
+    metrics.hasInnerBoundary || metrics.subtree.record.hasBoundary === true
+  );
+}
+
 function listChildDirections(
   { subtree: { children }, layout }: SubtreeMetrics,
   isRoot: boolean,
@@ -86,6 +92,13 @@ export function measureTree(
   metricsCaches.set(textEngine.measureText, cache);
   const pendingParents: PendingParent[] = [];
 
+  const completeMetrics = (metrics: SubtreeMetrics) => {
+    if (metrics.subtree.record.hasBoundary) {
+      reserveBoundary(metrics);
+    }
+    cache.set(metrics.subtree, metrics);
+  };
+
   const visitSubtree = (
     subtree: Subtree,
     depth: number,
@@ -114,8 +127,7 @@ export function measureTree(
     if (subtree.visibleNodeCount > 1) {
       pendingParents.push({ metrics, depth, children: [] });
     } else {
-      reserveBoundary(metrics);
-      cache.set(subtree, metrics);
+      completeMetrics(metrics);
     }
     return metrics;
   };
@@ -149,9 +161,9 @@ export function measureTree(
   for (const { metrics, depth, children } of pendingParents.reverse()) {
     // Positions are created late: V8 migrates each existing one when a field first gets a fraction.
     metrics.childPositions = children.map(createChildPosition);
+    metrics.hasInnerBoundary = children.some(containsBoundary);
     positionChildren(metrics, depth === 0, layoutStyle);
-    reserveBoundary(metrics);
-    cache.set(metrics.subtree, metrics);
+    completeMetrics(metrics);
   }
   return rootMetrics;
 }

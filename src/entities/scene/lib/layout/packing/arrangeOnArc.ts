@@ -1,6 +1,7 @@
 import type { Size } from '../../geometry/types';
 import type { NodeStyle } from '../styles/types';
 import { stackBlocks } from './blocks';
+import { shiftContour } from './contours';
 import type { BlockPosition, Contour } from './types';
 
 /** The arc's vertical radius, relative to the offset of the outermost branch. */
@@ -64,6 +65,28 @@ function spreadBranches(positions: readonly BlockPosition[], root: Size): void {
   });
 }
 
+/** Separates branches that are each moved forward by their `advances` entry. None moves towards the root. */
+function restackBranches(
+  positions: readonly BlockPosition[],
+  advances: readonly number[],
+  gap: number,
+): void {
+  const advanced = positions.map(({ block, crossOffset }, index) => ({
+    crossOffset,
+    block: {
+      contourBefore: shiftContour(block.contourBefore, advances[index] ?? 0),
+      contourAfter: shiftContour(block.contourAfter, advances[index] ?? 0),
+    },
+  }));
+  const pivot = advanced.find(({ crossOffset }) => crossOffset >= 0);
+  const pivotOffset = pivot?.crossOffset ?? 0;
+  stackBlocks(advanced, gap);
+  const shift = (pivot?.crossOffset ?? 0) - pivotOffset;
+  positions.forEach((position, index) => {
+    position.crossOffset = (advanced[index]?.crossOffset ?? 0) - shift;
+  });
+}
+
 /**
  * Fans stacked major branches round the root. Returns the distance of each from
  * the root's port along the growth direction, which is at most `parentGap`.
@@ -92,11 +115,6 @@ export function arrangeOnArc(
     ),
   );
 
-  // Restacking must move no branch towards the root.
-  const pivot = positions.find(({ crossOffset }) => crossOffset >= 0);
-  const pivotOffset = pivot?.crossOffset ?? 0;
-  stackBlocks(positions, siblingGap, centerDistances);
-  const shift = (pivot?.crossOffset ?? 0) - pivotOffset;
-  positions.forEach(position => (position.crossOffset -= shift));
+  restackBranches(positions, centerDistances, siblingGap);
   return centerDistances.map(distance => distance - root.width / 2);
 }

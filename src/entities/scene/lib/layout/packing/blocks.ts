@@ -1,6 +1,6 @@
 import { ORIGIN } from '../../geometry/points';
-import { getContourEnd, getSeparation, shiftContour } from './contours';
-import type { Block, BlockPosition, Contour } from './types';
+import { getContourEnd, getSeparation } from './contours';
+import type { Block, BlockPosition } from './types';
 
 export function createBlockPosition<Type extends Block>(
   block: Type,
@@ -33,12 +33,15 @@ export function encloseBlocks(
   let { x: left, y: top } = parent.bounds;
   let right = left + parent.bounds.width;
   let bottom = top + parent.bounds.height;
-  for (const position of positions) {
-    const { x, y, width, height } = position.block.bounds;
-    left = Math.min(left, x + position.x);
-    top = Math.min(top, y + position.y);
-    right = Math.max(right, x + position.x + width);
-    bottom = Math.max(bottom, y + position.y + height);
+  for (let index = 0; index < positions.length; index++) {
+    const position = positions[index] as BlockPosition;
+    const { bounds } = position.block;
+    const x = bounds.x + position.x;
+    const y = bounds.y + position.y;
+    left = Math.min(left, x);
+    top = Math.min(top, y);
+    right = Math.max(right, x + bounds.width);
+    bottom = Math.max(bottom, y + bounds.height);
     parent.hasManualPositions ||= hasManualPositions(position);
   }
   parent.bounds = {
@@ -49,37 +52,33 @@ export function encloseBlocks(
   };
 }
 
-/**
- * Increases the distances between consecutive `crossOffset` values until the
- * contours are `gap` apart, when each block is moved forward by its `advances` entry.
- */
+type StackedBlock = {
+  block: Pick<Block, 'contourBefore' | 'contourAfter'>;
+  crossOffset: number;
+};
+
+/** Increases the distances between consecutive `crossOffset` values until the contours are `gap` apart. */
 export function stackBlocks(
-  positions: readonly BlockPosition[],
+  positions: readonly StackedBlock[],
   gap: number,
-  advances?: readonly number[],
 ): void {
-  // The contours that no later one covers, from the longest to the shortest.
-  const exposedContours: Contour[] = [];
-  const exposedOffsets: number[] = [];
-  let exposedCount = 0;
+  // The blocks that no later one covers, from the longest to the shortest.
+  const exposedPositions = positions.slice();
+  let exposedCount = 1;
   let shift = 0;
-  for (let index = 0; index < positions.length; index++) {
-    const position = positions[index] as BlockPosition;
-    const advance = advances?.[index] ?? 0;
-    const before = shiftContour(position.block.contourBefore, advance);
-    const after = shiftContour(position.block.contourAfter, advance);
-    const end = getContourEnd(after);
+  for (let index = 1; index < positions.length; index++) {
+    const position = positions[index] as StackedBlock;
+    const { contourBefore, contourAfter } = position.block;
+    const end = getContourEnd(contourAfter);
     for (let level = exposedCount - 1; level >= 0; level--) {
-      const contour = exposedContours[level] as Contour;
+      const { block, crossOffset } = exposedPositions[level] as StackedBlock;
       const minOffset =
-        (exposedOffsets[level] as number) +
-        getSeparation(contour, before) +
-        gap;
+        crossOffset + getSeparation(block.contourAfter, contourBefore) + gap;
       shift = Math.max(shift, minOffset - position.crossOffset);
-      exposedCount = getContourEnd(contour) <= end ? level : exposedCount;
+      exposedCount =
+        getContourEnd(block.contourAfter) <= end ? level : exposedCount;
     }
     position.crossOffset += shift;
-    exposedContours[exposedCount] = after;
-    exposedOffsets[exposedCount++] = position.crossOffset;
+    exposedPositions[exposedCount++] = position;
   }
 }

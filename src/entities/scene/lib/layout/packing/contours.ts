@@ -1,7 +1,5 @@
 import type { Contour } from './types';
 
-export const EMPTY_CONTOUR: Contour = [];
-
 /** A copy of its used part has no spare capacity, unlike an array that has grown. */
 const mergeBuffer: number[] = [];
 
@@ -27,66 +25,46 @@ export function getSeparation(after: Contour, before: Contour): number {
   return separation;
 }
 
-function containsContour(
-  base: Contour,
-  added: Contour,
-  extentOffset: number,
-): boolean {
-  let baseIndex = 0;
-  let addedIndex = 0;
-  while (baseIndex < base.length && addedIndex < added.length) {
-    if (
-      (added[addedIndex + 1] as number) + extentOffset >
-      (base[baseIndex + 1] as number)
-    ) {
-      return false;
-    }
-    const endDifference =
-      (base[baseIndex] as number) - (added[addedIndex] as number);
-    baseIndex += endDifference <= 0 ? 2 : 0;
-    addedIndex += endDifference >= 0 ? 2 : 0;
-  }
-  return addedIndex === added.length;
-}
-
-/** Returns the envelope of `base` and of `added` with its extents raised by `extentOffset`. */
-export function mergeContours(
-  base: Contour,
-  added: Contour,
-  extentOffset: number,
-): Contour {
-  if (containsContour(base, added, extentOffset)) {
-    return base;
-  }
+/** Returns the envelope of two contours. */
+export function mergeContours(first: Contour, second: Contour): Contour {
   let length = 0;
-  let baseIndex = 0;
-  let addedIndex = 0;
-  while (baseIndex < base.length || addedIndex < added.length) {
-    const hasBase = baseIndex < base.length;
-    const hasAdded = addedIndex < added.length;
-    const baseEnd = hasBase ? (base[baseIndex] as number) : Infinity;
-    const addedEnd = hasAdded ? (added[addedIndex] as number) : Infinity;
-    const end = Math.min(baseEnd, addedEnd);
-    const extent = Math.max(
-      hasBase ? (base[baseIndex + 1] as number) : -Infinity,
-      hasAdded ? (added[addedIndex + 1] as number) + extentOffset : -Infinity,
-    );
+  const addStep = (end: number, extent: number) => {
     if (length === 0 || mergeBuffer[length - 1] !== extent) {
       length += 2;
     }
     mergeBuffer[length - 2] = end;
     mergeBuffer[length - 1] = extent;
-    baseIndex += baseEnd === end ? 2 : 0;
-    addedIndex += addedEnd === end ? 2 : 0;
+  };
+  let firstIndex = 0;
+  let secondIndex = 0;
+  while (firstIndex < first.length && secondIndex < second.length) {
+    const firstEnd = first[firstIndex] as number;
+    const secondEnd = second[secondIndex] as number;
+    addStep(
+      Math.min(firstEnd, secondEnd),
+      Math.max(
+        first[firstIndex + 1] as number,
+        second[secondIndex + 1] as number,
+      ),
+    );
+    firstIndex += firstEnd <= secondEnd ? 2 : 0;
+    secondIndex += secondEnd <= firstEnd ? 2 : 0;
+  }
+  const isFirstLonger = firstIndex < first.length;
+  const longer = isFirstLonger ? first : second;
+  for (
+    let index = isFirstLonger ? firstIndex : secondIndex;
+    index < longer.length;
+    index += 2
+  ) {
+    addStep(longer[index] as number, longer[index + 1] as number);
   }
   return mergeBuffer.slice(0, length);
 }
 
 /** Moves the steps along the growth direction. The first one still starts at 0. */
 export function shiftContour(contour: Contour, distance: number): Contour {
-  return distance === 0
-    ? contour
-    : contour.map((value, index) => (index % 2 ? value : value + distance));
+  return contour.map((value, index) => (index % 2 ? value : value + distance));
 }
 
 /** Replaces the steps from number `maxStepCount` on by one that contains them. */

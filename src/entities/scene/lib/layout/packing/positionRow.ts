@@ -10,7 +10,7 @@ import type { GrowthDirection, SubtreeMetrics } from '../types';
 import { arrangeOnArc } from './arrangeOnArc';
 import { encloseBlocks, hasManualPositions, stackBlocks } from './blocks';
 import { omitChildren } from './bodyTrees';
-import { EMPTY_CONTOUR, limitContour, mergeContours } from './contours';
+import { limitContour, mergeContours } from './contours';
 import { separateRow } from './separateRow';
 import type { BlockPosition, Contour } from './types';
 
@@ -56,34 +56,44 @@ function resolveCollisions({
   separateRow(positions, obstacles, orientVector({ x: 0, y: 1 }, direction));
 }
 
-/** Returns one side of the blocks, which start `rowStart` from the parent's input port, and of their connectors. */
+/**
+ * Returns one side of the blocks, which start `rowStart` from the parent's input
+ * port, and of their connectors. Stacked blocks do not overlap, so a block adds
+ * only the steps that lie beyond the ends of the blocks outside it.
+ */
 function getRowContour(
   positions: readonly BlockPosition[],
   sign: -1 | 1,
   portDistance: number,
   rowStart: number,
 ): Contour {
-  let contour = EMPTY_CONTOUR;
-  let connectorExtent = 0;
-  // The outermost contour contains most of the others.
-  for (let index = 0, { length } = positions; index < length; index++) {
-    const { block, crossOffset } = positions[
-      sign < 0 ? index : length - 1 - index
-    ] as BlockPosition;
-    const extentOffset = sign < 0 ? 0 - crossOffset : crossOffset;
-    contour = mergeContours(
-      contour,
-      sign < 0 ? block.contourBefore : block.contourAfter,
-      extentOffset,
-    );
-    connectorExtent = Math.max(connectorExtent, extentOffset);
-  }
-  const steps = [portDistance, 0, rowStart, connectorExtent + CONNECTOR_EXTENT];
-  for (let index = 0; index < contour.length; index += 2) {
-    steps.push(
-      (contour[index] as number) + rowStart,
-      contour[index + 1] as number,
-    );
+  const outerIndex = sign < 0 ? 0 : positions.length - 1;
+  const outerOffset =
+    sign * (positions[outerIndex] as BlockPosition).crossOffset;
+  const steps = [
+    portDistance,
+    0,
+    rowStart,
+    Math.max(0, outerOffset) + CONNECTOR_EXTENT,
+  ];
+  let rowEnd = -Infinity;
+  for (
+    let index = outerIndex;
+    index >= 0 && index < positions.length;
+    index -= sign
+  ) {
+    const { block, crossOffset } = positions[index] as BlockPosition;
+    const contour = sign < 0 ? block.contourBefore : block.contourAfter;
+    for (let stepIndex = 0; stepIndex < contour.length; stepIndex += 2) {
+      const end = contour[stepIndex] as number;
+      if (end > rowEnd) {
+        steps.push(
+          end + rowStart,
+          (contour[stepIndex + 1] as number) + sign * crossOffset,
+        );
+        rowEnd = end;
+      }
+    }
   }
   return steps;
 }
@@ -99,7 +109,6 @@ function extendContours(
       mergeContours(
         contour,
         getRowContour(positions, sign, portDistance, rowStart),
-        0,
       ),
       maxContourStepCount,
     );
