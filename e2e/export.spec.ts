@@ -1,6 +1,8 @@
 import { createDocument } from '@entities/map/model/commands/createDocument';
+import { MAX_BLOCK_PIXEL_COUNT } from '@entities/scene/lib/renderers/blocks/limits';
 import { createNode } from '@shared/lib/outline/testing/outlineHelpers';
 
+import { waitForCanvas } from './support/canvas';
 import {
   countInkPixels,
   listDifferentPixels,
@@ -161,6 +163,29 @@ test('600 siblings at 4× give a complete, smaller image and a notice of the sca
     }),
   ).toBeGreaterThan(100);
   expect(countInkPixels(image, { top: image.height - 2 })).toBe(0);
+});
+
+test('a PNG is the same when repeated, and when the raster worker fails', async ({
+  page,
+  context,
+  pageErrors,
+}) => {
+  await openSeededMap(page, { nodeCount: 100 });
+  const expectedFile = await exportMap(page, 'PNG');
+  const repeatedFile = await exportMap(page, 'PNG');
+  await context.route('**/rasterWorker*', route => route.abort());
+  await page.reload();
+  await waitForCanvas(page);
+  const mainThreadFile = await exportMap(page, 'PNG');
+
+  const { width, height } = readPngSize(expectedFile);
+  expect(width * height).toBeGreaterThan(4 * MAX_BLOCK_PIXEL_COUNT);
+  expect(repeatedFile.content.equals(expectedFile.content)).toBe(true);
+  expect(mainThreadFile.content.equals(expectedFile.content)).toBe(true);
+  // The canvas reports the failure once.
+  expect(pageErrors.splice(0)).toEqual([
+    expect.stringContaining('rasterWorker failed to load'),
+  ]);
 });
 
 test('an export shows its progress while it waits for a download', async ({

@@ -9,8 +9,7 @@ import type {
 import { preparePage } from '@entities/scene/model/preparePage';
 import { cacheLoader } from '@shared/lib/cacheLoader';
 
-import { preloadPngEncoder } from '../lib/encoders/createPngEncoder';
-import { encodePage } from '../lib/encoders/encodePage';
+import { encodePage, preloadPngEncoder } from '../lib/encoders/encodePage';
 import type { ProgressOptions } from '../lib/encoders/types';
 
 /** Safari on iOS refuses a canvas of more than 4096 × 4096 pixels. */

@@ -1,12 +1,11 @@
 import { transfer, wrap } from 'comlink';
 
-import { createRasterizer } from '@entities/scene/lib/renderers/skia/createRasterizer.web';
+import type { Size } from '@entities/scene/lib/geometry/types';
 
 import type { PngWorker } from './pngWorker.web';
-import type { PngEncoder, PngEncoderOptions } from './types';
 
-/** Bounds the memory of the strips that wait for the worker. */
-const MAX_PENDING_STRIP_COUNT = 24;
+/** Bounds the memory of the bitmaps that wait for the worker. */
+const MAX_PENDING_CALL_COUNT = 8;
 
 let spareWorker: ReturnType<typeof startWorker> | undefined;
 
@@ -27,59 +26,34 @@ export function preloadPngEncoder(): void {
 }
 
 /**
- * A worker allocates the image while strips are drawn, and then runs the
- * browser's encoder, which is faster than CanvasKit's. Only one strip is in
- * WebAssembly memory, which never shrinks.
+ * A worker collects the image in a canvas, outside WebAssembly memory, which
+ * never shrinks. It then runs the browser's encoder, which is faster than CanvasKit's.
  */
-export function createPngEncoder({
-  width,
-  height,
-  stripHeight,
-  isTransparent,
-}: PngEncoderOptions): PngEncoder {
+export function createPngEncoder({ width, height }: Size) {
   const { worker, loadFailure } = spareWorker ?? startWorker();
   spareWorker = undefined;
   const pngWorker = wrap<PngWorker>(worker);
-  /** A failure is reported by the next `drawStrip` or `encodeImage`. */
+  const calls: Promise<unknown>[] = [];
+  /** A failure is reported by a later `waitForCapacity` or `encodeImage`. */
   const trackCall = <Result>(call: Promise<Result>) => {
     const result = Promise.race([call, loadFailure]);
     result.catch(() => undefined);
+    calls.push(result);
     return result;
   };
-  const calls: Promise<unknown>[] = [
-    trackCall(pngWorker.allocateImage({ width, height })),
-  ];
-  const freeBuffers: ArrayBuffer[] = [];
-  const rasterizer = createRasterizer(width * stripHeight);
+  void trackCall(pngWorker.allocateImage({ width, height }));
 
   return {
-    async drawStrip(picture, top) {
-      await calls.at(-MAX_PENDING_STRIP_COUNT);
-      const { data } = rasterizer.rasterizePicture(
-        picture,
-        { width, height: stripHeight },
-        isTransparent,
-      );
-      const buffer = freeBuffers.pop() ?? new ArrayBuffer(data.length);
-      new Uint8ClampedArray(buffer).set(data);
-      calls.push(
-        trackCall(
-          pngWorker
-            .writeRows(transfer(buffer, [buffer]), top)
-            .then(freeBuffer => freeBuffers.push(freeBuffer)),
-        ),
-      );
+    waitForCapacity: () => Promise.all(calls.slice(0, -MAX_PENDING_CALL_COUNT)),
+    /** Takes ownership of `bitmap`. */
+    drawBitmap(bitmap: ImageBitmap, top: number): void {
+      void trackCall(pngWorker.drawBitmap(transfer(bitmap, [bitmap]), top));
     },
-    async encodeImage() {
-      const [image] = await Promise.all([
-        trackCall(pngWorker.encodeImage()),
-        ...calls,
-      ]);
+    async encodeImage(): Promise<Blob> {
+      const image = trackCall(pngWorker.encodeImage());
+      await Promise.all(calls);
       return image;
     },
-    dispose() {
-      rasterizer.dispose();
-      worker.terminate();
-    },
+    dispose: () => worker.terminate(),
   };
 }

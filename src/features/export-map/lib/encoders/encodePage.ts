@@ -1,49 +1,48 @@
+import { ClipOp } from '@shopify/react-native-skia';
+
 import { createPageRecorder } from '@entities/scene/lib/renderers/page/createPageRecorder';
 import type { ImageSize, Page } from '@entities/scene/lib/renderers/page/types';
+import { createSurface } from '@entities/scene/lib/renderers/skia/createSurface';
 
-import { createPngEncoder } from './createPngEncoder';
+import { listStrips, type Strip } from './listStrips';
 import { runSteps } from './runSteps';
 import type { ProgressOptions } from './types';
 
 const STRIP_PIXEL_COUNT = 1_000_000;
 
+/** Skia's encoder is part of the app. */
+export const preloadPngEncoder: (() => void) | null = null;
+
 /** Renders `page` as a PNG file, one horizontal strip at a time. */
 export async function encodePage(
   page: Page,
-  { width, height, scale }: ImageSize,
+  size: ImageSize,
   options: ProgressOptions,
 ): Promise<Uint8Array | Blob> {
-  const stripHeight = Math.ceil(
-    height / Math.ceil((width * height) / STRIP_PIXEL_COUNT),
-  );
-  const encoder = createPngEncoder({
-    width,
-    height,
-    stripHeight,
-    isTransparent: !page.hasPaper,
-  });
-  const recorder = createPageRecorder(page, scale);
+  const strips = listStrips(page, size, STRIP_PIXEL_COUNT);
+  const surface = createSurface(size);
+  const canvas = surface.getCanvas();
+  const recorder = createPageRecorder(page, size.scale);
 
   const drawStrip = async (index: number) => {
-    const top = index * stripHeight;
-    const picture = await recorder.recordPageRegion({
-      x: page.region.x,
-      y: page.region.y + top / scale,
-      width: width / scale,
-      height: stripHeight / scale,
-    });
-    try {
-      await encoder.drawStrip(picture, top);
-    } finally {
-      picture.dispose();
-    }
+    const { pixelRect, region } = strips[index] as Strip;
+    const picture = await recorder.recordPageRegion(region);
+    canvas.save();
+    canvas.clipRect(pixelRect, ClipOp.Intersect, false);
+    canvas.translate(0, pixelRect.y);
+    canvas.drawPicture(picture);
+    canvas.restore();
+    picture.dispose();
   };
 
   try {
-    await runSteps(Math.ceil(height / stripHeight), drawStrip, options);
-    return await encoder.encodeImage();
+    await runSteps(strips.length, drawStrip, options);
+    const image = surface.makeImageSnapshot();
+    const bytes = image.encodeToBytes();
+    image.dispose();
+    return bytes;
   } finally {
-    encoder.dispose();
+    surface.dispose();
     recorder.dispose();
   }
 }

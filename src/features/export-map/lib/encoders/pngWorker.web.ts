@@ -1,4 +1,4 @@
-import { expose, transfer } from 'comlink';
+import { expose } from 'comlink';
 
 import type { Size } from '@entities/scene/lib/geometry/types';
 
@@ -27,12 +27,13 @@ const pngWorker = {
         `Cannot allocate a canvas of width ${width} and height ${height}`,
       );
     }
+    context?.clearRect(0, 0, 1, 1);
   },
-  /** Returns `buffer` for reuse. */
-  writeRows(buffer: ArrayBuffer, top: number): ArrayBuffer {
-    const rows = new ImageData(new Uint8ClampedArray(buffer), canvas.width);
-    context?.putImageData(rows, 0, top);
-    return transfer(buffer, [buffer]);
+  drawBitmap(bitmap: ImageBitmap, top: number): void {
+    context?.drawImage(bitmap, 0, top);
+    bitmap.close();
+    // A canvas defers the drawing, and retains `bitmap`, until it is read.
+    context?.getImageData(0, 0, 1, 1);
   },
   encodeImage: () => canvas.convertToBlob(),
 };

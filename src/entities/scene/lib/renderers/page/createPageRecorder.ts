@@ -1,15 +1,13 @@
 import { createCache } from '@shared/lib/createCache';
 
 import type { Rect } from '../../geometry/types';
-import { getPaper } from '../../shapes/paper';
-import type { ShapesByPass } from '../../shapes/types';
+import type { Drawable, ShapesByPass } from '../../shapes/types';
 import { listCachedValues } from '../listCachedValues';
 import { drawContent } from '../skia/drawContent';
 import { drawShapes } from '../skia/drawShapes';
 import { recordRegion } from '../skia/recordPicture';
-import { createTextureCache } from '../skia/textures/createTextureCache';
 import type { TexturedDrawable } from '../skia/types';
-import { listPageDrawables } from './createPage';
+import { createContentLoader } from './createContentLoader';
 import type { Page } from './types';
 
 const SHAPE_CACHE_CAPACITY = 200;
@@ -19,9 +17,8 @@ const SHAPE_CACHE_CAPACITY = 200;
  * no pictures of their own.
  */
 export function createPageRecorder(page: Page, scale: number) {
-  const paper = page.hasPaper ? getPaper(page.scene.tree.map, scale) : null;
+  const { paper, loadContent, dispose } = createContentLoader(page, scale);
   const cache = createCache<ShapesByPass>(SHAPE_CACHE_CAPACITY);
-  const textures = createTextureCache(page.imageStore);
   const recordDrawables = (region: Rect, drawables: TexturedDrawable[]) =>
     recordRegion(region, scale, canvas =>
       drawContent(
@@ -37,16 +34,10 @@ export function createPageRecorder(page: Page, scale: number) {
     );
   return {
     recordDrawables,
-    async recordPageRegion(
-      region: Rect,
-      drawables = listPageDrawables(page, region),
-    ) {
-      await textures.loadTextures(
-        drawables.flatMap(({ image }) => image ?? []),
-        scale,
-      );
-      return recordDrawables(region, textures.attachTextures(drawables));
+    async recordPageRegion(region: Rect, drawables?: Drawable[]) {
+      const content = await loadContent(region, drawables);
+      return recordDrawables(region, content.drawables);
     },
-    dispose: () => textures.clear(),
+    dispose,
   };
 }

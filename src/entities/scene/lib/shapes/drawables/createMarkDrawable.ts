@@ -53,7 +53,7 @@ export function createMarkDrawable(
 ): Drawable {
   const rect = { x: 25, y: 0, ...MARK_SIZE };
   return {
-    key: MARK_TEXT,
+    key: `${MARK_TEXT} ${textEngine.key}`,
     position,
     bounds: inflateRect({ ...position, ...MARK_SIZE }, 4),
     opacity: 0.8,
