@@ -1,4 +1,4 @@
-import { intersectRects, scaleRect } from '../../geometry/rects';
+import { intersectRects, scaleRect, unionRects } from '../../geometry/rects';
 import type { Point, Rect } from '../../geometry/types';
 import type { TexturedContent } from '../skia/types';
 import {
@@ -11,15 +11,48 @@ import {
 /** Returns the content of a region. Changed content needs a new function. */
 export type LayerSource = (region: Rect) => TexturedContent;
 
+/** `key` names the paper, or a drawable with its position. */
+type Entry = { key: string; bounds: Rect };
+
 type Cell = Point & {
   /** The last source against which `signature` was checked. */
   source: LayerSource;
-  /** Names the paper, then each drawable with its position. */
-  signature: string[];
+  /** In drawing order. */
+  signature: Entry[];
 };
 
+/** `damage` is in map space, and can extend beyond the cell. */
+export type ChangedCell = Point & { damage: Rect; isEmpty: boolean };
+
+/** Returns the entries of `signature` that `otherSignature` lacks, or draws in another order. */
+function listDifferentEntries(signature: Entry[], otherSignature: Entry[]) {
+  const keys = new Set(signature.map(({ key }) => key));
+  const commonKeys = otherSignature
+    .map(({ key }) => key)
+    .filter(key => keys.has(key));
+  const commonKeySet = new Set(commonKeys);
+  let commonIndex = 0;
+  return signature.filter(
+    ({ key }) => !commonKeySet.has(key) || key !== commonKeys[commonIndex++],
+  );
+}
+
+function findDamage(previous: Entry[], next: Entry[]): Rect | undefined {
+  const isUnchanged =
+    previous.length === next.length &&
+    previous.every(({ key }, index) => key === next[index]?.key);
+  return isUnchanged
+    ? undefined
+    : [
+        ...listDifferentEntries(previous, next),
+        ...listDifferentEntries(next, previous),
+      ]
+        .map(({ bounds }) => bounds)
+        .reduce(unionRects);
+}
+
 /**
- * Records what each square cell of a layer shows, to find the cells that an
+ * Records what each square cell of a layer shows, to find the parts that an
  * edit changes. `cellExtent` is in map space; other coordinates are cell indexes.
  */
 export function createDamageTracker(cellExtent: number) {
@@ -30,24 +63,27 @@ export function createDamageTracker(cellExtent: number) {
     source: LayerSource,
     { paper, drawables }: TexturedContent,
   ): Cell[] => {
-    const paperKey = JSON.stringify(paper);
+    const paperEntry = {
+      key: JSON.stringify(paper),
+      bounds: scaleRect(block, cellExtent),
+    };
     const blockCells = listGridPoints(block).map(({ x, y }) => ({
       x,
       y,
       source,
-      signature: paper ? [paperKey] : [],
+      signature: paper ? [paperEntry] : [],
     }));
     for (const { key, position, bounds, clip, getRegionKey } of drawables) {
-      const entry = `${position.x} ${position.y} ${key}${clip ? JSON.stringify(clip) : ''}`;
+      const placedKey = `${position.x} ${position.y} ${key}${clip ? JSON.stringify(clip) : ''}`;
       for (const { x, y } of listGridPoints(
         intersectRects(block, getGridRect(bounds, cellExtent)),
       )) {
-        const cellEntry = getRegionKey
+        const cellKey = getRegionKey
           ? getRegionKey(scaleRect({ x, y, width: 1, height: 1 }, cellExtent))
-          : entry;
-        if (cellEntry) {
+          : placedKey;
+        if (cellKey) {
           blockCells[(y - block.y) * block.width + x - block.x]?.signature.push(
-            cellEntry,
+            { key: cellKey, bounds },
           );
         }
       }
@@ -63,15 +99,13 @@ export function createDamageTracker(cellExtent: number) {
       block: Rect,
       source: LayerSource,
       content: TexturedContent,
-    ): Cell[] {
-      return createCells(block, source, content).filter(cell => {
+    ): ChangedCell[] {
+      return createCells(block, source, content).flatMap(cell => {
+        const { x, y, signature } = cell;
         const key = getGridKey(cell);
-        const signature = cells.get(key)?.signature ?? [];
+        const damage = findDamage(cells.get(key)?.signature ?? [], signature);
         cells.set(key, cell);
-        return (
-          signature.length !== cell.signature.length ||
-          signature.some((entry, index) => entry !== cell.signature[index])
-        );
+        return damage ? { x, y, damage, isEmpty: signature.length === 0 } : [];
       });
     },
     /** Makes the cells outside `block` empty and unchecked, and returns them. */

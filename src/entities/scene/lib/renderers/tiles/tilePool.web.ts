@@ -41,4 +41,5 @@ function createTilePool(isOpaque: boolean) {
 }
 
 export const opaqueTilePool = createTilePool(true);
+export const patchPool = createTilePool(true);
 export const transparentTilePool = createTilePool(false);
