@@ -8,12 +8,12 @@ import {
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { useValueAfterPaint } from '@shared/lib/hooks/useValueAfterPaint';
 import { useDependencies } from '@shared/lib/store/hooks';
 
 import type { TextureSource } from '../lib/renderers/skia/textures/createTextureCache';
 import type { SceneViewProps } from '../ui/types';
 import { createViewTextures, PRELOAD_MARGIN } from './createViewTextures';
+import { useValueAfterDraw } from './useValueAfterDraw';
 
 const PAN_STEP = PRELOAD_MARGIN / 4;
 const ZOOM_STEPS_PER_OCTAVE = 8;
@@ -27,7 +27,7 @@ export function useTextures({
   const sceneRef = useRef(scene);
   const hasImages = scene.tree.root.subtree.imageCount > 0;
   // Loading starts once the map is drawn and its controls have mounted.
-  const isPainted = useValueAfterPaint(true);
+  const isPainted = useValueAfterDraw(true);
   const updateView = useCallback(() => {
     if (isPainted) {
       textures.setView(sceneRef.current, viewport.get());

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { selectHasSelection } from '@entities/editor/model/selectionSelectors';
-import { useValueAfterPaint } from '@shared/lib/hooks/useValueAfterPaint';
+import { useValueAfterDraw } from '@entities/scene/model/useValueAfterDraw';
 import { useAppSelector } from '@shared/lib/store/hooks';
 
 /**
@@ -9,7 +9,7 @@ import { useAppSelector } from '@shared/lib/store/hooks';
  * can postpone that render, so the first selection also ends the wait.
  */
 export function useCanTakeFocus(hasMap: boolean): boolean {
-  const isPainted = useValueAfterPaint(hasMap);
+  const isPainted = useValueAfterDraw(hasMap);
   const [hadSelection, setHadSelection] = useState(false);
   const hasFirstSelection = useAppSelector(
     state => !hadSelection && selectHasSelection(state),

@@ -2,7 +2,7 @@ import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { selectStoredSelection } from '@entities/editor/model/selectionSelectors';
-import { useValueAfterPaint } from '@shared/lib/hooks/useValueAfterPaint';
+import { useValueAfterDraw } from '@entities/scene/model/useValueAfterDraw';
 import { useAppSelector } from '@shared/lib/store/hooks';
 
 import { ACCESSIBILITY_LAYER_ID } from '../lib/elementIds';
@@ -16,8 +16,8 @@ type Props = { controller: ViewportController };
 export function AccessibilityLayer({ controller }: Props) {
   const currentScene = use(SceneContext);
   const currentSelection = useAppSelector(selectStoredSelection);
-  const scene = useValueAfterPaint(currentScene);
-  const selection = useValueAfterPaint(currentSelection);
+  const scene = useValueAfterDraw(currentScene);
+  const selection = useValueAfterDraw(currentSelection);
   const isStale = scene !== currentScene || selection !== currentSelection;
 
   return (

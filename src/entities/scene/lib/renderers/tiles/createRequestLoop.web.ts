@@ -8,6 +8,7 @@ import {
   rasterizeOnMainThread,
 } from '../blocks/rasterizeOnMainThread.web';
 import type { Block } from '../blocks/types';
+import { setScenePending } from '../pendingScenes';
 import { createCompositor } from './createCompositor.web';
 import type { CompositorInput } from './createSourceCache';
 
@@ -34,6 +35,14 @@ export function createRequestLoop(container: HTMLElement) {
       container.setAttribute('aria-busy', String(isBusy));
     }
   };
+
+  const reportPendingScene = () =>
+    setScenePending(
+      container,
+      isRunning &&
+        !!latestFrame &&
+        latestFrame.input.scene !== compositor.getShownInput()?.scene,
+    );
 
   const showBlocks = async (blocks: Block[], usesMainThread = false) => {
     const bitmaps = await (usesMainThread || hasFailed || blocks.length === 0
@@ -98,6 +107,7 @@ export function createRequestLoop(container: HTMLElement) {
     isRunning = true;
     try {
       while (latestFrame) {
+        reportPendingScene();
         if (latestFrame !== requestedFrame) {
           requestedFrame = findLabelFrame(latestFrame) ?? latestFrame;
           await showFrame(requestedFrame, requestedFrame !== latestFrame);
@@ -124,6 +134,7 @@ export function createRequestLoop(container: HTMLElement) {
       throw error;
     } finally {
       isRunning = false;
+      reportPendingScene();
     }
   }
 
@@ -144,11 +155,13 @@ export function createRequestLoop(container: HTMLElement) {
       compositor.moveTiles(frame.input, frame.size);
       if (isRunning) {
         setBusyState(true);
+        reportPendingScene();
       }
       void runRequests();
     },
     dispose(): void {
       latestFrame = undefined;
+      reportPendingScene();
       compositor.clear();
       container.replaceChildren();
     },
