@@ -19,11 +19,11 @@ export function SceneSurface({
   const containerRef = useRef<HTMLDivElement>(null);
   const textures = useTextures({ scene, viewport });
   const contentRef = useRef({ scene, overlay, textures });
-  const requestDrawRef = useRef<() => void>(undefined);
+  const renderLoopRef = useRef<ReturnType<typeof createRenderLoop>>(undefined);
 
   useLayoutEffect(() => {
     contentRef.current = { scene, overlay, textures };
-    requestDrawRef.current?.();
+    renderLoopRef.current?.requestDraw();
   }, [scene, overlay, textures]);
 
   useLayoutEffect(() => {
@@ -41,13 +41,16 @@ export function SceneSurface({
     sharedValues.forEach(value =>
       value.addListener(listenerId, renderLoop.requestDraw),
     );
-    requestDrawRef.current = renderLoop.requestDraw;
+    renderLoopRef.current = renderLoop;
     return () => {
       sharedValues.forEach(value => value.removeListener(listenerId));
-      requestDrawRef.current = undefined;
+      renderLoopRef.current = undefined;
       renderLoop.dispose();
     };
   }, [viewport, liveOverlay, liveStroke]);
+
+  // Layout effects have moved the viewport for `scene` by now.
+  useEffect(() => renderLoopRef.current?.flushDraw(), [scene]);
 
   useEffect(
     () =>

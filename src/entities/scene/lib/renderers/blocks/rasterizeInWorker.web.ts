@@ -6,6 +6,7 @@ import { yieldToEventLoop } from '@shared/lib/yieldToEventLoop';
 import { loadWasm } from '../skia/loadSkia.web';
 import { fontFiles } from '../skia/skiaFonts';
 import { createRequestEncoder } from './createRequestEncoder';
+import { createSerialQueue } from './createSerialQueue';
 import { rasterizeOnMainThread } from './rasterizeOnMainThread.web';
 import type { RasterWorker } from './rasterWorker.web';
 import type { Block, RasterRequest } from './types';
@@ -59,7 +60,7 @@ function connectWorker() {
     return results;
   };
   /** A call can use the definitions of the previous one, so they are sent in order. */
-  let lastSending: Promise<unknown> = initialization;
+  const enqueueTask = createSerialQueue(initialization);
 
   return {
     initialization,
@@ -67,9 +68,8 @@ function connectWorker() {
       runCall(async () => {
         // The textures of `blocks` are valid only during this task.
         const requestReaders = encodeRequest(blocks);
-        const sending = lastSending.then(() => sendRequests(requestReaders));
-        lastSending = sending;
-        return (await Promise.all(await sending)).flat();
+        const results = await enqueueTask(() => sendRequests(requestReaders));
+        return (await Promise.all(results)).flat();
       }),
   };
 }
