@@ -1,4 +1,4 @@
-import { useLayoutEffect } from 'react';
+import { useEffect } from 'react';
 
 import type { ElementReference } from '@abstract/records/tree';
 import { useAppDispatch } from '@shared/lib/store/hooks';
@@ -9,7 +9,8 @@ import { protectDraft } from './openMapThunks';
 export function useDraftProtection(element: ElementReference | null): void {
   const dispatch = useAppDispatch();
   const { kind, id } = element ?? {};
-  useLayoutEffect(
+  // A dispatch in a layout effect would render every changed subscriber again.
+  useEffect(
     () => (kind && id ? dispatch(protectDraft({ kind, id })) : undefined),
     [dispatch, kind, id],
   );

@@ -11,6 +11,7 @@ import { selectCanvasTree } from '@features/study-map/model/selectCanvasTree';
 import { PAPER_COLOR_VALUES } from '@shared/config/mapColors';
 import { hasHardwareKeyboard } from '@shared/lib/keyboard/hasHardwareKeyboard';
 import { useAppSelector } from '@shared/lib/store/hooks';
+import type { RootState } from '@shared/lib/store/types';
 import { hiddenLayoutStyle } from '@shared/ui/hiddenLayoutStyle';
 import { ScreenStatusBar } from '@shared/ui/ScreenStatusBar';
 
@@ -38,18 +39,31 @@ type Props = {
   children: ReactNode;
 };
 
+const selectShownTree = (state: RootState, hasMap: boolean) =>
+  hasMap && !selectIsOutlineOpen(state) ? selectCanvasTree(state) : null;
+
+type LayerProps = Omit<Props, 'actionTable'> & { hasIdleInput: boolean };
+
+/** Renders for every edit, which the frame around it does not. */
+function CanvasLayers({ hasMap, children, ...inputProps }: LayerProps) {
+  const tree = useAppSelector(state => selectShownTree(state, hasMap));
+
+  return (
+    <>
+      {tree && <LoadingLayer tree={tree} {...inputProps} />}
+      <CanvasAreaContext value={inputProps.area}>{children}</CanvasAreaContext>
+      {tree && <CanvasInput tree={tree} {...inputProps} />}
+    </>
+  );
+}
+
 /**
  * The part of the canvas that needs no Skia: keys, text input and the viewport.
  * A map can be typed while `children` are still loading.
  */
-export function CanvasFrame({
-  actionTable,
-  hasMap,
-  children,
-  ...inputProps
-}: Props) {
-  const tree = useAppSelector(state =>
-    hasMap && !selectIsOutlineOpen(state) ? selectCanvasTree(state) : null,
+export function CanvasFrame({ actionTable, hasMap, ...layerProps }: Props) {
+  const paperColor = useAppSelector(
+    state => selectShownTree(state, hasMap)?.map.paperColor,
   );
   const isCovered = useAppSelector(selectIsVersionDialogOpen);
   const canTakeFocus = useCanTakeFocus(hasMap);
@@ -62,20 +76,16 @@ export function CanvasFrame({
         StyleSheet.absoluteFill,
         clipStyle,
         !hasMap && hiddenLayoutStyle,
-        tree && { backgroundColor: PAPER_COLOR_VALUES[tree.map.paperColor] },
+        paperColor && { backgroundColor: PAPER_COLOR_VALUES[paperColor] },
       ]}
     >
       {/* The paper is light in both themes. */}
-      {tree && <ScreenStatusBar barStyle="dark-content" />}
-      {tree && <LoadingLayer tree={tree} {...inputProps} />}
-      <CanvasAreaContext value={inputProps.area}>{children}</CanvasAreaContext>
-      {tree && (
-        <CanvasInput
-          tree={tree}
-          hasIdleInput={canTakeFocus && !isCovered && hasHardwareKeyboard()}
-          {...inputProps}
-        />
-      )}
+      {paperColor && <ScreenStatusBar barStyle="dark-content" />}
+      <CanvasLayers
+        hasMap={hasMap}
+        hasIdleInput={canTakeFocus && !isCovered && hasHardwareKeyboard()}
+        {...layerProps}
+      />
     </View>
   );
 }
