@@ -13,6 +13,11 @@ export function subtractPoints(first: Point, second: Point): Point {
   return { x: first.x - second.x, y: first.y - second.y };
 }
 
+/** Several times faster than `Math.hypot`. */
+export function getLength(x: number, y: number): number {
+  return Math.sqrt(x * x + y * y);
+}
+
 export function getDistance(first: Point, second: Point): number {
   'worklet';
   const dx = first.x - second.x;

@@ -121,12 +121,18 @@ function findDistantCurve(
   );
   const center = getControlOrigin(fromNode, toNode);
   const costRate = OUTWARD_COST_RATE * getDistance(fromNode, toNode);
-  const curve = routeRelation(fromNode, toNode, (candidate, costLimit) => {
-    const bow = subtractPoints(getCurvePoint(candidate, 0.5), center);
-    const cost =
-      costRate * Math.max(0, MAX_CONTROL_REACH + getDotProduct(bow, outward));
-    return cost + probe.getCurveCost(candidate, costLimit - cost, END_RATIO);
-  });
+  const curve = routeRelation(
+    fromNode,
+    toNode,
+    (candidate, costLimit) =>
+      probe.getCurveCost(candidate, costLimit, END_RATIO),
+    candidate => {
+      const bow = subtractPoints(getCurvePoint(candidate, 0.5), center);
+      return (
+        costRate * Math.max(0, MAX_CONTROL_REACH + getDotProduct(bow, outward))
+      );
+    },
+  );
   const points = sampleProbedLine(curve);
   const endPointCount = Math.ceil((points.length - 1) * END_RATIO) + 1;
   return {

@@ -15,7 +15,12 @@ export type ObstacleIndex = (
   sideLength: number,
 ) => readonly Obstacle[];
 
+/** The filled cells of an index, by level, column and row. */
+export type ObstacleCells = Map<number, Map<number, Obstacle[]>>[];
+
 const MIN_CELL_SIZE = 128;
+/** The part of its size by which a cell overlaps each neighbour. */
+const CELL_OVERLAP_RATIO = 1 / 4;
 /** A smaller cell is filled from the cell that contains it. */
 const MIN_SEARCHED_CELL_SIZE = 512;
 
@@ -39,6 +44,24 @@ function appendObstacles(
   return obstacles;
 }
 
+/** Removes the cells that intersect `area`. */
+export function removeCells(cells: ObstacleCells, area: Rect): void {
+  cells.forEach((columns, level) => {
+    const size = MIN_CELL_SIZE * 2 ** level;
+    const { x, y, width, height } = inflateRect(
+      area,
+      size * CELL_OVERLAP_RATIO,
+    );
+    const isInRange = (index: number, start: number, length: number) =>
+      index * size < start + length && start < (index + 1) * size;
+    columns.forEach((rows, column) => {
+      if (isInRange(column, x, width)) {
+        rows.forEach((_, row) => isInRange(row, y, height) && rows.delete(row));
+      }
+    });
+  });
+}
+
 /**
  * Returns a loose quadtree whose cells are filled when they are first read. Each
  * cell overlaps its neighbours, so that one cell answers a query. The obstacles
@@ -48,10 +71,9 @@ export function createObstacleIndex(
   root: SceneNode,
   margin: number,
   listNodeObstacles: (node: SceneNode) => Obstacle[],
+  cells: ObstacleCells = [],
 ): ObstacleIndex {
   const obstaclesByNode = new Map<SceneNode, Obstacle[]>();
-  /** By level, column and row. */
-  const cells: Map<number, Map<number, Obstacle[]>>[] = [];
 
   const searchTree = (area: Rect) => {
     const obstacles: Obstacle[] = [];
@@ -69,7 +91,7 @@ export function createObstacleIndex(
     const size = MIN_CELL_SIZE * 2 ** level;
     const area = inflateRect(
       { x: column * size, y: row * size, width: size, height: size },
-      size / 4,
+      size * CELL_OVERLAP_RATIO,
     );
     return size >= MIN_SEARCHED_CELL_SIZE
       ? searchTree(area)

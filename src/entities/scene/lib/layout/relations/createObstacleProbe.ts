@@ -4,12 +4,9 @@ import {
   getCurvePoint,
   sampleCurve,
 } from '../../geometry/polylines';
-import {
-  getRectCenter,
-  rectsIntersect,
-  translateRect,
-} from '../../geometry/rects';
+import { getRectCenter, translateRect } from '../../geometry/rects';
 import type { CubicCurve, Point, Rect } from '../../geometry/types';
+import { isWithinGap } from '../packing/bodies';
 import type { Scene } from '../types';
 import type { Obstacle, ObstacleIndex } from './createObstacleIndex';
 import { getObstacleIndexes } from './obstacles';
@@ -64,19 +61,23 @@ export function createObstacleProbe(
     const centerY = startY + dy / 2;
     const spanX = Math.abs(dx);
     const spanY = Math.abs(dy);
+    const { x: offsetX, y: offsetY } = offset;
     const obstacles = listObstacles(
-      centerX - offset.x,
-      centerY - offset.y,
+      centerX - offsetX,
+      centerY - offsetY,
       Math.max(spanX, spanY),
     );
     for (let index = 0; index < obstacles.length; index++) {
       const obstacle = obstacles[index] as Obstacle;
-      const { x, y, width, height } = obstacle;
-      const distanceX = x + offset.x + width / 2 - centerX;
-      const distanceY = y + offset.y + height / 2 - centerY;
-      // No axis separates the two: neither x, nor y, nor the segment's normal.
+      // An axis may separate the two: y, x or the segment's normal.
+      const { y, height } = obstacle;
+      const distanceY = y + offsetY + height / 2 - centerY;
+      if (2 * Math.abs(distanceY) >= height + spanY) {
+        continue;
+      }
+      const { x, width } = obstacle;
+      const distanceX = x + offsetX + width / 2 - centerX;
       if (
-        2 * Math.abs(distanceY) < height + spanY &&
         2 * Math.abs(distanceX) < width + spanX &&
         2 * Math.abs(dx * distanceY - dy * distanceX) <
           spanX * height + spanY * width
@@ -99,11 +100,14 @@ export function createObstacleProbe(
   ): number => {
     const segmentCount = countProbedSegments(curve);
     const endSegmentCount = Math.ceil(segmentCount * endRatio);
+    const lastMiddleStep = segmentCount - endSegmentCount;
     let cost = 0;
     let { x: startX, y: startY } = curve[0];
     for (let step = 1; step <= segmentCount && cost <= costLimit; step++) {
+      const isInMiddle = step > endSegmentCount && step <= lastMiddleStep;
+      step = isInMiddle ? lastMiddleStep : step;
       const { x, y } = getCurvePoint(curve, step / segmentCount);
-      if (step <= endSegmentCount || step > segmentCount - endSegmentCount) {
+      if (!isInMiddle) {
         cost +=
           SEGMENT_STRIDE * probeSegment(listObstacles, startX, startY, x, y);
       }
@@ -122,7 +126,7 @@ export function createObstacleProbe(
         x,
         y,
         Math.max(area.width, area.height),
-      ).find(candidate => rectsIntersect(getLocalRect(candidate), area));
+      ).find(candidate => isWithinGap(candidate, area, offset.x, offset.y, 0));
       if (obstacle) {
         hitObstacles.add(obstacle);
       }

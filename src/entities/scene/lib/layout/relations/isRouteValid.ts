@@ -51,9 +51,17 @@ export function isRouteValid(
       !changedAreas.some(affectsRoute) && !unchangedAreas.some(affectsRoute)
     );
   }
+  if (!changedBounds || !rectsIntersect(changedBounds, bounds)) {
+    return true;
+  }
+  // Most of the bounds of a long route is neither corridor nor obstacle.
+  const localBounds = translateRect(
+    changedBounds,
+    subtractPoints(ORIGIN, origin),
+  );
   return !(
-    changedBounds &&
-    rectsIntersect(changedBounds, bounds) &&
+    (intersectsAny(corridorRects, localBounds) ||
+      intersectsAny(obstacleRects, localBounds)) &&
     changedAreas.some(affectsRoute)
   );
 }

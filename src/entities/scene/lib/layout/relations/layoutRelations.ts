@@ -25,6 +25,7 @@ import {
 import { findLayoutChanges, type LayoutChanges } from './findLayoutChanges';
 import { isRouteValid } from './isRouteValid';
 import { MAX_CONTROL_REACH } from './listDetours';
+import { transferObstacles } from './obstacles';
 import { MAX_LABEL_GAP } from './positionRelationLabel';
 import { CONTROL_FACTOR, getControlOffset } from './routeBentRelation';
 
@@ -130,6 +131,19 @@ export function layoutRelations(scene: NodeLayout): SceneRelation[] {
   const source = { root, textEngine, layoutStyle };
   const changesByRoot = new Map<SceneNode, LayoutChanges>();
 
+  const compareWithRoot = (previousRoot: SceneNode) => {
+    const { relationClearance } = layoutStyle;
+    const changes = findLayoutChanges(previousRoot, root, relationClearance);
+    changesByRoot.set(previousRoot, changes);
+    transferObstacles(
+      previousRoot,
+      root,
+      relationClearance,
+      changes.changedBounds,
+    );
+    return changes;
+  };
+
   const deriveLayout = (record: RelationRecord): RelationLayout => {
     const previous = layoutCache.get(record);
     if (
@@ -139,15 +153,8 @@ export function layoutRelations(scene: NodeLayout): SceneRelation[] {
       return createLayout(scene, record, source);
     }
     const previousRoot = previous.source.root;
-    let changes = changesByRoot.get(previousRoot);
-    if (!changes) {
-      changes = findLayoutChanges(
-        previousRoot,
-        root,
-        layoutStyle.relationClearance,
-      );
-      changesByRoot.set(previousRoot, changes);
-    }
+    const changes =
+      changesByRoot.get(previousRoot) ?? compareWithRoot(previousRoot);
     const { fromBox, toBox, maxBounds, result, route } = previous;
     const layout =
       isBoxChanged(fromBox, changes) || isBoxChanged(toBox, changes)

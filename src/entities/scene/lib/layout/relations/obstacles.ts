@@ -5,7 +5,9 @@ import type { SceneNode } from '../types';
 import {
   createObstacleIndex,
   type Obstacle,
+  type ObstacleCells,
   type ObstacleIndex,
+  removeCells,
 } from './createObstacleIndex';
 
 // Costs are in pixels of curve length.
@@ -19,7 +21,11 @@ const LABEL_MARGIN = 3;
 
 const indexCache = new WeakMap<
   SceneNode,
-  { obstacleIndex: ObstacleIndex; labelIndex: ObstacleIndex }
+  {
+    obstacleIndex: ObstacleIndex;
+    obstacleCells: ObstacleCells;
+    labelIndex: ObstacleIndex;
+  }
 >();
 
 function createObstacle(rect: Rect, cost: number, margin = MIN_CLEARANCE) {
@@ -58,14 +64,47 @@ function listNodeLabels(node: SceneNode): Obstacle[] {
   return labels;
 }
 
-/** All routes of the layout of `root` share these indexes. */
-export function getObstacleIndexes(root: SceneNode, clearance: number) {
-  const indexes = indexCache.get(root) ?? {
-    obstacleIndex: createObstacleIndex(root, clearance, node =>
-      listNodeObstacles(node, clearance),
+function createIndexes(
+  root: SceneNode,
+  clearance: number,
+  obstacleCells: ObstacleCells,
+) {
+  const indexes = {
+    obstacleIndex: createObstacleIndex(
+      root,
+      clearance,
+      node => listNodeObstacles(node, clearance),
+      obstacleCells,
     ),
+    obstacleCells,
     labelIndex: createObstacleIndex(root, LABEL_MARGIN, listNodeLabels),
   };
   indexCache.set(root, indexes);
   return indexes;
+}
+
+/** All routes of the layout of `root` share these indexes. */
+export function getObstacleIndexes(root: SceneNode, clearance: number) {
+  return indexCache.get(root) ?? createIndexes(root, clearance, []);
+}
+
+/**
+ * Transfers the obstacle cells outside `changedBounds` from `previousRoot` to
+ * `root`, so that a route positions no nodes far from an edit. The label index
+ * starts empty, since its labels are compared by identity.
+ */
+export function transferObstacles(
+  previousRoot: SceneNode,
+  root: SceneNode,
+  clearance: number,
+  changedBounds: Rect | null,
+): void {
+  const cells = indexCache.get(previousRoot)?.obstacleCells;
+  if (cells) {
+    indexCache.delete(previousRoot);
+    if (changedBounds) {
+      removeCells(cells, changedBounds);
+    }
+    createIndexes(root, clearance, cells);
+  }
 }

@@ -3,8 +3,13 @@ import {
   getDirection,
   getDistance,
   getDotProduct,
+  getLength,
 } from '../../geometry/points';
-import { getPolylineLength, sampleCurve } from '../../geometry/polylines';
+import {
+  countCurveSegments,
+  getCurvePoint,
+  getPolylineLength,
+} from '../../geometry/polylines';
 import type { CubicCurve, Point } from '../../geometry/types';
 import type { SceneNode } from '../types';
 import { listPorts, type Port } from './relationPorts';
@@ -54,7 +59,7 @@ function listCurves(start: Port, end: Port, bends: Bend[]): CubicCurve[] {
   ) => {
     const x = normal.x + sideBias * perpendicular.x + weight * chord.x;
     const y = normal.y + sideBias * perpendicular.y + weight * chord.y;
-    const scale = reach / (Math.sqrt(x * x + y * y) || 1);
+    const scale = reach / (getLength(x, y) || 1);
     return { x: point.x + x * scale, y: point.y + y * scale };
   };
   return bends.map(({ reachFactor, chordWeight }) => {
@@ -69,28 +74,41 @@ function listCurves(start: Port, end: Port, bends: Bend[]): CubicCurve[] {
   });
 }
 
+/** Tests the points of `sampleCurve`. It runs too often to allocate them. */
 export function getMinCurvatureRadius(curve: CubicCurve): number {
-  const points = sampleCurve(curve);
+  const segmentCount = countCurveSegments(curve);
   let minRadius = Infinity;
-  let direction = getDirection(points[0] as Point, points[1] as Point);
-  for (let index = 2; index < points.length; index++) {
-    const next = points[index] as Point;
-    const nextDirection = getDirection(points[index - 1] as Point, next);
-    const turn = getDistance(direction, nextDirection) + Number.EPSILON;
-    minRadius = Math.min(
-      minRadius,
-      getDistance(points[index - 2] as Point, next) / 2 / turn,
-    );
-    direction = nextDirection;
+  let { x: startX, y: startY } = curve[0];
+  let previousDx = 0;
+  let previousDy = 0;
+  for (let step = 1; step <= segmentCount; step++) {
+    const { x, y } = getCurvePoint(curve, step / segmentCount);
+    const dx = x - startX;
+    const dy = y - startY;
+    const length = getLength(dx, dy);
+    const previousLength = getLength(previousDx, previousDy);
+    if (length > 0 && previousLength > 0) {
+      const turn = getLength(
+        dx / length - previousDx / previousLength,
+        dy / length - previousDy / previousLength,
+      );
+      const chordLength = getLength(dx + previousDx, dy + previousDy);
+      minRadius = Math.min(minRadius, chordLength / 2 / turn);
+    }
+    startX = x;
+    startY = y;
+    previousDx = dx;
+    previousDy = dy;
   }
   return minRadius;
 }
 
-/** Returns the curve between the edges of two nodes with the least length plus `getCollisionCost`. */
+/** Returns the curve between the edges of two nodes with the least sum of its length and both costs. */
 export function routeRelation(
   fromNode: SceneNode,
   toNode: SceneNode,
   getCollisionCost: (curve: CubicCurve, costLimit: number) => number,
+  getShapeCost: (curve: CubicCurve) => number = () => 0,
 ): CubicCurve {
   const endPorts = listPorts(toNode, 'to');
   const candidates: { curve: CubicCurve; cost: number }[] = [];
@@ -102,7 +120,12 @@ export function routeRelation(
         const shortfall = Math.max(0, MIN_PREFERRED_LENGTH - length);
         candidates.push({
           curve,
-          cost: length + start.cost + end.cost + SHORTFALL_COST * shortfall,
+          cost:
+            length +
+            start.cost +
+            end.cost +
+            SHORTFALL_COST * shortfall +
+            getShapeCost(curve),
         });
       }
     }
