@@ -5,15 +5,18 @@ export function findChord(
   polygon: readonly Point[],
   y: number,
 ): [number, number] | null {
-  const crossings: number[] = [];
-  polygon.forEach((start, index) => {
-    const end = polygon[(index + 1) % polygon.length] as Point;
+  let left = Infinity;
+  let right = -Infinity;
+  let start = polygon.at(-1) as Point;
+  for (let index = 0; index < polygon.length; index++) {
+    const end = polygon[index] as Point;
     if (start.y < y !== end.y < y) {
       const progress = (y - start.y) / (end.y - start.y);
-      crossings.push(start.x + (end.x - start.x) * progress);
+      const x = start.x + (end.x - start.x) * progress;
+      left = Math.min(left, x);
+      right = Math.max(right, x);
     }
-  });
-  return crossings.length > 0
-    ? [Math.min(...crossings), Math.max(...crossings)]
-    : null;
+    start = end;
+  }
+  return left <= right ? [left, right] : null;
 }

@@ -139,16 +139,17 @@ export function getDistanceToPolyline(
 
 /** Adds points near the ends of long segments, so that smoothing keeps corners. */
 export function subdividePolyline(points: readonly Point[]): Point[] {
-  return points.flatMap((point, index) => {
+  const subdivided: Point[] = [];
+  points.forEach((point, index) => {
+    subdivided.push(point);
     const next = points[index + 1];
-    if (!next || getDistance(point, next) < 3 * CORNER_LENGTH) {
-      return point;
+    if (next && getDistance(point, next) >= 3 * CORNER_LENGTH) {
+      const direction = getDirection(point, next);
+      subdivided.push(
+        addVector(point, direction, CORNER_LENGTH),
+        addVector(next, direction, -CORNER_LENGTH),
+      );
     }
-    const direction = getDirection(point, next);
-    return [
-      point,
-      addVector(point, direction, CORNER_LENGTH),
-      addVector(next, direction, -CORNER_LENGTH),
-    ];
   });
+  return subdivided;
 }

@@ -6,7 +6,7 @@ import {
   getDirection,
   getDistance,
   getDotProduct,
-  getMidpoint,
+  getLength,
   subtractPoints,
   unpackPoints,
 } from '../geometry/points';
@@ -32,12 +32,11 @@ function removeJitter(points: Point[]): Point[] {
     if (!previous || !next) {
       return point;
     }
-    const midpoint = getMidpoint(previous, next);
-    return addVector(
-      point,
-      getDirection(point, midpoint),
-      Math.min(MAX_SMOOTHING_DISTANCE, getDistance(point, midpoint) / 2),
-    );
+    // From the point to the middle of its neighbours.
+    const dx = (previous.x + next.x) / 2 - point.x;
+    const dy = (previous.y + next.y) / 2 - point.y;
+    const ratio = Math.min(0.5, MAX_SMOOTHING_DISTANCE / getLength(dx, dy));
+    return { x: point.x + dx * ratio, y: point.y + dy * ratio };
   });
 }
 

@@ -19,3 +19,16 @@ it('changes with any new field, but not with the version or position of a record
     getKey({}),
   );
 });
+
+it('changes with the points of a stroke, but not with its offset', () => {
+  const scene = buildScene(
+    createTestTree({ nodes: [{}] }),
+    estimatedTextEngine,
+  );
+  const stroke = { id: 'd0', points: [0, 0, 5, 5], dx: 0 };
+  const getStrokeKey = fields =>
+    createDrawableKey(scene, { ...stroke, ...fields }, []);
+
+  expect(getStrokeKey({ points: [0, 0, 5, 6] })).not.toBe(getStrokeKey({}));
+  expect(getStrokeKey({ dx: 9 })).toBe(getStrokeKey({}));
+});

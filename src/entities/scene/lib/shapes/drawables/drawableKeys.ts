@@ -20,17 +20,26 @@ const UNPAINTED_FIELDS = new Set([
 ]);
 
 const hashCache = new WeakMap<object, number>();
+const objectNumbers = new WeakMap<object, number>();
+let objectCount = 0;
+
+/** An array or object in a record is immutable, so a number can stand for it. */
+function describeValue(value: unknown): string {
+  if (typeof value !== 'object' || value === null) {
+    return String(value);
+  }
+  const objectNumber = objectNumbers.get(value) ?? objectCount++;
+  objectNumbers.set(value, objectNumber);
+  return `#${objectNumber}`;
+}
 
 function hashRecord(record: object): number {
   let hash = hashCache.get(record);
   if (hash === undefined) {
     hash = hashText('');
     for (const name in record) {
-      const value = Reflect.get(record, name) as
-        object | string | number | boolean | undefined;
       if (!UNPAINTED_FIELDS.has(name)) {
-        const text =
-          typeof value === 'object' ? JSON.stringify(value) : String(value);
+        const text = describeValue(Reflect.get(record, name));
         // The length separates one field from the next.
         hash = hashText(text, hashText(name, hash ^ text.length));
       }
