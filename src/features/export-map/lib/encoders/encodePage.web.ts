@@ -15,6 +15,8 @@ export { preloadPngEncoder } from './createPngEncoder.web';
 
 /** The second strip keeps the worker busy while the main thread rasterizes its own. */
 const MAX_WORKER_STRIP_COUNT = 2;
+/** A strip with more nodes would block the main thread, and leave the worker waiting for shapes. */
+const MAX_STRIP_NODE_COUNT = 200;
 
 /** Renders `page` as a PNG file. The canvas's worker and the main thread share its strips. */
 export async function encodePage(
@@ -23,7 +25,12 @@ export async function encodePage(
   options: ProgressOptions,
 ): Promise<Uint8Array | Blob> {
   const { scale } = size;
-  const strips = listStrips(page, size, MAX_BLOCK_PIXEL_COUNT);
+  const pixelsPerNode = (size.width * size.height) / page.scene.nodes.length;
+  const strips = listStrips(
+    page,
+    size,
+    Math.min(MAX_BLOCK_PIXEL_COUNT, pixelsPerNode * MAX_STRIP_NODE_COUNT),
+  );
   const encoder = createPngEncoder(size);
   const loader = createContentLoader(page, scale);
   const workerTasks = new Set<Promise<unknown>>();

@@ -8,13 +8,14 @@ export type Strip = {
   region: Rect;
 };
 
-/** Divides the image into horizontal strips of at most `maxPixelCount`, from the top. */
+/** Divides the image into horizontal strips of at most `maxPixelCount` or one row, from the top. */
 export function listStrips(
   page: Page,
   { width, height, scale }: ImageSize,
   maxPixelCount: number,
 ): Strip[] {
-  const stripCount = Math.ceil(height / Math.floor(maxPixelCount / width));
+  const maxHeight = Math.max(1, Math.floor(maxPixelCount / width));
+  const stripCount = Math.ceil(height / maxHeight);
   const getTop = (index: number) => Math.floor((index * height) / stripCount);
   return Array.from({ length: stripCount }, (_, index) => {
     const top = getTop(index);
