@@ -38,7 +38,7 @@ describe('createDamageTracker', () => {
     ['a move', [first, createDrawable('second', -7)], [-8, -1]],
     ['a removal', [first], [-8, -2]],
     ['a duplicate', [first, second, second], [-8, -2]],
-    ['another drawing order', [second, first], [-13, -2]],
+    ['another drawing order', [second, first], [-13, -7]],
   ])(
     'limits the damage of %s to the drawables involved',
     (_title, drawables, [left, right]) => {

@@ -24,31 +24,33 @@ type Cell = Point & {
 /** `damage` is in map space, and can extend beyond the cell. */
 export type ChangedCell = Point & { damage: Rect; isEmpty: boolean };
 
-/** Returns the entries of `signature` that `otherSignature` lacks, or draws in another order. */
-function listDifferentEntries(signature: Entry[], otherSignature: Entry[]) {
-  const keys = new Set(signature.map(({ key }) => key));
-  const commonKeys = otherSignature
-    .map(({ key }) => key)
-    .filter(key => keys.has(key));
-  const commonKeySet = new Set(commonKeys);
-  let commonIndex = 0;
-  return signature.filter(
-    ({ key }) => !commonKeySet.has(key) || key !== commonKeys[commonIndex++],
-  );
-}
-
+/** Returns the bounds of the entries that only one list has, or that changed their order. */
 function findDamage(previous: Entry[], next: Entry[]): Rect | undefined {
-  const isUnchanged =
+  if (
     previous.length === next.length &&
-    previous.every(({ key }, index) => key === next[index]?.key);
-  return isUnchanged
-    ? undefined
-    : [
-        ...listDifferentEntries(previous, next),
-        ...listDifferentEntries(next, previous),
-      ]
-        .map(({ bounds }) => bounds)
-        .reduce(unionRects);
+    previous.every(({ key }, index) => key === next[index]?.key)
+  ) {
+    return undefined;
+  }
+  const previousIndexes = new Map(
+    previous.map(({ key }, index) => [key, index]),
+  );
+  const damagedRects: Rect[] = [];
+  const damageEntries = (entries: Entry[]) =>
+    entries.forEach(({ bounds }) => damagedRects.push(bounds));
+  /** The entries of `previous` before it are matched or damaged. */
+  let startIndex = 0;
+  for (const entry of next) {
+    const index = previousIndexes.get(entry.key) ?? -1;
+    if (index < startIndex) {
+      damageEntries([entry]);
+    } else {
+      damageEntries(previous.slice(startIndex, index));
+      startIndex = index + 1;
+    }
+  }
+  damageEntries(previous.slice(startIndex));
+  return damagedRects.reduce(unionRects);
 }
 
 /**
