@@ -1,8 +1,8 @@
-import { useValueAfterPaint } from '@shared/lib/hooks/useValueAfterPaint';
+import { useScheduledValue } from '@shared/lib/hooks/useScheduledValue';
 
 import { requestDrawnFrame } from '../lib/renderers/pendingScenes';
 
 /** Follows `value` once the map is drawn, which can be some frames after its render. */
 export function useValueAfterDraw<Value>(value: Value): Value | undefined {
-  return useValueAfterPaint(value, requestDrawnFrame);
+  return useScheduledValue(value, requestDrawnFrame);
 }
