@@ -1,4 +1,4 @@
-import { intersectRects, scaleRect, unionRects } from '../../geometry/rects';
+import { intersectRects, scaleRect } from '../../geometry/rects';
 import type { Point, Rect } from '../../geometry/types';
 import type { TexturedContent } from '../skia/types';
 import {
@@ -11,50 +11,15 @@ import {
 /** Returns the content of a region. Changed content needs a new function. */
 export type LayerSource = (region: Rect) => TexturedContent;
 
-/** `key` names the paper, or a drawable with its position. */
-type Entry = { key: string; bounds: Rect };
-
 type Cell = Point & {
   /** The last source against which `signature` was checked. */
   source: LayerSource;
-  /** In drawing order. */
-  signature: Entry[];
+  /** Names the paper, then each drawable with its position. */
+  signature: string[];
 };
 
-/** `damage` is in map space, and can extend beyond the cell. */
-export type ChangedCell = Point & { damage: Rect; isEmpty: boolean };
-
-/** Returns the bounds of the entries that only one list has, or that changed their order. */
-function findDamage(previous: Entry[], next: Entry[]): Rect | undefined {
-  if (
-    previous.length === next.length &&
-    previous.every(({ key }, index) => key === next[index]?.key)
-  ) {
-    return undefined;
-  }
-  const previousIndexes = new Map(
-    previous.map(({ key }, index) => [key, index]),
-  );
-  const damagedRects: Rect[] = [];
-  const damageEntries = (entries: Entry[]) =>
-    entries.forEach(({ bounds }) => damagedRects.push(bounds));
-  /** The entries of `previous` before it are matched or damaged. */
-  let startIndex = 0;
-  for (const entry of next) {
-    const index = previousIndexes.get(entry.key) ?? -1;
-    if (index < startIndex) {
-      damageEntries([entry]);
-    } else {
-      damageEntries(previous.slice(startIndex, index));
-      startIndex = index + 1;
-    }
-  }
-  damageEntries(previous.slice(startIndex));
-  return damagedRects.reduce(unionRects);
-}
-
 /**
- * Records what each square cell of a layer shows, to find the parts that an
+ * Records what each square cell of a layer shows, to find the cells that an
  * edit changes. `cellExtent` is in map space; other coordinates are cell indexes.
  */
 export function createDamageTracker(cellExtent: number) {
@@ -65,27 +30,24 @@ export function createDamageTracker(cellExtent: number) {
     source: LayerSource,
     { paper, drawables }: TexturedContent,
   ): Cell[] => {
-    const paperEntry = {
-      key: JSON.stringify(paper),
-      bounds: scaleRect(block, cellExtent),
-    };
+    const paperKey = JSON.stringify(paper);
     const blockCells = listGridPoints(block).map(({ x, y }) => ({
       x,
       y,
       source,
-      signature: paper ? [paperEntry] : [],
+      signature: paper ? [paperKey] : [],
     }));
     for (const { key, position, bounds, clip, getRegionKey } of drawables) {
-      const placedKey = `${position.x} ${position.y} ${key}${clip ? JSON.stringify(clip) : ''}`;
+      const entry = `${position.x} ${position.y} ${key}${clip ? JSON.stringify(clip) : ''}`;
       for (const { x, y } of listGridPoints(
         intersectRects(block, getGridRect(bounds, cellExtent)),
       )) {
-        const cellKey = getRegionKey
+        const cellEntry = getRegionKey
           ? getRegionKey(scaleRect({ x, y, width: 1, height: 1 }, cellExtent))
-          : placedKey;
-        if (cellKey) {
+          : entry;
+        if (cellEntry) {
           blockCells[(y - block.y) * block.width + x - block.x]?.signature.push(
-            { key: cellKey, bounds },
+            cellEntry,
           );
         }
       }
@@ -101,13 +63,15 @@ export function createDamageTracker(cellExtent: number) {
       block: Rect,
       source: LayerSource,
       content: TexturedContent,
-    ): ChangedCell[] {
-      return createCells(block, source, content).flatMap(cell => {
-        const { x, y, signature } = cell;
+    ): Cell[] {
+      return createCells(block, source, content).filter(cell => {
         const key = getGridKey(cell);
-        const damage = findDamage(cells.get(key)?.signature ?? [], signature);
+        const signature = cells.get(key)?.signature ?? [];
         cells.set(key, cell);
-        return damage ? { x, y, damage, isEmpty: signature.length === 0 } : [];
+        return (
+          signature.length !== cell.signature.length ||
+          signature.some((entry, index) => entry !== cell.signature[index])
+        );
       });
     },
     /** Makes the cells outside `block` empty and unchecked, and returns them. */

@@ -13,17 +13,8 @@ import type { Drawable } from '../../shapes/types';
 import { MAX_BLOCK_PIXEL_COUNT } from '../blocks/limits';
 import type { Block } from '../blocks/types';
 import { createDamageTracker, type LayerSource } from './createDamageTracker';
-import {
-  createTileView,
-  TILE_SIZE,
-  type TileUpdate,
-} from './createTileView.web';
-import {
-  alignRect,
-  containsCell,
-  getGridRect,
-  listGridPoints,
-} from './gridRects';
+import { createTileView, TILE_SIZE } from './createTileView.web';
+import { containsCell, getGridRect, listGridPoints } from './gridRects';
 import { partitionCells } from './partitionCells';
 
 export type TileGrid = ReturnType<typeof createTileGrid>;
@@ -38,9 +29,6 @@ const MAX_PREFETCH_TILE_COUNT = 6;
 const PREFETCH_MARGIN_IN_TILES = 0.75;
 /** A transparent tile keeps its size, and so its memory, while its content grows within this step. */
 const CONTENT_CROP_STEP = 64;
-const PATCH_STEP = 32;
-/** A larger patch is slower than a whole tile, whose canvas reuses its memory. */
-const MAX_PATCH_PIXEL_COUNT = TILE_SIZE ** 2 / 2;
 
 /** Returns the device pixels that `drawables` can paint, or nothing if there are none. */
 function getContentPixelRect(drawables: Drawable[], scale: number) {
@@ -49,8 +37,11 @@ function getContentPixelRect(drawables: Drawable[], scale: number) {
   );
   return (
     first &&
-    alignRect(
-      inflateRect(others.reduce(unionRects, first), 1),
+    scaleRect(
+      getGridRect(
+        inflateRect(others.reduce(unionRects, first), 1),
+        CONTENT_CROP_STEP,
+      ),
       CONTENT_CROP_STEP,
     )
   );
@@ -66,7 +57,7 @@ export function createTileGrid(scale: number, isOpaque: boolean) {
   const tracker = createDamageTracker(extent);
   const view = createTileView(scale, isOpaque);
   /** The tiles of the planned blocks, in order. */
-  const plannedUpdates: TileUpdate[] = [];
+  const plannedTiles: { tile: Point; pixelRect: Rect }[] = [];
   const emptiedTiles: Point[] = [];
 
   const getPixelRect = ({
@@ -91,18 +82,6 @@ export function createTileGrid(scale: number, isOpaque: boolean) {
     );
   };
 
-  /** Returns the part of an opaque `tile` that covers `damage` and its previous patch, if that is small. */
-  const findPatchRect = (tile: Point, damage: Rect) => {
-    const damageRect = intersectRects(
-      getPixelRect(tile),
-      alignRect(inflateRect(scaleRect(damage, scale), 1), PATCH_STEP),
-    );
-    const rect = unionRects(damageRect, view.getPatchRect(tile) ?? damageRect);
-    return isOpaque && rect.width * rect.height <= MAX_PATCH_PIXEL_COUNT
-      ? rect
-      : undefined;
-  };
-
   /** Returns functions that each plan one part of `area`. */
   const listPlanners = (
     area: Rect,
@@ -118,37 +97,29 @@ export function createTileGrid(scale: number, isOpaque: boolean) {
       const cropArea = isOpaque
         ? isCropped && pixelArea
         : getContentPixelRect(content.drawables, scale);
+      const cropRect = (rect: Rect) =>
+        cropArea ? intersectRects(rect, cropArea) : rect;
       const changedCells = tracker.recordContent(tileRect, source, content);
-      emptiedTiles.push(...changedCells.filter(({ isEmpty }) => isEmpty));
-      const updates = listGridPoints(tileRect).flatMap((tile): TileUpdate[] => {
-        const cell = changedCells.find(
-          ({ x, y }) => x === tile.x && y === tile.y,
-        );
-        if (!isIncomplete(tile, pixelArea)) {
-          if (!cell || cell.isEmpty) {
-            return [];
-          }
-          const patchRect = findPatchRect(tile, cell.damage);
-          if (patchRect) {
-            return [{ ...tile, pixelRect: patchRect, isPatch: true }];
-          }
-        }
-        const rect = getPixelRect(tile);
-        const pixelRect = cropArea ? intersectRects(rect, cropArea) : rect;
-        return [{ ...tile, pixelRect, isPatch: false }];
-      });
-      return partitionCells(updates, MAX_BLOCK_TILE_COUNT).map(blockRect => {
-        const blockUpdates = updates.filter(tile =>
-          containsCell(blockRect, tile),
-        );
-        const tileRects = blockUpdates.map(update => update.pixelRect);
-        const pixelRect = tileRects.reduce(unionRects);
+      emptiedTiles.push(...changedCells.filter(cell => !cell.signature.length));
+      const tiles = listGridPoints(tileRect).filter(
+        tile =>
+          isIncomplete(tile, pixelArea) ||
+          changedCells.some(
+            ({ x, y, signature }) =>
+              x === tile.x && y === tile.y && signature.length,
+          ),
+      );
+      return partitionCells(tiles, MAX_BLOCK_TILE_COUNT).map(blockRect => {
+        const pixelRect = cropRect(getPixelRect(blockRect));
         const region = scaleRect(pixelRect, 1 / scale);
-        plannedUpdates.push(...blockUpdates);
+        const blockTiles = tiles
+          .filter(tile => containsCell(blockRect, tile))
+          .map(tile => ({ tile, pixelRect: cropRect(getPixelRect(tile)) }));
+        plannedTiles.push(...blockTiles);
         return {
           scale,
           pixelRect,
-          tileRects,
+          tileRects: blockTiles.map(blockTile => blockTile.pixelRect),
           paper: content.paper,
           drawables: content.drawables.filter(({ bounds }) =>
             rectsIntersect(bounds, region),
@@ -205,8 +176,8 @@ export function createTileGrid(scale: number, isOpaque: boolean) {
      */
     commitTiles(bitmaps: ImageBitmap[], area: Rect): void {
       emptiedTiles.splice(0).forEach(view.removeTile);
-      for (const update of plannedUpdates.splice(0)) {
-        view.updateTile(update, bitmaps.shift() as ImageBitmap);
+      for (const { tile, pixelRect } of plannedTiles.splice(0)) {
+        view.setTile(tile, pixelRect, bitmaps.shift() as ImageBitmap);
       }
       tracker
         .retainCells(inflateRect(getGridRect(area, extent), 1))

@@ -7,16 +7,11 @@ import type { Point, Rect, Viewport } from '../../geometry/types';
 import { getGridKey } from './gridRects';
 import {
   opaqueTilePool,
-  patchPool,
   type TileCanvas,
   transparentTilePool,
 } from './tilePool.web';
 
-/** `pixelRect` is the part of the tile that a bitmap fills. A patch covers the tile's older pixels. */
-export type TileUpdate = Point & { pixelRect: Rect; isPatch: boolean };
-
-type PlacedCanvas = TileCanvas & { pixelRect?: Rect };
-type Tile = PlacedCanvas & { patch?: PlacedCanvas };
+type Tile = TileCanvas & { pixelRect?: Rect };
 
 const SCREEN_PIXEL_COUNT = screen.width * screen.height * devicePixelRatio ** 2;
 
@@ -54,46 +49,26 @@ export function createTileView(scale: number, isOpaque: boolean) {
     tiles.set(getGridKey(point), tile);
     return tile;
   };
-  const createPatch = (tile: Tile): PlacedCanvas => {
-    const patch = patchPool.acquireTile();
-    tile.canvas.after(patch.canvas);
-    return patch;
-  };
-  const deletePatch = (tile: Tile) => {
-    if (tile.patch) {
-      patchPool.releaseTile(tile.patch);
-      tile.patch = undefined;
-    }
-  };
   const deleteTile = (tile: Tile, key: number) => {
-    deletePatch(tile);
     pool.releaseTile(tile);
     tiles.delete(key);
   };
 
   return {
     element,
-    updateTile(
-      { pixelRect, isPatch, ...point }: TileUpdate,
-      bitmap: ImageBitmap,
-    ): void {
+    /** `pixelRect` is the part of the tile at `point` that `bitmap` fills. */
+    setTile(point: Point, pixelRect: Rect, bitmap: ImageBitmap): void {
       const tile = tiles.get(getGridKey(point)) ?? createTile(point);
-      if (!isPatch) {
-        deletePatch(tile);
-      }
-      const target = isPatch ? (tile.patch ??= createPatch(tile)) : tile;
-      if (!shallowEqual(target.pixelRect, pixelRect)) {
-        target.pixelRect = pixelRect;
+      if (!shallowEqual(tile.pixelRect, pixelRect)) {
+        tile.pixelRect = pixelRect;
         const { x, y, width, height } = pixelRect;
         // Each tile covers the overlap of those to its left and above it.
         const zIndex = point.x - origin.x + point.y - origin.y;
-        target.canvas.style.cssText = `position:absolute;left:${x - origin.x * TILE_SIZE}px;top:${y - origin.y * TILE_SIZE}px;width:${width}px;height:${height}px;z-index:${zIndex}`;
+        tile.canvas.style.cssText = `position:absolute;left:${x - origin.x * TILE_SIZE}px;top:${y - origin.y * TILE_SIZE}px;width:${width}px;height:${height}px;z-index:${zIndex}`;
       }
-      target.context.transferFromImageBitmap(bitmap);
+      tile.context.transferFromImageBitmap(bitmap);
     },
     getPixelRect: (point: Point) => tiles.get(getGridKey(point))?.pixelRect,
-    getPatchRect: (point: Point) =>
-      tiles.get(getGridKey(point))?.patch?.pixelRect,
     removeTile: (point: Point): void => {
       const key = getGridKey(point);
       const tile = tiles.get(key);

@@ -1,4 +1,3 @@
-import { scaleRect } from '../../geometry/rects';
 import type { Point, Rect } from '../../geometry/types';
 
 const MAX_COLUMN_COUNT = 2 ** 26;
@@ -36,9 +35,4 @@ export function listGridPoints({ x, y, width, height }: Rect): Point[] {
 
 export function getGridKey({ x, y }: Point): number {
   return y * MAX_COLUMN_COUNT + x;
-}
-
-/** Returns the smallest rectangle round `rect` whose edges are multiples of `step`. */
-export function alignRect(rect: Rect, step: number): Rect {
-  return scaleRect(getGridRect(rect, step), step);
 }

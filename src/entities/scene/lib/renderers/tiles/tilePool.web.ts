@@ -41,5 +41,4 @@ function createTilePool(isOpaque: boolean) {
 }
 
 export const opaqueTilePool = createTilePool(true);
-export const patchPool = createTilePool(true);
 export const transparentTilePool = createTilePool(false);
