@@ -12,10 +12,10 @@ export function createContentLoader(page: Page, scale: number) {
   return {
     paper,
     /** The result's textures are valid until the next call. */
-    async loadContent(
+    loadContent: async (
       region: Rect,
       drawables = listPageDrawables(page, region),
-    ): Promise<TexturedContent> {
+    ): Promise<TexturedContent> => {
       await textures.loadTextures(
         drawables.flatMap(({ image }) => image ?? []),
         scale,
