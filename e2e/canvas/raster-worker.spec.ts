@@ -1,6 +1,7 @@
 import {
   chooseMenuItem,
   countPixels,
+  expectOutline,
   getElementBox,
   getNode,
   isInkPixel,
@@ -10,7 +11,9 @@ import {
   tapButton,
   waitForCanvas,
 } from '../support/canvas';
+import { createOutline, getButton } from '../support/library';
 import { openSeededMap } from '../support/openSeededMap';
+import { seedMaps } from '../support/seed';
 import { expect, test } from '../support/test';
 
 const OUTLINE =
@@ -95,6 +98,25 @@ test('a typed label stays on screen while the next edit waits for the worker', a
   );
   await resumeWorkers();
   await expect(getView(page)).toHaveAttribute('aria-busy', 'false');
+});
+
+test('a button that is pressed before the first tiles leaves the keys to the map', async ({
+  page,
+}) => {
+  await seedMaps(page, [{ root: createOutline('Trip') }]);
+  await page.goto('/');
+  await getButton(page, 'Trip').click();
+  await waitForCanvas(page);
+  await page.goBack();
+  const resumeWorkers = await suspendWorkers(page);
+  await getButton(page, 'Trip').click();
+  await expect(getView(page)).toHaveAttribute('aria-busy', 'true');
+
+  await chooseMenuItem(page, 'Fit');
+  await pressKeys(page, 'ArrowRight Tab S e a Enter');
+
+  await resumeWorkers();
+  await expectOutline(page, ['Trip', '  Sea']);
 });
 
 test('a pan shows no covered label from a tile that was prefetched before Study', async ({

@@ -16,9 +16,13 @@ import { focusCanvas, getFocusScope } from '../lib/focusScope.web';
 import { listenForFocusChanges } from './listenForFocusChanges.web';
 
 /** Returns the keyboard focus to the canvas whenever no other control needs it. */
-export function useCanvasFocus(isEnabled: boolean): void {
+export function useCanvasFocus(
+  isEnabled: boolean,
+  canTakeFocus: boolean,
+): void {
   const store = useAppStore();
-  const isActive = !useAppSelector(selectIsOutlineOpen) && isEnabled;
+  const hasCanvas = !useAppSelector(selectIsOutlineOpen) && isEnabled;
+  const isActive = hasCanvas && canTakeFocus;
   const isFindOpen = useAppSelector(selectIsFindOpen);
   const dialog = useAppSelector(selectDialog);
   const isStudying = useAppSelector(selectIsStudying);
@@ -26,13 +30,14 @@ export function useCanvasFocus(isEnabled: boolean): void {
   const tool = useAppSelector(selectTool);
   const toolOptions = useAppSelector(selectToolOptions);
 
+  // A button can be pressed before the map is drawn.
   useEffect(() => {
-    if (isActive) {
+    if (hasCanvas) {
       return listenForFocusChanges(
         () => selectPrimaryElement(store.getState()) !== null,
       );
     }
-  }, [isActive, store]);
+  }, [hasCanvas, store]);
 
   useEffect(() => {
     if (isActive && document.activeElement === document.body) {

@@ -33,7 +33,7 @@ export function useCanvasKeyboard(
 ): void {
   const dispatch = useAppDispatch();
   const isActive = useIsScreenFocused() && hasMap;
-  useCanvasFocus(isActive && canTakeFocus);
+  useCanvasFocus(isActive, canTakeFocus);
 
   useLayoutEffect(() => {
     if (!isActive) {
