@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Spinner } from '@shared/ui/Spinner';
 import { XStack, YStack } from '@shared/ui/Stacks';
 import { Text } from '@shared/ui/Text';
 
@@ -17,9 +16,9 @@ export function PaywallFooter({ restoreFlow }: Props) {
   return (
     <YStack gap={4}>
       <XStack flexWrap="wrap" justifyContent="center">
-        {restoreFlow.isRestoring && <Spinner />}
         <FooterLink
           label={t('restore.action')}
+          isLoading={restoreFlow.isRestoring}
           onPress={restoreFlow.startRestore}
         />
         <FooterLink
