@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, {
   type ToastConfig,
@@ -7,10 +8,13 @@ import Toast, {
 
 import { EnterTransition } from './EnterTransition';
 import { presentActiveToast, type ToastOptions } from './showToast';
+import { useToastOffset } from './toastClearance';
 import { ToastView } from './ToastView';
 
 /** Clears the top bar of every screen. */
 const TOP_OFFSET = 72;
+/** Keeps a toast inside a window that its header nearly fills. */
+const MAX_OFFSET_RATIO = 0.7;
 const ENTER_OFFSET = -8;
 /** The library's slide crosses the top bar, where the toast would take a press. */
 const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
@@ -35,6 +39,10 @@ const hostStack: ((isActive: boolean) => void)[] = [];
  */
 export function ToastHost() {
   const { top } = useSafeAreaInsets();
+  const topOffset = Math.min(
+    useToastOffset(top + TOP_OFFSET),
+    useWindowDimensions().height * MAX_OFFSET_RATIO,
+  );
   const [isActive, setIsActive] = useState(false);
 
   useEffect(() => {
@@ -47,18 +55,19 @@ export function ToastHost() {
     };
   }, []);
 
+  // The library reads `topOffset` only when it shows a toast.
   useEffect(() => {
     if (isActive) {
       presentActiveToast();
     }
-  }, [isActive]);
+  }, [isActive, topOffset]);
 
   return (
     isActive && (
       <Toast
         type="app"
         config={config}
-        topOffset={top + TOP_OFFSET}
+        topOffset={topOffset}
         swipeable={false}
         animationConfig={NO_ANIMATION}
       />

@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsWideLayout } from '@shared/lib/hooks/useIsWideLayout';
 import { useKeyboardInset } from '@shared/lib/hooks/useKeyboardInset';
 import { compositedLayerStyle } from '@shared/ui/compositedLayerStyle';
+import { useToastClearance } from '@shared/ui/toastClearance';
 
 const BAR_GAP = 8;
 
@@ -18,7 +19,7 @@ type Props = {
   children: ReactNode;
 };
 
-/** Stacks bars inwards from an edge. Touches between them reach the canvas. */
+/** Stacks bars inwards from an edge. Touches between them reach the canvas, and no toast covers the top ones. */
 export function BarStack({
   edge,
   alignItems = 'center',
@@ -29,13 +30,18 @@ export function BarStack({
   const safeArea = useSafeAreaInsets();
   const keyboardInset = useKeyboardInset();
   const margin = useIsWideLayout() ? 16 : BAR_GAP;
+  const [topHeight, setTopHeight] = useState(0);
+  useToastClearance(topHeight);
 
   return (
     <View
-      onLayout={({ nativeEvent: { layout } }) =>
+      onLayout={({ nativeEvent: { layout } }) => {
         // A screen under another one is laid out with zero size.
-        layout.width > 0 && onHeightChange?.(layout.height)
-      }
+        if (layout.width > 0) {
+          setTopHeight(edge === 'top' ? layout.height : 0);
+          onHeightChange?.(layout.height);
+        }
+      }}
       style={[
         styles.stack,
         {
