@@ -1,4 +1,10 @@
-import { getNode, getSelectionBar, selectNode } from './support/canvas';
+import {
+  getNode,
+  getSelectionBar,
+  selectNode,
+  tapButton,
+  waitForCanvas,
+} from './support/canvas';
 import {
   createOutline,
   deleteMap,
@@ -6,7 +12,8 @@ import {
   getHeading,
 } from './support/library';
 import { openSeededMap } from './support/openSeededMap';
-import { seedMaps } from './support/seed';
+import { setStoreResponse } from './support/plus';
+import { accessStorage, openRepository, seedMaps } from './support/seed';
 import { expect, test } from './support/test';
 
 function listOverflowingMenuItems(page) {
@@ -41,6 +48,66 @@ test('a toast stays below the header in every frame @responsive', async ({
   ]);
 
   expect(minToastTop).toBeGreaterThanOrEqual(y + height);
+});
+
+test('a toast stays below the editor’s notices, and follows them @responsive', async ({
+  page,
+}) => {
+  const [mapId] = await seedMaps(page, [{ root: createOutline('Trip') }]);
+  const { storage, mapRepository } = await openRepository(
+    await accessStorage(page),
+  );
+  await mapRepository.mapStore.updateMap(mapId, storedMap => {
+    storedMap.awaitedUpload = { recordCount: 9, startTime: Date.now() };
+  });
+  await accessStorage(page, [...storage.values]);
+  await page.goto(`/?screen=map&mapId=${mapId}`);
+  await waitForCanvas(page);
+  const { y, height } = await getButton(page, 'Stop waiting').boundingBox();
+  const getToastTop = async () =>
+    (await page.getByRole('alert').boundingBox()).y;
+
+  await tapButton(page, 'Add');
+  await expect.poll(getToastTop).toBeGreaterThan(y + height);
+
+  await tapButton(page, 'Stop waiting');
+  await expect.poll(getToastTop).toBeLessThan(y + height);
+});
+
+test('a card shows the whole descenders of its title @responsive', async ({
+  page,
+}) => {
+  // The second line starts with the j at both sizes.
+  const title = 'Geography homework jigsaws/journeying';
+  await seedMaps(page, [{ root: createOutline(title) }]);
+  await page.goto('/');
+  const titleText = page.getByText(title);
+  await titleText.waitFor();
+  await page.evaluate(() => document.fonts.ready);
+  const { x, y, width, height } = await titleText.boundingBox();
+  const clip = { x: x - 4, y, width: width + 4, height: height + 4 };
+
+  const clippedImage = await page.screenshot({ clip });
+  await titleText.evaluate(({ style }) => (style.overflow = 'visible'));
+
+  expect(clippedImage.equals(await page.screenshot({ clip }))).toBe(true);
+});
+
+test('the paywall’s links keep their positions during a restore', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.goto('/?screen=paywall');
+  await page.getByRole('radio', { name: 'Lifetime' }).waitFor();
+  await setStoreResponse(page, 'Delayed');
+  const restoreLink = getButton(page, 'Restore purchases');
+  await restoreLink.scrollIntoViewIfNeeded();
+  const expectedBox = await getButton(page, 'Privacy').boundingBox();
+
+  await restoreLink.click();
+
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  expect(await getButton(page, 'Privacy').boundingBox()).toEqual(expectedBox);
 });
 
 test('a menu that scrolls gives the focus to its first item, and fits its shortcuts', async ({

@@ -1,3 +1,5 @@
+import { getTitleLineHeight } from '@shared/lib/fonts/getTitleLineHeight';
+
 import { Text, type TextProps } from './Text';
 
 const FONT_SIZE_BY_LEVEL = { 1: 30, 2: 26, 3: 21 };
@@ -13,7 +15,11 @@ export function Heading({ level = 2, ...textProps }: Props) {
       aria-level={level}
       fontFamily="$heading"
       fontSize={fontSize}
-      lineHeight={Math.round(fontSize * 1.3)}
+      lineHeight={
+        textProps.numberOfLines
+          ? getTitleLineHeight(fontSize)
+          : Math.round(fontSize * 1.3)
+      }
       {...textProps}
     />
   );

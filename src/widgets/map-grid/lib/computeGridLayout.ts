@@ -1,4 +1,5 @@
 import { WIDE_LAYOUT_MIN_WIDTH } from '@shared/config/theme/metrics';
+import { getTitleLineHeight } from '@shared/lib/fonts/getTitleLineHeight';
 
 export const GRID_MAX_WIDTH = 1240;
 
@@ -6,21 +7,19 @@ const MAX_COLUMN_COUNT = 4;
 const CARD_ASPECT_RATIO = 173 / 112;
 const WIDE_ASPECT_RATIO = 358 / 156;
 const CAPTION_HEIGHT = 18;
-const FOOTER_PADDING = 16;
+const FOOTER_PADDING = 14;
 
 const NARROW_METRICS = {
   padding: 16,
   gap: 12,
   minCardWidth: 136,
   titleFontSize: 18.5,
-  titleLineHeight: 22,
 };
 const WIDE_METRICS = {
   padding: 32,
   gap: 20,
   minCardWidth: 212,
   titleFontSize: 21,
-  titleLineHeight: 26,
 };
 
 export type GridLayout = ReturnType<typeof computeGridLayout>;
@@ -31,9 +30,10 @@ export function getGridMetrics(isWide: boolean) {
 
 /** Large text (`fontScale` above 1) gives fewer columns and taller cards. */
 export function computeGridLayout(windowWidth: number, fontScale: number) {
-  const { padding, gap, minCardWidth, titleLineHeight } = getGridMetrics(
+  const { padding, gap, minCardWidth, titleFontSize } = getGridMetrics(
     windowWidth >= WIDE_LAYOUT_MIN_WIDTH,
   );
+  const titleLineHeight = getTitleLineHeight(titleFontSize);
   const rowWidth = Math.min(windowWidth, GRID_MAX_WIDTH) - 2 * padding;
   const columnCount = Math.min(
     MAX_COLUMN_COUNT,

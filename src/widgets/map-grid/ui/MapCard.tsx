@@ -9,6 +9,7 @@ import { getDisplayTitle } from '@entities/map/lib/getDisplayTitle';
 import { MapCaption } from '@entities/map/ui/MapCaption';
 import { MARKER_COLOR_VALUES } from '@shared/config/mapColors';
 import type { MapSortOrder } from '@shared/config/mapSortOrders';
+import { getTitleLineHeight } from '@shared/lib/fonts/getTitleLineHeight';
 import { useIsWideLayout } from '@shared/lib/hooks/useIsWideLayout';
 import { ContextMenuPressable } from '@shared/ui/ContextMenuPressable';
 import { MenuTrigger } from '@shared/ui/MenuTrigger';
@@ -27,6 +28,8 @@ const PRESSABLE_STYLE = {
   borderRadius: 14,
   overflow: 'hidden',
 } as const;
+/** The hook of a j and the bold stroke extend beyond the title's lines. */
+const TITLE_OVERHANG = { left: 3, bottom: 1 };
 /** Hexadecimal alpha of the notebook's colour over the card's surface. */
 const FOOTER_ALPHA = { light: '61', dark: '47' };
 
@@ -57,7 +60,8 @@ export const MapCard = memo(function MapCard({
   const isWide = useIsWideLayout();
   const footerAlpha =
     FOOTER_ALPHA[useThemeName() === 'dark' ? 'dark' : 'light'];
-  const { titleFontSize, titleLineHeight } = getGridMetrics(isWide);
+  const { titleFontSize } = getGridMetrics(isWide);
+  const titleLineHeight = getTitleLineHeight(titleFontSize);
   const title = getDisplayTitle(summary);
   const caption = getCaption(summary, currentTime, sortOrder);
   const isSelecting = isSelected !== undefined;
@@ -84,10 +88,10 @@ export const MapCard = memo(function MapCard({
       >
         <MapThumbnail key={kind} summary={summary} kind={kind} flex={1} />
         <YStack
-          paddingHorizontal={11}
-          paddingTop={5}
+          paddingLeft={11 - TITLE_OVERHANG.left}
+          paddingRight={11}
+          paddingTop={3}
           paddingBottom={6}
-          gap={1}
           borderTopWidth={OUTLINE_WIDTH}
           borderColor="$outline"
           style={
@@ -99,14 +103,20 @@ export const MapCard = memo(function MapCard({
           <TitleText
             fontSize={titleFontSize}
             lineHeight={titleLineHeight}
-            minHeight={titleLineCount * titleLineHeight}
+            minHeight={titleLineCount * titleLineHeight + TITLE_OVERHANG.bottom}
             numberOfLines={titleLineCount}
+            paddingLeft={TITLE_OVERHANG.left}
+            paddingBottom={TITLE_OVERHANG.bottom}
             fillsLines
             userSelect="none"
           >
             {title}
           </TitleText>
-          <Box paddingRight={24} userSelect="none">
+          <Box
+            paddingLeft={TITLE_OVERHANG.left}
+            paddingRight={24}
+            userSelect="none"
+          >
             <MapCaption
               id={captionId}
               caption={caption}

@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import type { NotebookSummary } from '@entities/map/lib/notebooks';
 import { selectLibraryStatus } from '@entities/map/model/librarySlice';
 import { StickerImage } from '@entities/scene/ui/StickerImage';
+import { getTitleLineHeight } from '@shared/lib/fonts/getTitleLineHeight';
 import { useAppSelector } from '@shared/lib/store/hooks';
 import { ContextMenuPressable } from '@shared/ui/ContextMenuPressable';
 import type { MenuAnchor } from '@shared/ui/menuTypes';
@@ -81,8 +82,9 @@ export function NotebookCover({
         >
           <TitleText
             fontSize={fontSize}
-            lineHeight={Math.round(1.28 * fontSize)}
+            lineHeight={getTitleLineHeight(fontSize)}
             boldWidth={0.03}
+            paddingBottom={1}
             textAlign="center"
             numberOfLines={2}
             maxFontSizeMultiplier={1}
