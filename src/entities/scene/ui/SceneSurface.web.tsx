@@ -19,11 +19,11 @@ export function SceneSurface({
   const containerRef = useRef<HTMLDivElement>(null);
   const textures = useTextures({ scene, viewport });
   const contentRef = useRef({ scene, overlay, textures });
-  const renderLoopRef = useRef<ReturnType<typeof createRenderLoop>>(undefined);
+  const requestDrawRef = useRef<() => void>(undefined);
 
   useLayoutEffect(() => {
     contentRef.current = { scene, overlay, textures };
-    renderLoopRef.current?.requestDraw();
+    requestDrawRef.current?.();
   }, [scene, overlay, textures]);
 
   useLayoutEffect(() => {
@@ -41,16 +41,13 @@ export function SceneSurface({
     sharedValues.forEach(value =>
       value.addListener(listenerId, renderLoop.requestDraw),
     );
-    renderLoopRef.current = renderLoop;
+    requestDrawRef.current = renderLoop.requestDraw;
     return () => {
       sharedValues.forEach(value => value.removeListener(listenerId));
-      renderLoopRef.current = undefined;
+      requestDrawRef.current = undefined;
       renderLoop.dispose();
     };
   }, [viewport, liveOverlay, liveStroke]);
-
-  // Layout effects have moved the viewport for `scene` by now.
-  useEffect(() => renderLoopRef.current?.flushDraw(), [scene]);
 
   useEffect(
     () =>

@@ -6,7 +6,6 @@ import { yieldToEventLoop } from '@shared/lib/yieldToEventLoop';
 import { loadWasm } from '../skia/loadSkia.web';
 import { fontFiles } from '../skia/skiaFonts';
 import { createRequestEncoder } from './createRequestEncoder';
-import { createSerialQueue } from './createSerialQueue';
 import { rasterizeOnMainThread } from './rasterizeOnMainThread.web';
 import type { RasterWorker } from './rasterWorker.web';
 import type { Block, RasterRequest } from './types';
@@ -60,7 +59,7 @@ function connectWorker() {
     return results;
   };
   /** A call can use the definitions of the previous one, so they are sent in order. */
-  const enqueueTask = createSerialQueue(initialization);
+  let lastSending: Promise<unknown> = initialization;
 
   return {
     initialization,
@@ -68,8 +67,9 @@ function connectWorker() {
       runCall(async () => {
         // The textures of `blocks` are valid only during this task.
         const requestReaders = encodeRequest(blocks);
-        const results = await enqueueTask(() => sendRequests(requestReaders));
-        return (await Promise.all(results)).flat();
+        const sending = lastSending.then(() => sendRequests(requestReaders));
+        lastSending = sending;
+        return (await Promise.all(await sending)).flat();
       }),
   };
 }

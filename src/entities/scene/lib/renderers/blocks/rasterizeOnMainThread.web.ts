@@ -3,8 +3,7 @@ import { executeRequest } from './executeRequest.web';
 import type { Block } from './types';
 
 /** A pixel ratio above 2 indicates a phone, which is slower. */
-export const MAX_MAIN_THREAD_PIXEL_COUNT =
-  devicePixelRatio > 2 ? 700_000 : 2_000_000;
+const MAX_PIXEL_COUNT = devicePixelRatio > 2 ? 700_000 : 2_000_000;
 const MAX_DRAWABLE_COUNT = 64;
 
 const encodeRequest = createRequestEncoder();
@@ -17,10 +16,7 @@ export function fitsMainThread(blocks: Block[]): boolean {
     pixelCount += pixelRect.width * pixelRect.height;
     drawableCount += drawables.length;
   }
-  return (
-    pixelCount <= MAX_MAIN_THREAD_PIXEL_COUNT &&
-    drawableCount <= MAX_DRAWABLE_COUNT
-  );
+  return pixelCount <= MAX_PIXEL_COUNT && drawableCount <= MAX_DRAWABLE_COUNT;
 }
 
 /** Resolves to the tiles of all `blocks`, in order. */

@@ -1,13 +1,12 @@
 import { Dimensions } from 'react-native';
 
 import type { Size } from '../../geometry/types';
-import { MAX_MAIN_THREAD_PIXEL_COUNT } from '../blocks/rasterizeOnMainThread.web';
 import { createRequestLoop } from './createRequestLoop.web';
 import type { CompositorInput } from './createSourceCache';
 
 const ZOOM_SETTLE_DELAY_MS = 90;
 
-/** Shows `getInput()` in `container`, in the animation frame after a request. */
+/** Shows `getInput()` in `container`, at most once per animation frame. */
 export function createRenderLoop(
   container: HTMLElement,
   getInput: () => CompositorInput,
@@ -19,7 +18,6 @@ export function createRenderLoop(
   let size: Size = Dimensions.get('window');
   let lastZoom: number | undefined;
   let frameRequestId: number | undefined;
-  let hasFlushed = false;
   let zoomTimeoutId: number | undefined;
 
   const drawFrame = () => {
@@ -55,27 +53,12 @@ export function createRenderLoop(
     drawFrame();
   });
   resizeObserver.observe(container);
-  const requestDraw = () => {
-    frameRequestId ??= requestAnimationFrame(drawFrame);
-  };
-  requestDraw();
+  // The worker starts before the browser lays out the screen.
+  queueMicrotask(drawFrame);
 
   return {
-    requestDraw,
-    /**
-     * Starts a requested draw at once if it can need the worker, which then runs
-     * while the browser lays out the page. Further edits wait for the frame.
-     */
-    flushDraw(): void {
-      const canNeedWorker =
-        lastZoom === undefined ||
-        size.width * size.height * devicePixelRatio ** 2 >
-          MAX_MAIN_THREAD_PIXEL_COUNT;
-      if (frameRequestId !== undefined && canNeedWorker && !hasFlushed) {
-        hasFlushed = true;
-        requestAnimationFrame(() => (hasFlushed = false));
-        drawFrame();
-      }
+    requestDraw: () => {
+      frameRequestId ??= requestAnimationFrame(drawFrame);
     },
     dispose(): void {
       subscription.abort();
