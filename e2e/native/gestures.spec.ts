@@ -92,9 +92,11 @@ test('a pinch zooms while the JavaScript thread is blocked, and is stored afterw
   left.endTouch();
   right.endTouch();
   await unblockThread();
-  await app.waitUntil(() =>
-    expect(device.storage.get('persist:settings')).toContain('zoom'),
-  );
+  // A slow thread can store an earlier zoom of the queued pinch first.
+  await app.waitUntil(() => {
+    const { mapViewports } = JSON.parse(device.storage.get('persist:settings'));
+    expect(JSON.parse(mapViewports)[0].zoom).toBeCloseTo(zoom * 1.25);
+  });
   device.launchApp();
   await app.findView('treeitem', 'Trip');
 
