@@ -1,11 +1,10 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsWideLayout } from '@shared/lib/hooks/useIsWideLayout';
 import { useKeyboardInset } from '@shared/lib/hooks/useKeyboardInset';
 import { compositedLayerStyle } from '@shared/ui/compositedLayerStyle';
-import { useToastClearance } from '@shared/ui/toastClearance';
 
 const BAR_GAP = 8;
 
@@ -19,7 +18,7 @@ type Props = {
   children: ReactNode;
 };
 
-/** Stacks bars inwards from an edge. Touches between them reach the canvas, and no toast covers the top ones. */
+/** Stacks bars inwards from an edge. Touches between them reach the canvas. */
 export function BarStack({
   edge,
   alignItems = 'center',
@@ -30,18 +29,13 @@ export function BarStack({
   const safeArea = useSafeAreaInsets();
   const keyboardInset = useKeyboardInset();
   const margin = useIsWideLayout() ? 16 : BAR_GAP;
-  const [topHeight, setTopHeight] = useState(0);
-  useToastClearance(topHeight);
 
   return (
     <View
-      onLayout={({ nativeEvent: { layout } }) => {
+      onLayout={({ nativeEvent: { layout } }) =>
         // A screen under another one is laid out with zero size.
-        if (layout.width > 0) {
-          setTopHeight(edge === 'top' ? layout.height : 0);
-          onHeightChange?.(layout.height);
-        }
-      }}
+        layout.width > 0 && onHeightChange?.(layout.height)
+      }
       style={[
         styles.stack,
         {

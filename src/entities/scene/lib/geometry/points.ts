@@ -15,14 +15,13 @@ export function subtractPoints(first: Point, second: Point): Point {
 
 /** Several times faster than `Math.hypot`. */
 export function getLength(x: number, y: number): number {
+  'worklet';
   return Math.sqrt(x * x + y * y);
 }
 
 export function getDistance(first: Point, second: Point): number {
   'worklet';
-  const dx = first.x - second.x;
-  const dy = first.y - second.y;
-  return Math.sqrt(dx * dx + dy * dy);
+  return getLength(first.x - second.x, first.y - second.y);
 }
 
 /** Returns the unit vector from `start` to `end`, or (1, 0) when they are equal. */

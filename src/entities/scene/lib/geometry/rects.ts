@@ -1,3 +1,4 @@
+import { getLength } from './points';
 import type { Point, Rect, Size, Viewport } from './types';
 
 export function getRectCenter(rect: Rect): Point {
@@ -114,7 +115,7 @@ export function containsRect(outer: Rect, inner: Rect): boolean {
 export function getDistanceToRect(point: Point, rect: Rect): number {
   const dx = Math.max(rect.x - point.x, 0, point.x - rect.x - rect.width);
   const dy = Math.max(rect.y - point.y, 0, point.y - rect.y - rect.height);
-  return Math.sqrt(dx * dx + dy * dy);
+  return getLength(dx, dy);
 }
 
 /** Returns the part of map space that a view of `size` shows. */
