@@ -23,14 +23,17 @@ const hashCache = new WeakMap<object, number>();
 const objectNumbers = new WeakMap<object, number>();
 let objectCount = 0;
 
-/** An array or object in a record is immutable, so a number can stand for it. */
+/** Returns a number that stands for the immutable `object` in a key. */
+export function getObjectNumber(object: object): number {
+  const objectNumber = objectNumbers.get(object) ?? objectCount++;
+  objectNumbers.set(object, objectNumber);
+  return objectNumber;
+}
+
 function describeValue(value: unknown): string {
-  if (typeof value !== 'object' || value === null) {
-    return String(value);
-  }
-  const objectNumber = objectNumbers.get(value) ?? objectCount++;
-  objectNumbers.set(value, objectNumber);
-  return `#${objectNumber}`;
+  return typeof value === 'object' && value !== null
+    ? `#${getObjectNumber(value)}`
+    : String(value);
 }
 
 function hashRecord(record: object): number {

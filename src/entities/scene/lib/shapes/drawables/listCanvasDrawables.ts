@@ -7,21 +7,17 @@ import type { SceneOverlay } from '../overlayTypes';
 import type { Drawable } from '../types';
 import { createEnlargedLabelDrawable } from './createEnlargedLabelDrawable';
 import { createOverviewDrawable } from './createOverviewDrawable';
+import { getObjectNumber } from './drawableKeys';
 import { applyDimming, listSceneDrawables } from './sceneDrawables';
 
 /** Below this zoom, a line of text is about one pixel high. */
 export const MIN_DETAIL_ZOOM = 1 / 16;
 
-const sceneNumbers = new WeakMap<Scene, number>();
-let sceneCount = 0;
-
 function createCanvasOverview(scene: Scene, zoom: number): Drawable {
   const strokeWidth = 2 ** -Math.floor(Math.log2(zoom));
-  const sceneNumber = sceneNumbers.get(scene) ?? sceneCount++;
-  sceneNumbers.set(scene, sceneNumber);
   return {
     ...createOverviewDrawable(scene, strokeWidth),
-    key: `overview ${sceneNumber} ${strokeWidth}`,
+    key: `overview ${getObjectNumber(scene)} ${strokeWidth}`,
   };
 }
 
