@@ -7,6 +7,7 @@ import {
 import { useIsWideLayout } from '@shared/lib/hooks/useIsWideLayout';
 import { useKeyboardInset } from '@shared/lib/hooks/useKeyboardInset';
 import type { SheetInset } from '@shared/ui/Sheet';
+import { useToastClearance } from '@shared/ui/toastClearance';
 
 const AREA_MARGIN = 10;
 const MIN_AREA_SIZE = 60;
@@ -14,7 +15,7 @@ const MIN_AREA_SIZE = 60;
 /** The measured sizes of the parts that cover the canvas. */
 export type CanvasInsets = { top: number; bottom: number; sheet: SheetInset };
 
-/** Returns the part of the window in which the map is not covered. */
+/** Returns the part of the window in which the map is not covered, and keeps toasts below the top bars. */
 export function useCanvasArea() {
   // Unlike the window dimensions on the web, the frame ignores the soft keyboard.
   const frame = useSafeAreaFrame();
@@ -32,6 +33,8 @@ export function useCanvasArea() {
       setInsets(previousInsets => ({ ...previousInsets, ...changedInsets })),
     [],
   );
+
+  useToastClearance(insets.top);
 
   const { sheet } = insets;
   const x = safeArea.left + AREA_MARGIN;
