@@ -1,5 +1,7 @@
 import { useEffect, useState } from 'react';
 
+import { cacheLoader } from './cacheLoader';
+
 /**
  * Wraps a dynamic import for use in components. `React.lazy` suspends even when
  * the module is preloaded, and React then delays the content by up to 300 ms.
@@ -9,10 +11,10 @@ export function createLazyModule<Module extends object>(
 ) {
   let loadedModule: Module | null = null;
 
-  async function loadModule(): Promise<Module> {
+  const loadModule = cacheLoader(async () => {
     loadedModule = await importModule();
     return loadedModule;
-  }
+  });
 
   /** Returns `null` while loading. A failure reaches the error boundary. */
   function useModule(): Module | null {
