@@ -56,7 +56,12 @@ export function CanvasWarmUp() {
     hasStarted = true;
     const abortController = new AbortController();
     const sampleTree = createSampleTree();
-    preloadRenderer(sampleTree, fontStore, abortController.signal).then(
+    preloadRenderer(
+      sampleTree.map.font,
+      createSampleTree,
+      fontStore,
+      abortController.signal,
+    ).then(
       () => {
         setTree(sampleTree);
         setTimeout(() => setTree(undefined), MOUNT_DURATION_MS);

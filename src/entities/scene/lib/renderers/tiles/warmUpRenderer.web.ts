@@ -10,11 +10,11 @@ import { createTileGrid } from './createTileGrid.web';
 const ZOOM_LEVELS = [1, 0.5, 0.25];
 
 /**
- * Draws `tree` off screen. A browser compiles CanvasKit's functions on first
- * use, which would otherwise double the time that the first map needs to open.
+ * Draws maps off screen, so that the browser has compiled the renderer before
+ * the first one opens. `createTree` must return new ids, or caches skip the work.
  */
 export async function warmUpRenderer(
-  tree: MapTree,
+  createTree: () => MapTree,
   textEngine: TextEngine,
   signal: AbortSignal,
 ): Promise<void> {
@@ -22,6 +22,7 @@ export async function warmUpRenderer(
     if (signal.aborted) {
       return;
     }
+    const tree = createTree();
     const scene = buildScene(tree, textEngine);
     await rasterizeInWorker(
       createTileGrid(zoom * devicePixelRatio, true).planUpdate(
