@@ -120,3 +120,34 @@ test('the editor runs no shortcut and shows no map title while its map loads', a
   await page.keyboard.press('Control+k');
   await expect(page.getByRole('dialog')).toBeVisible();
 });
+
+test('the first map reuses the canvases that the list reserved @responsive', async ({
+  page,
+}) => {
+  await page.addInitScript(() => {
+    window.reservedCanvases = new Set();
+    new MutationObserver(() =>
+      document
+        .querySelectorAll('body > canvas')
+        .forEach(canvas => window.reservedCanvases.add(canvas)),
+    ).observe(document, { subtree: true, childList: true });
+  });
+  await page.reload();
+  await page.waitForFunction(
+    () =>
+      window.reservedCanvases.size > 0 &&
+      !document.querySelector('body > canvas'),
+  );
+
+  await getButton(page, 'Trip').click();
+  await waitForCanvas(page);
+
+  const reuseFlags = await page
+    .getByTestId('scene-view')
+    .locator('canvas')
+    .evaluateAll(canvases =>
+      canvases.map(canvas => window.reservedCanvases.has(canvas)),
+    );
+  expect(reuseFlags).toContain(true);
+  await expect(page.locator('body > canvas')).toHaveCount(0);
+});

@@ -102,3 +102,17 @@ test('a map shows nothing of the one opened before it', async ({ page }) => {
 
   await expectRedrawToMatch(page, 'open');
 });
+
+test('a pan shows what the first frame left out beyond the window', async ({
+  page,
+}) => {
+  const leaves = Array.from({ length: 30 }, (_, index) => `Leaf${index}`);
+  const branches = [...'ABCDEFGH'].map(name => `${name}(${leaves.join(' ')})`);
+  await openSeededMap(page, `Trip(${branches.join(' ')})`);
+  const center = await getNodeCenter(page, 'Trip');
+
+  for (const offsetY of [150, -150]) {
+    await panNodeTo(page, 'Trip', offsetPoint(center, 0, offsetY));
+    await expectRedrawToMatch(page, `offsetY ${offsetY}`);
+  }
+});

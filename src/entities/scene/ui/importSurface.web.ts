@@ -1,5 +1,8 @@
+import { reserveTiles } from '../lib/renderers/tiles/reserveTiles.web';
+
 /** The web's surface can draw once its worker has started. */
 export async function importSurface() {
+  void reserveTiles();
   const [surface] = await Promise.all([
     import('./SceneSurface'),
     import('../lib/renderers/blocks/rasterizeInWorker.web').then(client =>

@@ -1,5 +1,4 @@
 import {
-  containsRect,
   getDistanceToRect,
   getRectCenter,
   inflateRect,
@@ -13,14 +12,13 @@ import type { Drawable } from '../../shapes/types';
 import { MAX_BLOCK_PIXEL_COUNT } from '../blocks/limits';
 import type { Block } from '../blocks/types';
 import { createDamageTracker, type LayerSource } from './createDamageTracker';
-import { createTileView, TILE_SIZE } from './createTileView.web';
+import { createTileView } from './createTileView.web';
 import { containsCell, getGridRect, listGridPoints } from './gridRects';
 import { partitionCells } from './partitionCells';
+import { OPAQUE_OVERLAP, TILE_SIZE } from './tileMetrics.web';
 
 export type TileGrid = ReturnType<typeof createTileGrid>;
 
-/** An opaque tile reaches under the next ones, so that scaling leaves no seams. */
-const OPAQUE_OVERLAP = 1;
 const MAX_BLOCK_TILE_COUNT = Math.floor(
   MAX_BLOCK_PIXEL_COUNT / (TILE_SIZE + OPAQUE_OVERLAP) ** 2,
 );
@@ -72,94 +70,69 @@ export function createTileGrid(scale: number, isOpaque: boolean) {
     height: height * TILE_SIZE + overlap,
   });
 
-  /** Whether an opaque `tile` was cropped, and lacks a part of `pixelArea`. */
-  const isIncomplete = (tile: Point, pixelArea: Rect) => {
-    const shownRect = view.getPixelRect(tile);
-    return (
-      isOpaque &&
-      !!shownRect &&
-      !containsRect(shownRect, intersectRects(getPixelRect(tile), pixelArea))
-    );
+  const planBlocks = (tileRect: Rect, source: LayerSource): Block[] => {
+    const content = source(scaleRect(tileRect, extent));
+    const cropArea = !isOpaque && getContentPixelRect(content.drawables, scale);
+    const getCroppedRect = (cells: Point | Rect) =>
+      cropArea
+        ? intersectRects(getPixelRect(cells), cropArea)
+        : getPixelRect(cells);
+    const changedCells = tracker.recordContent(tileRect, source, content);
+    emptiedTiles.push(...changedCells.filter(cell => !cell.signature.length));
+    const tiles = changedCells.filter(cell => cell.signature.length);
+    return partitionCells(tiles, MAX_BLOCK_TILE_COUNT).map(blockRect => {
+      const pixelRect = getCroppedRect(blockRect);
+      const region = scaleRect(pixelRect, 1 / scale);
+      const blockTiles = tiles
+        .filter(tile => containsCell(blockRect, tile))
+        .map(tile => ({ tile, pixelRect: getCroppedRect(tile) }));
+      plannedTiles.push(...blockTiles);
+      return {
+        scale,
+        pixelRect,
+        tileRects: blockTiles.map(blockTile => blockTile.pixelRect),
+        paper: content.paper,
+        drawables: content.drawables.filter(({ bounds }) =>
+          rectsIntersect(bounds, region),
+        ),
+      };
+    });
   };
 
-  /** Returns functions that each plan one part of `area`. */
-  const listPlanners = (
+  /** Covers the tiles of `area` that were not checked against `source`, from its centre outwards. */
+  const listUncheckedRects = (
     area: Rect,
     source: LayerSource,
     maxTileCount: number,
-    isCropped = false,
   ) => {
-    // The margin covers the rounding of the layer's translation.
-    const pixelArea = inflateRect(getGridRect(scaleRect(area, scale), 1), 1);
-
-    const planBlocks = (tileRect: Rect): Block[] => {
-      const content = source(scaleRect(tileRect, extent));
-      const cropArea = isOpaque
-        ? isCropped && pixelArea
-        : getContentPixelRect(content.drawables, scale);
-      const cropRect = (rect: Rect) =>
-        cropArea ? intersectRects(rect, cropArea) : rect;
-      const changedCells = tracker.recordContent(tileRect, source, content);
-      emptiedTiles.push(...changedCells.filter(cell => !cell.signature.length));
-      const tiles = listGridPoints(tileRect).filter(
-        tile =>
-          isIncomplete(tile, pixelArea) ||
-          changedCells.some(
-            ({ x, y, signature }) =>
-              x === tile.x && y === tile.y && signature.length,
-          ),
-      );
-      return partitionCells(tiles, MAX_BLOCK_TILE_COUNT).map(blockRect => {
-        const pixelRect = cropRect(getPixelRect(blockRect));
-        const region = scaleRect(pixelRect, 1 / scale);
-        const blockTiles = tiles
-          .filter(tile => containsCell(blockRect, tile))
-          .map(tile => ({ tile, pixelRect: cropRect(getPixelRect(tile)) }));
-        plannedTiles.push(...blockTiles);
-        return {
-          scale,
-          pixelRect,
-          tileRects: blockTiles.map(blockTile => blockTile.pixelRect),
-          paper: content.paper,
-          drawables: content.drawables.filter(({ bounds }) =>
-            rectsIntersect(bounds, region),
-          ),
-        };
-      });
-    };
-
     const center = getRectCenter(scaleRect(area, 1 / extent));
     return partitionCells(
       listGridPoints(getGridRect(area, extent)).filter(
-        tile =>
-          !tracker.isChecked(tile, source) || isIncomplete(tile, pixelArea),
+        tile => !tracker.isChecked(tile, source),
       ),
       maxTileCount,
-    )
-      .sort(
-        (first, second) =>
-          getDistanceToRect(center, first) - getDistanceToRect(center, second),
-      )
-      .map(tileRect => () => planBlocks(tileRect));
+    ).sort(
+      (first, second) =>
+        getDistanceToRect(center, first) - getDistanceToRect(center, second),
+    );
   };
 
   return {
     scale,
     view,
-    /**
-     * Returns the blocks that bring `area` up to date. With `isCropped` they
-     * end at its edge, and a later plan completes the tiles there.
-     */
-    planUpdate: (area: Rect, source: LayerSource, isCropped = false): Block[] =>
-      listPlanners(area, source, Infinity, isCropped).flatMap(plan => plan()),
+    /** Returns the blocks that bring `area` up to date. */
+    planUpdate: (area: Rect, source: LayerSource): Block[] =>
+      listUncheckedRects(area, source, Infinity).flatMap(tileRect =>
+        planBlocks(tileRect, source),
+      ),
     /** Returns the next blocks around `area`, and none once all are up to date. */
     planPrefetch(area: Rect, source: LayerSource): Block[] {
-      for (const plan of listPlanners(
+      for (const tileRect of listUncheckedRects(
         inflateRect(area, extent * PREFETCH_MARGIN_IN_TILES),
         source,
         MAX_PREFETCH_TILE_COUNT,
       )) {
-        const blocks = plan();
+        const blocks = planBlocks(tileRect, source);
         if (blocks.length > 0) {
           return blocks;
         }

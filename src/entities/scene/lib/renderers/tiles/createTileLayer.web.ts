@@ -1,3 +1,4 @@
+import { containsRect, intersectRects } from '../../geometry/rects';
 import type { Point, Rect, Viewport } from '../../geometry/types';
 import type { Block } from '../blocks/types';
 import type { LayerSource } from './createDamageTracker';
@@ -36,6 +37,25 @@ export function createTileLayer(container: HTMLElement, isOpaque: boolean) {
   element.style.position = 'absolute';
   let shownGrid: TileGrid | undefined;
   let plan: (LayerTarget & { grid: TileGrid }) | undefined;
+  let firstTarget: (LayerTarget & { visibleSource: LayerSource }) | undefined;
+
+  /** Until a change or a prefetch, the first tiles omit the drawables outside the window. */
+  const getUrgentSource = (target: LayerTarget): LayerSource => {
+    const { source, area } = target;
+    if (isOpaque && !shownGrid) {
+      firstTarget = {
+        ...target,
+        visibleSource: region => source(intersectRects(region, area)),
+      };
+    }
+    if (
+      firstTarget?.source !== source ||
+      !containsRect(firstTarget.area, area)
+    ) {
+      firstTarget = undefined;
+    }
+    return firstTarget?.visibleSource ?? source;
+  };
 
   const commitPlan = (bitmaps: ImageBitmap[]) => {
     if (shownGrid !== plan?.grid) {
@@ -60,14 +80,14 @@ export function createTileLayer(container: HTMLElement, isOpaque: boolean) {
                 : createTileGrid(getGridScale(target), isOpaque),
           }
         : undefined;
-      // A first frame has no canvases to reuse, and only its visible part is urgent.
-      const isCropped = isOpaque && !shownGrid;
-      return plan?.grid.planUpdate(plan.area, plan.source, isCropped) ?? [];
+      return plan?.grid.planUpdate(plan.area, getUrgentSource(plan)) ?? [];
     },
     /** Makes the next commit remove the tiles around the planned area. */
     planEviction: () => plan?.grid.planEviction(plan.area),
-    planPrefetch: (): Block[] =>
-      plan?.grid.planPrefetch(plan.area, plan.source) ?? [],
+    planPrefetch(): Block[] {
+      firstTarget = undefined;
+      return plan?.grid.planPrefetch(plan.area, plan.source) ?? [];
+    },
     /** Removes the bitmaps of the planned blocks from the start of `bitmaps`. */
     commitPlan,
     hasTileAt: (point: Point) => shownGrid?.view.hasTileAt(point) ?? false,

@@ -5,6 +5,7 @@ import { isWebKit } from '@shared/lib/isWebKit';
 import { ORIGIN } from '../../geometry/points';
 import type { Point, Rect, Viewport } from '../../geometry/types';
 import { getGridKey } from './gridRects';
+import { TILE_SIZE } from './tileMetrics.web';
 import {
   opaqueTilePool,
   type TileCanvas,
@@ -12,14 +13,6 @@ import {
 } from './tilePool.web';
 
 type Tile = TileCanvas & { pixelRect?: Rect };
-
-const SCREEN_PIXEL_COUNT = screen.width * screen.height * devicePixelRatio ** 2;
-
-/** Each tile is a compositor layer, whose cost per frame is the same at any size. */
-export const TILE_SIZE =
-  256 +
-  128 *
-    [2.5e6, 5e6].filter(pixelCount => SCREEN_PIXEL_COUNT > pixelCount).length;
 
 /**
  * An unscaled tile is composited faster without filtering. WebKit scales every
@@ -68,7 +61,6 @@ export function createTileView(scale: number, isOpaque: boolean) {
       }
       tile.context.transferFromImageBitmap(bitmap);
     },
-    getPixelRect: (point: Point) => tiles.get(getGridKey(point))?.pixelRect,
     removeTile: (point: Point): void => {
       const key = getGridKey(point);
       const tile = tiles.get(key);

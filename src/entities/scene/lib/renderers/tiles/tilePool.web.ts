@@ -1,10 +1,9 @@
+import { countWindowTiles } from './tileMetrics.web';
+
 export type TileCanvas = {
   canvas: HTMLCanvasElement;
   context: ImageBitmapRenderingContext;
 };
-
-/** About one screen of tiles, which is what a zoom replaces at once. */
-const MAX_IDLE_COUNT = 32;
 
 /**
  * Chromium keeps a canvas's shared memory for its next bitmap of the same size,
@@ -30,7 +29,8 @@ function createTilePool(isOpaque: boolean) {
     },
     releaseTile({ canvas, context }: TileCanvas): void {
       canvas.remove();
-      if (idleTiles.length < MAX_IDLE_COUNT) {
+      // An opening or a zoom needs one window of tiles at once.
+      if (idleTiles.length < countWindowTiles()) {
         idleTiles.push({ canvas, context });
       } else {
         // This frees the pixels without waiting for garbage collection.
