@@ -1,14 +1,13 @@
 import { wrap } from 'comlink';
 
 import { isWebKit } from '@shared/lib/isWebKit';
-import { yieldToEventLoop } from '@shared/lib/yieldToEventLoop';
 
 import { loadWasm } from '../skia/loadSkia.web';
 import { fontFiles } from '../skia/skiaFonts';
-import { createRequestEncoder } from './createRequestEncoder';
+import { createRequestQueue } from './createRequestQueue';
 import { rasterizeOnMainThread } from './rasterizeOnMainThread.web';
 import type { RasterWorker } from './rasterWorker.web';
-import type { Block, RasterRequest } from './types';
+import type { Block } from './types';
 
 /** WebKitGTK's page process has crashed after a reload with the worker running. */
 const CAN_USE_WORKER = !isWebKit();
@@ -38,7 +37,6 @@ function connectWorker() {
   const initialization = runCall(async () =>
     remote.initializeWorker(await loadWasm()),
   );
-  const encodeRequest = createRequestEncoder();
   const sentFontFiles = new WeakSet<ArrayBuffer>();
   const takeNewFontFiles = () => {
     const entries = [...fontFiles].filter(
@@ -47,30 +45,14 @@ function connectWorker() {
     entries.forEach(([, file]) => sentFontFiles.add(file));
     return entries;
   };
-
-  const sendRequests = async (requestReaders: (() => RasterRequest)[]) => {
-    const results = [];
-    for (const readRequest of requestReaders) {
-      if (results.length > 0) {
-        await yieldToEventLoop();
-      }
-      results.push(remote.rasterizeRequest(readRequest(), takeNewFontFiles()));
-    }
-    return results;
-  };
-  /** A call can use the definitions of the previous one, so they are sent in order. */
-  let lastSending: Promise<unknown> = initialization;
+  const enqueueBlocks = createRequestQueue(
+    request => remote.rasterizeRequest(request, takeNewFontFiles()),
+    initialization,
+  );
 
   return {
     initialization,
-    rasterizeBlocks: (blocks: Block[]) =>
-      runCall(async () => {
-        // The textures of `blocks` are valid only during this task.
-        const requestReaders = encodeRequest(blocks);
-        const sending = lastSending.then(() => sendRequests(requestReaders));
-        lastSending = sending;
-        return (await Promise.all(await sending)).flat();
-      }),
+    rasterizeBlocks: (blocks: Block[]) => runCall(() => enqueueBlocks(blocks)),
   };
 }
 
