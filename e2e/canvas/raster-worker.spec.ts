@@ -78,6 +78,23 @@ test('a pan and a zoom move the tiles without the worker', async ({ page }) => {
   await expect(getView(page)).toHaveAttribute('aria-busy', 'false');
 });
 
+test('a pan frees its tiles without a layout for each @phone', async ({
+  page,
+  context,
+}) => {
+  await openSeededMap(page, OUTLINE);
+  await waitForPrefetch(page);
+  const tileCount = await getView(page).locator('canvas').count();
+  const session = await context.newCDPSession(page);
+  await session.send('Performance.enable');
+
+  await panNodeTo(page, 'Trip', { x: 0, y: -2000 });
+
+  const { metrics } = await session.send('Performance.getMetrics');
+  const layoutCount = metrics.find(({ name }) => name === 'LayoutCount').value;
+  expect(layoutCount).toBeLessThan(tileCount / 2);
+});
+
 test('a typed label stays on screen while the next edit waits for the worker', async ({
   page,
 }) => {

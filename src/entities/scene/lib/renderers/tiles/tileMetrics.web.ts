@@ -1,3 +1,5 @@
+import { Dimensions } from 'react-native';
+
 const SCREEN_PIXEL_COUNT = screen.width * screen.height * devicePixelRatio ** 2;
 
 /** Each tile is a compositor layer, whose cost per frame is the same at any size. */
@@ -13,5 +15,8 @@ const countSpannedTiles = (length: number) =>
   Math.ceil((length * devicePixelRatio) / TILE_SIZE) + 1;
 
 /** Returns the greatest number of a layer's tiles that the window can touch. */
-export const countWindowTiles = () =>
-  countSpannedTiles(innerWidth) * countSpannedTiles(innerHeight);
+export function countWindowTiles(): number {
+  // On a phone, reading `innerWidth` forces a layout.
+  const { width, height } = Dimensions.get('window');
+  return countSpannedTiles(width) * countSpannedTiles(height);
+}
