@@ -151,3 +151,40 @@ test('the first map reuses the canvases that the list reserved @responsive', asy
   expect(reuseFlags).toContain(true);
   await expect(page.locator('body > canvas')).toHaveCount(0);
 });
+
+test('a reserved canvas is never the target of a pointer', async ({ page }) => {
+  await page.addInitScript(() =>
+    new MutationObserver(() => {
+      const canvas = document.querySelector('body > canvas');
+      if (canvas) {
+        const { x, y } = canvas.getBoundingClientRect();
+        window.targetTagName = document.elementFromPoint(x, y).tagName;
+      }
+    }).observe(document, { subtree: true, childList: true }),
+  );
+
+  await page.reload();
+
+  const tagName = await page.waitForFunction(() => window.targetTagName);
+  expect(await tagName.jsonValue()).not.toBe('CANVAS');
+});
+
+test('a failed reservation reports no error and leaves no canvas in the body', async ({
+  page,
+}) => {
+  await page.addInitScript(() => {
+    const { createImageBitmap } = window;
+    window.bitmapCount = 0;
+    window.createImageBitmap = (...parameters) =>
+      ++window.bitmapCount === 2
+        ? Promise.reject(new Error('out of memory'))
+        : createImageBitmap(...parameters);
+  });
+  await page.reload();
+  await page.waitForFunction(() => window.bitmapCount >= 2);
+
+  await getButton(page, 'Trip').click();
+
+  await waitForCanvas(page);
+  await expect(page.locator('body > canvas')).toHaveCount(0);
+});

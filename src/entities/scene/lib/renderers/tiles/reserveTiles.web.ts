@@ -6,7 +6,7 @@ const TILE_COUNT_PER_FRAME = 4;
 
 /** Chromium skips a canvas that is off screen or fully transparent. */
 const RESERVATION_STYLE =
-  'position:fixed;top:0;width:1px;height:1px;opacity:0.01';
+  'position:fixed;top:0;width:1px;height:1px;opacity:0.01;pointer-events:none';
 
 /** The first callback precedes the commit of its own frame. */
 const waitForCommit = () =>
@@ -30,8 +30,8 @@ export async function reserveTiles(): Promise<void> {
     for (const { canvas, context } of batch) {
       canvas.style.cssText = RESERVATION_STYLE;
       context.transferFromImageBitmap(await createImageBitmap(pixels));
-      document.body.append(canvas);
     }
+    document.body.append(...batch.map(({ canvas }) => canvas));
     await waitForCommit();
     batch.forEach(({ context }) => context.transferFromImageBitmap(null));
     await waitForCommit();
