@@ -125,19 +125,13 @@ export function applyRegistration(
   };
 }
 
-/**
- * Finds or creates the space of the signed-in account. Resolves to
- * `plusRequired` when the server grants it none.
- */
-export function connectAccountSpace() {
-  return changeSession<'plusRequired' | null>(async (dispatch, getState) => {
-    if (!selectAccount(getState())) {
-      return null;
-    }
+/** Resolves to `null`, after a sign-out, when the account has unlinked this device. */
+export function refreshRegistration(): AppThunk<
+  Promise<DeviceRegistration | null>
+> {
+  return async dispatch => {
     try {
-      const registration = await dispatch(registerDevice());
-      await dispatch(applyRegistration(registration));
-      return registration.spaceId ? null : 'plusRequired';
+      return await dispatch(registerDevice());
     } catch (error) {
       if (getFailureReason(error) !== 'deviceUnlinked') {
         throw error;
@@ -145,6 +139,22 @@ export function connectAccountSpace() {
       await dispatch(clearSession({ wasUnlinked: true }));
       return null;
     }
+  };
+}
+
+/**
+ * Finds or creates the space of the signed-in account. Resolves to
+ * `plusRequired` when the server grants it none.
+ */
+export function connectAccountSpace() {
+  return changeSession<'plusRequired' | null>(async (dispatch, getState) => {
+    const registration =
+      selectAccount(getState()) && (await dispatch(refreshRegistration()));
+    if (!registration) {
+      return null;
+    }
+    await dispatch(applyRegistration(registration));
+    return registration.spaceId ? null : 'plusRequired';
   });
 }
 

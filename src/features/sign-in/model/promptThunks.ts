@@ -11,22 +11,49 @@ import type { JoinMode } from '@entities/sync-space/model/types';
 import type { AppThunk } from '@shared/lib/store/types';
 
 import { accountSetupActions } from './accountSetupSlice';
-import { connectAccountSpace, joinSpace } from './accountSpaceThunks';
+import {
+  applyRegistration,
+  connectAccountSpace,
+  joinSpace,
+  refreshRegistration,
+} from './accountSpaceThunks';
 
 export type LinkAnswer = 'keepLink' | 'keepMaps' | 'removeMaps';
 
 const answerPrompt = (task: AppThunk<Promise<void>>) =>
   changeSession(task, { suspendsSync: true });
 
+/**
+ * Another device can change the registration while its prompt is pending, so
+ * `task` runs only if the server still assigns `spaceId` to this device.
+ */
+const answerRegistrationPrompt = (
+  spaceId: string,
+  task: AppThunk<Promise<void>>,
+) =>
+  answerPrompt(async dispatch => {
+    const registration = await dispatch(refreshRegistration());
+    if (registration?.spaceId === spaceId) {
+      return dispatch(task);
+    }
+    dispatch(accountSetupActions.setPrompt(null));
+    await dispatch(
+      registration?.spaceId
+        ? applyRegistration(registration)
+        : clearMembership({ wasUnlinked: true }),
+    );
+  });
+
 export function answerJoinPrompt(spaceId: string, mode: JoinMode) {
-  return answerPrompt(joinSpace(spaceId, mode));
+  return answerRegistrationPrompt(spaceId, joinSpace(spaceId, mode));
 }
 
 export function answerUpgradePrompt(
   pairSpaceId: string,
   keepsPairedDevice: boolean,
 ) {
-  return answerPrompt(
+  return answerRegistrationPrompt(
+    pairSpaceId,
     async (dispatch, _getState, { deviceId, loadFirebaseClient }) => {
       const { callFunction } = await loadFirebaseClient();
       const { spaceId } = await callFunction('upgradeToAccountSpace', {

@@ -2,6 +2,7 @@ import { deleteApp, getApps } from 'firebase/app';
 import { disableNetwork } from 'firebase/firestore';
 
 import { selectAccount, selectUid } from '@entities/account/model/accountSlice';
+import { selectMapSummaries } from '@entities/map/model/librarySlice';
 import {
   clearMembership,
   saveSpace,
@@ -17,6 +18,7 @@ import {
 import {
   createPairCode,
   redeemPairCode,
+  unlinkDevice,
 } from '@features/pair-device/model/pairingThunks';
 import { createId } from '@shared/lib/createId';
 
@@ -231,6 +233,65 @@ it('offers no Replace for an account without maps, and asks before a pairing end
     kind: 'move',
     spaceId,
     foreignMapCount: 0,
+  });
+});
+
+describe('an answer to a prompt that another device made obsolete', () => {
+  async function unlinkOtherDevice(device) {
+    const { id, deviceIds } = await device.fetchSpace();
+    await device.dispatch(unlinkDevice(id, deviceIds[1]));
+  }
+
+  async function expectReplaceIgnored(device) {
+    const { spaceId } = device.select(selectSetupPrompt);
+    await device.dispatch(answerJoinPrompt(spaceId, 'replace'));
+
+    expect(device.select(selectMapSummaries)).toHaveLength(1);
+    expect(device.select(selectMembership)).toBeNull();
+    expect(device.select(selectSetupPrompt)).toBeNull();
+    expect(device.select(selectWasUnlinked)).toBe(true);
+  }
+
+  it('keeps the pairing, and prompts again, once the account has a space', async () => {
+    const email = createEmail();
+    const { device, spaceId } = await createPair({ hasPlus: true });
+    await device.createMap('Trip');
+    await device.signIn(email);
+    const otherDevice = await createTestDevice();
+    await otherDevice.signIn(email);
+
+    await device.dispatch(answerUpgradePrompt(spaceId, true));
+
+    await expectPaired(device, spaceId);
+    expect(device.select(selectSetupPrompt)).toMatchObject({
+      kind: 'move',
+      spaceId: otherDevice.select(selectMembership).spaceId,
+    });
+  });
+
+  it('replaces no map after an unlink from the account space', async () => {
+    const email = createEmail();
+    const owner = await createTestDevice({ hasPlus: true });
+    await owner.signIn(email);
+    const { device } = await createPair();
+    await device.createMap('Trip');
+    // `auth_time` counts whole seconds, and distinguishes the two sign-ins.
+    await new Promise(resolve => setTimeout(resolve, 1000));
+    await device.signIn(email);
+    await unlinkOtherDevice(owner);
+
+    await expectReplaceIgnored(device);
+  });
+
+  it('replaces no map after an unlink from a recovered pair space', async () => {
+    const { device, pairedDevice } = await createPair();
+    await pairedDevice.createMap('Trip');
+    await pairedDevice.dispatch(clearMembership());
+    await pairedDevice.dispatch(createPairCode());
+    await pairedDevice.dispatch(resolvePendingJoin());
+    await unlinkOtherDevice(device);
+
+    await expectReplaceIgnored(pairedDevice);
   });
 });
 
