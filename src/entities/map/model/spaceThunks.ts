@@ -3,16 +3,16 @@ import type { AppThunk } from '@shared/lib/store/types';
 import { abandonDownloads } from '../api/abandonDownloads';
 import { replaceWithDeletedCopy } from '../api/replaceWithDeletedCopy';
 import { listUnsentImageIds } from '../api/store/manifestImages';
+import type { MapStore } from '../api/store/MapStore';
 import { removeStoredMap } from '../api/store/storedMap';
-import type { StoredMap } from '../api/store/types';
 import { SYNC_LOCK_NAME, writeSyncState } from '../api/syncState';
 import { isPlusEntry } from '../lib/isPlusEntry';
 import { listRecordEntries } from '../lib/mapDocument';
 import { createWriteContext } from './executeCommand';
 
-/** Drops the cursors, then runs `updateMap` on every readable map, without sync. */
+/** Drops the cursors, then runs `updateMaps` with every manifest loaded, without sync. */
 export function resetSyncState(
-  updateMap?: (storedMap: StoredMap) => void | Promise<void>,
+  updateMaps?: (mapStore: MapStore) => Promise<void>,
 ): AppThunk<Promise<void>> {
   return (_dispatch, _getState, { mapRepository, services }) =>
     services.tabs.runExclusive(SYNC_LOCK_NAME, async () => {
@@ -20,12 +20,7 @@ export function resetSyncState(
       await mapRepository.flush();
       await mapRepository.loadSummaries();
       await abandonDownloads(mapRepository.mapStore);
-      if (updateMap) {
-        await mapRepository.mapStore.updateReadableMaps(
-          mapRepository.mapStore.manifests.keys(),
-          updateMap,
-        );
-      }
+      await updateMaps?.(mapRepository.mapStore);
     });
 }
 
@@ -33,16 +28,18 @@ export function resetSyncState(
 export function removeSyncedMaps(spaceId: string): AppThunk<Promise<void>> {
   return (dispatch, _getState, { imageStore, mapRepository }) =>
     dispatch(
-      resetSyncState(storedMap => {
-        if (
-          storedMap.spaceId === spaceId &&
-          storedMap.queue.size === 0 &&
-          listUnsentImageIds(storedMap.manifest, imageStore).length === 0 &&
-          mapRepository.listPendingEdits(storedMap.mapId).length === 0
-        ) {
-          removeStoredMap(storedMap);
-        }
-      }),
+      resetSyncState(mapStore =>
+        mapStore.updateReadableMaps(mapStore.manifests.keys(), storedMap => {
+          if (
+            storedMap.spaceId === spaceId &&
+            storedMap.queue.size === 0 &&
+            listUnsentImageIds(storedMap.manifest, imageStore).length === 0 &&
+            mapRepository.listPendingEdits(storedMap.mapId).length === 0
+          ) {
+            removeStoredMap(storedMap);
+          }
+        }),
+      ),
     );
 }
 
@@ -50,12 +47,21 @@ export function removeSyncedMaps(spaceId: string): AppThunk<Promise<void>> {
 export function replaceLocalMaps(): AppThunk<Promise<void>> {
   return (dispatch, _getState, dependencies) =>
     dispatch(
-      resetSyncState(storedMap =>
-        replaceWithDeletedCopy(storedMap, {
+      resetSyncState(mapStore => {
+        const context = {
           ...createWriteContext(dependencies),
           addDocument: dependencies.mapRepository.addDocument,
-        }),
-      ),
+        };
+        const mapIds = new Map(
+          mapStore
+            .listReadableManifests()
+            .map(({ mapId }) => [mapId, context.createId()]),
+        );
+        return mapStore.updateReadableMaps(
+          mapStore.manifests.keys(),
+          storedMap => replaceWithDeletedCopy(storedMap, context, mapIds),
+        );
+      }),
     );
 }
 

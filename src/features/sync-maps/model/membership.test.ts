@@ -2,7 +2,10 @@ import { DAY_MS } from '@abstract/entitlement/constants';
 import { compareStrings } from '@abstract/records/versions';
 import { addDecoration } from '@entities/map/model/commands/decorationCommands';
 import { setMapStyle } from '@entities/map/model/commands/mapCommands';
-import { deleteNode } from '@entities/map/model/commands/nodeCommands';
+import {
+  deleteNode,
+  updateNode,
+} from '@entities/map/model/commands/nodeCommands';
 import { selectDeletedMaps } from '@entities/map/model/librarySlice';
 import {
   deleteMap,
@@ -57,6 +60,21 @@ it('replaces local maps with deleted copies that upload only when restored', asy
   expect([first.listTitles(), first.getNotation()]).toEqual([
     ['Local', 'Trip'],
     'Local(X Y)',
+  ]);
+});
+
+it('keeps the links between replaced maps', async () => {
+  const third = await createTestDevice();
+  const linkedMapId = third.createMap('Syllabus');
+  third.createMap('Exam');
+  third.runCommand(updateNode(third.getId('Exam'), { linkedMapId }));
+  await third.dispatch(replaceLocalMaps());
+
+  const getCopyId = title =>
+    selectDeletedMaps(third.getState()).find(map => map.title === title).id;
+  const { nodes } = await third.getRepository().readDocument(getCopyId('Exam'));
+  expect([...nodes.values()]).toMatchObject([
+    { linkedMapId: getCopyId('Syllabus') },
   ]);
 });
 
