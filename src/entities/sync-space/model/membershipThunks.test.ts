@@ -94,22 +94,22 @@ it('suspends sync in every tab until a failing change ends', async () => {
   const otherApp = await launchApp({ storage, tabs: openTab() });
   const reloadSession = jest.fn(async () => {});
   otherApp.dispatch(subscribeToSessionChanges(reloadSession));
-  const listSpaceIds = async () => {
+  const listAccessLevels = async () => {
     await new Promise(setImmediate);
-    return [app, otherApp].map(({ getTarget }) => getTarget()?.spaceId ?? null);
+    return [app, otherApp].map(({ getTarget }) => getTarget().access);
   };
 
-  let suspendedSpaceIds;
+  let suspendedAccessLevels;
   const failingTask = async () => {
-    suspendedSpaceIds = await listSpaceIds();
+    suspendedAccessLevels = await listAccessLevels();
     throw new Error('refused');
   };
   await expect(
     app.dispatch(changeSession(failingTask, { suspendsSync: true })),
   ).rejects.toThrow('refused');
 
-  expect(suspendedSpaceIds).toEqual([null, null]);
-  expect(await listSpaceIds()).toEqual(['space', 'space']);
+  expect(suspendedAccessLevels).toEqual(['hidden', 'hidden']);
+  expect(await listAccessLevels()).toEqual(['readWrite', 'readWrite']);
   expect(reloadSession).toHaveBeenCalledTimes(1);
 });
 

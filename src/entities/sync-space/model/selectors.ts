@@ -23,14 +23,19 @@ export const selectNeedsApproval = (state: RootState) =>
 export const selectActiveMembership = ({ syncSpace }: RootState) =>
   syncSpace.suspensionCount === 0 ? syncSpace.membership : null;
 
+/** Without access, the engine makes no request and reports the stored status. */
+const selectEngineAccess = (state: RootState) =>
+  selectActiveMembership(state) && !selectNeedsApproval(state)
+    ? selectSpaceAccess(state)
+    : 'hidden';
+
 /** Keeps its reference until one of its fields changes. */
 export const selectSyncTarget = createSelector(
   [
-    (state: RootState) =>
-      !selectNeedsApproval(state) && selectActiveMembership(state)?.spaceId,
-    (state: RootState) => selectActiveMembership(state)?.ownerKey,
+    (state: RootState) => selectMembership(state)?.spaceId,
+    (state: RootState) => selectMembership(state)?.ownerKey,
     (state: RootState) => selectSpace(state)?.allowsPlusContent,
-    selectSpaceAccess,
+    selectEngineAccess,
   ],
   (spaceId, ownerKey, allowsPlusContent, access): SyncTarget | null =>
     spaceId && ownerKey && allowsPlusContent !== undefined

@@ -200,3 +200,20 @@ it('advances lastSyncedAt only when nothing is unsent', async () => {
   await waitForSync();
   expect(tab.getStatus().lastSyncedAt).toBeGreaterThan(lastSyncedAt);
 });
+
+it.each([
+  ['awaits approval', () => syncSpaceActions.setUnapprovedSpaceId(space.id)],
+  ['is suspended', () => syncSpaceActions.suspendSync()],
+])(
+  'shows lastSyncedAt and makes no request while sync %s',
+  async (_name, createAction) => {
+    const tab = await openTab();
+    const { lastSyncedAt } = tab.getStatus();
+    tab.dispatch(createAction());
+    tab.createMap('Trip');
+    await waitForSync();
+
+    expect(tab.getStatus()).toMatchObject({ lastSyncedAt, unsentCount: 2 });
+    expect(tab.loadRemoteStore).toHaveBeenCalledTimes(1);
+  },
+);
