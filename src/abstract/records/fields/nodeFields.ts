@@ -58,6 +58,7 @@ export const NODE_FIELDS = {
     createSchema: z =>
       z.string().max(MAX_LINK_URL_LENGTH).regex(LINK_URL_PATTERN),
     isOptional: true,
+    isPreserved: true,
   },
   linkedMapId: { createSchema: createIdSchema, isOptional: true },
   textStyles: {

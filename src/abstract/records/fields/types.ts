@@ -27,7 +27,7 @@ export type FieldDefinition = {
   priority?: 'low';
   /** A value that loses a merge is kept on conflict notes. */
   isTypedText?: true;
-  /** A string that is not text, but that a merge must not lose either. */
+  /** A merge must not lose this string either, but it is set whole and never continued. */
   isPreserved?: true;
   /** Concurrent texts are joined in the field, up to this length. */
   maxJoinedLength?: number;

@@ -34,7 +34,7 @@ export function getLiveText(record: AnyRecord | undefined, field: string) {
   return record?.deletedAt === null ? getText(record, field) : '';
 }
 
-/** True when `record` shows a text or image that `previous` does not. */
+/** True when `record` shows a text, link or image that `previous` does not. */
 export function hasNewText(record: AnyRecord, previous: AnyRecord | undefined) {
   return listPreservedFields(record).some(field => {
     const text = getLiveText(record, field);

@@ -4,7 +4,10 @@ import {
   addDecoration,
   updateNote,
 } from '@entities/map/model/commands/decorationCommands';
-import { deleteNode } from '@entities/map/model/commands/nodeCommands';
+import {
+  deleteNode,
+  updateNode,
+} from '@entities/map/model/commands/nodeCommands';
 import {
   addRelation,
   setRelationLabel,
@@ -132,4 +135,47 @@ it('applies a conflict note of schema 1 to its node', async () => {
   await resolveConflict(acceptSelectedConflict);
 
   expect(first.getNotation()).toBe('Root(One Y)');
+});
+
+describe('a link that lost a merge', () => {
+  // A longer URL does not contain a shorter one, as a continued text does.
+  const [LOSING_URL, WINNING_URL] = ['https://a.test/1', 'https://a.test/12'];
+  const setLink = (tab, linkUrl) =>
+    tab.runCommand(updateNode(tab.getId('X'), { linkUrl }));
+  const getLink = () => first.getRecords()[first.getId('X')].linkUrl;
+
+  beforeEach(() => setLink(first, LOSING_URL));
+
+  it('is accepted, restored by undo, and dismissed', async () => {
+    setLink(second, WINNING_URL);
+    await resolveConflict(acceptSelectedConflict);
+    expect([first.getNotation(), getLink()]).toEqual(['Root(X Y)', LOSING_URL]);
+
+    first.dispatch(undoEdit());
+    expect(selectConflicts(first.getState())).toHaveLength(1);
+    await resolveConflict(dismissSelectedConflict);
+    expect(selectConflicts(first.getState())).toEqual([]);
+    expect(getLink()).toBe(WINNING_URL);
+  });
+
+  it('restores its deleted node', async () => {
+    second.runCommand(deleteNode(second.getId('X')));
+    await resolveConflict(acceptSelectedConflict);
+
+    expect([first.getNotation(), getLink()]).toEqual(['Root(X Y)', LOSING_URL]);
+  });
+
+  it('is accepted only while its note is a URL', async () => {
+    setLink(second, WINNING_URL);
+    await waitForStorage();
+    const [{ id }] = selectConflicts(first.getState())[0].notes;
+    for (const [text, expectedUrl] of [
+      ['see the wiki', WINNING_URL],
+      ['https://b.test ', 'https://b.test'],
+    ]) {
+      first.runCommand(updateNote(id, { text }));
+      await resolveConflict(acceptSelectedConflict);
+      expect(getLink()).toBe(expectedUrl);
+    }
+  });
 });

@@ -1,14 +1,18 @@
+import { parseLinkUrl } from '@abstract/records/links';
 import type { CollectionName, MapDocument } from '@abstract/records/types';
 import { getTree } from '@entities/map/lib/buildTree';
 import { findRecord } from '@entities/map/lib/mapDocument';
-import { listTextFields } from '@entities/map/lib/recordContent';
+import { listPreservedFields } from '@entities/map/lib/recordContent';
 import type { TextConflict } from '@entities/map/lib/textConflicts';
 import { combineCommands } from '@entities/map/model/commands/combineCommands';
 import { deleteDecorations } from '@entities/map/model/commands/decorationCommands';
 import { addChildNode } from '@entities/map/model/commands/insertNodes';
 import { setNodeText } from '@entities/map/model/commands/nodeCommands';
 import { createUpdate } from '@entities/map/model/commands/recordChanges';
-import type { MapCommand } from '@entities/map/model/commands/types';
+import {
+  CommandError,
+  type MapCommand,
+} from '@entities/map/model/commands/types';
 
 /** Returns the field that lost the text. `record` is absent if it cannot be shown again. */
 export function findConflictTarget(
@@ -24,24 +28,38 @@ export function findConflictTarget(
   const { nodesById } = getTree(document);
   const isReachable =
     !!record &&
-    listTextFields(record).includes(field) &&
+    listPreservedFields(record).includes(field) &&
     (!('toNodeId' in record) ||
       (nodesById.has(record.fromNodeId) && nodesById.has(record.toNodeId)));
   return { collection, field, record: isReachable ? record : undefined };
 }
 
+/** The user can have edited the note of a link into any text. */
+function parseConflictText({ text, source }: TextConflict): string {
+  const value = source?.field === 'linkUrl' ? parseLinkUrl(text) : text;
+  if (value === undefined) {
+    throw new CommandError(
+      'invalidLink',
+      `conflict text of recordId ${source?.recordId} is not a valid linkUrl`,
+    );
+  }
+  return value;
+}
+
 /** Restores a deleted target. A text without a target becomes a new node. */
 function writeConflictText(conflict: TextConflict): MapCommand {
   return context => {
-    const { text, notes } = conflict;
+    const text = parseConflictText(conflict);
     const { collection, field, record } = findConflictTarget(
       context.document,
       conflict,
     );
     const { nodesById, root } = getTree(context.document);
     if (!record) {
-      const parentId = (nodesById.get(notes[0].nodeId) ?? root).id;
-      const name = listTextFields(root.record).includes(field) ? field : 'text';
+      const parentId = (nodesById.get(conflict.notes[0].nodeId) ?? root).id;
+      const name = listPreservedFields(root.record).includes(field)
+        ? field
+        : 'text';
       return addChildNode({
         parentId,
         nodeId: context.createId(),

@@ -1,5 +1,5 @@
 import { getChangeEntry } from '../../lib/mapDocument';
-import { getLiveText } from '../../lib/recordContent';
+import { getLiveText, listTextFields } from '../../lib/recordContent';
 import { listTextConflicts, type TextConflict } from '../../lib/textConflicts';
 import { createSupersededDeletion } from '../../model/commands/conflictCommands';
 import type { WriteContext } from '../../model/commands/types';
@@ -18,14 +18,16 @@ function isSuperseded(
     return false;
   }
   const { collection, recordId, field } = source;
-  const isContinuation = (otherText: string, deviceId?: string) =>
-    deviceId === note.updatedBy &&
-    otherText !== text &&
-    otherText.startsWith(text);
   const record = findStoredEntry(
     storedMap,
     `${collection}/${recordId}`,
   )?.record;
+  const isTypedText = !record || listTextFields(record).includes(field);
+  const isContinuation = (otherText: string, deviceId?: string) =>
+    isTypedText &&
+    deviceId === note.updatedBy &&
+    otherText !== text &&
+    otherText.startsWith(text);
   return (
     (collection === 'maps' && text === findRootNode(storedMap)?.text) ||
     (!!record &&

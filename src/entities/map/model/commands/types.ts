@@ -30,6 +30,7 @@ export type RejectionReason =
   | 'inputLengthLimit'
   | 'detailsLengthLimit'
   | 'contentConflict'
+  | 'invalidLink'
   | 'strokeLengthLimit'
   | 'plusRequired'
   | 'mapArriving'
