@@ -134,19 +134,52 @@ describe('a device with format 1', () => {
     expect(oldDevice.getRecords()).toEqual(first.getRecords());
   });
 
-  it('deletes no details that it could not show', async () => {
+  it.each([
+    ['details', 'Unseen'],
+    ['linkUrl', 'https://example.com/'],
+    ['imageId', 'cat'],
+  ])('deletes no %s that it could not show', async (field, value) => {
     first.runCommand(context =>
-      createUpdate(context, 'nodes', getNode(first), { details: 'Unseen' }),
+      createUpdate(context, 'nodes', getNode(first), { [field]: value }),
     );
     await waitForSync();
     oldDevice.runCommand(deleteNode(nodeId));
     await oldDevice.updateApp();
     await waitForSync();
 
-    expect(first.getTree().nodes.map(({ record }) => record.details)).toContain(
-      'Unseen',
-    );
+    const { nodes, decorations } = first.getTree();
+    expect([
+      ...nodes.map(({ record }) => record[field]),
+      ...decorations.map(({ record }) => record.text),
+    ]).toContain(value);
   });
+
+  it.each([
+    ['details', 'Unseen', 'Typed'],
+    ['linkUrl', 'https://unseen.example/', 'https://typed.example/'],
+  ])(
+    'overwrites no %s that it has yet to download after its update',
+    async (field, unseenValue, typedValue) => {
+      const setField = (device, value) =>
+        device.runCommand(context =>
+          createUpdate(context, 'nodes', getNode(device), { [field]: value }),
+        );
+      nodeId = first.getId('Y');
+      setField(first, unseenValue);
+      await waitForSync();
+      oldDevice.joinSpace(space);
+      await waitForSync();
+      oldDevice.setOnline(false);
+      await oldDevice.updateApp();
+      await oldDevice.openMap(mapId);
+      setField(oldDevice, typedValue);
+      oldDevice.setOnline(true);
+      await waitForSync();
+
+      expect(getNode(first)[field]).toContain(typedValue);
+      expect(JSON.stringify(first.getRecords())).toContain(unseenValue);
+    },
+  );
 
   it('erases no field by uploading the map to a new space', async () => {
     const newSpace = createMemorySpace();

@@ -1,3 +1,4 @@
+import { getFieldTable } from '@abstract/records/fields/fieldTables';
 import {
   areValuesEqual,
   type Fields,
@@ -9,7 +10,7 @@ import {
 } from '@abstract/records/versions';
 import { getBaseRecord } from '@entities/map/api/edits/queueEntries';
 import type { QueueEntry } from '@entities/map/api/store/types';
-import { getText, listTextFields } from '@entities/map/lib/recordContent';
+import { getText, listPreservedFields } from '@entities/map/lib/recordContent';
 
 import type { CloudEntry } from '../../api/types';
 import { restoreStrippedFields } from './restoreStrippedFields';
@@ -97,13 +98,20 @@ function findBaseRecord(conflict: Conflict, device: Device): AnyRecord {
     };
   }
   // The newer side wins each untracked field. Without any known cloud version,
-  // an untracked text counts as typed on both sides.
-  const texts = listTextFields(local).map(
-    field => [field, baseVersion ? getText(local, field) : ''] as const,
+  // an untracked preserved field counts as written on both sides.
+  const table = getFieldTable(local);
+  const getEmptyValue = (field: string) =>
+    table[field]?.isOptional ? null : '';
+  const preservedValues = listPreservedFields(local).map(
+    field =>
+      [
+        field,
+        (baseVersion && getText(local, field)) || getEmptyValue(field),
+      ] as const,
   );
   return {
     ...older,
-    ...Object.fromEntries(texts),
+    ...Object.fromEntries(preservedValues),
     ...cloudEntry.origin?.baseValues,
     ...queueEntry.baseValues,
   };
@@ -115,6 +123,7 @@ export function prepareMerge(conflict: Conflict, device: Device) {
   const localSide = {
     record: conflict.local,
     baseValues: queueEntry.baseValues,
+    committedValues: findCommittedValues(queueEntry, cloudEntry.record),
   };
   const cloudSide = {
     record: cloudEntry.record,
@@ -125,11 +134,11 @@ export function prepareMerge(conflict: Conflict, device: Device) {
   const mayCloudBeStripped = mayLocalBeStripped && !queueEntry.baseVersion;
   const local = restoreStrippedFields(
     localSide,
-    mayLocalBeStripped ? cloudSide : localSide,
+    mayLocalBeStripped ? cloudSide : null,
   );
   const cloud = restoreStrippedFields(
     cloudSide,
-    mayCloudBeStripped ? localSide : cloudSide,
+    mayCloudBeStripped ? localSide : null,
   );
   const base = findBaseRecord(
     {
