@@ -1,4 +1,5 @@
 import { DAY_MS } from '@abstract/entitlement/constants';
+import { updateNode } from '@entities/map/model/commands/nodeCommands';
 import {
   selectDeletedMaps,
   selectMapSummaries,
@@ -45,7 +46,13 @@ export function createSteps({ random, oracle, devices, spaces, createSpace }) {
       if (document) {
         const isFormat1 = device.connection.schemaVersion === 1;
         const isKnownField = field => !isFormat1 || isSchema1Field(field);
-        applyRandomEdit(device, random, oracle.createWord, isKnownField);
+        if (!isFormat1 && getInteger(10) === 0) {
+          const { id } = pickItem(device.getTree().nodes.slice(0, 3));
+          const linkUrl = `https://example.com/${oracle.createWord()}`;
+          device.runCommand(updateNode(id, { linkUrl }));
+        } else {
+          applyRandomEdit(device, random, oracle.createWord, isKnownField);
+        }
         const manifest = device
           .getRepository()
           .mapStore.manifests.get(document.map.id);

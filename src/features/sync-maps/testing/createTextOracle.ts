@@ -1,13 +1,16 @@
 import { getTree } from '@entities/map/lib/buildTree';
 import { listRecordEntries } from '@entities/map/lib/mapDocument';
-import { getLiveText, listTextFields } from '@entities/map/lib/recordContent';
+import {
+  getLiveText,
+  listPreservedFields,
+} from '@entities/map/lib/recordContent';
 
 const MAX_IMMEDIATE_UPLOAD_DELAY_MS = 10_000;
 
 const listEntryWords = entries =>
   entries.flatMap(
     ({ record }) =>
-      listTextFields(record)
+      listPreservedFields(record)
         .map(field => getLiveText(record, field))
         .join()
         .match(/<\d+>/g) ?? [],
