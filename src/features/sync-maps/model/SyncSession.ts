@@ -174,10 +174,18 @@ export class SyncSession {
   }
 
   private createMergeContext(): MergeContext {
-    const { deviceId, mapRepository, services } = this.options;
+    const { deviceId, imageStore, mapRepository, services } = this.options;
+    const { isImageMissing } = imageStore;
     const time = services.clock.getTime();
     const { serverTime } = this;
-    return { ...mapRepository, time, serverTime, deviceId, createId };
+    return {
+      ...mapRepository,
+      isImageMissing,
+      time,
+      serverTime,
+      deviceId,
+      createId,
+    };
   }
 
   private runLocked<Result>(

@@ -24,7 +24,8 @@ export type SyncOptions = {
 };
 
 export type MergeContext = WriteContext &
-  Pick<MapRepository, 'addDocument' | 'listPendingEdits'> & {
+  Pick<MapRepository, 'addDocument' | 'listPendingEdits'> &
+  Pick<ImageStore, 'isImageMissing'> & {
     /** Server time in ms at the start of the session. */
     serverTime: number;
   };

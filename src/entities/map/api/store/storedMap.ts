@@ -126,17 +126,24 @@ export function putRecord(storedMap: StoredMap, entry: RecordEntry): void {
   }
 }
 
+/** Makes sync upload an image, unless the space already has it. */
+export function enqueueImage(storedMap: StoredMap, imageId: string): void {
+  const { unsentImageIds = [] } = storedMap;
+  if (!unsentImageIds.includes(imageId)) {
+    storedMap.unsentImageIds = [...unsentImageIds, imageId];
+  }
+}
+
 /** Queues the image of a node whose cloud version may not refer to it. */
-function enqueueImage(storedMap: StoredMap, key: RecordKey): void {
-  const { queue, nodes, unsentImageIds = [] } = storedMap;
+function enqueueNodeImage(storedMap: StoredMap, key: RecordKey): void {
+  const { queue, nodes } = storedMap;
   const queueEntry = queue.get(key);
   const imageId = queueEntry && nodes.get(parseRecordKey(key)[1])?.imageId;
   if (
     imageId &&
-    !unsentImageIds.includes(imageId) &&
     (!queueEntry.baseVersion || 'imageId' in queueEntry.baseValues)
   ) {
-    storedMap.unsentImageIds = [...unsentImageIds, imageId];
+    enqueueImage(storedMap, imageId);
   }
 }
 
@@ -146,7 +153,7 @@ export function setQueueEntry(
   key: RecordKey,
   queueEntry: QueueEntry | null,
 ): void {
-  enqueueImage(storedMap, key);
+  enqueueNodeImage(storedMap, key);
   if (queueEntry || storedMap.queue.has(key)) {
     appendRow(storedMap, { collection: 'queue', key, queueEntry });
   }

@@ -27,8 +27,10 @@ export function startImageTransfers(
   session: SyncSession,
   remoteStore: RemoteImageStore,
 ): void {
-  const { access, imageStore, mapRepository, spaceId } = session.options;
+  const { imageStore, mapRepository, spaceId } = session.options;
   const transfers = new Map<string, Transfer>();
+  /** The images that a read-only space lacks. Write access starts a new session. */
+  const deferredNames = new Set<string>();
   let runningCount = 0;
   let reportedPhase: SessionActivity['imagePhase'] = 'synced';
 
@@ -42,14 +44,22 @@ export function startImageTransfers(
       hasFailed: false,
       timer: createRetryTimer(updateTransfers, MAX_RETRY_DELAY_MS),
     };
-    if (transfer.isRunning || transfer.timer.isScheduled()) {
+    if (
+      transfer.isRunning ||
+      transfer.timer.isScheduled() ||
+      deferredNames.has(name)
+    ) {
       return;
     }
     transfers.set(name, transfer);
     transfer.isRunning = true;
     runningCount++;
     try {
-      if (await transferImage(session, remoteStore, key)) {
+      const result = await transferImage(session, remoteStore, key);
+      if (result === 'unsent') {
+        deferredNames.add(name);
+      }
+      if (result !== 'missing') {
         transfers.delete(name);
       }
       transfer.hasFailed = false;
@@ -93,8 +103,7 @@ export function startImageTransfers(
         compareStrings(second.updatedAt, first.updatedAt),
       );
     for (const manifest of manifests) {
-      const unsentIds =
-        access === 'readWrite' ? listUnsentImageIds(manifest, imageStore) : [];
+      const unsentIds = listUnsentImageIds(manifest, imageStore);
       for (const imageId of [...unsentIds, ...listMissingIds(manifest)]) {
         if (runningCount < MAX_CONCURRENT_TRANSFER_COUNT) {
           void runTransfer({ mapId: manifest.mapId, imageId });

@@ -1,18 +1,24 @@
 import type { ImageKey, RemoteImageStore } from '../../api/types';
 import type { SyncSession } from '../SyncSession';
 
-/** Copies an image to whichever of the device and the space lacks it. Resolves to false if both do. */
+/**
+ * Copies an image to whichever of the device and the space lacks it. It stays
+ * `unsent` if the space is read-only, and is `missing` if both lack it.
+ */
 export async function transferImage(
   session: SyncSession,
   remoteStore: RemoteImageStore,
   key: ImageKey,
-): Promise<boolean> {
-  const { imageStore, mapRepository } = session.options;
+): Promise<'synced' | 'unsent' | 'missing'> {
+  const { access, imageStore, mapRepository } = session.options;
   const { mapId, imageId } = key;
   const localUri = await imageStore.readImage(imageId);
   const uri = localUri ?? (await remoteStore.readImage(key));
   const needsUpload = localUri !== null && !(await remoteStore.hasImage(key));
   session.assertRunning();
+  if (needsUpload && access !== 'readWrite') {
+    return 'unsent';
+  }
   if (needsUpload) {
     await remoteStore
       .writeImage(key, localUri)
@@ -37,5 +43,5 @@ export async function transferImage(
         .concat(isUnsent ? imageId : []);
     });
   }
-  return !isUnsent;
+  return isUnsent ? 'missing' : 'synced';
 }

@@ -1,3 +1,4 @@
+import { listImageIds } from '@abstract/records/images';
 import type { RecordEntry } from '@abstract/records/types';
 import { cleanUpConflicts } from '@entities/map/api/edits/cleanUpConflicts';
 import {
@@ -6,6 +7,7 @@ import {
 } from '@entities/map/api/edits/keepHiddenLabels';
 import { reattachOrphans } from '@entities/map/api/edits/purgeRecords';
 import { hasUnsentText } from '@entities/map/api/edits/queueEntries';
+import { enqueueImage } from '@entities/map/api/store/storedMap';
 import type { StoredMap } from '@entities/map/api/store/types';
 import { isTombstoneExpired } from '@entities/map/lib/isTombstoneExpired';
 import { listContentEntries } from '@entities/map/lib/mapDocument';
@@ -38,6 +40,25 @@ function reattachExpiredOrphans(
   }
 }
 
+/**
+ * An image that is new to a map but already on the device is not downloaded,
+ * so nothing else would detect that the space lacks it.
+ */
+function enqueueStoredImages(
+  storedMap: StoredMap,
+  entries: RecordEntry[],
+  { isImageMissing }: MergeContext,
+): void {
+  const knownIds = storedMap.manifest?.imageIds ?? [];
+  listImageIds(
+    entries.flatMap(({ collection, record }) =>
+      collection === 'nodes' ? record : [],
+    ),
+  )
+    .filter(imageId => !knownIds.includes(imageId) && !isImageMissing(imageId))
+    .forEach(imageId => enqueueImage(storedMap, imageId));
+}
+
 /** Merges downloaded records of one map. Idempotent. */
 export async function mergeCloudEntries(
   storedMap: StoredMap,
@@ -62,6 +83,7 @@ export async function mergeCloudEntries(
       mergeCloudRecord(storedMap, entry, context);
     }
   }
+  enqueueStoredImages(storedMap, entries, context);
   reattachExpiredOrphans(storedMap, entries, context);
   if (entries.length > 0) {
     // Any other label may have been deleted with its end, by a tombstone in transit.
