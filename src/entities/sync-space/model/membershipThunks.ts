@@ -6,7 +6,7 @@ import { readJsonItem } from '@shared/services/storage/readJsonItem';
 import { acceptsPairCode } from '../lib/acceptsPairCode';
 import { getSpaceAccess } from '../lib/getSpaceAccess';
 import { loadPairingState, PAIR_CODE_STORAGE_KEY } from './pairingState';
-import { selectMembership, selectSpace } from './selectors';
+import { selectMembership, selectSpace, selectWasUnlinked } from './selectors';
 import { type MembershipState, syncSpaceActions } from './syncSpaceSlice';
 
 const MEMBERSHIP_STORAGE_KEY = 'sync-space/membership';
@@ -64,6 +64,14 @@ function saveMembership(state: MembershipState): AppThunk<Promise<void>> {
 /** Stops sync on this device. Its maps stay. */
 export function clearMembership({ wasUnlinked = false } = {}) {
   return saveMembership({ membership: null, wasUnlinked });
+}
+
+export function clearUnlinkedNotice(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    if (selectWasUnlinked(getState())) {
+      await dispatch(clearMembership());
+    }
+  };
 }
 
 /** Starts sync with a space that accepts the current sign-in. */

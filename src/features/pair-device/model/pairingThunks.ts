@@ -6,6 +6,7 @@ import { replaceLocalMaps } from '@entities/map/model/spaceThunks';
 import { getDeviceIdentity } from '@entities/sync-space/lib/getDeviceIdentity';
 import {
   clearMembership,
+  clearUnlinkedNotice,
   switchSpace,
   unregisterDevice,
 } from '@entities/sync-space/model/membershipThunks';
@@ -132,5 +133,5 @@ export function leaveSpace(spaceId: string) {
 }
 
 export function dismissUnlinkedNotice() {
-  return changeSession(clearMembership());
+  return changeSession(clearUnlinkedNotice());
 }

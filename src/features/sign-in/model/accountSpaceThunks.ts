@@ -10,6 +10,7 @@ import {
 import { replaceLocalMaps } from '@entities/map/model/spaceThunks';
 import {
   clearMembership,
+  clearUnlinkedNotice,
   setMembership,
   switchSpace,
   unregisterDevice,
@@ -96,6 +97,7 @@ export function applyRegistration(
   registration: DeviceRegistration,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
+    await dispatch(clearUnlinkedNotice());
     const currentSpaceId = selectMembership(getState())?.spaceId;
     if (currentSpaceId) {
       // The registration changed the `ownerKey`.

@@ -236,6 +236,16 @@ it('offers no Replace for an account without maps, and asks before a pairing end
   });
 });
 
+it('clears the unlinked notice at a sign-in that joins no space yet', async () => {
+  const device = await createTestDevice();
+  await device.dispatch(clearMembership({ wasUnlinked: true }));
+
+  await device.signIn(createEmail());
+
+  expect(device.select(selectMembership)).toBeNull();
+  expect(device.select(selectWasUnlinked)).toBe(false);
+});
+
 describe('an answer to a prompt that another device made obsolete', () => {
   async function unlinkOtherDevice(device) {
     const { id, deviceIds } = await device.fetchSpace();
