@@ -1,3 +1,4 @@
+import { getButton } from '../support/library';
 import { buyOnPaywall, grantPlus, lapsePlus } from '../support/plus';
 import { readStoredMaps } from '../support/seed';
 import {
@@ -208,6 +209,27 @@ test('asks before it mixes the maps of two accounts', async ({
   await expect(sharedDevice.getByRole('dialog')).toContainText(
     '1 map in Recently deleted is only on this device.',
   );
+});
+
+test('shows a running pairing while the account prompt is deferred', async ({
+  openDevice,
+}) => {
+  const email = createTestEmail();
+  const [desktop, phone, laptop] = await Promise.all([
+    openDevice([createMapSeed('Work')]),
+    openDevice([createMapSeed('Trip')], ANDROID_OPTIONS),
+    openDevice(),
+  ]);
+  await grantPlus(desktop);
+  await signIn(desktop, 'Google', email);
+  await Promise.all([waitUntilSynced(desktop), pairDevices(phone, laptop)]);
+
+  await signIn(phone, 'Google', email);
+  await answerDialog(phone, 'Merge or replace?', 'Not now');
+  await openSettingsScreen(phone, 'Sync');
+
+  await expect(getButton(phone, 'Start syncing')).toBeVisible();
+  await expect(getSyncStatus(phone)).toContainText('Up to date');
 });
 
 test('cancels a slow sign-in and reports a refused one', async ({

@@ -2,11 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { selectHasPlus } from '@entities/entitlement/model/selectors';
 import { PlusBadge } from '@entities/entitlement/ui/PlusBadge';
+import { SyncStatusSection } from '@entities/sync-space/ui/SyncStatusSection';
 import { DeviceList } from '@features/pair-device/ui/DeviceList';
 import { PairingPanel } from '@features/pair-device/ui/PairingPanel';
 import { selectSetupPrompt } from '@features/sign-in/model/accountSetupSlice';
 import { selectIsInAccountSpace } from '@features/sign-in/model/selectors';
-import { AccountSyncSection } from '@features/sign-in/ui/AccountSyncSection';
+import { AccountSetupBanner } from '@features/sign-in/ui/AccountSetupBanner';
 import type { ScreenProps } from '@shared/config/routes';
 import { useAppSelector } from '@shared/lib/store/hooks';
 import { ListRow } from '@shared/ui/ListRow';
@@ -30,8 +31,8 @@ export function SyncScreen({ navigation }: ScreenProps<'Sync'>) {
       title={t('title')}
       unavailableTitle={t('unavailable.title')}
     >
-      {prompt && <AccountSyncSection />}
-      {canPair && <PairingPanel />}
+      {prompt && <AccountSetupBanner />}
+      {canPair ? <PairingPanel /> : <SyncStatusSection />}
       <DeviceList />
       <Section footer={t('storageLocation')}>
         <ListRow
