@@ -8,8 +8,8 @@ import type { Block, RasterRequest } from './types';
  * and resolves to their tiles. A call can use or evict the definitions of the
  * previous one, so its requests follow the last request of that call.
  */
-export function createRequestQueue(
-  sendRequest: (request: RasterRequest) => Promise<ImageBitmap[]>,
+export function createRequestQueue<Tile>(
+  sendRequest: (request: RasterRequest) => Promise<Tile[]>,
   initialization: Promise<void>,
 ) {
   const encodeRequest = createRequestEncoder();
@@ -26,7 +26,7 @@ export function createRequestQueue(
     return results;
   };
 
-  return async (blocks: Block[]): Promise<ImageBitmap[]> => {
+  return async (blocks: Block[]): Promise<Tile[]> => {
     // The textures of `blocks` are valid only during this task.
     const requestReaders = encodeRequest(blocks);
     const sending = lastSending.then(() => sendRequests(requestReaders));
