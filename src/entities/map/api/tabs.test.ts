@@ -1,8 +1,10 @@
 import { seedGlobalRandom } from '@shared/lib/testing/seedGlobalRandom';
 
+import { collapseNode } from '../model/commands/collapseCommands';
 import { deleteNode, setMarkerColor } from '../model/commands/nodeCommands';
 import { selectOpenMapStatus } from '../model/documentSlice';
 import { deleteMap, restoreMap } from '../model/libraryThunks';
+import { protectDraft } from '../model/openMapThunks';
 import { applyRandomEdit } from '../testing/applyRandomEdit';
 import { createTestProfile } from '../testing/createTestProfile';
 import { typeConcurrently } from '../testing/typeConcurrently';
@@ -38,6 +40,26 @@ it('combines simultaneous edits to different fields of a node', async () => {
   expect(first.getNotation()).toBe('Trip(Ramen)');
   expect(first.getTree().nodes[1].markerColor).toBe('teal');
   expect(first.getTree().root.record).toBe(rootRecord);
+});
+
+it('shows a fold from another tab only after the typing under it ends', async () => {
+  first.addNode('Food', 'Rice');
+  await expectConvergence();
+  const id = first.getId('Rice');
+  const endDraft = first.dispatch(protectDraft({ kind: 'node', id }));
+
+  second.runCommand(collapseNode(second.getId('Food'), true));
+  await jest.advanceTimersByTimeAsync(1000);
+  first.setText('Food', 'Meals');
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(first.getTree().nodesById.get(id).visibleIndex).toBe(2);
+
+  endDraft();
+  await expectConvergence();
+  expect(first.getTree().nodes[1].record).toMatchObject({
+    text: 'Meals',
+    collapsed: true,
+  });
 });
 
 it('keeps the earlier of two simultaneous texts on one note', async () => {

@@ -1,12 +1,9 @@
 import type { ElementReference } from '@abstract/records/tree';
-import type { MapDocument, RecordEntry } from '@abstract/records/types';
+import type { MapDocument } from '@abstract/records/types';
 import type { AppThunk } from '@shared/lib/store/types';
 
-import {
-  applyRecordEntries,
-  findRecord,
-  listInsertChanges,
-} from '../lib/mapDocument';
+import { keepDraftRecord } from '../lib/keepDraftRecord';
+import { listInsertChanges } from '../lib/mapDocument';
 import { assignNotebook } from '../lib/notebooks';
 import { shareRecords } from '../lib/shareRecords';
 import { listTextConflicts } from '../lib/textConflicts';
@@ -18,30 +15,6 @@ import {
 import { documentActions } from './documentSlice';
 import { applyRecordChanges, createWriteContext } from './executeCommand';
 import { selectOpenNotebook } from './notebookSelectors';
-
-/** Returns `stored` with the displayed version of the record being typed into. */
-function keepDraftRecord(
-  displayed: MapDocument,
-  stored: MapDocument,
-  { kind, id }: ElementReference,
-): MapDocument {
-  const collection = `${kind}s` as const;
-  const record = findRecord(displayed, collection, id);
-  if (!record) {
-    return stored;
-  }
-  const entries = [{ collection, record } as RecordEntry];
-  const { title } = displayed.map;
-  const isTitleLinked =
-    'parentId' in record &&
-    record.parentId === null &&
-    record.text === title &&
-    stored.nodes.get(id)?.text === stored.map.title;
-  if (isTitleLinked) {
-    entries.push({ collection: 'maps', record: { ...stored.map, title } });
-  }
-  return applyRecordEntries(stored, entries);
-}
 
 /** Deletes the conflict notes of this device's texts that the user has typed over. */
 function deleteHalfTypedNotes(): AppThunk {
