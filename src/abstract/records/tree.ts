@@ -155,6 +155,15 @@ export function listAncestorNodes(node: TreeNode): TreeNode[] {
   return ancestors;
 }
 
+/** Returns `node`, or the collapsed ancestor that is shown in its place. */
+export function findVisibleAncestor(node: TreeNode): TreeNode {
+  let ancestor = node;
+  while (ancestor.parent && ancestor.visibleIndex < 0) {
+    ancestor = ancestor.parent;
+  }
+  return ancestor;
+}
+
 export function isInSubtree(node: TreeNode, subtreeRoot: TreeNode): boolean {
   return node === subtreeRoot || listAncestorNodes(node).includes(subtreeRoot);
 }

@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { ElementReference } from '@abstract/records/tree';
+import { documentActions } from '@entities/map/@x/editor';
 import type { RootState } from '@shared/lib/store/types';
 
 import type {
@@ -60,7 +61,7 @@ const editorSlice = createSlice({
       state.textEdit = state.isOutlineOpen ? null : textEdit;
       state.tool = SELECT_TOOL;
     },
-    setDraftText(state, { payload: draftText }: PayloadAction<string | null>) {
+    setDraftText(state, { payload: draftText }: PayloadAction<string>) {
       if (state.textEdit) {
         state.textEdit.draftText = draftText;
       }
@@ -116,6 +117,19 @@ const editorSlice = createSlice({
       state.viewportRequest = { kind: 'anchor' };
     },
   },
+  extraReducers: builder =>
+    // A command such as Replace can write the element whose text is being typed.
+    builder.addCase(documentActions.writeEntries, (state, { payload }) => {
+      const { textEdit } = state;
+      const id = textEdit?.element.id;
+      const entry =
+        textEdit && payload.entries.find(({ record }) => record.id === id);
+      if (entry?.record.deletedAt) {
+        state.textEdit = null;
+      } else if (entry) {
+        textEdit.draftText = null;
+      }
+    }),
 });
 
 export const editorActions = editorSlice.actions;

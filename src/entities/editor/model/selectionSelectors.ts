@@ -6,13 +6,10 @@ import {
   listAncestorNodes,
   type TreeNode,
 } from '@abstract/records/tree';
-import {
-  findRecord,
-  selectDocument,
-  selectTree,
-} from '@entities/map/@x/editor';
+import { selectDocument, selectTree } from '@entities/map/@x/editor';
 import type { AppThunk, RootState } from '@shared/lib/store/types';
 
+import { isElementVisible } from '../lib/isElementVisible';
 import { listTopLevelNodes } from '../lib/listTopLevelNodes';
 import type { Selection } from './types';
 
@@ -23,17 +20,15 @@ export const selectStoredSelection = (state: RootState) => state.selection;
 const selectTreeDecorations = (state: RootState) =>
   selectTree(state)?.decorations;
 
-/** The selection without the elements that are deleted, or nodes outside the focus. A drawing is one element. */
+/** The selection without the elements that are deleted, folded away or outside the focus. A drawing is one element. */
 export const selectSelection = createSelector(
   [selectStoredSelection, selectDocument, selectTree],
   (selection, document, tree): Selection => {
     const elements = normalizeElements(
       tree?.decorations ?? [],
       selection.elements.filter(
-        ({ kind, id }) =>
-          document &&
-          findRecord(document, `${kind}s`, id)?.deletedAt === null &&
-          (kind !== 'node' || !tree?.root.source || tree.nodesById.has(id)),
+        element =>
+          document && tree && isElementVisible(document, tree, element),
       ),
     );
     return selection.elements.every(

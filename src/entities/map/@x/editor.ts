@@ -1,4 +1,3 @@
-export { findRecord } from '../lib/mapDocument';
 export {
   documentActions,
   selectDocument,

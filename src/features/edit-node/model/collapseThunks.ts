@@ -4,6 +4,7 @@ import {
   selectSelectedNode,
   selectSelectedNodes,
   selectSelection,
+  selectStoredSelection,
   selectTopLevelNodes,
 } from '@entities/editor/model/selectionSelectors';
 import { selectionActions } from '@entities/editor/model/selectionSlice';
@@ -50,13 +51,10 @@ export function toggleSelectionCollapse(): AppThunk {
         mergeCommands(nodes.map(({ id }) => collapseNode(id, collapsed))),
       ),
     );
-    const nodesById = selectTree(getState())?.nodesById;
-    const { elements } = selectSelection(getState());
-    const visibleElements = elements.filter(
-      ({ id }) => nodesById?.get(id)?.visibleIndex !== -1,
-    );
-    if (visibleElements.length < elements.length) {
-      dispatch(selectionActions.setElements(visibleElements));
+    // Otherwise the hidden elements would be selected again when they are shown.
+    const selection = selectSelection(getState());
+    if (selection !== selectStoredSelection(getState())) {
+      dispatch(selectionActions.setElements(selection.elements));
     }
     dispatch(
       editorActions.requestViewport({

@@ -1,5 +1,6 @@
 import {
   type ElementReference,
+  findVisibleAncestor,
   listAncestorNodes,
   type MapTree,
   type TreeNode,
@@ -55,11 +56,7 @@ function findVisibleNode(tree: MapTree, previousNode: TreeNode): TreeNode {
     [previousNode, ...listAncestorNodes(previousNode)]
       .map(({ id }) => tree.nodesById.get(id))
       .find(Boolean) ?? tree.root;
-  return (
-    listAncestorNodes(liveNode)
-      .filter(({ record }) => record.collapsed)
-      .at(-1) ?? liveNode
-  );
+  return findVisibleAncestor(liveNode);
 }
 
 /** Returns where the subtree that contained `previousNode` was, if `tree` lacks it. */
@@ -142,12 +139,11 @@ export function revertEdit(direction: HistoryDirection): AppThunk {
             : { parentId: visibleNode.id },
         ),
       );
-    } else if (selectTextEdit(previousState)) {
-      dispatch(
-        selectPrimaryElement(getState())
-          ? editorActions.setDraftText(null)
-          : editorActions.closeTextEdit(),
-      );
+    } else if (
+      selectTextEdit(getState()) &&
+      !selectPrimaryElement(getState())
+    ) {
+      dispatch(editorActions.closeTextEdit());
     }
   };
 }

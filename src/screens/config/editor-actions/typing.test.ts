@@ -1,4 +1,5 @@
 import { MAX_NODE_COUNT } from '@abstract/records/limits';
+import { collapseNode } from '@entities/map/model/commands/collapseCommands';
 import { insertOutline } from '@entities/map/model/commands/insertNodes';
 import { captureSelection } from '@features/copy-node/model/copyThunks';
 import { handlePasteEvent } from '@features/copy-node/model/pasteThunks';
@@ -7,6 +8,8 @@ import {
   addSiblingToEditedParent,
 } from '@features/edit-node/model/addNodeThunks';
 import { selectInputText } from '@features/edit-node/model/textEditThunks';
+import { replaceText } from '@features/search-maps/model/replaceText';
+import { revealSearchMatch } from '@widgets/map-canvas/model/revealSearchMatch';
 import { createTypingHarness } from '@widgets/map-canvas/testing/createTypingHarness';
 
 jest.mock('@shared/ui/showToast');
@@ -156,4 +159,41 @@ describe.each(['paste event', 'text change'])('a %s', source => {
       text,
     ]);
   });
+});
+
+it('continues typing from the result of a replacement in the open label', async () => {
+  const editor = await createTypingHarness('R(Lamp)', 'Lamp');
+  const element = { kind: 'node', id: editor.getId('Lamp') };
+  editor.typeKeys('<F2>s');
+  editor.dispatch(replaceText([element], 'Lamp', 'Light'));
+  editor.typeKeys('!');
+  expect(editor.getNotation()).toBe('R(Lights!)');
+});
+
+it.each([
+  ['decoration', 'note', ''],
+  ['decoration', 'note', '<F2>'],
+  ['relation', 'B-C', ''],
+  ['relation', 'B-C', '<F2>'],
+])(
+  'edits no %s that an undo folds away (%s, after "%s")',
+  async (kind, id, sequence) => {
+    const editor = await createTypingHarness('R(A(B C))');
+    editor.addNote('B', 'note');
+    editor.addArrow('B', 'C', 'label');
+    editor.runCommand(collapseNode(editor.getId('A'), true));
+    editor.dispatch(revealSearchMatch({ kind, id }));
+    editor.typeKeys(`${sequence}<Mod+z>`);
+    const document = editor.getDocument();
+
+    editor.typeKeys('x<Delete>');
+    expect(editor.getDocument()).toBe(document);
+  },
+);
+
+it('replaces no label that a command has folded away', async () => {
+  const editor = await createTypingHarness('R(A(B))', 'B');
+  editor.runCommand(collapseNode(editor.getId('A'), true));
+  editor.typeKeys('x');
+  expect(editor.getNotation()).toBe('R(A(B))');
 });

@@ -1,19 +1,25 @@
 import { useEffect } from 'react';
 
-import { listAncestorNodes, type TreeNode } from '@abstract/records/tree';
-import { selectSelectedNode } from '@entities/editor/model/selectionSelectors';
+import { findVisibleAncestor, type TreeNode } from '@abstract/records/tree';
+import {
+  selectSelectedNode,
+  selectStoredSelection,
+} from '@entities/editor/model/selectionSelectors';
 import { selectionActions } from '@entities/editor/model/selectionSlice';
+import { selectTree } from '@entities/map/model/documentSlice';
 import { useAppDispatch, useAppSelector } from '@shared/lib/store/hooks';
 
 /**
  * Returns the selected node. A selection under a collapsed node moves to that
- * node, so that no command applies to a hidden row.
+ * node, so that the keyboard focus stays in the list.
  */
 export function useVisibleSelection(): TreeNode | null {
   const dispatch = useAppDispatch();
-  const node = useAppSelector(selectSelectedNode);
-  const collapsedId =
-    node && listAncestorNodes(node).find(({ record }) => record.collapsed)?.id;
+  const collapsedId = useAppSelector(state => {
+    const { primaryElement } = selectStoredSelection(state);
+    const node = selectTree(state)?.nodesById.get(primaryElement?.id ?? '');
+    return node?.visibleIndex === -1 ? findVisibleAncestor(node).id : null;
+  });
 
   useEffect(() => {
     if (collapsedId) {
@@ -21,5 +27,5 @@ export function useVisibleSelection(): TreeNode | null {
     }
   }, [collapsedId, dispatch]);
 
-  return node;
+  return useAppSelector(selectSelectedNode);
 }
