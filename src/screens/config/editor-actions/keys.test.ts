@@ -1,3 +1,5 @@
+import { editorActions } from '@entities/editor/model/editorSlice';
+import { selectAllElements } from '@entities/editor/model/selectionThunks';
 import { setMapStyle } from '@entities/map/model/commands/mapCommands';
 import { deleteSelection } from '@features/edit-node/model/deletionThunks';
 import { writeInputText } from '@features/edit-node/model/textEditThunks';
@@ -131,6 +133,31 @@ describe('the keys of the action table', () => {
         expect(editor.pressKey(key, {}, focusScope)).toBe(false);
       }
       expect(editor.getState().editor.textEdit).toBeNull();
+    },
+  );
+
+  it.each(['map', 'control'])(
+    'leaves the row selection, Find and the text view in turn, in scope %s',
+    async focusScope => {
+      const editor = await createKeyboard('A');
+      editor.dispatch(editorActions.setOutlineOpen(true));
+      editor.dispatch(editorActions.setFindOpen(true));
+      editor.dispatch(selectAllElements());
+
+      const states = [1, 2, 3].map(() => {
+        editor.pressKey('Escape', {}, focusScope);
+        const { selection, editor: state } = editor.getState();
+        return [
+          selection.elements.length,
+          state.isFindOpen,
+          state.isOutlineOpen,
+        ];
+      });
+      expect(states).toEqual([
+        [1, true, true],
+        [1, false, true],
+        [1, false, false],
+      ]);
     },
   );
 

@@ -2,11 +2,19 @@ import { defineActions } from '@entities/editor/model/actions/defineActions';
 import type { ActionDefinition } from '@entities/editor/model/actions/types';
 import { dismissEditorMode } from '@entities/editor/model/dismissEditorMode';
 import { ALL_MODES } from '@entities/editor/model/editorModes';
-import { editorActions } from '@entities/editor/model/editorSlice';
+import {
+  editorActions,
+  selectIsOutlineOpen,
+  selectTool,
+} from '@entities/editor/model/editorSlice';
 import { exitFocus } from '@entities/editor/model/focusThunks';
-import { selectHasSelection } from '@entities/editor/model/selectionSelectors';
+import {
+  selectHasSelection,
+  selectSelection,
+} from '@entities/editor/model/selectionSelectors';
 import { selectionActions } from '@entities/editor/model/selectionSlice';
 import { selectAllElements } from '@entities/editor/model/selectionThunks';
+import type { AppThunk } from '@shared/lib/store/types';
 import {
   cycleAttachments,
   extendSelectionTowards,
@@ -33,6 +41,22 @@ function defineExtension(key: keyof typeof DIRECTIONS): ActionDefinition {
     label: 'canvas:shortcuts.actions.extendSelection',
     keys: { canvas: [`Shift+${key}`] },
     thunk: extendSelectionTowards(DIRECTIONS[key]),
+  };
+}
+
+/** Keeps only the primary one of several rows, and returns whether there were several. */
+function reduceRowSelection(): AppThunk<boolean> {
+  return (dispatch, getState) => {
+    const state = getState();
+    const { elements, primaryElement } = selectSelection(state);
+    const hasSelectedRows =
+      selectIsOutlineOpen(state) &&
+      selectTool(state).kind === 'select' &&
+      elements.length > 1;
+    if (hasSelectedRows) {
+      dispatch(selectionActions.setElement(primaryElement));
+    }
+    return hasSelectedRows;
   };
 }
 
@@ -73,13 +97,9 @@ export const SELECTION_ACTIONS = defineActions(
     dismiss: {
       label: 'canvas:shortcuts.actions.dismiss',
       modes: ALL_MODES,
-      keys: {
-        canvas: ['Escape'],
-        typing: ['Escape'],
-        study: ['Escape'],
-        review: ['Escape'],
-      },
+      keys: { all: ['Escape'] },
       thunk: (dispatch, getState) =>
+        dispatch(reduceRowSelection()) ||
         dispatch(dismissEditorMode()) ||
         (!selectHasSelection(getState()) && dispatch(exitFocus())) ||
         dispatch(selectionActions.setElement(null)),

@@ -12,8 +12,7 @@ export type RowAction =
   | 'focusNext'
   | 'extendPrevious'
   | 'extendNext'
-  | 'selectAll'
-  | 'dismiss';
+  | 'selectAll';
 
 type CaretState = {
   selection: TextRange;
@@ -40,7 +39,6 @@ export function resolveRowKey(
   const hasCaret = hasSelectedRows || start === end;
   const actionsByKey: Record<string, RowAction | false> = {
     Enter: 'split',
-    Escape: 'dismiss',
     Backspace: hasCaret && isAtStart && 'joinPrevious',
     Delete: hasCaret && isAtEnd && 'joinNext',
     ArrowUp: (!isMultiline || isAtStart) && 'focusPrevious',

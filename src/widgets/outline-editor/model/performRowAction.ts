@@ -1,6 +1,4 @@
-import { editorActions } from '@entities/editor/model/editorSlice';
 import { selectSelectedNodes } from '@entities/editor/model/selectionSelectors';
-import { selectionActions } from '@entities/editor/model/selectionSlice';
 import { selectAllElements } from '@entities/editor/model/selectionThunks';
 import { selectTree } from '@entities/map/model/documentSlice';
 import { requestSelectionDeletion } from '@features/edit-node/model/deletionThunks';
@@ -55,12 +53,6 @@ export function performRowAction(
         return dispatch(selectRowRange(node.visibleIndex + step));
       case 'selectAll':
         return dispatch(selectAllElements());
-      case 'dismiss':
-        dispatch(
-          hasSelectedRows
-            ? selectionActions.setNode(nodeId)
-            : editorActions.setOutlineOpen(false),
-        );
     }
   };
 }
