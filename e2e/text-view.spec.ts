@@ -232,3 +232,39 @@ test('keeps a found row in view while the rows above it are measured @responsive
     await expect(getRow(page, 'Root')).toBeInViewport({ timeout: 200 });
   }).toPass({ intervals: [0] });
 });
+
+test('keeps the keyboard in a row when Focus starts and ends', async ({
+  page,
+}) => {
+  await openTextView(
+    page,
+    createNode('Trip', createNode('Food', createNode('Rice'))),
+  );
+  await pressKeys(page, 'ArrowDown Control+.');
+  await expectRows(page, ['  Food', '    Rice']);
+  await expect(getFocusedInput(page)).toHaveValue('Food');
+
+  await tapButton(page, 'Trip');
+  await expect(getFocusedInput(page)).toHaveValue('Trip');
+});
+
+test('keeps the caret through the Undo of a toast, and closes that toast with the map', async ({
+  page,
+}) => {
+  const toast = page.getByRole('alert').filter({ hasText: 'Removed' });
+  await openTextView(
+    page,
+    createNode('Trip', { ...createNode('Food'), details: 'Rice' }),
+  );
+  await pressKeys(page, 'Delete');
+  await toast.getByRole('button', { name: 'Undo' }).click();
+  await expectRows(page, ['Trip', '  Food']);
+  await expect(getFocusedInput(page)).toHaveCount(1);
+
+  await getRow(page, 'Trip').getByRole('textbox').click();
+  await pressKeys(page, 'End Delete');
+  await expect(toast).toBeVisible();
+  await tapButton(page, 'Back');
+  await expect(page.getByRole('button', { name: 'New map' })).toBeVisible();
+  expect(await toast.count()).toBe(0);
+});

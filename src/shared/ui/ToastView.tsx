@@ -38,6 +38,7 @@ export function ToastView({ message, tone, action }: ToastOptions) {
         {action && (
           <Button
             label={action.label}
+            keepsFocus
             marginLeft={8}
             paddingHorizontal={14}
             onPress={() => {

@@ -4,12 +4,16 @@ import Toast from 'react-native-toast-message';
 const INFO_DURATION_MS = 4000;
 const EXTENDED_DURATION_MS = 8000;
 
+type ToastScope = 'editing';
+
 export type ToastOptions = {
   message: string;
   tone?: 'info' | 'error';
   action?: { label: string; onPress: () => void };
   /** Stays longer. The default for an error and for a toast with an action. */
   isExtended?: boolean;
+  /** `action` works only in this scope, so `hideScopedToast` ends the toast with it. */
+  scope?: ToastScope;
 };
 
 let activeToast: { options: ToastOptions; expiresAt: number } | null = null;
@@ -35,4 +39,10 @@ export function showToast(options: ToastOptions): void {
 export function hideToast(): void {
   activeToast = null;
   Toast.hide();
+}
+
+export function hideScopedToast(scope: ToastScope): void {
+  if (activeToast?.options.scope === scope) {
+    hideToast();
+  }
 }

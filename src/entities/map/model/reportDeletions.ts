@@ -6,23 +6,21 @@ import { showToast } from '@shared/ui/showToast';
 import { describeDeletions } from '../lib/describeDeletions';
 import { listOptionalValues } from '../lib/listOptionalValues';
 import type { MapCommand } from './commands/types';
-import { selectOpenMap } from './documentSlice';
 import { type CommandResult, executeCommand } from './executeCommand';
 import { undoChanges } from './history/historyThunks';
 
-/** Shows `message` with an action that reverts `changes` while their map is open. */
+/** Shows `message` with an action that reverts `changes`. */
 export function showUndoToast(
   message: string,
   changes: RecordChange[],
 ): AppThunk {
-  return (dispatch, getState) => {
-    const getMapId = () => selectOpenMap(getState())?.id;
-    const mapId = getMapId();
+  return dispatch => {
     showToast({
       message,
+      scope: 'editing',
       action: {
         label: i18n.t('editing:undo'),
-        onPress: () => getMapId() === mapId && dispatch(undoChanges(changes)),
+        onPress: () => dispatch(undoChanges(changes)),
       },
     });
   };

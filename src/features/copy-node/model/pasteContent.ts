@@ -59,6 +59,7 @@ export function pasteContent(
     } else if (hasPlusStickers(outline) && !selectHasEverHadPlus(getState())) {
       showToast({
         message: i18n.t('transfer:clipboard.plusNotice'),
+        scope: 'editing',
         action: {
           label: i18n.t('transfer:clipboard.pasteAnyway'),
           onPress: () =>

@@ -43,6 +43,7 @@ function showConflictToast(
     if (count > 0) {
       showToast({
         message: i18n.t(`conflicts:${key}`, { count }),
+        scope: 'editing',
         action: {
           label: i18n.t('conflicts:show'),
           onPress: () => dispatch(revealNextConflict()),

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffectEvent, useLayoutEffect } from 'react';
 
+import { selectIsEditable } from '@entities/editor/model/editorModes';
 import { editorActions } from '@entities/editor/model/editorSlice';
 import { selectionActions } from '@entities/editor/model/selectionSlice';
 import { selectMapStatus, selectTree } from '@entities/map/model/documentSlice';
@@ -12,6 +13,7 @@ import {
   useAppSelector,
   useAppStore,
 } from '@shared/lib/store/hooks';
+import { hideScopedToast } from '@shared/ui/showToast';
 import { revealSearchMatch } from '@widgets/map-canvas/model/revealSearchMatch';
 
 /** Keeps map `mapId` open while the screen is mounted, and returns its status. */
@@ -32,6 +34,9 @@ export function useEditorSession({
       dispatch(closeMap(mapId));
     };
   }, [dispatch, mapId]);
+
+  const isEditable = useAppSelector(selectIsEditable);
+  useLayoutEffect(() => () => hideScopedToast('editing'), [isEditable, mapId]);
 
   const navigation = useNavigation<ScreenProps<'Editor'>['navigation']>();
   const requestedMapId = useAppSelector(({ editor }) => editor.requestedMapId);

@@ -9,9 +9,13 @@ import {
 } from '@entities/editor/model/editorSlice';
 import { selectSelectedNode } from '@entities/editor/model/selectionSelectors';
 import { selectionActions } from '@entities/editor/model/selectionSlice';
-import { selectTree } from '@entities/map/model/documentSlice';
+import {
+  selectFocusRootId,
+  selectTree,
+} from '@entities/map/model/documentSlice';
 import { useNodeClipboardEvents } from '@features/copy-node/model/useNodeClipboardEvents';
 import type { CaretPosition } from '@features/edit-outline/model/rowThunks';
+import { hasHardwareKeyboard } from '@shared/lib/keyboard/hasHardwareKeyboard';
 import { useAppStore } from '@shared/lib/store/hooks';
 import type { RootState } from '@shared/lib/store/types';
 import type { TextRange } from '@shared/lib/text/findInsertedRange';
@@ -27,14 +31,18 @@ export type RowActionHandler = (
 
 /**
  * The focus follows the selection, except while rows are selected by tapping or
- * by Find, and returns when Find closes.
+ * by Find. It returns when Find closes, and when a new focus root replaces the rows.
  */
 function findRowToFocus(
   previousState: RootState,
   state: RootState,
 ): string | undefined {
   const nodeId = selectSelectedNode(state)?.id;
-  if (selectIsFindOpen(previousState) && !selectIsFindOpen(state)) {
+  const isFindClosed =
+    selectIsFindOpen(previousState) && !selectIsFindOpen(state);
+  const isRootChanged =
+    selectFocusRootId(previousState) !== selectFocusRootId(state);
+  if (isFindClosed || (isRootChanged && hasHardwareKeyboard())) {
     return nodeId ?? selectTree(state)?.root.id;
   }
   return selectTool(state).kind === 'lasso' ||
