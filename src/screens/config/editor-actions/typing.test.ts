@@ -19,6 +19,10 @@ it.each([
   ['<Enter>pols<Mod+z><Mod+Shift+z>!', 'R(A(B pols! C))'],
   ['<Enter>pols<Mod+z><Mod+z>', 'R(A(B C))'],
   ['<Enter>pols<Mod+z><Mod+z><Mod+y><Mod+y>', 'R(A(B pols C))'],
+  [
+    '<Enter>po<Mod+b>ls<Mod+z><Mod+z><Mod+z><Mod+y><Mod+y><Mod+y>',
+    'R(A(B pols C))',
+  ],
   ['<Enter>pols<Mod+z><Mod+z>polls', 'R(A(B polls C))'],
   ['<Enter>pols<Enter><Mod+z>polls', 'R(A(B polls C))'],
   ['<Enter>pols<Enter><Mod+z><Enter>polls', 'R(A(B polls C))'],

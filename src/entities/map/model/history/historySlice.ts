@@ -71,13 +71,16 @@ const historySlice = createSlice({
         );
       }
     },
-    pushRedoStep(
+    setRedoSteps(
       state,
       {
-        payload: { mapId, changes },
-      }: PayloadAction<{ mapId: string; changes: RecordChange[] }>,
+        payload: { mapId, steps },
+      }: PayloadAction<{ mapId: string; steps: HistoryStep[] }>,
     ) {
-      state[mapId]?.redo.push(Object.freeze({ changes }));
+      const history = state[mapId];
+      if (history) {
+        history.redo = steps.map(step => Object.freeze(step));
+      }
     },
     clearHistory(state, { payload: mapId }: PayloadAction<string>) {
       delete state[mapId];

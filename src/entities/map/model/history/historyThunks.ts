@@ -69,10 +69,13 @@ export function undoPartOfStep(
   historyKey: string,
 ): AppThunk {
   return (dispatch, getState) => {
-    const mapId = selectDocument(getState())?.map.id;
+    const mapId = selectDocument(getState())?.map.id ?? '';
+    // A command clears the redo steps, which an undo keeps.
+    const redoSteps = getState().history[mapId]?.redo ?? [];
     const result = dispatch(executeCommand(inverseCommand, historyKey));
-    if (mapId && result.isApplied) {
-      dispatch(historyActions.pushRedoStep({ mapId, changes: result.changes }));
+    if (result.isApplied) {
+      const steps = [...redoSteps, { changes: result.changes }];
+      dispatch(historyActions.setRedoSteps({ mapId, steps }));
     }
   };
 }
