@@ -268,3 +268,17 @@ test('keeps the caret through the Undo of a toast, and closes that toast with th
   await expect(page.getByRole('button', { name: 'New map' })).toBeVisible();
   expect(await toast.count()).toBe(0);
 });
+
+test('puts the caret in the row of a found note when Find closes', async ({
+  page,
+}) => {
+  const note = { kind: 'note', text: 'Rice', color: 'pink', dx: 0, dy: 60 };
+  await openTextView(
+    page,
+    createNode('Trip', { ...createNode('Food'), decorations: [note] }),
+  );
+  await page.keyboard.press('Control+f');
+  await page.getByRole('searchbox', { name: 'Find in map' }).fill('Rice');
+  await page.keyboard.press('Escape');
+  await expect(getFocusedInput(page)).toHaveValue('Food');
+});

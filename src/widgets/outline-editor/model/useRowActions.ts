@@ -22,6 +22,7 @@ import type { TextRange } from '@shared/lib/text/findInsertedRange';
 
 import type { RowAction } from '../lib/resolveRowKey';
 import { performRowAction } from './performRowAction';
+import { selectAttachedMatch } from './selectAttachedMatch';
 
 export type RowActionHandler = (
   action: RowAction,
@@ -43,7 +44,11 @@ function findRowToFocus(
   const isRootChanged =
     selectFocusRootId(previousState) !== selectFocusRootId(state);
   if (isFindClosed || (isRootChanged && hasHardwareKeyboard())) {
-    return nodeId ?? selectTree(state)?.root.id;
+    return (
+      nodeId ??
+      selectAttachedMatch(previousState)?.node?.id ??
+      selectTree(state)?.root.id
+    );
   }
   return selectTool(state).kind === 'lasso' ||
     nodeId === previousState.selection.primaryElement?.id ||
