@@ -4,6 +4,7 @@ import * as unpdf from 'unpdf';
 import { addExif } from '@shared/lib/images/testing/addExif';
 
 import {
+  chooseMenuItem,
   chooseSelectionItem,
   getElementBox,
   getElementCenter,
@@ -126,4 +127,23 @@ test('photos are pasted, dropped and copied, and open from the text view', async
   await expect(
     page.getByRole('dialog').getByRole('img', { name: 'Sea' }),
   ).toBeVisible();
+});
+
+test('a mode that edits nothing takes no pasted or dropped photo', async ({
+  page,
+}) => {
+  await openSeededMap(page, 'Trip(Food(Rice))');
+  const jpeg = await createJpeg(page);
+  for (const mode of ['Study mode', 'Review', 'Present']) {
+    await chooseMenuItem(page, mode);
+    await sendJpegs(page, 'paste', [jpeg]);
+    await sendJpegs(page, 'drop', [jpeg]);
+    await page.keyboard.press('Escape');
+  }
+
+  // Photos are encoded in order, so an earlier one would be on the map first.
+  await selectNode(page, 'Rice');
+  await sendJpegs(page, 'paste', [jpeg]);
+  await expect(getPhoto(page, 'Rice')).toBeAttached();
+  await expect(page.getByRole('treeitem')).toHaveCount(3);
 });

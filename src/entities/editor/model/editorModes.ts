@@ -5,6 +5,7 @@ import {
   selectIsEditingText,
   selectIsOutlineOpen,
   selectIsStudying,
+  selectIsVersionDialogOpen,
 } from './editorSlice';
 import type { EditorMode } from './types';
 
@@ -20,6 +21,10 @@ export const ALL_MODES: EditorMode[] = [...CANVAS_MODES, 'outline'];
 
 export const selectIsEditable = (state: RootState) =>
   EDITING_MODES.includes(selectEditorMode(state));
+
+/** Whether a pasted or dropped file may be added. The preview of a version covers the map. */
+export const selectAcceptsFiles = (state: RootState) =>
+  selectIsEditable(state) && !selectIsVersionDialogOpen(state);
 
 export function selectEditorMode(state: RootState): EditorMode {
   if (selectIsOutlineOpen(state)) {

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { selectIsStudying } from '@entities/editor/model/editorSlice';
+import { selectAcceptsFiles } from '@entities/editor/model/editorModes';
 import { useIsScreenFocused } from '@shared/lib/hooks/useIsScreenFocused';
 import {
   useAppDispatch,
@@ -14,8 +14,8 @@ import { addImageFiles } from './addImageFiles';
 export function useImagePaste(): void {
   const dispatch = useAppDispatch();
   const { clipboard } = useServices();
-  const isStudying = useAppSelector(selectIsStudying);
-  const isActive = useIsScreenFocused() && !isStudying;
+  const acceptsFiles = useAppSelector(selectAcceptsFiles);
+  const isActive = useIsScreenFocused() && acceptsFiles;
 
   useEffect(() => {
     if (isActive) {

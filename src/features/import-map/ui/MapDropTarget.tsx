@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { selectAcceptsFiles } from '@entities/editor/model/editorModes';
 import { formatOmissions } from '@shared/lib/outline/formatOmissions';
+import { useAppSelector } from '@shared/lib/store/hooks';
 import type { InputFile } from '@shared/services/files/types';
 import { showToast } from '@shared/ui/showToast';
 
@@ -16,6 +18,7 @@ type Props = {
 /** Adds files that are dropped on the open map under its selection. */
 export function MapDropTarget({ filterFiles }: Props) {
   const { t } = useTranslation('transfer');
+  const acceptsFiles = useAppSelector(selectAcceptsFiles);
   const { state, isBusy, startImport, closeSummary } = useImport(
     async () => (await import('../model/insertFiles')).insertFiles,
     ({ insertedNodeCount: count, omissions }) => {
@@ -38,7 +41,7 @@ export function MapDropTarget({ filterFiles }: Props) {
       <DropTarget
         title={t('import.dropOnMapTitle')}
         message={t('import.dropOnMapMessage')}
-        isDisabled={isBusy}
+        isDisabled={isBusy || !acceptsFiles}
         onDrop={files => startImport(filterFiles(files))}
       />
     </>

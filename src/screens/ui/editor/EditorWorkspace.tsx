@@ -72,7 +72,7 @@ export const EditorWorkspace = memo(function EditorWorkspace({
         )}
       </GestureRoot>
       {hasBars && <EditorDialogs onInsetsChange={onInsetsChange} />}
-      {hasMap && !immersiveMode && (
+      {hasMap && (
         <MapDropTarget filterFiles={files => dispatch(takeImageFiles(files))} />
       )}
     </>
