@@ -41,6 +41,13 @@ const selectionSlice = createSlice({
     /** Selects the parent of the insertion point. */
     setInsertionPoint: (_state, { payload }: PayloadAction<InsertionPoint>) =>
       createParentSelection(payload),
+    /** Selects node `id` in place of a node that was deleted from `vacatedPoint`. */
+    setRemainingNode: (
+      _state,
+      {
+        payload: { id, vacatedPoint },
+      }: PayloadAction<{ id: string; vacatedPoint: InsertionPoint }>,
+    ) => ({ ...createSelection([{ kind: 'node', id }]), vacatedPoint }),
     /** The selection moves to `parentId` when the open text edit ends. */
     setAddTarget(state, { payload: parentId }: PayloadAction<string>) {
       state.insertionPoint = { parentId };
@@ -64,6 +71,7 @@ const selectionSlice = createSlice({
         if (state.insertionPoint?.parentId === state.primaryElement?.id) {
           delete state.insertionPoint;
         }
+        delete state.vacatedPoint;
         delete state.addRejection;
       })
       .addCase(editorActions.setSearchMatch, (state, { payload: element }) =>

@@ -1,6 +1,7 @@
 import {
   type ElementReference,
   listSubtreeNodes,
+  type TreeNode,
 } from '@abstract/records/tree';
 import { selectTree } from '@entities/map/@x/editor';
 import type { AppThunk } from '@shared/lib/store/types';
@@ -63,6 +64,27 @@ export function focusElement(element: ElementReference): AppThunk {
         ? addToSelection([element])
         : selectionActions.setElement(element),
     );
+  };
+}
+
+/** Selects the first of `candidates` that outlives `deletedNode`, else its parent. */
+export function selectRemainingNode(
+  deletedNode: TreeNode,
+  candidates: readonly TreeNode[] = [],
+): AppThunk {
+  return (dispatch, getState) => {
+    const { parent } = deletedNode;
+    const nodesById = selectTree(getState())?.nodesById;
+    if (parent) {
+      const { id } = candidates.find(node => nodesById?.has(node.id)) ?? parent;
+      const index = parent.children.indexOf(deletedNode);
+      dispatch(
+        selectionActions.setRemainingNode({
+          id,
+          vacatedPoint: { parentId: parent.id, index },
+        }),
+      );
+    }
   };
 }
 

@@ -32,6 +32,8 @@ export type Selection = {
    * undone add, when the user has not chosen the selected node.
    */
   insertionPoint?: InsertionPoint;
+  /** Where typing puts a node, after a deletion has selected a neighbour. */
+  vacatedPoint?: InsertionPoint;
   /** Set after a rejected add. What is typed next was meant for the new node. */
   addRejection?: RejectionReason;
 };

@@ -7,7 +7,7 @@ import {
   selectSelectedNodes,
   selectTopLevelNodes,
 } from '@entities/editor/model/selectionSelectors';
-import { selectionActions } from '@entities/editor/model/selectionSlice';
+import { selectRemainingNode } from '@entities/editor/model/selectionThunks';
 import { describeDeletions } from '@entities/map/lib/describeDeletions';
 import {
   extractDecoration,
@@ -90,8 +90,8 @@ function removeSelection(nodes: readonly TreeNode[]): AppThunk<boolean> {
     } else {
       showToast({ message });
     }
-    if (node?.parent) {
-      dispatch(selectionActions.setNode(node.parent.id));
+    if (node) {
+      dispatch(selectRemainingNode(node));
     }
     return true;
   };

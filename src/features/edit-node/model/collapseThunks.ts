@@ -77,9 +77,11 @@ export function collapseMapToDepth(depth: number): AppThunk {
       );
     dispatch(executeCommand(collapseToDepth(depth)));
     dispatch(
-      selectionActions.setElement(
-        visibleNode ? { kind: 'node', id: visibleNode.id } : null,
-      ),
+      visibleNode && visibleNode !== selectedNode
+        ? selectionActions.setInsertionPoint({ parentId: visibleNode.id })
+        : selectionActions.setElement(
+            visibleNode ? { kind: 'node', id: visibleNode.id } : null,
+          ),
     );
     dispatch(editorActions.requestViewport({ kind: 'fit' }));
   };

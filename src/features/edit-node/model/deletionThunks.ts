@@ -5,25 +5,25 @@ import {
   selectSelectedNodes,
   selectTopLevelNodes,
 } from '@entities/editor/model/selectionSelectors';
-import { selectionActions } from '@entities/editor/model/selectionSlice';
+import { selectRemainingNode } from '@entities/editor/model/selectionThunks';
 import { deleteElements } from '@entities/map/model/commands/deleteElements';
 import { unwrapNodes } from '@entities/map/model/commands/unwrapNodes';
-import { selectTree } from '@entities/map/model/documentSlice';
 import { executeCommand } from '@entities/map/model/executeCommand';
 import { executeRestructuring } from '@entities/map/model/reportDeletions';
 import type { AppThunk } from '@shared/lib/store/types';
 
-/** Selects the first of `candidates` that is still live, else `parent`. */
-function selectRemainingNode(
-  parent: TreeNode,
+/** Moves the selection on from `deletedNode`, and keeps its parent still on the screen. */
+function leaveDeletedNode(
+  deletedNode: TreeNode,
   candidates: TreeNode[],
 ): AppThunk {
-  return (dispatch, getState) => {
-    const nodesById = selectTree(getState())?.nodesById;
-    const node = candidates.find(({ id }) => nodesById?.has(id)) ?? parent;
-    dispatch(selectionActions.setNode(node.id));
+  return dispatch => {
+    dispatch(selectRemainingNode(deletedNode, candidates));
     dispatch(
-      editorActions.requestViewport({ kind: 'anchor', nodeId: parent.id }),
+      editorActions.requestViewport({
+        kind: 'anchor',
+        nodeId: deletedNode.parent?.id,
+      }),
     );
   };
 }
@@ -33,12 +33,14 @@ export function deleteSelection(): AppThunk {
   return (dispatch, getState) => {
     const [node] = selectTopLevelNodes(getState());
     dispatch(editorActions.closeDialog());
-    dispatch(executeCommand(deleteElements(selectSelectedIds(getState()))));
-    if (node?.parent) {
+    const { isApplied } = dispatch(
+      executeCommand(deleteElements(selectSelectedIds(getState()))),
+    );
+    if (isApplied && node?.parent) {
       const siblings = node.parent.children;
       dispatch(
-        selectRemainingNode(
-          node.parent,
+        leaveDeletedNode(
+          node,
           siblings.slice(Math.max(0, siblings.indexOf(node) - 1)),
         ),
       );
@@ -67,7 +69,7 @@ export function unwrapSelection(): AppThunk {
     const { isApplied } = dispatch(executeRestructuring(unwrapNodes(nodeIds)));
     if (isApplied && firstNode?.parent) {
       dispatch(editorActions.closeTextEdit());
-      dispatch(selectRemainingNode(firstNode.parent, firstNode.children));
+      dispatch(leaveDeletedNode(firstNode, firstNode.children));
     }
   };
 }

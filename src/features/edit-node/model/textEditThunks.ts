@@ -4,8 +4,8 @@ import {
 } from '@entities/editor/model/editorSlice';
 import {
   selectAddRejection,
-  selectInsertionPoint,
   selectPrimaryElement,
+  selectSelection,
 } from '@entities/editor/model/selectionSelectors';
 import { selectDocument } from '@entities/map/model/documentSlice';
 import { getEditableText } from '@entities/map/model/editableText';
@@ -53,7 +53,8 @@ export function editSelection(draftText: string | null = null): AppThunk {
 export function startTyping(): AppThunk {
   return (dispatch, getState) => {
     const rejection = selectAddRejection(getState());
-    const point = selectInsertionPoint(getState());
+    const { insertionPoint, vacatedPoint } = selectSelection(getState());
+    const point = insertionPoint ?? vacatedPoint;
     if (rejection) {
       dispatch(reportRejection(rejection));
     } else {

@@ -7,6 +7,11 @@ import {
   addChildToSelection,
   addSiblingToEditedParent,
 } from '@features/edit-node/model/addNodeThunks';
+import { collapseMapToDepth } from '@features/edit-node/model/collapseThunks';
+import {
+  deleteSelection,
+  unwrapSelection,
+} from '@features/edit-node/model/deletionThunks';
 import { selectInputText } from '@features/edit-node/model/textEditThunks';
 import { replaceText } from '@features/search-maps/model/replaceText';
 import { revealSearchMatch } from '@widgets/map-canvas/model/revealSearchMatch';
@@ -201,3 +206,18 @@ it('replaces no label that a command has folded away', async () => {
   editor.typeKeys('x');
   expect(editor.getNotation()).toBe('R(A(B))');
 });
+
+it.each([
+  ['a cut', captureSelection('cut'), 'R(A(B x D))'],
+  ['a deletion', deleteSelection(), 'R(A(B x D))'],
+  ['an unwrap', unwrapSelection(), 'R(A(B x E D))'],
+  ['a fold to level 1', collapseMapToDepth(1), 'R(A(B C(E) D x))'],
+])(
+  'types a new node, not over the one that %s selects',
+  async (_name, thunk, expectedNotation) => {
+    const editor = await createTypingHarness('R(A(B C(E) D))', 'C');
+    editor.dispatch(thunk);
+    editor.typeKeys('x');
+    expect(editor.getNotation()).toBe(expectedNotation);
+  },
+);
