@@ -6,24 +6,33 @@ import {
   addRelation,
   reconnectRelation,
 } from '@entities/map/model/commands/relationCommands';
-import { selectDocument } from '@entities/map/model/documentSlice';
+import { selectDocument, selectTree } from '@entities/map/model/documentSlice';
 import { executeCommand } from '@entities/map/model/executeCommand';
 import { createId } from '@shared/lib/createId';
 import type { AppThunk, RootState } from '@shared/lib/store/types';
 
+/** Returns `null` once the source is deleted, so that the next node becomes the source. */
 export function selectRelationSourceId(state: RootState): string | null {
   const tool = selectTool(state);
-  return tool.kind === 'relation' ? tool.fromNodeId : null;
+  const nodeId = tool.kind === 'relation' ? tool.fromNodeId : null;
+  return nodeId && selectTree(state)?.nodesById.has(nodeId) ? nodeId : null;
 }
 
 export function setRelationSource(nodeId: string | null) {
   return editorActions.setTool({ kind: 'relation', fromNodeId: nodeId });
 }
 
+/** Returns `undefined` once the relation is deleted. */
 export function selectMovedEnd(state: RootState) {
   const tool = selectTool(state);
-  return tool.kind === 'relation' ? tool.movedEnd : undefined;
+  const movedEnd = tool.kind === 'relation' ? tool.movedEnd : undefined;
+  const record =
+    movedEnd && selectDocument(state)?.relations.get(movedEnd.relationId);
+  return record?.deletedAt === null ? movedEnd : undefined;
 }
+
+export const selectIsPickingTarget = (state: RootState) =>
+  !!selectRelationSourceId(state) && selectMovedEnd(state)?.end !== 'from';
 
 /** Returns `undefined` unless one relation is the whole selection. */
 export function selectSelectedRelation(state: RootState) {

@@ -4,6 +4,7 @@ import { selectTool } from '@entities/editor/model/editorSlice';
 import { selectSelection } from '@entities/editor/model/selectionSelectors';
 import { selectHasOnlyDrawingsSelected } from '@features/decorate-node/model/drawingStyleThunks';
 import { selectSelectedNote } from '@features/decorate-node/model/placementThunks';
+import { selectIsPickingTarget } from '@features/link-nodes/model/relationThunks';
 import { useAppSelector } from '@shared/lib/store/hooks';
 import type { RootState } from '@shared/lib/store/types';
 
@@ -31,6 +32,7 @@ export function ContextPanel() {
   const { t } = useTranslation('canvas');
   const tool = useAppSelector(selectTool);
   const isDrawing = useAppSelector(selectHasOnlyDrawingsSelected);
+  const isPickingTarget = useAppSelector(selectIsPickingTarget);
 
   switch (tool.kind) {
     case 'select':
@@ -49,9 +51,7 @@ export function ContextPanel() {
       return <StrokePanel strokeMode={tool.kind} />;
     case 'relation': {
       const hint = t(
-        tool.fromNodeId && tool.movedEnd?.end !== 'from'
-          ? 'hints.relationTarget'
-          : 'hints.relationSource',
+        isPickingTarget ? 'hints.relationTarget' : 'hints.relationSource',
       );
       return <ToolPanel header={<ToolHint>{hint}</ToolHint>} />;
     }
