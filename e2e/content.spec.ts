@@ -105,3 +105,26 @@ test('Find opens details at the match', async ({ page }) => {
   );
   await expect(getDetailsField(page)).not.toHaveJSProperty('scrollTop', 0);
 });
+
+test('the link dialog says why it closes when another tab deletes its node', async ({
+  page,
+  context,
+}) => {
+  await openSeededMap(page, 'Trip(Pack)');
+  const secondPage = await context.newPage();
+  await secondPage.goto(page.url());
+  await selectNode(page, 'Pack');
+  await chooseSelectionItem(page, 'Link');
+
+  await selectNode(secondPage, 'Pack');
+  await pressKeys(secondPage, 'Delete');
+  await secondPage
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Delete' })
+    .click();
+
+  await expect(
+    page.getByText('That part of the map has been deleted.'),
+  ).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});

@@ -5,6 +5,7 @@ import {
   selectDialog,
 } from '@entities/editor/model/editorSlice';
 import { selectTree } from '@entities/map/model/documentSlice';
+import { reportRejection } from '@entities/map/model/executeCommand';
 import { useAppDispatch, useAppSelector } from '@shared/lib/store/hooks';
 
 import { DetailsSheet } from './DetailsSheet';
@@ -24,6 +25,7 @@ export function ContentDialogs({ nodeId }: Props) {
   useEffect(() => {
     if (!record) {
       dispatch(editorActions.closeDialog());
+      dispatch(reportRejection('recordNotFound'));
     }
   }, [dispatch, record]);
 
