@@ -84,7 +84,7 @@ export function createTileLayer(container: HTMLElement, isOpaque: boolean) {
     },
     /** Makes the next commit remove the tiles around the planned area. */
     planEviction: () => plan?.grid.planEviction(plan.area),
-    planPrefetch(): Block[] {
+    planPrefetch: (): Block[] => {
       firstTarget = undefined;
       return plan?.grid.planPrefetch(plan.area, plan.source) ?? [];
     },
