@@ -20,6 +20,8 @@ function createTilePool(isOpaque: boolean) {
         return idleTile;
       }
       const canvas = document.createElement('canvas');
+      // A canvas without a bitmap allocates a blank one of this size.
+      canvas.width = canvas.height = 1;
       // Without a GPU, Chromium copies a 2D canvas again for every painted frame.
       const context = canvas.getContext('bitmaprenderer', { alpha: !isOpaque });
       if (!context) {
