@@ -15,6 +15,12 @@ export function selectIsInAccountSpace(state: RootState): boolean {
   return account !== null && selectSpace(state)?.accountUid === account.uid;
 }
 
+/** True while the prompt concerns a recovered pairing or the space of another account. */
+export function selectHasLinkPrompt(state: RootState): boolean {
+  const kind = selectSetupPrompt(state)?.kind;
+  return kind === 'link' || kind === 'pair';
+}
+
 /** The space of an account that this device is linked to without its sign-in. */
 export function selectForeignSpace(state: RootState) {
   const space = selectSpace(state);

@@ -9,6 +9,7 @@ import { showToast } from '@shared/ui/showToast';
 
 import { selectSetupPrompt } from '../model/accountSetupSlice';
 import { connectAccountSpace } from '../model/accountSpaceThunks';
+import { selectHasLinkPrompt } from '../model/selectors';
 
 /** Offers the step that starts sync with the account. */
 export function AccountSetupBanner() {
@@ -17,6 +18,7 @@ export function AccountSetupBanner() {
   const { isPending, sendRequest } = useSessionRequest();
   const hasPlus = useAppSelector(selectHasPlus);
   const prompt = useAppSelector(selectSetupPrompt);
+  const hasLinkPrompt = useAppSelector(selectHasLinkPrompt);
 
   function startSyncing() {
     sendRequest(connectAccountSpace(), refusal => {
@@ -26,7 +28,7 @@ export function AccountSetupBanner() {
     });
   }
 
-  if (prompt?.kind === 'link' || prompt?.kind === 'pair') {
+  if (hasLinkPrompt) {
     return null;
   }
   return hasPlus || prompt ? (

@@ -10,8 +10,10 @@ import { useAppSelector } from '@shared/lib/store/hooks';
 import { ListRow } from '@shared/ui/ListRow';
 import { Section } from '@shared/ui/Section';
 
-import { selectSetupPrompt } from '../model/accountSetupSlice';
-import { selectIsInAccountSpace } from '../model/selectors';
+import {
+  selectHasLinkPrompt,
+  selectIsInAccountSpace,
+} from '../model/selectors';
 import { AccountSetupBanner } from './AccountSetupBanner';
 
 /** Shows how this device syncs with the account, or the step that starts it. */
@@ -20,10 +22,10 @@ export function AccountSyncSection() {
   const navigation = useNavigation();
   const isInAccountSpace = useAppSelector(selectIsInAccountSpace);
   const isSpaceLoading = useAppSelector(selectIsSpaceLoading);
-  const prompt = useAppSelector(selectSetupPrompt);
+  const hasLinkPrompt = useAppSelector(selectHasLinkPrompt);
   const deviceCount = useAppSelector(selectDevices).length;
 
-  if (prompt?.kind === 'link' || prompt?.kind === 'pair') {
+  if (hasLinkPrompt) {
     return null;
   }
   if (isSpaceLoading) {
